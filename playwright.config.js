@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+import { BROWSER_OPTIONS } from "./test/e2e/browserOptions";
+
+const port = process.env.SLIPLINE_DEV_PORT ?? "8091";
+const baseURL = `http://localhost:${port}`;
+
+export default defineConfig({
+  testDir: "test/e2e",
+  timeout: 240_000,
+  expect: { timeout: 60_000 },
+  reporter: "list",
+  use: { ...BROWSER_OPTIONS, baseURL },
+  webServer: {
+    command: "npm run dev",
+    cwd: __dirname,
+    url: baseURL,
+    env: { SLIPLINE_DEV_PORT: port },
+    reuseExistingServer: !process.env.CI,
+    timeout: 120_000,
+  },
+});
