@@ -1,0 +1,82 @@
+/** `color` names a theme color; `icon` names a MaterialCommunityIcons glyph. */
+export const RUN_MODES = {
+  drag: {
+    label: "Drag",
+    description: "6, 66 and 132 ft",
+    icon: "speedometer",
+    color: "blue",
+    hasTree: false,
+    hasSplits: true,
+  },
+  testTune: {
+    label: "Test & Tune",
+    description: "Try a setup change",
+    icon: "tune-variant",
+    color: "orange",
+    hasTree: false,
+    hasSplits: true,
+  },
+  race: {
+    label: "Race",
+    description: "Tree and reaction",
+    icon: "traffic-light",
+    color: "green",
+    hasTree: true,
+    hasSplits: true,
+  },
+  h2h: {
+    label: "Head-to-Head",
+    description: "Two phones, one tree",
+    icon: "sword-cross",
+    color: "red",
+    hasTree: true,
+    hasSplits: true,
+  },
+  speedRun: {
+    label: "Speed Run",
+    description: "Top speed, G and route",
+    icon: "rocket-launch",
+    color: "purple",
+    hasTree: false,
+    hasSplits: false,
+  },
+};
+
+export const RUN_STATUSES = ["recording", "processing", "saved", "failed"];
+
+export const RUN_QUALITIES = {
+  good: { label: "Good data", icon: "check-decagram", color: "blue" },
+  degraded: { label: "Degraded", icon: "alert", color: "orange" },
+  incomplete: { label: "Incomplete", icon: "alert-circle", color: "orange" },
+};
+
+export const QUALITY_REASONS = {
+  noLaunch: "The car never launched.",
+  launchNotRecorded: "The car was already moving when the recording began.",
+  finishNotReached: "The pass ended before 132 ft.",
+  tooFewSamples: "The logger recorded too little data.",
+  sampleGap: "The logger lost the satellites for a moment during the run.",
+  poorAccuracy: "Satellite accuracy was worse than 1.5 m.",
+  distanceMismatch: "Speed and position disagree about the distance by more than 10%.",
+};
+
+/** `downloadFailed` completes on the next connection to the logger; `recordingMissing` is final. */
+export const FAILURE_REASONS = ["downloadFailed", "recordingMissing"];
+
+/** `amberLeadsMs` holds, for each amber, how long before green it lights. */
+export const TREE_TYPES = {
+  sportsman: {
+    label: "Sportsman",
+    description: "Three ambers, 0.5 s apart",
+    amberLeadsMs: [1500, 1000, 500],
+  },
+  pro: {
+    label: "Pro",
+    description: "All ambers, green after 0.4 s",
+    amberLeadsMs: [400, 400, 400],
+  },
+  instant: { label: "Instant Green", description: "No ambers", amberLeadsMs: [] },
+};
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_NOTES_LENGTH = 2000;

@@ -1,0 +1,24 @@
+export const STANDARD_GRAVITY_MPS2 = 9.80665;
+
+export const MARKS = [
+  { distanceFt: 6, distanceM: 1.829 },
+  { distanceFt: 66, distanceM: 20.117 },
+  { distanceFt: 132, distanceM: 40.234 },
+];
+export const FINISH_MARK = MARKS.at(-1);
+
+export const LAUNCH_SPEED_MPS = 0.5;
+/** Consecutive samples on one side of LAUNCH_SPEED_MPS that start or end a movement. */
+export const SUSTAINED_SAMPLE_COUNT = 3;
+
+/** A movement is a pass when it exceeds both values. */
+export const PASS_SPEED_MPS = 4;
+export const PASS_DISTANCE_M = 10;
+
+/** Samples are stored from this long before launch until this long after the finish. */
+export const STORED_MARGIN_MS = 2000;
+
+export const MAX_HORIZONTAL_ACCURACY_M = 1.5;
+
+/** Live samples further apart than this were interrupted by a lost link, a download or a lost fix. */
+export const MAX_LIVE_GAP_MS = 1200;

@@ -1,0 +1,112 @@
+import { bisector, extent, max } from "d3-array";
+import { RUN_MODES } from "../../constants/runs";
+import { MARKS, STORED_MARGIN_MS } from "../../constants/timing";
+import { KMH_PER_MPS } from "../../utils/units";
+import { findMovements, selectTimedMovement } from "./movements";
+import { gradeQuality } from "./quality";
+import { buildLogTrace, buildPassTrace, hasReachedFinish, interpolatePoint } from "./trace";
+import {
+  convertIntervalToRateHz,
+  measureSampleIntervalMs,
+  selectValidSamples,
+} from "./validSamples";
+
+const MIN_SAMPLE_COUNT = 20;
+
+const timeBisector = bisector((sample) => sample.tMs);
+
+const measureSplits = (trace) =>
+  MARKS.map(({ distanceFt, distanceM }) => {
+    const point = interpolatePoint(trace, "distanceM", distanceM);
+    return {
+      distanceFt,
+      elapsedMs: Math.round(point.elapsedMs),
+      speedKmh: point.speedMs * KMH_PER_MPS,
+    };
+  });
+
+const measureStats = (trace) => {
+  const [minAltitudeM, maxAltitudeM] = extent(trace, (point) => point.altM);
+  return {
+    maxSpeedKmh: (max(trace, (point) => point.speedMs) ?? 0) * KMH_PER_MPS,
+    peakAccelG: Math.max(max(trace, (point) => point.accelG) ?? 0, 0),
+    elevationChangeM: minAltitudeM === undefined ? null : maxAltitudeM - minAltitudeM,
+    distanceM: trace.at(-1)?.distanceM ?? 0,
+  };
+};
+
+// A segment is the part of a recording that a run consists of: its trace, the samples that are
+// graded (timedSamples), the samples that are stored, and what makes it incomplete.
+
+const selectSpeedRunSegment = (samples, movement) => ({
+  trace: buildLogTrace(samples),
+  timedSamples: samples,
+  storedSamples: samples,
+  incompleteReasons: movement ? [] : ["noLaunch"],
+});
+
+const selectPassSegment = (samples, movement, launchAt) => {
+  if (!movement)
+    return { trace: [], timedSamples: [], storedSamples: [], incompleteReasons: ["noLaunch"] };
+
+  const trace = buildPassTrace(samples, movement);
+  const endAt = trace.at(-1).tMs;
+  return {
+    trace,
+    timedSamples: samples.slice(
+      Math.max(movement.launchIndex - 1, 0),
+      timeBisector.left(samples, endAt) + 1,
+    ),
+    storedSamples: samples.slice(
+      // The sample before launch fixes the time origin, so it is kept even across a long gap.
+      Math.min(
+        timeBisector.left(samples, launchAt - STORED_MARGIN_MS),
+        Math.max(movement.launchIndex - 1, 0),
+      ),
+      timeBisector.left(samples, endAt + STORED_MARGIN_MS) + 1,
+    ),
+    incompleteReasons: [
+      movement.launchIndex === 0 && "launchNotRecorded",
+      !hasReachedFinish(trace) && "finishNotReached",
+    ].filter(Boolean),
+  };
+};
+
+/**
+ * Times one run from its whole recording. Every timestamp is UTC ms on the logger's clock.
+ * In the result, `samples` is the part of the recording to store and `hasPass` tells whether any
+ * movement qualified as a pass.
+ */
+export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }) => {
+  const { hasTree, hasSplits } = RUN_MODES[mode];
+  const validSamples = selectValidSamples(samples);
+
+  const isStaged = hasTree && treeStartAt !== null;
+  const movements = findMovements(validSamples).filter(
+    ({ launchAt }) => !isStaged || launchAt >= treeStartAt,
+  );
+  const movement = selectTimedMovement(movements);
+  // Once the car is staged, even a creep that stops again counts as leaving the line.
+  const launchAt = (isStaged ? movements[0] : movement)?.launchAt ?? null;
+  const reactionMs =
+    hasTree && greenAt !== null && launchAt !== null ? launchAt - Math.round(greenAt) : null;
+
+  const { trace, timedSamples, storedSamples, incompleteReasons } = hasSplits
+    ? selectPassSegment(validSamples, movement, launchAt)
+    : selectSpeedRunSegment(validSamples, movement);
+  if (validSamples.length < MIN_SAMPLE_COUNT) incompleteReasons.push("tooFewSamples");
+
+  const intervalMs = measureSampleIntervalMs(validSamples);
+  return {
+    launchAt,
+    reactionMs,
+    redLight: reactionMs !== null && reactionMs < 0,
+    ...gradeQuality({ timedSamples, intervalMs, incompleteReasons }),
+    sampleRateHz: convertIntervalToRateHz(intervalMs),
+    splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
+    stats: measureStats(trace),
+    timingStartAt: trace[0]?.tMs ?? null,
+    hasPass: movement?.isPass ?? false,
+    samples: storedSamples,
+  };
+};

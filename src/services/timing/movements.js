@@ -1,0 +1,77 @@
+import { greatest } from "d3-array";
+import {
+  LAUNCH_SPEED_MPS,
+  MAX_LIVE_GAP_MS,
+  PASS_DISTANCE_M,
+  PASS_SPEED_MPS,
+  SUSTAINED_SAMPLE_COUNT,
+} from "../../constants/timing";
+import { computeIntervalDistanceM } from "./distance";
+
+export const isMoving = (sample) => sample.speedMs >= LAUNCH_SPEED_MPS;
+
+const isAtRest = (sample) => !isMoving(sample);
+
+/** Returns the first index from which predicate holds for SUSTAINED_SAMPLE_COUNT samples, or -1. */
+const findSustainedIndex = (samples, startIndex, predicate) => {
+  let matchCount = 0;
+  for (let index = startIndex; index < samples.length; index += 1) {
+    matchCount = predicate(samples[index]) ? matchCount + 1 : 0;
+    if (matchCount === SUSTAINED_SAMPLE_COUNT) return index - matchCount + 1;
+  }
+  return -1;
+};
+
+const measureMovement = (samples, launchIndex) => {
+  const restIndex = findSustainedIndex(samples, launchIndex, isAtRest);
+  const hasEnded = restIndex !== -1;
+  const endIndex = hasEnded ? restIndex : samples.length - 1;
+
+  let distanceM = 0;
+  let maxSpeedMps = samples[launchIndex].speedMs;
+  for (let index = launchIndex + 1; index <= endIndex; index += 1) {
+    distanceM += computeIntervalDistanceM(samples[index - 1], samples[index]);
+    maxSpeedMps = Math.max(maxSpeedMps, samples[index].speedMs);
+  }
+
+  return {
+    launchIndex,
+    endIndex,
+    launchAt: samples[launchIndex].tMs,
+    endAt: samples[endIndex].tMs,
+    hasEnded,
+    maxSpeedMps,
+    isPass: maxSpeedMps > PASS_SPEED_MPS && distanceM > PASS_DISTANCE_M,
+  };
+};
+
+/** Splits valid samples into movements: carries, burnouts, passes and drives back. */
+export const findMovements = (samples) => {
+  const movements = [];
+  let launchIndex = findSustainedIndex(samples, 0, isMoving);
+  while (launchIndex !== -1) {
+    const movement = measureMovement(samples, launchIndex);
+    movements.push(movement);
+    launchIndex = findSustainedIndex(samples, movement.endIndex + 1, isMoving);
+  }
+  return movements;
+};
+
+/** Returns the first pass, else the fastest movement, else undefined. */
+export const selectTimedMovement = (movements) =>
+  movements.find((movement) => movement.isPass) ??
+  greatest(movements, (movement) => movement.maxSpeedMps);
+
+/** Returns for how long the car has been seen at rest, without interruption, at the last sample. */
+export const measureRestDurationMs = (samples) => {
+  let index = samples.length - 1;
+  if (index < 0 || isMoving(samples[index])) return 0;
+  while (
+    index > 0 &&
+    isAtRest(samples[index - 1]) &&
+    samples[index].tMs - samples[index - 1].tMs <= MAX_LIVE_GAP_MS
+  ) {
+    index -= 1;
+  }
+  return samples.at(-1).tMs - samples[index].tMs;
+};

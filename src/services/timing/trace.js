@@ -1,0 +1,85 @@
+import { bisector } from "d3-array";
+import { RUN_MODES } from "../../constants/runs";
+import { FINISH_MARK, LAUNCH_SPEED_MPS } from "../../constants/timing";
+import { computeFraction, interpolateLinear } from "../../utils/interpolation";
+import { computeSmoothedAccelerationG } from "./acceleration";
+import { computeIntervalDistanceM } from "./distance";
+import { findMovements, selectTimedMovement } from "./movements";
+
+// A trace is an array of points: { tMs, elapsedMs, distanceM, speedMs, accelG, altM, lat, lon }.
+
+const INTERPOLATED_KEYS = [
+  "tMs",
+  "elapsedMs",
+  "distanceM",
+  "speedMs",
+  "accelG",
+  "altM",
+  "lat",
+  "lon",
+];
+
+const createPoint = (samples, index) => {
+  const { tMs, speedMs, altM = null, lat = null, lon = null } = samples[index];
+  const accelG = computeSmoothedAccelerationG(samples, index);
+  return { tMs, elapsedMs: 0, distanceM: 0, speedMs, accelG, altM, lat, lon };
+};
+
+const interpolateBetween = (start, end, key, value) => {
+  const fraction = computeFraction(start[key], end[key], value);
+  const entries = INTERPOLATED_KEYS.map((name) => [
+    name,
+    start[name] === null || end[name] === null
+      ? null
+      : interpolateLinear(start[name], end[name], fraction),
+  ]);
+  return { ...Object.fromEntries(entries), [key]: value };
+};
+
+const appendPoint = (trace, point) => {
+  const previousPoint = trace.at(-1) ?? point;
+  point.elapsedMs = point.tMs - (trace[0] ?? point).tMs;
+  point.distanceM = previousPoint.distanceM + computeIntervalDistanceM(previousPoint, point);
+  trace.push(point);
+};
+
+/** Returns the point where key ("distanceM" or "elapsedMs") equals value, or null past the end. */
+export const interpolatePoint = (trace, key, value) => {
+  const index = bisector((point) => point[key]).left(trace, value);
+  if (index === trace.length) return null;
+  return index === 0 ? trace[0] : interpolateBetween(trace[index - 1], trace[index], key, value);
+};
+
+/** Traces a movement from where speed crosses LAUNCH_SPEED_MPS to the finish mark or its own end. */
+export const buildPassTrace = (samples, { launchIndex, endIndex }) => {
+  const trace = [];
+  if (launchIndex > 0) {
+    const restPoint = createPoint(samples, launchIndex - 1);
+    const launchPoint = createPoint(samples, launchIndex);
+    trace.push(interpolateBetween(restPoint, launchPoint, "speedMs", LAUNCH_SPEED_MPS));
+  }
+  for (let index = launchIndex; index <= endIndex; index += 1) {
+    appendPoint(trace, createPoint(samples, index));
+    if (trace.at(-1).distanceM >= FINISH_MARK.distanceM) {
+      return [...trace.slice(0, -1), interpolatePoint(trace, "distanceM", FINISH_MARK.distanceM)];
+    }
+  }
+  return trace;
+};
+
+/** Traces every sample, with time and distance counted from the first. */
+export const buildLogTrace = (samples) => {
+  const trace = [];
+  samples.forEach((_, index) => appendPoint(trace, createPoint(samples, index)));
+  return trace;
+};
+
+/** Traces a run from its stored samples. The trace is empty when a drag run has no movement. */
+export const buildRunTrace = (mode, storedSamples) => {
+  if (!RUN_MODES[mode].hasSplits) return buildLogTrace(storedSamples);
+  const movement = selectTimedMovement(findMovements(storedSamples));
+  return movement ? buildPassTrace(storedSamples, movement) : [];
+};
+
+export const hasReachedFinish = (trace) =>
+  trace.length > 0 && trace.at(-1).distanceM >= FINISH_MARK.distanceM;

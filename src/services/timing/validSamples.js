@@ -1,0 +1,50 @@
+import { median, pairs } from "d3-array";
+import { computeAccelerationG } from "./acceleration";
+
+/** A real RC launch reaches 9 G between two samples. */
+const SPIKE_THRESHOLD_G = 15;
+
+const isUsable = (sample) =>
+  sample.hasFix !== false &&
+  Number.isFinite(sample.tMs) &&
+  Number.isFinite(sample.speedMs) &&
+  sample.speedMs >= 0;
+
+/** At either end of a log only one neighbour exists, so one impossible rise is enough. */
+const isSpeedSpike = (previousSample, sample, nextSample) => {
+  const inboundG = previousSample ? computeAccelerationG(previousSample, sample) : 0;
+  const outboundG = nextSample ? computeAccelerationG(sample, nextSample) : 0;
+  if (!previousSample) return outboundG < -SPIKE_THRESHOLD_G;
+  if (!nextSample) return inboundG > SPIKE_THRESHOLD_G;
+  return (
+    Math.abs(inboundG) > SPIKE_THRESHOLD_G &&
+    Math.abs(outboundG) > SPIKE_THRESHOLD_G &&
+    Math.sign(inboundG) !== Math.sign(outboundG)
+  );
+};
+
+/** Returns the samples in time order, less those without a fix, duplicates and speed spikes. */
+export const selectValidSamples = (samples) => {
+  const uniqueSamples = samples
+    .filter(isUsable)
+    .sort((first, second) => first.tMs - second.tMs)
+    .filter(
+      (sample, index, sortedSamples) => index === 0 || sample.tMs !== sortedSamples[index - 1].tMs,
+    );
+
+  const validSamples = [];
+  uniqueSamples.forEach((sample, index) => {
+    if (!isSpeedSpike(validSamples.at(-1), sample, uniqueSamples[index + 1]))
+      validSamples.push(sample);
+  });
+  return validSamples;
+};
+
+export const listIntervalsMs = (samples) =>
+  pairs(samples, (first, second) => second.tMs - first.tMs);
+
+/** Returns the median interval, or null for fewer than two samples. */
+export const measureSampleIntervalMs = (samples) => median(listIntervalsMs(samples)) ?? null;
+
+export const convertIntervalToRateHz = (intervalMs) =>
+  intervalMs ? Math.round(1000 / intervalMs) : 0;

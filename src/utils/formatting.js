@@ -1,0 +1,50 @@
+import { differenceInMinutes, format, isSameDay, isSameYear, subDays } from "date-fns";
+
+export const MISSING_VALUE = "—";
+const MINUS_SIGN = "−";
+
+/** Formats 2104 as "2.104", -120 as "−0.120" and null as MISSING_VALUE. */
+export const formatSeconds = (durationMs) => {
+  if (durationMs == null) return MISSING_VALUE;
+  const roundedMs = Math.round(durationMs);
+  return (roundedMs < 0 ? MINUS_SIGN : "") + (Math.abs(roundedMs) / 1000).toFixed(3);
+};
+
+export const formatSignedSeconds = (durationMs) =>
+  (Math.round(durationMs) > 0 ? "+" : "") + formatSeconds(durationMs);
+
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+
+export const formatPassCount = (count) => formatCount(count, "pass", "passes");
+
+/** Joins the non-empty parts with a middle dot. */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
+
+export const formatDriverName = ({ name, racingNumber }) =>
+  racingNumber ? `${name} #${racingNumber}` : name;
+
+export const formatTimeOfDay = (epochMs) => format(epochMs, "p");
+
+export const formatDate = (epochMs, nowMs) =>
+  format(epochMs, isSameYear(epochMs, nowMs) ? "MMM d" : "MMM d, yyyy");
+
+export const formatDateTime = (epochMs, nowMs) =>
+  `${formatDate(epochMs, nowMs)}, ${formatTimeOfDay(epochMs)}`;
+
+/** Returns "Today", "Yesterday" or a date with its weekday. */
+export const formatDay = (epochMs, nowMs) => {
+  if (isSameDay(epochMs, nowMs)) return "Today";
+  if (isSameDay(epochMs, subDays(nowMs, 1))) return "Yesterday";
+  return `${format(epochMs, "EEE")}, ${formatDate(epochMs, nowMs)}`;
+};
+
+/** Returns "just now", "4 min ago" or "3 h ago", and the date after a day. */
+export const formatAge = (epochMs, nowMs) => {
+  const minuteCount = differenceInMinutes(nowMs, epochMs);
+  if (minuteCount < 1) return "just now";
+  if (minuteCount < 60) return `${minuteCount} min ago`;
+  return minuteCount < 24 * 60
+    ? `${Math.floor(minuteCount / 60)} h ago`
+    : formatDate(epochMs, nowMs);
+};

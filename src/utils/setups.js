@@ -1,0 +1,35 @@
+import { MISSING_VALUE } from "./formatting";
+
+/** The fields of a setup snapshot, in display order. */
+export const SETUP_FIELDS = [
+  { key: "pinion", label: "Pinion" },
+  { key: "spur", label: "Spur" },
+  { key: "tire", label: "Tires" },
+  { key: "battery", label: "Battery" },
+  { key: "motor", label: "Motor" },
+  { key: "weightGrams", label: "Weight" },
+  { key: "notes", label: "Notes" },
+];
+
+export const formatSetupValue = (setup, key) => {
+  const value = setup[key];
+  if (value == null) return MISSING_VALUE;
+  return key === "weightGrams" ? `${value.toLocaleString("en-US")} g` : String(value);
+};
+
+/** Returns { key, label, previousText, currentText } for each field that differs. */
+export const listSetupChanges = (previousSetup, currentSetup) =>
+  SETUP_FIELDS.filter(
+    ({ key }) => (previousSetup[key] ?? null) !== (currentSetup[key] ?? null),
+  ).map((field) => ({
+    ...field,
+    previousText: formatSetupValue(previousSetup, field.key),
+    currentText: formatSetupValue(currentSetup, field.key),
+  }));
+
+/** Returns "23/84", or null when either gear is unknown. */
+export const formatGearing = ({ pinion, spur }) => (pinion && spur ? `${pinion}/${spur}` : null);
+
+/** Returns spur ÷ pinion as "3.65", or null when either gear is unknown. */
+export const formatGearRatio = ({ pinion, spur }) =>
+  pinion && spur ? (spur / pinion).toFixed(2) : null;

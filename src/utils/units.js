@@ -1,0 +1,31 @@
+export const KMH_PER_MPS = 3.6;
+export const KMH_PER_MPH = 1.609344;
+export const METRES_PER_FOOT = 0.3048;
+
+const createUnitSystem = ({ speedLabel, kmhPerUnit, lengthLabel, metresPerUnit }) => {
+  const convertSpeed = (speedKmh) => speedKmh / kmhPerUnit;
+  const convertLength = (lengthM) => lengthM / metresPerUnit;
+  return {
+    speedLabel,
+    lengthLabel,
+    convertSpeed,
+    convertLength,
+    formatSpeed: (speedKmh, decimalCount = 1) => convertSpeed(speedKmh).toFixed(decimalCount),
+    formatLength: (lengthM) => Math.round(convertLength(lengthM)).toLocaleString("en-US"),
+  };
+};
+
+export const UNIT_SYSTEMS = {
+  imperial: createUnitSystem({
+    speedLabel: "mph",
+    kmhPerUnit: KMH_PER_MPH,
+    lengthLabel: "ft",
+    metresPerUnit: METRES_PER_FOOT,
+  }),
+  metric: createUnitSystem({
+    speedLabel: "km/h",
+    kmhPerUnit: 1,
+    lengthLabel: "m",
+    metresPerUnit: 1,
+  }),
+};
