@@ -1,0 +1,34 @@
+import { RUN_MODES } from "../../constants/runs";
+import { selectFirstRecord } from "./records";
+import { RUNS } from "./tables";
+
+// These conditions repeat those of the partial indexes bestPasses and bestSpeedRuns.
+export const IS_GOOD_PASS = "status = 'saved' AND quality = 'good' AND mode <> 'speedRun'";
+export const IS_GOOD_SPEED_RUN = "status = 'saved' AND quality = 'good' AND mode = 'speedRun'";
+
+const PASS_RANKING = { index: "bestPasses", condition: IS_GOOD_PASS, order: "finishElapsedMs" };
+const SPEED_RUN_RANKING = {
+  index: "bestSpeedRuns",
+  condition: IS_GOOD_SPEED_RUN,
+  order: "resultSpeedKmh DESC",
+};
+
+/**
+ * Returns the vehicle's best good run, or null: the lowest ET over all drag modes, or the highest
+ * speed for mode "speedRun". The earlier run wins a tie.
+ */
+export const getBestRun = (
+  reader,
+  { vehicleId, mode, startedBefore = Number.MAX_SAFE_INTEGER },
+) => {
+  const { index, condition, order } = RUN_MODES[mode].hasSplits ? PASS_RANKING : SPEED_RUN_RANKING;
+  return selectFirstRecord(
+    reader,
+    RUNS,
+    `INDEXED BY ${index} WHERE ${condition} AND vehicleId = ? AND startedAt < ? ORDER BY ${order}, startedAt`,
+    [vehicleId, startedBefore],
+  );
+};
+
+export const isPersonalBest = async (reader, { id, vehicleId, mode }) =>
+  (await getBestRun(reader, { vehicleId, mode }))?.id === id;

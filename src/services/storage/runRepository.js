@@ -1,0 +1,107 @@
+import { RUN_MODES } from "../../constants/runs";
+import { createRecord, getRecord, insertRecords, updateRecord } from "./records";
+import {
+  DRIVERS,
+  H2H_SESSIONS,
+  RUN_STATS,
+  RUNS,
+  SAMPLE_FIELDS,
+  SAMPLES,
+  SETUP_SNAPSHOTS,
+  SPLITS,
+  VEHICLES,
+} from "./tables";
+
+/** SQL condition for the runs that a racer sees; the others are still being recorded. */
+export const IS_FINISHED_RUN = "runs.status IN ('saved', 'failed')";
+
+export const listSplits = (reader, runId) =>
+  reader.getAll(
+    "SELECT distanceFt, elapsedMs, speedKmh FROM splits WHERE runId = ? ORDER BY distanceFt",
+    [runId],
+  );
+
+export const getRunStats = (reader, runId) =>
+  reader.getFirst(
+    "SELECT maxSpeedKmh, peakAccelG, elevationChangeM, distanceM FROM runStats WHERE runId = ?",
+    [runId],
+  );
+
+export const listSamples = (reader, runId) =>
+  reader.getAll(`SELECT ${SAMPLE_FIELDS.join(", ")} FROM samples WHERE runId = ? ORDER BY tMs`, [
+    runId,
+  ]);
+
+/** Returns the run with its driver, vehicle, setup, session, splits and stats (no samples), or null. */
+export const getRunDetails = async (reader, runId) => {
+  const run = await getRecord(reader, RUNS, runId);
+  if (run === null) return null;
+  const [driver, vehicle, setup, session, splits, stats] = await Promise.all([
+    getRecord(reader, DRIVERS, run.driverId),
+    getRecord(reader, VEHICLES, run.vehicleId),
+    getRecord(reader, SETUP_SNAPSHOTS, run.setupSnapshotId),
+    getRecord(reader, H2H_SESSIONS, run.h2hSessionId),
+    listSplits(reader, runId),
+    getRunStats(reader, runId),
+  ]);
+  return { ...run, driver, vehicle, setup, session, splits, stats };
+};
+
+export const insertRunRecords = (transaction, table, runId, records) =>
+  insertRecords(
+    transaction,
+    table,
+    records.map((record) => ({ ...record, runId })),
+  );
+
+/** Replaces the run's splits, stats and samples. `stats` may be null. */
+export const replaceRunData = async (transaction, runId, { splits, stats, samples }) => {
+  const recordsByTable = [
+    [SPLITS, splits],
+    [RUN_STATS, stats ? [stats] : []],
+    [SAMPLES, samples],
+  ];
+  for (const [table, records] of recordsByTable) {
+    await transaction.run(`DELETE FROM ${table.name} WHERE runId = ?`, [runId]);
+    await insertRunRecords(transaction, table, runId, records);
+  }
+};
+
+/** Returns the values of the run's two indexed result columns. */
+export const deriveResultColumns = (mode, { splits, stats }) => ({
+  finishElapsedMs: splits.at(-1)?.elapsedMs ?? null,
+  resultSpeedKmh:
+    (RUN_MODES[mode].hasSplits ? splits.at(-1)?.speedKmh : stats?.maxSpeedKmh) ?? null,
+});
+
+/** Stores an analyzeRun result on an existing run. With a failureReason the run is `failed`. */
+export const saveRunAnalysis = async (transaction, run, analysis, failureReason = null) => {
+  await updateRecord(transaction, RUNS, run.id, {
+    ...analysis,
+    ...deriveResultColumns(run.mode, analysis),
+    status: failureReason ? "failed" : "saved",
+    failureReason,
+  });
+  await replaceRunData(transaction, run.id, analysis);
+};
+
+/** Creates a saved run from its column values and an analyzeRun result, and returns its id. */
+export const createAnalyzedRun = async (transaction, fields, analysis) => {
+  const run = await createRecord(transaction, RUNS, { ...fields, status: "processing" });
+  await saveRunAnalysis(transaction, run, analysis);
+  return run.id;
+};
+
+export const updateRunNotes = (transaction, { runId, notes }) =>
+  updateRecord(transaction, RUNS, runId, { notes });
+
+/** Deletes the runs with their data, and each finished Head-to-Head session left without a run. */
+export const deleteRuns = async (transaction, runIds) => {
+  await transaction.run("DELETE FROM runs WHERE id IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(runIds),
+  ]);
+  await transaction.run(
+    `DELETE FROM h2hSessions WHERE state IN ('complete', 'aborted')
+     AND NOT EXISTS (SELECT 1 FROM runs WHERE h2hSessionId = h2hSessions.id)`,
+  );
+};

@@ -1,0 +1,116 @@
+const defineTable = (name, { plainColumns, booleanColumns = [], jsonColumns = [] }) => ({
+  name,
+  columns: [...plainColumns, ...booleanColumns, ...jsonColumns],
+  booleanColumns,
+  jsonColumns,
+});
+
+export const DRIVERS = defineTable("drivers", {
+  plainColumns: ["id", "name", "racingNumber", "createdAt", "updatedAt", "deletedAt"],
+  booleanColumns: ["isActive"],
+});
+
+export const VEHICLES = defineTable("vehicles", {
+  plainColumns: [
+    "id",
+    "name",
+    "class",
+    "weightGrams",
+    "notes",
+    "createdAt",
+    "updatedAt",
+    "deletedAt",
+  ],
+});
+
+export const SETUP_SNAPSHOTS = defineTable("setupSnapshots", {
+  plainColumns: [
+    "id",
+    "vehicleId",
+    "pinion",
+    "spur",
+    "tire",
+    "battery",
+    "motor",
+    "weightGrams",
+    "notes",
+    "createdAt",
+    "updatedAt",
+  ],
+});
+
+export const LOGGERS = defineTable("loggers", {
+  plainColumns: ["id", "name", "firmware", "lastCalibratedAt", "updatedAt"],
+  booleanColumns: ["airborneConfirmed", "speed3dOffConfirmed", "recordingConfirmed"],
+});
+
+export const H2H_SESSIONS = defineTable("h2hSessions", {
+  plainColumns: [
+    "id",
+    "hostDeviceId",
+    "peerDeviceId",
+    "laneHost",
+    "state",
+    "createdAt",
+    "updatedAt",
+  ],
+  booleanColumns: ["isHost", "localSaved", "peerSaved"],
+  jsonColumns: ["opponent", "localRunSummary", "peerRunSummary"],
+});
+
+export const RUNS = defineTable("runs", {
+  plainColumns: [
+    "id",
+    "mode",
+    "driverId",
+    "vehicleId",
+    "setupSnapshotId",
+    "h2hSessionId",
+    "loggerId",
+    "status",
+    "failureReason",
+    "startedAt",
+    "armedAt",
+    "treeType",
+    "treeStartAt",
+    "greenAt",
+    "launchAt",
+    "timingStartAt",
+    "reactionMs",
+    "quality",
+    "sampleRateHz",
+    "notes",
+    "importKey",
+    "finishElapsedMs",
+    "resultSpeedKmh",
+    "updatedAt",
+  ],
+  booleanColumns: ["redLight"],
+  jsonColumns: ["qualityReasons"],
+});
+
+export const SPLITS = defineTable("splits", {
+  plainColumns: ["runId", "distanceFt", "elapsedMs", "speedKmh"],
+});
+
+export const RUN_STATS = defineTable("runStats", {
+  plainColumns: ["runId", "maxSpeedKmh", "peakAccelG", "elevationChangeM", "distanceM"],
+});
+
+export const SAMPLE_FIELDS = [
+  "tMs",
+  "lat",
+  "lon",
+  "altM",
+  "speedMs",
+  "hAccM",
+  "sats",
+  "accelXG",
+  "accelYG",
+  "accelZG",
+  "rotationXDps",
+  "rotationYDps",
+  "rotationZDps",
+];
+
+export const SAMPLES = defineTable("samples", { plainColumns: ["runId", ...SAMPLE_FIELDS] });

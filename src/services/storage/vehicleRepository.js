@@ -1,0 +1,62 @@
+import { listSetupChanges, SETUP_FIELDS } from "../../utils/setups";
+import { createRecord, getRecord, selectFirstRecord, selectRecords, updateRecord } from "./records";
+import { SETUP_SNAPSHOTS, VEHICLES } from "./tables";
+
+export const getCurrentSetup = (reader, vehicleId) =>
+  selectFirstRecord(reader, SETUP_SNAPSHOTS, "WHERE vehicleId = ? ORDER BY createdAt DESC", [
+    vehicleId,
+  ]);
+
+const attachSetup = async (reader, vehicle) => ({
+  ...vehicle,
+  setup: await getCurrentSetup(reader, vehicle.id),
+});
+
+/** Returns the vehicle with its current snapshot as `setup`, or null. */
+export const getVehicle = async (reader, vehicleId) => {
+  const vehicle = await getRecord(reader, VEHICLES, vehicleId);
+  return vehicle && attachSetup(reader, vehicle);
+};
+
+export const listVehicles = async (reader) => {
+  const vehicles = await selectRecords(
+    reader,
+    VEHICLES,
+    "WHERE deletedAt IS NULL ORDER BY createdAt, rowid",
+  );
+  return Promise.all(vehicles.map((vehicle) => attachSetup(reader, vehicle)));
+};
+
+const createSnapshotIfChanged = async (transaction, vehicleId, values) => {
+  const currentSetup = await getCurrentSetup(transaction, vehicleId);
+  const mergedValues = { ...currentSetup, ...values };
+  if (currentSetup && listSetupChanges(currentSetup, mergedValues).length === 0) return;
+
+  await createRecord(transaction, SETUP_SNAPSHOTS, {
+    ...Object.fromEntries(SETUP_FIELDS.map(({ key }) => [key, mergedValues[key]])),
+    vehicleId,
+    // createdAt orders the snapshots, so it must increase even after the clock was set back.
+    createdAt: Math.max(transaction.timestamp, (currentSetup?.createdAt ?? 0) + 1),
+  });
+};
+
+const selectVehicleFields = (values) => ({
+  name: values.name,
+  class: values.class,
+  weightGrams: values.weightGrams,
+  notes: values.notes,
+});
+
+/** `values` holds name, class and the SETUP_FIELDS keys. Returns the vehicle with its first setup. */
+export const createVehicle = async (transaction, values) => {
+  const { id } = await createRecord(transaction, VEHICLES, selectVehicleFields(values));
+  await createSnapshotIfChanged(transaction, id, values);
+  return getVehicle(transaction, id);
+};
+
+/** Omitted values keep their current value. A changed setup creates a snapshot. */
+export const updateVehicle = async (transaction, { id, ...values }) => {
+  await updateRecord(transaction, VEHICLES, id, selectVehicleFields(values));
+  await createSnapshotIfChanged(transaction, id, values);
+  return getVehicle(transaction, id);
+};

@@ -1,0 +1,43 @@
+import initSqlJs from "sql.js";
+
+/** The part of expo-sqlite's SQLiteDatabase that the app uses, on SQLite compiled to WebAssembly. */
+export const openSqlJsConnection = async (fileBytes) => {
+  const { Database } = await initSqlJs();
+  const database = new Database(fileBytes);
+
+  const getAllAsync = async (sql, parameters) => {
+    const statement = database.prepare(sql);
+    try {
+      statement.bind(parameters);
+      const rows = [];
+      while (statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    } finally {
+      statement.free();
+    }
+  };
+
+  const withTransactionAsync = async (task) => {
+    try {
+      database.exec("BEGIN");
+      await task();
+      database.exec("COMMIT");
+    } catch (error) {
+      database.exec("ROLLBACK");
+      throw error;
+    }
+  };
+
+  return {
+    getAllAsync,
+    getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
+    runAsync: async (sql, parameters) => ({
+      changes: database.run(sql, parameters).getRowsModified(),
+    }),
+    execAsync: async (sql) => {
+      database.exec(sql);
+    },
+    withTransactionAsync,
+    exportFile: () => database.export(),
+  };
+};
