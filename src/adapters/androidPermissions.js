@@ -1,0 +1,9 @@
+import { PermissionsAndroid } from "react-native";
+
+/** Prompts for the named PermissionsAndroid.PERMISSIONS and resolves to whether all are granted. */
+export const requestAndroidPermissions = async (permissionNames) => {
+  const results = await PermissionsAndroid.requestMultiple(
+    permissionNames.map((name) => PermissionsAndroid.PERMISSIONS[name]),
+  );
+  return Object.values(results).every((result) => result === PermissionsAndroid.RESULTS.GRANTED);
+};

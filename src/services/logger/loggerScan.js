@@ -1,0 +1,50 @@
+const UPDATE_INTERVAL_MS = 700;
+const EXPIRY_MS = 6000;
+const NOTHING_FOUND_DELAY_MS = 8000;
+
+/**
+ * Scans until the returned function is called. onUpdate receives { loggers, isNothingFound } at a
+ * fixed interval, because advertisements arrive many times a second, or once { errorCode }.
+ */
+export const startLoggerScan = ({ loggerLink, clock }, onUpdate) => {
+  const loggersById = new Map();
+  let isStopped = false;
+  let stopRadio = null;
+  let cancelUpdate = null;
+
+  const stopScan = () => {
+    if (isStopped) return;
+    isStopped = true;
+    stopRadio?.();
+    cancelUpdate?.();
+  };
+
+  const handleError = (error) => {
+    if (!isStopped) onUpdate({ errorCode: error.code ?? "scanFailed" });
+    stopScan();
+  };
+
+  const publishLoggers = (startedAtMs) => {
+    const nowMs = clock.getMonotonicMs();
+    const loggers = [...loggersById.values()].filter(
+      ({ seenAtMs }) => nowMs - seenAtMs < EXPIRY_MS,
+    );
+    onUpdate({
+      loggers,
+      isNothingFound: loggers.length === 0 && nowMs - startedAtMs >= NOTHING_FOUND_DELAY_MS,
+    });
+    cancelUpdate = clock.scheduleTimeout(() => publishLoggers(startedAtMs), UPDATE_INTERVAL_MS);
+  };
+
+  const startRadio = () => {
+    if (isStopped) return;
+    stopRadio = loggerLink.startScan(
+      (logger) => loggersById.set(logger.id, { ...logger, seenAtMs: clock.getMonotonicMs() }),
+      handleError,
+    );
+    publishLoggers(clock.getMonotonicMs());
+  };
+
+  loggerLink.requestAccess().then(startRadio, handleError);
+  return stopScan;
+};

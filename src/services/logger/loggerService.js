@@ -1,0 +1,118 @@
+import { selectPreferences, updatePreferences } from "../../store/preferencesSlice";
+import { createTaskQueue } from "../../utils/async";
+import { createObservable } from "../../utils/observable";
+import { saveLogger } from "../storage/loggerRepository";
+import { createLiveFeed } from "./liveFeed";
+import { createSecurityCodes } from "./securityCodes";
+import { CHECKLIST_ITEMS } from "./setupChecklist";
+
+const RECONNECT_DELAY_MS = 1000;
+
+/** `logger` is null while disconnected. `gnssConfig` is also null when the firmware cannot report it. */
+const DISCONNECTED_STATE = { logger: null, isLocked: false, gnssConfig: null, memoryStatus: null };
+
+/** Owns the connection: stays connected to the remembered logger and exposes its settings. */
+export const createLoggerService = ({
+  loggerLink,
+  database,
+  store,
+  secureStorage,
+  crashReporter,
+  clock,
+}) => {
+  const state = createObservable(DISCONNECTED_STATE);
+  const liveFeed = createLiveFeed(clock);
+  const securityCodes = createSecurityCodes({ loggerLink, secureStorage });
+  const enqueueConnection = createTaskQueue();
+  let cancelReconnect = null;
+
+  const saveLoggerFields = (fields) =>
+    database.write((transaction) => saveLogger(transaction, fields));
+
+  const readSettings = async () => ({
+    gnssConfig: await loggerLink.readGnssConfig(),
+    memoryStatus: await loggerLink.readRecordingStatus(),
+  });
+
+  const openLogger = async (loggerId) => {
+    const details = await loggerLink.connect(loggerId);
+    try {
+      const logger = { ...details, ...(await saveLoggerFields(details)) };
+      if ((await loggerLink.readRecordingStatus()).isLocked)
+        await securityCodes.unlockWithStoredCode(logger);
+      const settings = await readSettings();
+      store.dispatch(updatePreferences({ rememberedLoggerId: loggerId }));
+      state.updateState({ logger, isLocked: settings.memoryStatus.isLocked, ...settings });
+    } catch (error) {
+      await loggerLink.disconnect();
+      throw error;
+    }
+  };
+
+  /** A failed attempt ends in onDisconnect, which schedules the next one. */
+  const reconnectLogger = () =>
+    enqueueConnection(async () => {
+      const { rememberedLoggerId } = selectPreferences(store.getState());
+      if (rememberedLoggerId === null || state.getState().logger !== null) return;
+      // Failure is the normal result while the car is out of range or switched off.
+      await openLogger(rememberedLoggerId).catch(() => {});
+    });
+
+  const connectLogger = async (loggerId) => {
+    // Aborts a reconnection attempt, which would otherwise hold the queue until its timeout.
+    await loggerLink.disconnect();
+    try {
+      await enqueueConnection(() => openLogger(loggerId));
+    } catch (error) {
+      crashReporter.recordFailure("connection", error);
+      throw error;
+    }
+  };
+
+  const forgetLogger = () => {
+    store.dispatch(updatePreferences({ rememberedLoggerId: null }));
+    return loggerLink.disconnect();
+  };
+
+  const unlockMemory = async (securityCode) => {
+    await securityCodes.unlockWithCode(state.getState().logger, securityCode);
+    state.updateState({ isLocked: false });
+  };
+
+  /** Ticks checklist items, after writing their settings where the firmware accepts them. */
+  const confirmChecklistItems = async (itemKeys) => {
+    const { logger, gnssConfig } = state.getState();
+    if (gnssConfig) {
+      const changes = itemKeys.map((itemKey) => CHECKLIST_ITEMS[itemKey].gnssChanges);
+      await loggerLink.writeGnssConfig(Object.assign({}, gnssConfig, ...changes));
+    }
+    // The recording configuration also holds the sample rate; writing it disabled starts nothing.
+    const { isRecording, storedCount, capacity } = await loggerLink.readRecordingStatus();
+    if (!isRecording && storedCount < capacity) await loggerLink.stopRecording();
+
+    const ticks = Object.fromEntries(itemKeys.map((itemKey) => [itemKey, true]));
+    const record = await saveLoggerFields({ id: logger.id, ...ticks });
+    state.updateState({ ...(await readSettings()), logger: { ...logger, ...record } });
+  };
+
+  loggerLink.onSample(liveFeed.addSample);
+  loggerLink.onDisconnect(() => {
+    if (state.getState().logger !== null) state.updateState(DISCONNECTED_STATE);
+    cancelReconnect?.();
+    cancelReconnect = clock.scheduleTimeout(reconnectLogger, RECONNECT_DELAY_MS);
+  });
+
+  return {
+    getState: state.getState,
+    subscribe: state.subscribe,
+    liveFeed,
+    /** Returns the id of the connected logger if its memory is accessible, else null. */
+    getUsableLoggerId: () =>
+      state.getState().isLocked ? null : (state.getState().logger?.id ?? null),
+    reconnectLogger,
+    connectLogger,
+    forgetLogger,
+    unlockMemory,
+    confirmChecklistItems,
+  };
+};

@@ -1,0 +1,30 @@
+import { MAX_LIVE_GAP_MS } from "../../constants/timing";
+import { createObservable } from "../../utils/observable";
+import { evaluatePreflight, PREFLIGHT_WITHOUT_DATA } from "./preflight";
+
+const UPDATE_INTERVAL_MS = 200;
+
+/** An observable of the five preflight checks, evaluated while a logger is connected. */
+export const createPreflightService = ({ loggerService, clock }) => {
+  const preflight = createObservable(PREFLIGHT_WITHOUT_DATA);
+  let cancelUpdate = null;
+
+  const updatePreflight = () => {
+    cancelUpdate?.();
+    const { logger } = loggerService.getState();
+    const latestSample = logger && loggerService.liveFeed.getLatestSample(MAX_LIVE_GAP_MS);
+    preflight.updateState(
+      latestSample
+        ? evaluatePreflight({
+            logger,
+            latestSample,
+            fixedSamples: loggerService.liveFeed.listFixedSamples(),
+          })
+        : PREFLIGHT_WITHOUT_DATA,
+    );
+    if (logger) cancelUpdate = clock.scheduleTimeout(updatePreflight, UPDATE_INTERVAL_MS);
+  };
+
+  loggerService.subscribe(updatePreflight);
+  return { getState: preflight.getState, subscribe: preflight.subscribe };
+};

@@ -1,0 +1,62 @@
+import { waitForDelay } from "../../utils/async";
+import { findMovements } from "../timing/movements";
+import { buildPassTrace, hasReachedFinish } from "../timing/trace";
+import { selectValidSamples } from "../timing/validSamples";
+import { findRecording } from "./ownRecordings";
+
+const RETRY_INTERVAL_MS = 1000;
+
+/** Returns "none", "underWay" or "over". */
+const classifyPass = (recordedSamples) => {
+  const samples = selectValidSamples(recordedSamples);
+  const pass = findMovements(samples).find((movement) => movement.isPass);
+  if (!pass) return "none";
+  return pass.hasEnded || hasReachedFinish(buildPassTrace(samples, pass)) ? "over" : "underWay";
+};
+
+/**
+ * Looks for a pass that happened while no live samples arrived. Onboard recording stays on,
+ * because the racer may launch at any moment.
+ */
+export const createMissedPassCheck = ({
+  run,
+  machine,
+  loggerMemoryService,
+  crashReporter,
+  clock,
+  onPassFound,
+}) => {
+  let isPending = false;
+  let isCancelled = false;
+
+  const readPassState = async () => {
+    try {
+      return classifyPass(
+        findRecording(await loggerMemoryService.readRecordings(), run.armedAt) ?? [],
+      );
+    } catch (error) {
+      crashReporter.recordFailure("download", error);
+      return "unknown";
+    }
+  };
+
+  const startCheck = async () => {
+    if (isPending) return;
+    isPending = true;
+    while (!isCancelled && machine.getState().isLinkUp) {
+      const passState = await readPassState();
+      if (passState === "over" && !isCancelled) onPassFound();
+      if (passState === "over" || passState === "none") break;
+      await waitForDelay(clock, RETRY_INTERVAL_MS);
+    }
+    isPending = false;
+  };
+
+  return {
+    startCheck,
+    cancelCheck: () => {
+      isCancelled = true;
+    },
+    isPending: () => isPending,
+  };
+};

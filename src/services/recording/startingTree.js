@@ -1,0 +1,130 @@
+import { UNLIT_LAMPS } from "./recordingStates";
+import { computeAmberStep, getCountdownDurationMs } from "./treeSchedule";
+
+const PRE_STAGE_REST_MS = 500;
+const STAGE_REST_MS = 2000;
+const MIN_RANDOM_DELAY_MS = 800;
+const RANDOM_DELAY_RANGE_MS = 800;
+/** A lost link is reported seconds late, so the countdown also requires a sample this recent. */
+const MAX_SAMPLE_AGE_MS = 500;
+
+const STAGED_LAMPS = { ...UNLIT_LAMPS, preStage: true, stage: true };
+
+/**
+ * Drives the staging, staged and countdown states of one run. A Race schedules its own green;
+ * in Head-to-Head the session calls scheduleGreen.
+ */
+export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, saveRunFields }) => {
+  let stagingSince = null;
+  let treeStartAt = null;
+  /** { greenMonotonicMs, greenAt } while a green is scheduled or has been shown. */
+  let schedule = null;
+  let cancelStep = null;
+
+  const isInState = (...names) => names.includes(machine.getState().name);
+
+  const cancelTimers = () => cancelStep?.();
+
+  const scheduleStep = (step, leadMs) => {
+    cancelStep = clock.scheduleTimeout(
+      step,
+      Math.ceil(schedule.greenMonotonicMs - leadMs - clock.getMonotonicMs()),
+    );
+  };
+
+  const stopTree = (treeStopReason) => {
+    if (!isInState("staged", "countdown")) return;
+    cancelTimers();
+    schedule = null;
+    saveRunFields({ treeStartAt: null, greenAt: null });
+    machine.sendEvent("unstage", { lamps: UNLIT_LAMPS, treeStopReason });
+  };
+
+  /** Derives the lamps from the deadline, so a late timer delays no later lamp. */
+  const updateLamps = () => {
+    const remainingMs = schedule.greenMonotonicMs - clock.getMonotonicMs();
+    if (remainingMs <= 0) {
+      machine.sendEvent("ready", { lamps: { ...STAGED_LAMPS, green: true } });
+      return;
+    }
+    const { ambers, nextRemainingMs } = computeAmberStep(run.treeType, remainingMs);
+    machine.updateState({ lamps: { ...STAGED_LAMPS, ambers } });
+    scheduleStep(updateLamps, nextRemainingMs);
+  };
+
+  const startCountdown = () => {
+    if (!liveFeed.getLatestSample(MAX_SAMPLE_AGE_MS)) {
+      stopTree("linkLost");
+      return;
+    }
+    schedule.greenAt ??= liveFeed.convertToLoggerTime(schedule.greenMonotonicMs);
+    saveRunFields({ treeStartAt, greenAt: schedule.greenAt });
+    machine.sendEvent("countDown");
+    updateLamps();
+  };
+
+  /** Returns false unless the car is staged. `greenAt` defaults to greenMonotonicMs in logger time. */
+  const scheduleGreen = ({ greenMonotonicMs, greenAt = null }) => {
+    if (!isInState("staged")) return false;
+    cancelTimers();
+    schedule = { greenMonotonicMs, greenAt };
+    scheduleStep(startCountdown, getCountdownDurationMs(run.treeType));
+    return true;
+  };
+
+  const stageCar = (sample) => {
+    treeStartAt = sample.tMs;
+    machine.sendEvent("stage", { lamps: STAGED_LAMPS });
+    if (run.mode !== "race") return;
+    const delayMs = MIN_RANDOM_DELAY_MS + Math.round(getRandom() * RANDOM_DELAY_RANGE_MS);
+    scheduleGreen({
+      greenMonotonicMs: clock.getMonotonicMs() + delayMs + getCountdownDurationMs(run.treeType),
+    });
+  };
+
+  /** Counts rest only since staging began, so that a stopped tree never restarts at once. */
+  const updateStaging = (sample, restDurationMs) => {
+    stagingSince ??= sample.tMs;
+    const stagingRestMs = Math.min(restDurationMs, sample.tMs - stagingSince);
+    const preStage = stagingRestMs >= PRE_STAGE_REST_MS;
+    if (stagingRestMs >= STAGE_REST_MS) stageCar(sample);
+    else if (preStage !== machine.getState().lamps.preStage)
+      machine.updateState({ lamps: { ...UNLIT_LAMPS, preStage } });
+  };
+
+  const showRedLight = () => {
+    cancelTimers();
+    const lamps = { ...STAGED_LAMPS, red: true };
+    if (isInState("countdown")) machine.sendEvent("ready", { lamps });
+    else if (!machine.getState().lamps.red) machine.updateState({ lamps });
+  };
+
+  const handleProgress = (sample, { launchAt, restDurationMs }, canStage) => {
+    if (isInState("staging") && canStage) updateStaging(sample, restDurationMs);
+    else stagingSince = null;
+
+    if (launchAt === null) return;
+    if (isInState("staged")) stopTree("carMoved");
+    else if (schedule && launchAt < schedule.greenAt) showRedLight();
+  };
+
+  /** Replaces a Race's scheduled greenAt with the time of the frame that drew the green lamp. */
+  const confirmGreenFrame = () => {
+    if (run.mode !== "race" || !machine.getState().lamps.green || schedule.isFrameConfirmed) return;
+    schedule = {
+      ...schedule,
+      greenAt: liveFeed.convertToLoggerTime(clock.getMonotonicMs()),
+      isFrameConfirmed: true,
+    };
+    saveRunFields({ greenAt: schedule.greenAt });
+  };
+
+  return {
+    handleProgress,
+    scheduleGreen,
+    stopTree,
+    confirmGreenFrame,
+    cancelTimers,
+    hasRun: () => schedule !== null,
+  };
+};

@@ -1,0 +1,169 @@
+import { MESSAGE_IDS } from "../../../src/services/logger/messages";
+import { createRecordingHarness } from "../../fixtures/recordingHarness";
+import { buildPassSamples, buildRestLeg, sampleLegs } from "../../fixtures/samples";
+
+const passSamples = buildPassSamples({ restMs: 3000 });
+const SAVED_PASS = { status: "saved", quality: "good", finishElapsedMs: expect.closeTo(2153, -1) };
+
+/** Each predicate becomes true at one step between arming and erase. */
+const STEPS_BEFORE_ERASE = {
+  "the start command": ({ raceBox }) => raceBox.state.isRecording,
+  "the armed state": (harness) => harness.getRecordingState().name === "armed",
+  "the launch": (harness) => harness.getRecordingState().name === "recording",
+  "the loss of range": (harness) => !harness.getRecordingState().isLinkUp,
+  "the end of the pass": (harness) => harness.getRecordingState().name === "downloading",
+  "the stop command": (harness) =>
+    harness.getRecordingState().name === "downloading" && !harness.raceBox.state.isRecording,
+  "the start of the download": ({ raceBox }) => raceBox.memory.getOperation() === "download",
+  "the end of the download": ({ services }) =>
+    services.loggerMemoryService.getState().progress > 0.8,
+  "the commit": (harness) => harness.getRecordingState().outcome === "saved",
+};
+const STEPS = {
+  ...STEPS_BEFORE_ERASE,
+  "the erase": ({ raceBox }) => raceBox.memory.getOperation() === "erase",
+};
+
+const INTERRUPTIONS = {
+  "the link drops": async ({ raceBox, clock }) => {
+    raceBox.faults.isRefusingConnections = true;
+    raceBox.dropLink();
+    await clock.advanceTime(12_000);
+    raceBox.faults.isRefusingConnections = false;
+  },
+  "the app is killed": async (harness) => {
+    harness.killApp();
+    await harness.clock.advanceTime(12_000);
+    await harness.launchApp();
+  },
+};
+
+/** Returns an array that receives, for each erase command, a promise of the runs stored at that time. */
+const watchErasures = (harness) => {
+  const runsAtErasures = [];
+  harness.raceBox.onCommand(({ messageId }) => {
+    if (messageId === MESSAGE_IDS.erase)
+      runsAtErasures.push(harness.connection.getAllAsync("SELECT * FROM runs", []));
+  });
+  return runsAtErasures;
+};
+
+const recordInterruptedPass = async (harness, isStepReached, interrupt) => {
+  await harness.waitForPreflight();
+  Promise.allSettled([
+    harness.services.recordingService.armRun({ mode: "drag", ...harness.garage }),
+  ]);
+  harness.raceBox.car.driveSamples(passSamples);
+  await harness.clock.waitUntil(() => isStepReached(harness));
+  await interrupt(harness);
+  await harness.clock.advanceTime(15_000);
+};
+
+const createHarnessWithForeignRecording = async (samples = buildPassSamples({ peakG: 1.5 })) => {
+  const harness = await createRecordingHarness();
+  harness.raceBox.memory.storeRecording(samples);
+  return harness;
+};
+
+describe.each(Object.entries(INTERRUPTIONS))("when %s", (_, interrupt) => {
+  test.each(Object.entries(STEPS))(
+    "at %s, the pass is saved once, before the erase",
+    async (_, isStepReached) => {
+      const harness = await createRecordingHarness();
+      const runsAtErasures = watchErasures(harness);
+
+      await recordInterruptedPass(harness, isStepReached, interrupt);
+
+      expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
+      expect(await Promise.all(runsAtErasures)).toMatchObject([[SAVED_PASS]]);
+    },
+  );
+
+  test.each(Object.entries(STEPS_BEFORE_ERASE))(
+    "at %s, the pass is saved once and a kept recording survives",
+    async (_, isStepReached) => {
+      const harness = await createHarnessWithForeignRecording();
+      harness.services.loggerMemoryService.keepForeignRecordings();
+      const runsAtErasures = watchErasures(harness);
+
+      await recordInterruptedPass(harness, isStepReached, interrupt);
+
+      expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
+      expect(runsAtErasures).toEqual([]);
+    },
+  );
+});
+
+test.each(["the armed state", "the loss of range"])(
+  "Cancel without a link at %s saves the pass once",
+  async (step) => {
+    const harness = await createRecordingHarness();
+    const runsAtErasures = watchErasures(harness);
+
+    await recordInterruptedPass(harness, STEPS[step], async () => {
+      await INTERRUPTIONS["the link drops"](harness);
+      harness.services.recordingService.cancelRun();
+    });
+
+    expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
+    expect(await Promise.all(runsAtErasures)).toMatchObject([[SAVED_PASS]]);
+  },
+);
+
+test("a pass survives a battery swap before its download", async () => {
+  const harness = await createRecordingHarness();
+
+  await recordInterruptedPass(harness, STEPS["the end of the pass"], async () => {
+    harness.raceBox.setPowered(false);
+    await harness.clock.advanceTime(20_000);
+    harness.raceBox.setPowered(true);
+  });
+
+  expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
+});
+
+test("an interrupted run is completed before the next one is armed", async () => {
+  const harness = await createRecordingHarness();
+  await recordInterruptedPass(harness, STEPS["the launch"], () =>
+    harness.connection.execAsync("PRAGMA query_only = ON"),
+  );
+  await harness.connection.execAsync("PRAGMA query_only = OFF");
+
+  await harness.armRun();
+
+  expect(await harness.listRuns()).toMatchObject([SAVED_PASS, { status: "recording" }]);
+});
+
+describe("a recording that this phone did not start", () => {
+  test("blocks arming until the racer decides", async () => {
+    const harness = await createHarnessWithForeignRecording();
+
+    await expect(harness.armRun()).rejects.toMatchObject({
+      code: "foreignRecordings",
+      details: { canKeep: true },
+    });
+  });
+
+  test("can be erased by the racer", async () => {
+    const harness = await createHarnessWithForeignRecording();
+
+    await harness.clock.waitForResult(
+      harness.services.loggerMemoryService.eraseForeignRecordings(),
+    );
+
+    expect(harness.raceBox.memory.getRecordCount()).toBe(0);
+  });
+
+  test("that takes over 60 s to download does not fail the run", async () => {
+    const harness = await createHarnessWithForeignRecording(
+      sampleLegs([buildRestLeg(42_000)], { intervalMs: 1 }),
+    );
+    harness.services.loggerMemoryService.keepForeignRecordings();
+    await harness.armRun();
+
+    harness.raceBox.car.driveSamples(passSamples);
+    await harness.waitForState("idle");
+
+    expect(harness.getRecordingState().outcome).toBe("saved");
+  });
+});

@@ -1,0 +1,39 @@
+import { createRecordingHarness } from "../../fixtures/recordingHarness";
+import { buildSpeedRunSamples } from "../../fixtures/samples";
+
+const startSpeedRun = async (samples, options) => {
+  const harness = await createRecordingHarness(options);
+  await harness.armRun({ mode: "speedRun" });
+  harness.raceBox.car.driveSamples(samples);
+  return harness;
+};
+
+test("a Speed Run keeps recording while the car is out of range for over 60 s", async () => {
+  const harness = await startSpeedRun(buildSpeedRunSamples({ durationMs: 90_000 }));
+
+  await harness.clock.advanceTime(80_000);
+
+  expect(harness.getRecordingState()).toMatchObject({ name: "recording", isLinkUp: false });
+});
+
+test("Stop while out of range saves the whole run when the car returns", async () => {
+  const harness = await startSpeedRun(buildSpeedRunSamples());
+  await harness.clock.advanceTime(25_000);
+
+  await harness.clock.waitForResult(harness.services.recordingService.stopRun());
+
+  expect(await harness.listRuns()).toMatchObject([
+    { status: "saved", quality: "good", resultSpeedKmh: expect.closeTo(183, 0) },
+  ]);
+});
+
+test("a speed spike does not raise the live maximum", async () => {
+  const samples = buildSpeedRunSamples();
+  const harness = await startSpeedRun(samples.with(100, { ...samples[100], speedMs: 99 }), {
+    raceBoxOptions: { rangeM: Infinity },
+  });
+
+  await harness.clock.advanceTime(20_000);
+
+  expect(harness.services.recordingService.readings.getState().maxSpeedMps).toBeCloseTo(50.9, 0);
+});
