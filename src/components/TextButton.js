@@ -1,0 +1,18 @@
+import { StyleSheet } from "react-native";
+import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
+
+export const TextButton = ({ label, color = "blue", variant = "label", style, ...props }) => (
+  <Touchable style={[styles.button, style]} {...props}>
+    <AppText
+      variant={variant}
+      weight="semibold"
+      color={props.isDisabled ? "secondaryText" : color}
+      align="center"
+    >
+      {label}
+    </AppText>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({ button: { justifyContent: "center" } });

@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from "react-native";
+import { MIN_TOUCH_SIZE } from "../constants/theme";
+
+/** The base of every control: a role, a pressed state and the minimum touch size. */
+export const Touchable = ({ role = "button", isDisabled = false, onPress, style, ...props }) => (
+  <Pressable
+    role={role}
+    disabled={isDisabled}
+    onPress={() => onPress()}
+    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.6 },
+});

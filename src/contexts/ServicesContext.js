@@ -1,0 +1,39 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { createContext, useContext, useEffect, useState } from "react";
+import { Provider as StoreProvider } from "react-redux";
+
+const ServicesContext = createContext(null);
+
+/** The first element of every query key that reads SQLite. */
+export const DATABASE_QUERY_KEY = "database";
+
+const createQueryClient = () =>
+  new QueryClient({
+    // "always" keeps queries running without a network, which is how the app is normally used.
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false },
+      mutations: { networkMode: "always" },
+    },
+  });
+
+export const ServicesProvider = ({ services, children }) => {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(
+    () =>
+      services.database.onCommit(() =>
+        queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] }),
+      ),
+    [queryClient, services],
+  );
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={services.store}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+};
+
+export const useServices = () => useContext(ServicesContext);
