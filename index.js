@@ -1,0 +1,39 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import { randomUUID } from "expo-crypto";
+import * as SecureStore from "expo-secure-store";
+import * as SplashScreen from "expo-splash-screen";
+import { Linking } from "react-native";
+import { BleManager } from "react-native-ble-plx";
+import { appLifecycle } from "./src/adapters/appLifecycle";
+import { createBleTransport } from "./src/adapters/bleTransport";
+import { buildConfig } from "./src/adapters/buildConfig";
+import { feedback } from "./src/adapters/feedback";
+import { openDatabaseConnection } from "./src/adapters/sqlite";
+import { systemClock } from "./src/adapters/systemClock";
+import { App } from "./src/App";
+import { createLoggerLink } from "./src/services/logger/loggerLink";
+
+const adapters = {
+  appLifecycle,
+  clock: systemClock,
+  config: buildConfig,
+  createId: randomUUID,
+  feedback,
+  getRandom: Math.random,
+  keyValueStorage: AsyncStorage,
+  linking: Linking,
+  loggerLink: createLoggerLink({
+    transport: createBleTransport(() => new BleManager()),
+    clock: systemClock,
+  }),
+  openDatabaseConnection,
+  secureStorage: SecureStore,
+};
+
+const hideSplashScreen = () => SplashScreen.hide();
+
+const ReleaseApp = () => <App adapters={adapters} onStartup={hideSplashScreen} />;
+
+SplashScreen.preventAutoHideAsync();
+registerRootComponent(ReleaseApp);

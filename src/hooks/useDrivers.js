@@ -1,0 +1,17 @@
+import {
+  activateDriver,
+  createDriver,
+  listDrivers,
+  updateDriver,
+} from "../services/storage/driverRepository";
+import { useDatabaseMutation, useDatabaseQuery } from "./useDatabase";
+
+export const useDrivers = () => useDatabaseQuery(["drivers"], listDrivers);
+
+/** Creates the driver, or updates it when the values include an id. */
+export const useSaveDriver = () =>
+  useDatabaseMutation((transaction, values) =>
+    values.id ? updateDriver(transaction, values) : createDriver(transaction, values),
+  );
+
+export const useActivateDriver = () => useDatabaseMutation(activateDriver);

@@ -1,0 +1,10 @@
+import { startOfDay } from "date-fns";
+import { getLastPass } from "../services/storage/lastPass";
+import { useDatabaseQuery } from "./useDatabase";
+
+export const useLastPass = (vehicleId, nowMs) => {
+  const dayStartAt = startOfDay(nowMs).getTime();
+  return useDatabaseQuery(["lastPass", vehicleId, dayStartAt], (reader) =>
+    getLastPass(reader, { vehicleId, dayStartAt }),
+  );
+};

@@ -1,0 +1,40 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useId } from "react";
+import { useServices } from "../contexts/ServicesContext";
+import { useObservable } from "./useObservable";
+import { usePreferences } from "./usePreferences";
+import { useRaceEntry } from "./useRaceEntry";
+
+export const useRecordingState = (select) => useObservable(useServices().recordingService, select);
+
+/** Changes with every live sample, so only the live readouts may call it. */
+export const useLiveReadings = (select) =>
+  useObservable(useServices().recordingService.readings, select);
+
+export const useRecordingActions = () => {
+  const { stopRun, cancelRun, deferDownload } = useServices().recordingService;
+  return { stopRun, cancelRun, deferDownload };
+};
+
+/** mutate({ mode }) arms a run for the current driver, vehicle and tree. */
+export const useArmRun = () => {
+  const { recordingService } = useServices();
+  const { driver, vehicle } = useRaceEntry();
+  const { treeType } = usePreferences();
+  return useMutation({
+    mutationFn: (options) =>
+      recordingService.armRun({ driverId: driver.id, vehicleId: vehicle.id, treeType, ...options }),
+  });
+};
+
+export const useForeignRecordings = () => {
+  const { loggerMemoryService } = useServices();
+  const erasure = useMutation({ mutationFn: loggerMemoryService.eraseForeignRecordings });
+  return { erasure, keepRecordings: loggerMemoryService.keepForeignRecordings };
+};
+
+export const useKeepAwake = () => {
+  const { feedback } = useServices();
+  const tag = useId();
+  useEffect(() => feedback.keepScreenAwake(tag), [feedback, tag]);
+};

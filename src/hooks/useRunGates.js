@@ -1,0 +1,37 @@
+import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
+import { useServices } from "../contexts/ServicesContext";
+import { isLoggerSetUp } from "../services/logger/setupChecklist";
+import { getActiveDriver } from "../services/storage/driverRepository";
+import { listVehicles } from "../services/storage/vehicleRepository";
+
+const findNextRouteName = async ({ entitlementService, database, loggerService }, mode) => {
+  if (!entitlementService.isEntitled()) return "Paywall";
+  if ((await database.read(getActiveDriver)) === null) return "DriverEditor";
+  if ((await database.read(listVehicles)).length === 0) return "VehicleEditor";
+  if (!isLoggerSetUp(loggerService.getState())) return "LoggerSetup";
+  return mode === "h2h" ? "HeadToHead" : "Preflight";
+};
+
+/**
+ * Leads through the gates before a run: entitlement, driver, vehicle, logger, preflight. Each gate's
+ * screen receives the route parameter `runRequest`: { mode, isRepeat }.
+ */
+export const useRunGates = () => {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { params } = useRoute();
+
+  const openRun = async (runRequest) =>
+    navigation.navigate(await findNextRouteName(services, runRequest.mode), { runRequest });
+
+  const replaceWithRun = async (runRequest) =>
+    navigation.dispatch(
+      StackActions.replace(await findNextRouteName(services, runRequest.mode), { runRequest }),
+    );
+
+  /** Leaves a screen whose job is done: to the next gate, or back if it was opened on its own. */
+  const leaveGate = () =>
+    params?.runRequest ? replaceWithRun(params.runRequest) : navigation.goBack();
+
+  return { openRun, replaceWithRun, leaveGate };
+};

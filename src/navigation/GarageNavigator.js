@@ -1,0 +1,10 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { GarageScreen } from "../screens/garage/GarageScreen";
+
+const Stack = createNativeStackNavigator();
+
+export const GarageNavigator = () => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="VehicleList" component={GarageScreen} />
+  </Stack.Navigator>
+);

@@ -1,0 +1,3 @@
+import { PaywallScreen } from "../../screens/subscription/PaywallScreen";
+
+export const SUBSCRIPTION_ROUTES = [{ name: "Paywall", component: PaywallScreen }];

@@ -1,0 +1,43 @@
+import { Button } from "../../components/Button";
+import { Screen } from "../../components/Screen";
+import { TextButton } from "../../components/TextButton";
+import { useForgetLogger, useLoggerState } from "../../hooks/useLogger";
+import { useRunGates } from "../../hooks/useRunGates";
+import { isLoggerSetUp } from "../../services/logger/setupChecklist";
+import { NearbyLoggers } from "./NearbyLoggers";
+import { SetupChecklist } from "./SetupChecklist";
+import { UnlockCard } from "./UnlockCard";
+
+export const LoggerSetupScreen = ({ navigation, route }) => {
+  const loggerState = useLoggerState();
+  const forgetting = useForgetLogger();
+  const { leaveGate } = useRunGates();
+
+  const handleContinue = () => {
+    const isPreflightNext = route.params?.runRequest || route.params?.isFromPreflight;
+    if (isPreflightNext) leaveGate();
+    else navigation.replace("Calibration");
+  };
+
+  return (
+    <Screen
+      title="Logger Setup"
+      footer={
+        <Button
+          label="Continue to calibration"
+          isDisabled={!isLoggerSetUp(loggerState)}
+          onPress={handleContinue}
+        />
+      }
+      onBack={navigation.goBack}
+    >
+      <NearbyLoggers />
+      {loggerState.logger && (
+        <>
+          {loggerState.isLocked ? <UnlockCard /> : <SetupChecklist loggerState={loggerState} />}
+          <TextButton label="Disconnect" onPress={forgetting.mutate} />
+        </>
+      )}
+    </Screen>
+  );
+};

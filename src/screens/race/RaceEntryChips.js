@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { Chip } from "../../components/Chip";
+import { OptionsModal } from "../../components/OptionsModal";
+import { Row } from "../../components/Row";
+import { SPACING } from "../../constants/theme";
+import { useActivateDriver } from "../../hooks/useDrivers";
+import { usePreferences } from "../../hooks/usePreferences";
+import { useRaceEntry } from "../../hooks/useRaceEntry";
+import { formatDriverName, joinDetails } from "../../utils/formatting";
+import { formatGearing } from "../../utils/setups";
+
+const EntryChip = ({ title, icon, addLabel, editorRouteName, options, value, onChange }) => {
+  const navigation = useNavigation();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+
+  const handleAdd = () => {
+    setIsChoosing(false);
+    navigation.navigate(editorRouteName);
+  };
+
+  if (!selectedOption)
+    return (
+      <Chip
+        icon={icon}
+        label={title}
+        aria-label={addLabel}
+        trailingIcon="plus"
+        onPress={handleAdd}
+      />
+    );
+
+  return (
+    <>
+      <Chip
+        icon={icon}
+        label={selectedOption.label}
+        aria-label={`${title}: ${selectedOption.label}`}
+        onPress={() => setIsChoosing(true)}
+      />
+      <OptionsModal
+        isVisible={isChoosing}
+        title={title}
+        options={options}
+        value={value}
+        footer={<Button label={addLabel} icon="plus" variant="secondary" onPress={handleAdd} />}
+        onChange={onChange}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
+  );
+};
+
+/** Selects the driver and the vehicle of the next run. */
+export const RaceEntryChips = () => {
+  const { drivers, vehicles, driver, vehicle } = useRaceEntry();
+  const { setPreferences } = usePreferences();
+  const activation = useActivateDriver();
+
+  return (
+    <Row gap={SPACING.sm}>
+      <EntryChip
+        title="Driver"
+        icon="racing-helmet"
+        addLabel="Add driver"
+        editorRouteName="DriverEditor"
+        options={drivers.map((option) => ({ value: option.id, label: formatDriverName(option) }))}
+        value={driver?.id}
+        onChange={activation.mutate}
+      />
+      <EntryChip
+        title="Vehicle"
+        icon="car-sports"
+        addLabel="Add vehicle"
+        editorRouteName="VehicleEditor"
+        options={vehicles.map((option) => ({
+          value: option.id,
+          label: option.name,
+          description: joinDetails(option.class, formatGearing(option.setup)),
+        }))}
+        value={vehicle?.id}
+        onChange={(selectedVehicleId) => setPreferences({ selectedVehicleId })}
+      />
+    </Row>
+  );
+};

@@ -1,0 +1,55 @@
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { useRaceEntry } from "../../hooks/useRaceEntry";
+import { useRunGates } from "../../hooks/useRunGates";
+import { LastPassCard } from "./LastPassCard";
+import { LoggerPill } from "./LoggerPill";
+import { ModeCards } from "./ModeCards";
+import { RaceEntryChips } from "./RaceEntryChips";
+
+export const RaceScreen = ({ navigation }) => {
+  const { isLoaded, driver, vehicle } = useRaceEntry();
+  const { openRun } = useRunGates();
+
+  return (
+    <Screen
+      title="Race"
+      hasFloatingBar
+      action={<LoggerPill onPress={() => navigation.navigate("LoggerSetup")} />}
+    >
+      <RaceEntryChips />
+      {isLoaded && !driver && (
+        <Notice
+          icon="racing-helmet"
+          title="Who's driving?"
+          message="Add yourself and your car. Every pass is then saved with its setup."
+        >
+          <Button
+            label="Add your first driver"
+            onPress={() => navigation.navigate("DriverEditor")}
+          />
+        </Notice>
+      )}
+      {isLoaded && driver && !vehicle && (
+        <Notice
+          icon="car-sports"
+          title="Now add your car"
+          message="With its gearing and tires, Slipline shows which change made it quicker."
+        >
+          <Button
+            label="Add your first vehicle"
+            onPress={() => navigation.navigate("VehicleEditor")}
+          />
+        </Notice>
+      )}
+      {driver && vehicle && (
+        <LastPassCard
+          vehicle={vehicle}
+          onOpenRun={(runId) => navigation.navigate("Timeslip", { runId })}
+        />
+      )}
+      <ModeCards onSelect={(mode) => openRun({ mode })} />
+    </Screen>
+  );
+};

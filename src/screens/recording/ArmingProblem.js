@@ -1,0 +1,28 @@
+import { AppText } from "../../components/AppText";
+import { ForeignRecordingsModal } from "./ForeignRecordingsModal";
+
+const NO_ANSWER_MESSAGE = "The logger stopped answering. Move closer and start again.";
+const STORAGE_MESSAGE =
+  "The run could not be stored. Free some space on this phone and start again.";
+
+const MESSAGES_BY_CODE = {
+  loggerDisconnected: NO_ANSWER_MESSAGE,
+  loggerTimeout: NO_ANSWER_MESSAGE,
+  loggerRefused: "The logger would not record. Switch it off and on, then start again.",
+  preflightFailed: "A check dropped out just then. Start again when all five pass.",
+  notEntitled: "Recording needs an active subscription.",
+  runInProgress: "The last run is still being saved.",
+};
+
+/** Explains why armRun was rejected. `onResolved` is called once arming can be tried again. */
+export const ArmingProblem = ({ error, onResolved, onDismiss }) => {
+  if (error.code === "foreignRecordings")
+    return (
+      <ForeignRecordingsModal {...error.details} onResolved={onResolved} onClose={onDismiss} />
+    );
+  return (
+    <AppText role="alert" variant="detail" color="red" align="center">
+      {MESSAGES_BY_CODE[error.code] ?? STORAGE_MESSAGE}
+    </AppText>
+  );
+};

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { FittedNumber } from "../../components/FittedNumber";
+import { Icon } from "../../components/Icon";
+import { SPACING } from "../../constants/theme";
+import { FittedRing } from "./FittedRing";
+
+/** One status that reads at arm's length: a ring around an icon or a figure, and a large title. */
+export const RunStatus = ({ icon, figure, color = "blue", fraction = 1, title, message }) => (
+  <>
+    <FittedRing maxSize={240} fraction={fraction} color={color}>
+      {figure ? (
+        <FittedNumber {...figure} size={64} />
+      ) : (
+        <Icon name={icon} color={color} size={84} />
+      )}
+    </FittedRing>
+    <View style={styles.text}>
+      <AppText role="heading" variant="largeTitle" align="center">
+        {title}
+      </AppText>
+      <AppText color="secondaryText" align="center">
+        {message}
+      </AppText>
+    </View>
+  </>
+);
+
+const styles = StyleSheet.create({ text: { gap: SPACING.sm } });

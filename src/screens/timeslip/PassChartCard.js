@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { MARKS } from "../../constants/timing";
+import { interpolatePoint } from "../../services/timing/trace";
+import { MARK_TICKS } from "../../utils/chartChannels";
+import { formatSeconds } from "../../utils/formatting";
+import { TraceChartCard } from "./TraceChartCard";
+
+const DISTANCE_AXIS = {
+  name: "distance",
+  xTicks: MARK_TICKS,
+  getX: (point) => point.distanceM,
+  describePoint: (point, units) =>
+    `${units.formatLength(point.distanceM)} ${units.lengthLabel} · ${formatSeconds(point.elapsedMs)} s`,
+};
+
+export const PassChartCard = ({ trace }) => {
+  const [cursorDistanceM, setCursorDistanceM] = useState(MARKS[1].distanceM);
+  return (
+    <TraceChartCard
+      trace={trace}
+      axis={DISTANCE_AXIS}
+      channelKeys={["speed", "acceleration"]}
+      color="blue"
+      cursorPoint={interpolatePoint(trace, "distanceM", cursorDistanceM) ?? trace.at(-1)}
+      onCursorChange={setCursorDistanceM}
+    />
+  );
+};

@@ -1,0 +1,34 @@
+import { MetricTiles } from "../../components/MetricTiles";
+import { RUN_MODES } from "../../constants/runs";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { formatSeconds } from "../../utils/formatting";
+import { formatGearing } from "../../utils/setups";
+import { DataNotice } from "./DataNotice";
+import { PassChartCard } from "./PassChartCard";
+import { SplitsCard } from "./SplitsCard";
+
+const listMetrics = ({ mode, reactionMs, redLight, finishElapsedMs, stats, setup }, units) => {
+  const gearing = formatGearing(setup);
+  return [
+    RUN_MODES[mode].hasTree
+      ? { label: "Reaction, s", value: formatSeconds(reactionMs), color: redLight ? "red" : "text" }
+      : { label: `Top ${units.speedLabel}`, value: units.formatSpeed(stats.maxSpeedKmh) },
+    { label: "Peak G", value: stats.peakAccelG.toFixed(2) },
+    finishElapsedMs === null
+      ? { label: `Distance, ${units.lengthLabel}`, value: units.formatLength(stats.distanceM) }
+      : gearing && { label: "Gearing", value: gearing },
+  ].filter(Boolean);
+};
+
+export const PassSlip = ({ timeslip }) => {
+  const { units } = useAppearance();
+  const { run, trace } = timeslip;
+  return (
+    <>
+      <SplitsCard timeslip={timeslip} />
+      <DataNotice run={run} />
+      <MetricTiles metrics={listMetrics(run, units)} />
+      {trace.length > 1 && <PassChartCard trace={trace} />}
+    </>
+  );
+};

@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { ConfirmModal } from "../../components/ConfirmModal";
+import { FloatingBar } from "../../components/FloatingBar";
+import { IconButton } from "../../components/IconButton";
+import { MessageState } from "../../components/MessageState";
+import { Notice } from "../../components/Notice";
+import { QueryState } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
+import { RUN_MODES } from "../../constants/runs";
+import { useNow } from "../../hooks/useNow";
+import { useRunGates } from "../../hooks/useRunGates";
+import { useDeleteRuns, useTimeslip } from "../../hooks/useRuns";
+import { formatDateTime, formatDriverName, joinDetails } from "../../utils/formatting";
+import { NotesModal } from "./NotesModal";
+import { PassSlip } from "./PassSlip";
+
+export const TimeslipScreen = ({ navigation, route }) => {
+  const query = useTimeslip(route.params.runId);
+  const deletion = useDeleteRuns();
+  const { replaceWithRun } = useRunGates();
+  const nowMs = useNow();
+  const [modalName, setModalName] = useState(null);
+
+  const handleCloseModal = () => setModalName(null);
+  const handleDelete = () =>
+    deletion.mutate([route.params.runId], { onSuccess: () => navigation.goBack() });
+
+  if (!query.data) {
+    return (
+      <Screen title="Timeslip" onBack={navigation.goBack}>
+        <QueryState query={query}>
+          {() => (
+            <MessageState
+              icon="receipt-text-remove"
+              title="This run is gone"
+              message="It was deleted, or its recording held no pass."
+            />
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const { run } = query.data;
+  const actions = [
+    { icon: "note-edit-outline", label: "Notes", onPress: () => setModalName("notes") },
+    {
+      icon: "restart",
+      label: "Run again",
+      onPress: () => replaceWithRun({ mode: run.mode, isRepeat: true }),
+    },
+  ];
+
+  return (
+    <Screen
+      title={RUN_MODES[run.mode].label}
+      subtitle={joinDetails(
+        formatDriverName(run.driver),
+        run.vehicle.name,
+        formatDateTime(run.startedAt, nowMs),
+      )}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete"
+          onPress={() => setModalName("delete")}
+        />
+      }
+      overlay={<FloatingBar items={actions} />}
+      hasFloatingBar
+      onBack={navigation.goBack}
+    >
+      <PassSlip timeslip={query.data} />
+      {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
+      {modalName === "notes" && <NotesModal run={run} onClose={handleCloseModal} />}
+      <ConfirmModal
+        isVisible={modalName === "delete"}
+        title="Delete this run?"
+        message="Its timeslip and data are removed from this phone for good."
+        confirmLabel="Delete run"
+        onConfirm={handleDelete}
+        onClose={handleCloseModal}
+      />
+    </Screen>
+  );
+};

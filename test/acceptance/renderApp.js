@@ -1,0 +1,85 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { systemClock } from "../../src/adapters/systemClock";
+import { App } from "../../src/App";
+import { connectAndConfigureLogger } from "../fixtures/recordingHarness";
+import { insertGarage } from "../fixtures/records";
+import { createTestPhone } from "../fixtures/testPhone";
+
+const STEP_MS = 100;
+
+/** Advances the fake timers and renders what follows. */
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Advances the fake timers until getValue() is truthy, and returns that value. */
+export const waitUntil = async (getValue, timeoutMs = 90_000) => {
+  for (let elapsedMs = 0; elapsedMs <= timeoutMs; elapsedMs += STEP_MS) {
+    const value = getValue();
+    if (value) return value;
+    await advanceTime(STEP_MS);
+  }
+  const visibleTexts = screen
+    .queryAllByText(/./)
+    .map((element) => element.children.filter((child) => typeof child === "string").join(""));
+  throw new Error(
+    `Still falsy after timeoutMs=${timeoutMs}: ${getValue}\nOn screen: ${visibleTexts.join(" | ")}`,
+  );
+};
+
+/** Runs an async service call to its end under the fake timers. */
+export const runTask = async (task) => {
+  let promise;
+  let isSettled = false;
+  await act(async () => {
+    promise = task();
+    Promise.allSettled([promise]).then(() => {
+      isSettled = true;
+    });
+  });
+  await waitUntil(() => isSettled);
+  await advanceTime(STEP_MS);
+  return promise;
+};
+
+export const findText = (text) => waitUntil(() => screen.queryAllByText(text).at(-1));
+
+export const findLabel = (label) => waitUntil(() => screen.queryAllByLabelText(label).at(-1));
+
+/** Waits until the control is enabled, then presses it. The topmost match wins. */
+export const pressControl = async (role, name) => {
+  const control = await waitUntil(() =>
+    screen.queryAllByRole(role, { name, disabled: false }).at(-1),
+  );
+  await act(async () => fireEvent.press(control));
+  await advanceTime(STEP_MS);
+};
+
+export const pressButton = (name) => pressControl("button", name);
+
+export const openTab = (name) => pressControl("tab", name);
+
+export const fillField = async (label, text) => {
+  const field = await findLabel(label);
+  await act(async () => fireEvent.changeText(field, text));
+};
+
+/** Renders the whole App on a fresh install. `adapters` replace the test phone's own. */
+export const renderApp = async ({ adapters, ...phoneOptions } = {}) => {
+  jest.useFakeTimers({ now: new Date("2027-01-09T18:00:00Z") });
+  const phone = await createTestPhone({ clock: systemClock, ...phoneOptions });
+  const handleStartup = jest.fn();
+
+  render(<App adapters={phone.createAdapters(adapters)} onStartup={handleStartup} />);
+
+  const [{ services }] = await waitUntil(() => handleStartup.mock.lastCall);
+  await advanceTime(STEP_MS);
+  return { ...phone, services };
+};
+
+/** Renders the App for a subscribed racer with a driver, a vehicle and a configured logger. */
+export const renderAppReadyToRace = async (options) => {
+  const { services, ...phone } = await renderApp(options);
+  const garage = await runTask(() => insertGarage(services.database));
+  await runTask(() => services.entitlementService.purchasePlan("annual"));
+  await runTask(() => connectAndConfigureLogger(services, phone.raceBox));
+  return { ...phone, services, garage };
+};
