@@ -1,0 +1,3 @@
+const releaseConfig = require("../app.config");
+
+module.exports = { ...releaseConfig, platforms: [...releaseConfig.platforms, "web"] };

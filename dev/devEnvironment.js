@@ -1,0 +1,70 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { reloadAppAsync } from "expo";
+import { randomUUID } from "expo-crypto";
+import { deleteDatabaseAsync } from "expo-sqlite";
+import { Linking } from "react-native";
+import { appLifecycle } from "../src/adapters/appLifecycle";
+import { buildConfig } from "../src/adapters/buildConfig";
+import { feedback } from "../src/adapters/feedback";
+import { DATABASE_NAME, openDatabaseConnection } from "../src/adapters/sqlite";
+import { createFakeCrashReporter } from "../test/fakes/fakeCrashReporter";
+import { createFakeLoggerLink } from "../test/fakes/fakeLoggerLink";
+import { createFakeSecureStorage } from "../test/fakes/memoryStorage";
+import { createSimulatedRaceBox } from "../test/fakes/raceBox/simulatedRaceBox";
+import { createFakeSubscriptionService } from "./fakeSubscriptionService";
+import { createSimulatedDriver } from "./simulatedDriver";
+import { createSimulationClock } from "./simulationClock";
+
+/** The adapters of the dev entry, and the simulated hardware that scenarios control. */
+export const createDevEnvironment = () => {
+  const clock = createSimulationClock();
+  const raceBox = createSimulatedRaceBox({ clock });
+  const unsupportedRaceBox = createSimulatedRaceBox({
+    clock,
+    model: "RaceBox Mini",
+    serialNumber: "1221400377",
+    rssi: -84,
+  });
+  const loggerLink = createFakeLoggerLink({
+    raceBoxes: [raceBox, unsupportedRaceBox],
+    clock,
+    getRandom: Math.random,
+  });
+  let connection = null;
+
+  const adapters = {
+    appLifecycle,
+    clock,
+    config: buildConfig,
+    crashReporter: createFakeCrashReporter(),
+    createId: randomUUID,
+    feedback,
+    getRandom: Math.random,
+    keyValueStorage: AsyncStorage,
+    // Opening Settings stands for the racer granting the permission there.
+    linking: {
+      openURL: (url) => Linking.openURL(url),
+      openSettings: async () => loggerLink.setAccessError(null),
+    },
+    loggerLink,
+    openDatabaseConnection: async () => (connection = await openDatabaseConnection()),
+    secureStorage: createFakeSecureStorage(AsyncStorage),
+    subscriptionService: createFakeSubscriptionService({ storage: AsyncStorage, clock }),
+  };
+
+  const resetInstallation = async () => {
+    clock.setSpeed(0);
+    await connection.closeAsync();
+    await deleteDatabaseAsync(DATABASE_NAME);
+    await AsyncStorage.clear();
+    await reloadAppAsync();
+  };
+
+  return {
+    adapters,
+    clock,
+    raceBox,
+    driver: createSimulatedDriver({ car: raceBox.car, clock }),
+    resetInstallation,
+  };
+};

@@ -1,0 +1,45 @@
+import { expect, test as baseTest } from "@playwright/test";
+
+/** Drives the dev entry as a racer would. Screens under the current one stay in the DOM, hidden. */
+export const createAppPage = (page) => {
+  const findButton = (name) => page.getByRole("button", { name, exact: true });
+  const pressButton = (name) => findButton(name).last().click();
+  const findText = (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last();
+
+  return {
+    findButton,
+    pressButton,
+    findText,
+    openApp: async () => {
+      await page.goto("/");
+      await expect(findButton("Scenarios")).toBeEnabled();
+    },
+    waitForText: (text) => findText(text).waitFor(),
+    openTab: (name) => page.getByRole("tab", { name }).click(),
+    chooseOption: (name) => page.getByRole("radio", { name, exact: true }).click(),
+    fillField: (name, text) => page.getByRole("textbox", { name, exact: true }).fill(text),
+    runScenario: async (label) => {
+      await pressButton("Scenarios");
+      await pressButton(label);
+      await expect(findButton("Scenarios")).toContainText(`${label} ✓`);
+    },
+  };
+};
+
+/** Adds the `app` fixture, which fails the test on any console error or warning. */
+export const test = baseTest.extend({
+  app: async ({ page }, provideFixture) => {
+    const problems = [];
+    page.on("pageerror", (error) => problems.push(error.stack));
+    page.on(
+      "console",
+      (message) => ["error", "warning"].includes(message.type()) && problems.push(message.text()),
+    );
+
+    const app = createAppPage(page);
+    await app.openApp();
+    await provideFixture(app);
+
+    expect(problems).toEqual([]);
+  },
+});
