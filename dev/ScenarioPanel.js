@@ -8,15 +8,21 @@ import { Touchable } from "../src/components/Touchable";
 import { RADII, SPACING } from "../src/constants/theme";
 import { useAppearance } from "../src/contexts/AppearanceContext";
 import { joinDetails } from "../src/utils/formatting";
+import { DATA_SCENARIOS } from "./scenarios/dataScenarios";
 import { INSTALLATION_SCENARIOS } from "./scenarios/installationScenarios";
 import { LOGGER_SCENARIOS } from "./scenarios/loggerScenarios";
+import { OPPONENT_SCENARIOS } from "./scenarios/opponentScenarios";
 import { PASS_SCENARIOS } from "./scenarios/passScenarios";
+import { STORE_SCENARIOS } from "./scenarios/storeScenarios";
 
 /** Each section maps a label to a function of the dev environment and its `services`. */
 const SECTIONS = {
+  Data: DATA_SCENARIOS,
   Installation: INSTALLATION_SCENARIOS,
   "Next pass": PASS_SCENARIOS,
   Logger: LOGGER_SCENARIOS,
+  Opponent: OPPONENT_SCENARIOS,
+  "App store": STORE_SCENARIOS,
 };
 
 /** A strip above the app, clear of its controls, that opens the list of scenarios. */

@@ -11,8 +11,10 @@ import { createFakeCrashReporter } from "../test/fakes/fakeCrashReporter";
 import { createFakeLoggerLink } from "../test/fakes/fakeLoggerLink";
 import { createFakeSecureStorage } from "../test/fakes/memoryStorage";
 import { createSimulatedRaceBox } from "../test/fakes/raceBox/simulatedRaceBox";
+import { createDevFiles } from "./devFiles";
 import { createFakeSubscriptionService } from "./fakeSubscriptionService";
 import { createSimulatedDriver } from "./simulatedDriver";
+import { createSimulatedOpponent } from "./simulatedOpponent";
 import { createSimulationClock } from "./simulationClock";
 
 /** The adapters of the dev entry, and the simulated hardware that scenarios control. */
@@ -30,6 +32,7 @@ export const createDevEnvironment = () => {
     clock,
     getRandom: Math.random,
   });
+  const opponent = createSimulatedOpponent({ clock });
   let connection = null;
 
   const adapters = {
@@ -39,6 +42,8 @@ export const createDevEnvironment = () => {
     crashReporter: createFakeCrashReporter(),
     createId: randomUUID,
     feedback,
+    fetch: (url, options) => fetch(url, options),
+    files: createDevFiles(),
     getRandom: Math.random,
     keyValueStorage: AsyncStorage,
     // Opening Settings stands for the racer granting the permission there.
@@ -48,6 +53,7 @@ export const createDevEnvironment = () => {
     },
     loggerLink,
     openDatabaseConnection: async () => (connection = await openDatabaseConnection()),
+    peerLink: opponent.peerLink,
     secureStorage: createFakeSecureStorage(AsyncStorage),
     subscriptionService: createFakeSubscriptionService({ storage: AsyncStorage, clock }),
   };
@@ -65,6 +71,7 @@ export const createDevEnvironment = () => {
     clock,
     raceBox,
     driver: createSimulatedDriver({ car: raceBox.car, clock }),
+    opponent,
     resetInstallation,
   };
 };

@@ -1,14 +1,28 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAppearance } from "../contexts/AppearanceContext";
+import { ACCOUNT_ROUTES } from "./routes/accountRoutes";
+import { DATA_ROUTES } from "./routes/dataRoutes";
 import { GARAGE_ROUTES } from "./routes/garageRoutes";
+import { HEAD_TO_HEAD_ROUTES } from "./routes/headToHeadRoutes";
+import { HISTORY_ROUTES } from "./routes/historyRoutes";
+import { IMPORT_ROUTES } from "./routes/importRoutes";
 import { RACE_ROUTES } from "./routes/raceRoutes";
 import { SUBSCRIPTION_ROUTES } from "./routes/subscriptionRoutes";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-const ROUTES = [...RACE_ROUTES, ...GARAGE_ROUTES, ...SUBSCRIPTION_ROUTES];
+const ROUTES = [
+  ...RACE_ROUTES,
+  ...HEAD_TO_HEAD_ROUTES,
+  ...HISTORY_ROUTES,
+  ...GARAGE_ROUTES,
+  ...DATA_ROUTES,
+  ...IMPORT_ROUTES,
+  ...SUBSCRIPTION_ROUTES,
+  ...ACCOUNT_ROUTES,
+];
 
 export const RootNavigator = () => {
   const { colors, scheme } = useAppearance();

@@ -1,4 +1,6 @@
 import { openStore } from "../store/openStore";
+import { createAccountService } from "./account/accountService";
+import { createHeadToHeadService } from "./headToHead/headToHeadService";
 import { createLoggerService } from "./logger/loggerService";
 import { createPreflightService } from "./logger/preflightService";
 import { createLoggerMemoryService } from "./recording/loggerMemoryService";
@@ -25,6 +27,8 @@ export const startServices = async (adapters) => {
   services.preflightService = createPreflightService(services);
   services.loggerMemoryService = createLoggerMemoryService(services);
   services.recordingService = createRecordingService(services);
+  services.headToHeadService = createHeadToHeadService(services);
+  services.accountService = createAccountService(services);
 
   services.loggerService.reconnectLogger();
   return services;

@@ -1,0 +1,1 @@
+export const HEAD_TO_HEAD_ROUTES = [];
