@@ -1,0 +1,92 @@
+import { formatSeconds } from "../../utils/formatting";
+
+export const LANES = ["left", "right"];
+
+/** A smaller margin is within the measurement error of two loggers. */
+const MIN_MARGIN_MS = 10;
+
+export const getOppositeLane = (lane) => (lane === "left" ? "right" : "left");
+
+export const hasRedLight = (summary) => summary.reactionMs !== null && summary.reactionMs < 0;
+
+/** Returns the left and the right lane of an h2hSessions record: { lane, isLocal, racer, summary }. */
+const listLanes = (session) => {
+  const localLane = session.isHost ? session.laneHost : getOppositeLane(session.laneHost);
+  const peerSummary = session.state === "complete" ? session.peerRunSummary : null;
+  return LANES.map((lane) => {
+    const isLocal = lane === localLane;
+    const summary = isLocal ? session.localRunSummary : peerSummary;
+    return { lane, isLocal, racer: summary?.racer ?? (isLocal ? null : session.opponent), summary };
+  });
+};
+
+const buildResult = (reason, winner = null, marginMs = null) => ({ reason, winner, marginMs });
+
+const decideByRedLight = ([left, right]) => {
+  if (!hasRedLight(left.summary)) return buildResult("redLight", left);
+  if (!hasRedLight(right.summary)) return buildResult("redLight", right);
+  const differenceMs = left.summary.reactionMs - right.summary.reactionMs;
+  if (differenceMs === 0) return buildResult("equalRedLights");
+  return buildResult("earlierRedLight", differenceMs > 0 ? left : right);
+};
+
+const decideByFinish = ([left, right]) => {
+  const differenceMs = left.summary.greenToFinishMs - right.summary.greenToFinishMs;
+  const marginMs = Math.abs(differenceMs);
+  if (marginMs < MIN_MARGIN_MS) return buildResult("tooClose", null, marginMs);
+
+  const [winner, loser] = differenceMs < 0 ? [left, right] : [right, left];
+  const getElapsedMs = ({ summary }) => summary.splits.at(-1)?.elapsedMs;
+  const reason = getElapsedMs(winner) > getElapsedMs(loser) ? "holeshot" : "firstToFinish";
+  return buildResult(reason, winner, marginMs);
+};
+
+const decideRace = (lanes) => {
+  if (lanes.some(({ summary }) => !summary)) return buildResult("notReceived");
+  if (lanes.some(({ summary }) => summary.status === "failed")) return buildResult("failedRun");
+  if (lanes.some(({ summary }) => hasRedLight(summary))) return decideByRedLight(lanes);
+
+  const finishers = lanes.filter(({ summary }) => summary.greenToFinishMs !== null);
+  if (finishers.length === 0) return buildResult("noFinisher");
+  if (finishers.length === 1) return buildResult("onlyFinisher", finishers[0]);
+  return decideByFinish(lanes);
+};
+
+/** Returns { lanes, reason, winner, marginMs }, where `winner` is one of `lanes`, or null. */
+export const computeRaceResult = (session) => {
+  const lanes = listLanes(session);
+  return { lanes, ...decideRace(lanes) };
+};
+
+const isTooClose = ({ reason }) => reason === "tooClose" || reason === "equalRedLights";
+
+/** Returns the slip's { headline, detail }, which are the same on both phones. */
+export const describeRaceResult = (result) => {
+  const { lanes, reason, winner, marginMs } = result;
+  const loserName = lanes.find((lane) => lane !== winner).racer?.name;
+  const detailsByReason = {
+    firstToFinish: `First by ${formatSeconds(marginMs)}\u00A0s`,
+    holeshot: `Holeshot · first by ${formatSeconds(marginMs)}\u00A0s`,
+    tooClose: `Less than ${formatSeconds(MIN_MARGIN_MS)}\u00A0s apart at the line`,
+    redLight: `${loserName} went red`,
+    earlierRedLight: `Both went red · ${loserName} left first`,
+    equalRedLights: "Both went red at the same moment",
+    onlyFinisher: `${loserName} did not finish`,
+    noFinisher: "Neither car finished",
+    failedRun: "A pass could not be downloaded in time",
+    notReceived: "The race ended before both phones had saved it",
+  };
+  const headlineWithoutWinner = isTooClose(result) ? "Too close to call" : "No result";
+  return {
+    headline: winner ? `${winner.racer.name} wins` : headlineWithoutWinner,
+    detail: detailsByReason[reason],
+  };
+};
+
+/** Returns this phone's result for a list row, such as "Won vs Sam". */
+export const formatShortResult = (session) => {
+  const result = computeRaceResult(session);
+  let outcome = isTooClose(result) ? "Too close" : "No result";
+  if (result.winner) outcome = result.winner.isLocal ? "Won" : "Lost";
+  return `${outcome} vs ${session.opponent.name}`;
+};
