@@ -1,0 +1,102 @@
+import { randomLcg } from "d3-random";
+import { setHours, startOfDay, subDays } from "date-fns";
+import { createDriver, updateDriver } from "../../src/services/storage/driverRepository";
+import { createRecord, selectRecords } from "../../src/services/storage/records";
+import { saveRunAnalysis } from "../../src/services/storage/runRepository";
+import { DRIVERS, RUNS, VEHICLES } from "../../src/services/storage/tables";
+import { createVehicle, updateVehicle } from "../../src/services/storage/vehicleRepository";
+import { simulateRun } from "./demoRuns";
+import { DEMO_DRIVERS, DEMO_RACE_DAYS, DEMO_VEHICLES } from "./seasonPlan";
+
+const SEED = 2027;
+/** Every id of the season is a UUID that starts with this, which tells that it is loaded. */
+const ID_PREFIX = "de300000-0000-4000-8000-";
+const STEP_INTERVAL_MS = 13 * 60_000;
+const RACE_DAY_END_HOUR = 20;
+
+const LONG_NAMES = {
+  Alex: "Maximiliana Featherstonehaugh-Wolverston",
+  Jo: "Josephine Vandenberghe-Castellanos-Ortiz",
+  "Blue Nova": "Midnight Widowmaker Outlaw Pro Mod Mk II",
+  "Red Arrow": "Crimson Thunderbolt Streamliner Mark III",
+  "Green Hornet": "Emerald Hornet Street Eliminator Special",
+};
+
+const listDemoRecords = (reader, table) =>
+  selectRecords(reader, table, "WHERE id LIKE ?", [`${ID_PREFIX}%`]);
+
+/** Gives each step a timestamp. Today's steps end before nowMs, closer together just after midnight. */
+const scheduleSteps = (nowMs) =>
+  DEMO_RACE_DAYS.flatMap(({ ageDays, steps }) => {
+    const dayStart = startOfDay(subDays(nowMs, ageDays));
+    const endAt = ageDays === 0 ? nowMs : setHours(dayStart, RACE_DAY_END_HOUR).getTime();
+    const intervalMs = Math.min(STEP_INTERVAL_MS, (endAt - dayStart) / steps.length);
+    return steps.map((step, index) => ({
+      ...step,
+      timestamp: Math.round(endAt - (steps.length - index - 0.7) * intervalMs),
+    }));
+  });
+
+const insertRun = async (transaction, { step, driver, vehicle, getRandom }) => {
+  const { fields, analysis } = simulateRun({
+    ...step,
+    model: vehicle.model,
+    startedAt: step.timestamp,
+    getRandom,
+  });
+  const run = await createRecord(transaction, RUNS, {
+    ...fields,
+    driverId: driver.id,
+    vehicleId: vehicle.id,
+    setupSnapshotId: vehicle.setup.id,
+    notes: step.notes,
+    status: "processing",
+  });
+  const failureReason = step.fault === "recordingMissing" ? step.fault : null;
+  await saveRunAnalysis(transaction, run, analysis, failureReason);
+};
+
+const insertSeason = async (transaction) => {
+  const getRandom = randomLcg(SEED);
+  const steps = scheduleSteps(transaction.timestamp);
+  let idCount = 0;
+  const createId = () => ID_PREFIX + String((idCount += 1)).padStart(12, "0");
+  const backdateTransaction = (timestamp) => ({ ...transaction, createId, timestamp });
+
+  const garageTransaction = backdateTransaction(steps[0].timestamp - STEP_INTERVAL_MS);
+  const drivers = {};
+  const vehicles = {};
+  for (const [key, values] of Object.entries(DEMO_DRIVERS))
+    drivers[key] = await createDriver(garageTransaction, values);
+  for (const [key, { values, model }] of Object.entries(DEMO_VEHICLES))
+    vehicles[key] = { ...(await createVehicle(garageTransaction, values)), model };
+
+  for (const step of steps) {
+    const { driverKey, vehicleKey, setupValues, model, timestamp } = step;
+    const stepTransaction = backdateTransaction(timestamp);
+    const vehicle = vehicles[vehicleKey];
+    if (setupValues) {
+      const values = { id: vehicle.id, ...setupValues };
+      vehicles[vehicleKey] = { ...(await updateVehicle(stepTransaction, values)), model };
+    } else {
+      await insertRun(stepTransaction, { step, driver: drivers[driverKey], vehicle, getRandom });
+    }
+  }
+};
+
+/** Adds the season beside any existing data, unless it is already loaded. */
+export const loadDemoSeason = (database) =>
+  database.write(async (transaction) => {
+    const drivers = await listDemoRecords(transaction, DRIVERS);
+    const vehicles = await listDemoRecords(transaction, VEHICLES);
+    if (drivers.length + vehicles.length === 0) await insertSeason(transaction);
+  });
+
+/** Renames the season's drivers and vehicles to names of the maximum length. */
+export const applyLongNames = (database) =>
+  database.write(async (transaction) => {
+    for (const { id, name } of await listDemoRecords(transaction, DRIVERS))
+      await updateDriver(transaction, { id, name: LONG_NAMES[name] });
+    for (const { id, name } of await listDemoRecords(transaction, VEHICLES))
+      await updateVehicle(transaction, { id, name: LONG_NAMES[name] });
+  });

@@ -1,0 +1,120 @@
+export const DEMO_DRIVERS = {
+  alex: { name: "Alex", racingNumber: "42" },
+  jo: { name: "Jo", racingNumber: "11" },
+};
+
+/** `model` holds the createPassModel options that the vehicle's setup produces. */
+export const DEMO_VEHICLES = {
+  nova: {
+    values: {
+      name: "Blue Nova",
+      class: "Outlaw",
+      weightGrams: 2180,
+      pinion: 22,
+      spur: 84,
+      tire: "Medium",
+      battery: "2S 6000 mAh",
+      motor: "3.5T",
+    },
+    model: { peakG: 2.44, topSpeedMps: 41 },
+  },
+  arrow: {
+    values: {
+      name: "Red Arrow",
+      class: "1/7 speed",
+      weightGrams: 5350,
+      pinion: 27,
+      spur: 39,
+      tire: "Belted slicks",
+      battery: "6S 5000 mAh",
+      motor: "2050 kV",
+    },
+    model: { peakG: 1.2, topSpeedMps: 50 },
+  },
+  hornet: {
+    values: {
+      name: "Green Hornet",
+      class: "13.5 Stock",
+      weightGrams: 2050,
+      pinion: 28,
+      spur: 78,
+      tire: "Soft",
+      battery: "2S 5200 mAh",
+      motor: "13.5T",
+    },
+    model: { peakG: 1.9, topSpeedMps: 27 },
+  },
+};
+
+const createRunStep = (driverKey, vehicleKey) => (mode, options) => ({
+  driverKey,
+  vehicleKey,
+  mode,
+  ...options,
+});
+const runNova = createRunStep("alex", "nova");
+const runArrow = createRunStep("alex", "arrow");
+const runHornet = createRunStep("jo", "hornet");
+const repeatStep = (count, step) => Array(count).fill(step);
+const changeSetup = (vehicleKey, setupValues, model) => ({ vehicleKey, setupValues, model });
+
+/** Blue Nova's setups are, in order: first, quicker, slower, quicker, the same and barely tried. */
+export const DEMO_RACE_DAYS = [
+  {
+    ageDays: 35,
+    steps: [
+      runNova("drag", { notes: "First outing of the season. Cold, dusty asphalt." }),
+      ...repeatStep(3, runNova("drag")),
+      ...repeatStep(3, runHornet("drag")),
+      runNova("race"),
+      runHornet("race", { reactionMs: -64 }),
+      runHornet("race"),
+    ],
+  },
+  {
+    ageDays: 28,
+    steps: [
+      changeSetup("nova", { pinion: 24, tire: "Soft belted" }, { peakG: 2.56, topSpeedMps: 43 }),
+      ...repeatStep(3, runNova("testTune")),
+      runNova("testTune", { fault: "sampleGap", notes: "Ran the lane beside the trees." }),
+      ...repeatStep(2, runNova("race")),
+      ...repeatStep(2, runArrow("speedRun")),
+    ],
+  },
+  {
+    ageDays: 14,
+    steps: [
+      changeSetup("nova", { pinion: 26 }, { peakG: 2.32, topSpeedMps: 48 }),
+      runNova("testTune", { notes: "Bogs off the line, and the motor came back hot." }),
+      ...repeatStep(3, runNova("testTune")),
+      changeSetup("hornet", { pinion: 30 }, { peakG: 1.92, topSpeedMps: 29 }),
+      ...repeatStep(3, runHornet("testTune")),
+      runHornet("drag", { fault: "recordingMissing" }),
+    ],
+  },
+  {
+    ageDays: 7,
+    steps: [
+      changeSetup("nova", { pinion: 24, battery: "2S 8200 mAh" }, { peakG: 2.6, topSpeedMps: 44 }),
+      ...repeatStep(3, runNova("drag")),
+      ...repeatStep(2, runHornet("race")),
+      ...repeatStep(2, runNova("race")),
+    ],
+  },
+  {
+    ageDays: 0,
+    steps: [
+      changeSetup("arrow", { pinion: 31 }, { peakG: 1.2, topSpeedMps: 59 }),
+      runArrow("speedRun", { notes: "Light tailwind. Still pulling at the end." }),
+      changeSetup("nova", { weightGrams: 2140 }, { peakG: 2.6, topSpeedMps: 44 }),
+      ...repeatStep(2, runNova("testTune")),
+      runHornet("drag", { fault: "sampleGap" }),
+      runNova("testTune", { fault: "endsShort", notes: "Wheelied and lifted." }),
+      runNova("race", { reactionMs: -38 }),
+      runNova("race"),
+      changeSetup("nova", { pinion: 23 }, { peakG: 2.76, topSpeedMps: 41 }),
+      runNova("drag"),
+      runNova("race", { notes: "Fresh prep. Dead straight." }),
+    ],
+  },
+];
