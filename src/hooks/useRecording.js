@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useId } from "react";
+import { useEffect, useId, useLayoutEffect } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { useObservable } from "./useObservable";
 import { usePreferences } from "./usePreferences";
@@ -31,6 +31,15 @@ export const useForeignRecordings = () => {
   const { loggerMemoryService } = useServices();
   const erasure = useMutation({ mutationFn: loggerMemoryService.eraseForeignRecordings });
   return { erasure, keepRecordings: loggerMemoryService.keepForeignRecordings };
+};
+
+/** Reports the first frame after the commit that lit the green lamp. */
+export const useGreenFrameConfirmation = (isGreen) => {
+  const { clock, recordingService } = useServices();
+  useLayoutEffect(
+    () => (isGreen ? clock.scheduleFrame(recordingService.confirmGreenFrame) : undefined),
+    [clock, isGreen, recordingService],
+  );
 };
 
 export const useKeepAwake = () => {

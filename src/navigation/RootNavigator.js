@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAppearance } from "../contexts/AppearanceContext";
+import { useRunAnnouncements } from "../hooks/useAnnouncements";
 import { ACCOUNT_ROUTES } from "./routes/accountRoutes";
 import { DATA_ROUTES } from "./routes/dataRoutes";
 import { GARAGE_ROUTES } from "./routes/garageRoutes";
@@ -26,6 +27,8 @@ const ROUTES = [
 
 export const RootNavigator = () => {
   const { colors, scheme } = useAppearance();
+  useRunAnnouncements();
+
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 

@@ -2,6 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useToast } from "../../contexts/ToastContext";
 import { useKeepAwake, useRecordingActions, useRecordingState } from "../../hooks/useRecording";
+import { isTreeVisible, RaceTree } from "./RaceTree";
 import { RecordingView } from "./RecordingView";
 
 /** Outcomes without a timeslip. */
@@ -32,5 +33,6 @@ export const RecordingScreen = ({ navigation }) => {
     }
   }, [navigation, outcome, run.id, showToast]);
 
+  if (isTreeVisible(state)) return <RaceTree state={state} onCancel={cancelRun} />;
   return <RecordingView state={state} onCancel={cancelRun} />;
 };

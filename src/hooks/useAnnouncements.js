@@ -1,0 +1,56 @@
+import { useCallback, useEffect, useEffectEvent } from "react";
+import { AccessibilityInfo } from "react-native";
+import { useAppearance } from "../contexts/AppearanceContext";
+import { useServices } from "../contexts/ServicesContext";
+import { useToast } from "../contexts/ToastContext";
+import { describeRecordingChange, describeRunResult } from "../services/recording/announcements";
+import { isPersonalBest } from "../services/storage/personalBests";
+import { getRunDetails } from "../services/storage/runRepository";
+import { selectPreferences } from "../store/preferencesSlice";
+
+/** Returns announce({ text, haptic }). With the voice off, a screen reader still receives the text. */
+export const useAnnouncer = () => {
+  const { feedback, store } = useServices();
+  return useCallback(
+    ({ text, haptic }) => {
+      const { isVoiceEnabled, isHapticsEnabled } = selectPreferences(store.getState());
+      if (isVoiceEnabled) feedback.speakText(text);
+      else AccessibilityInfo.announceForAccessibility(text);
+      if (haptic && isHapticsEnabled) feedback.playHaptic(haptic);
+    },
+    [feedback, store],
+  );
+};
+
+/** Announces the recording's status and each saved run, whichever screen is open. */
+export const useRunAnnouncements = () => {
+  const { recordingService, loggerMemoryService, database } = useServices();
+  const { units } = useAppearance();
+  const announce = useAnnouncer();
+  const showToast = useToast();
+
+  const handleRunSaved = useEffectEvent(async (runId) => {
+    const isRecovered = recordingService.getState().name !== "downloading";
+    if (isRecovered) showToast({ text: "An earlier run was recovered from the logger." });
+
+    const result = await database.read(async (reader) => {
+      const run = await getRunDetails(reader, runId);
+      return { run, isPersonalBest: await isPersonalBest(reader, run) };
+    });
+    announce(describeRunResult({ ...result, units }));
+  });
+
+  useEffect(
+    () => loggerMemoryService.onRunSaved((runId) => handleRunSaved(runId)),
+    [loggerMemoryService],
+  );
+
+  useEffect(() => {
+    let previousState = recordingService.getState();
+    return recordingService.subscribe((state) => {
+      const announcement = describeRecordingChange(previousState, state);
+      previousState = state;
+      if (announcement) announce(announcement);
+    });
+  }, [announce, recordingService]);
+};

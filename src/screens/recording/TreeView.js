@@ -1,0 +1,79 @@
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Row } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { StartingTree } from "../../components/StartingTree";
+import { SPACING } from "../../constants/theme";
+import { AppearanceProvider } from "../../contexts/AppearanceContext";
+
+export const TREE_STOP_MESSAGES = {
+  backgrounded:
+    "The tree stopped because Slipline left the screen. It restarts once the car is staged.",
+  linkLost: "The tree stopped because the logger went out of range. Stand closer to the car.",
+  carMoved: "The car moved before the tree started. Hold it still to stage again.",
+};
+
+/** The full-screen tree, always on black. `message` floats over it, so that the lamps never move. */
+export const TreeView = ({
+  leftLamps,
+  rightLamps,
+  leftLabel,
+  rightLabel,
+  status,
+  message,
+  onCancel,
+}) => (
+  <AppearanceProvider scheme="dark">
+    <StatusBar style="light" />
+    <Screen
+      isScrollable={false}
+      footer={<Button label="Cancel" variant="secondary" isLarge onPress={onCancel} />}
+    >
+      {leftLabel && (
+        <Row style={styles.lanes}>
+          {[leftLabel, rightLabel].map((label, index) => (
+            <AppText
+              key={index}
+              variant="heading"
+              maxScale={1.2}
+              align="center"
+              numberOfLines={1}
+              style={styles.fill}
+            >
+              {label}
+            </AppText>
+          ))}
+        </Row>
+      )}
+      <View style={styles.fill}>
+        <StartingTree leftLamps={leftLamps} rightLamps={rightLamps} />
+        {message ? (
+          <Card style={styles.message}>
+            <AppText role="alert" align="center" maxScale={1.3}>
+              {message}
+            </AppText>
+          </Card>
+        ) : null}
+      </View>
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        maxScale={1}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {status}
+      </AppText>
+    </Screen>
+  </AppearanceProvider>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  lanes: { paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
+  message: { position: "absolute", left: SPACING.lg, right: SPACING.lg, bottom: SPACING.lg },
+});

@@ -1,0 +1,59 @@
+// An announcement is { text, haptic }: what the racer hears and feels without looking at the phone.
+
+const SPOKEN_SPEED_UNITS = { mph: "miles an hour", "km/h": "kilometers an hour" };
+
+const OUTCOME_ANNOUNCEMENTS = {
+  failed: { text: "Not downloaded yet. The run is safe on the logger.", haptic: "warning" },
+  saveFailed: { text: "Not saved. Check the phone.", haptic: "error" },
+};
+
+const formatSpokenSeconds = (durationMs) => (durationMs / 1000).toFixed(3);
+
+/** Returns the announcement for a change of the recording state, or null. The tree itself is silent. */
+export const describeRecordingChange = (previousState, state) => {
+  const { name, run, isLinkUp } = state;
+  if (name === previousState.name) {
+    const isLinkLost = previousState.isLinkUp && !isLinkUp && name !== "countdown";
+    if (!isLinkLost) return null;
+    return {
+      text:
+        run.mode === "speedRun" && name === "recording"
+          ? "Out of range. Still recording."
+          : "Out of range. Bring the car back.",
+    };
+  }
+
+  if (name === "idle") return OUTCOME_ANNOUNCEMENTS[state.outcome] ?? null;
+  if (name === "staged") return { text: "Staged.", haptic: "success" };
+  if (name === "staging") {
+    const wasStopped = ["staged", "countdown"].includes(previousState.name);
+    return wasStopped
+      ? { text: "Tree stopped.", haptic: "warning" }
+      : { text: "Hold still to stage." };
+  }
+  if (name === "armed" && previousState.name === "arming") {
+    return {
+      text: `${run.mode === "speedRun" ? "Recording" : "Armed"}. Launch when ready.`,
+      haptic: "success",
+    };
+  }
+  return null;
+};
+
+export const describeRunResult = ({ run, isPersonalBest, units }) => {
+  const isComplete = run.quality !== "incomplete";
+  const sentences = [
+    run.redLight && "Red light",
+    !isComplete && "Run incomplete",
+    run.finishElapsedMs !== null && `${formatSpokenSeconds(run.finishElapsedMs)} seconds`,
+    isComplete &&
+      `${units.formatSpeed(run.resultSpeedKmh)} ${SPOKEN_SPEED_UNITS[units.speedLabel]}`,
+    run.reactionMs !== null && !run.redLight && `Reaction ${formatSpokenSeconds(run.reactionMs)}`,
+    run.quality === "degraded" && "The data was degraded",
+    isPersonalBest && "Personal best",
+  ];
+  return {
+    text: `${sentences.filter(Boolean).join(". ")}.`,
+    haptic: run.quality === "good" && !run.redLight ? "success" : "warning",
+  };
+};
