@@ -1,8 +1,57 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { useSelector } from "react-redux";
+import { PLANS } from "../constants/subscription";
 import { useServices } from "../contexts/ServicesContext";
+import {
+  getCacheDeadline,
+  getEntitlementStatus,
+  isCacheNearDeadline,
+} from "../services/subscription/entitlementCache";
+import { selectEntitlement } from "../store/entitlementSlice";
+import { joinDetails } from "../utils/formatting";
+import { useNow } from "./useNow";
+import { useObservable } from "./useObservable";
+
+const STATUS_SUMMARIES = {
+  active: "active",
+  expired: "expired",
+  stale: "go online",
+  clockSetBack: "go online",
+};
+
+/** Returns the cached entitlement and its status. Never calls the store. */
+export const useEntitlement = () => {
+  const { clock, entitlementService } = useServices();
+  const entitlement = useSelector(selectEntitlement);
+  const { hasCheckFailed } = useObservable(entitlementService);
+  // useNow only schedules re-renders: its value can precede a new checkedAt ("clockSetBack").
+  useNow();
+  const nowMs = clock.getEpochMs();
+
+  return {
+    ...entitlement,
+    status: getEntitlementStatus(entitlement, nowMs),
+    cacheDeadline: getCacheDeadline(entitlement),
+    isNearDeadline: isCacheNearDeadline(entitlement, nowMs),
+    hasCheckFailed,
+  };
+};
+
+export const useIsEntitled = () => useEntitlement().status === "active";
+
+/** Returns a text such as "Annual · active". */
+export const useSubscriptionSummary = () => {
+  const { status, plan } = useEntitlement();
+  return status === "none"
+    ? "Not subscribed"
+    : joinDetails(PLANS[plan].label, STATUS_SUMMARIES[status]);
+};
 
 export const usePlans = () =>
-  useQuery({ queryKey: ["plans"], queryFn: useServices().subscriptionService.getPlans });
+  useQuery({ queryKey: ["plans"], queryFn: useServices().entitlementService.getPlans });
 
 export const usePurchasePlan = () =>
   useMutation({ mutationFn: useServices().entitlementService.purchasePlan });
+
+export const useRefreshEntitlement = () =>
+  useMutation({ mutationFn: useServices().entitlementService.refreshEntitlement });

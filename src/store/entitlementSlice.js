@@ -4,7 +4,8 @@ export const entitlementSlice = createSlice({
   name: "entitlement",
   initialState: { active: false, plan: null, expiresAt: null, checkedAt: null },
   reducers: {
-    cacheEntitlement: (_, action) => action.payload,
+    // The stores omit an expired subscription, so the retained plan is the only record of one.
+    cacheEntitlement: (state, { payload }) => ({ ...payload, plan: payload.plan ?? state.plan }),
   },
 });
 

@@ -1,25 +1,85 @@
 import { cacheEntitlement, selectEntitlement } from "../../store/entitlementSlice";
+import { CodedError } from "../../utils/CodedError";
+import { createObservable } from "../../utils/observable";
+import { getEntitlementStatus } from "./entitlementCache";
 
-const CACHE_DURATION_MS = 72 * 60 * 60 * 1000;
+const QUERY_TIMEOUT_MS = 15_000;
 
-/** A checkedAt in the future means that the clock was set back, and counts as lapsed. */
-export const isCacheValid = ({ active, expiresAt, checkedAt }, nowMs) =>
-  active &&
-  checkedAt <= nowMs &&
-  nowMs < Math.min(expiresAt ?? Infinity, checkedAt + CACHE_DURATION_MS);
+/**
+ * Keeps the entitlement cache current. It rechecks at creation, on foreground and on each store
+ * update. The state's `hasCheckFailed` is true while the store's last response is an error.
+ */
+export const createEntitlementService = ({ subscriptionService, store, clock, appLifecycle }) => {
+  const { getState, subscribe, updateState } = createObservable({ hasCheckFailed: false });
+  let lastSequenceNumber = 0;
+  let cachedSequenceNumber = 0;
 
-export const createEntitlementService = ({ subscriptionService, store, clock }) => {
-  const isEntitled = () => isCacheValid(selectEntitlement(store.getState()), clock.getEpochMs());
+  const createSequenceNumber = () => {
+    lastSequenceNumber += 1;
+    return lastSequenceNumber;
+  };
 
-  const refreshEntitlement = async () => {
-    const entitlement = await subscriptionService.getEntitlement();
+  const applyTimeout = (query) =>
+    new Promise((resolve, reject) => {
+      const message = `No store response within timeoutMs=${QUERY_TIMEOUT_MS}`;
+      const cancelTimeout = clock.scheduleTimeout(
+        () => reject(new CodedError("storeUnreachable", message)),
+        QUERY_TIMEOUT_MS,
+      );
+      query.then(resolve, reject).finally(cancelTimeout);
+    });
+
+  /** Ignores an out-of-order response, such as that of a query which started before a purchase. */
+  const saveEntitlement = (entitlement, sequenceNumber = createSequenceNumber()) => {
+    if (sequenceNumber < cachedSequenceNumber) return;
+    cachedSequenceNumber = sequenceNumber;
     store.dispatch(cacheEntitlement({ ...entitlement, checkedAt: clock.getEpochMs() }));
+    updateState({ hasCheckFailed: false });
   };
 
-  const purchasePlan = async (planId) => {
-    await subscriptionService.purchase(planId);
-    await refreshEntitlement();
+  const isEntitled = () =>
+    getEntitlementStatus(selectEntitlement(store.getState()), clock.getEpochMs()) === "active";
+
+  /** Never rejects. A failure leaves the cache unchanged; a response after the timeout is saved. */
+  const refreshEntitlement = async () => {
+    const sequenceNumber = createSequenceNumber();
+    const query = subscriptionService
+      .getEntitlement()
+      .then((entitlement) => saveEntitlement(entitlement, sequenceNumber));
+    try {
+      await applyTimeout(query);
+    } catch {
+      if (sequenceNumber > cachedSequenceNumber) updateState({ hasCheckFailed: true });
+    }
   };
 
-  return { isEntitled, refreshEntitlement, purchasePlan };
+  const getPlans = () => applyTimeout(subscriptionService.getPlans());
+
+  // Purchase and restore have no timeout, because both wait for input in the store's own dialog.
+  const purchasePlan = async (planId) =>
+    saveEntitlement(await subscriptionService.purchase(planId));
+
+  const restorePurchases = async () => {
+    const entitlement = await subscriptionService.restore();
+    saveEntitlement(entitlement);
+    if (!entitlement.active) {
+      throw new CodedError("nothingToRestore", "restore() returned active=false");
+    }
+  };
+
+  subscriptionService.onEntitlementChange(refreshEntitlement);
+  appLifecycle.onActiveChange((isActive) => {
+    if (isActive) refreshEntitlement();
+  });
+  refreshEntitlement();
+
+  return {
+    getState,
+    subscribe,
+    isEntitled,
+    refreshEntitlement,
+    getPlans,
+    purchasePlan,
+    restorePurchases,
+  };
 };

@@ -1,0 +1,29 @@
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { useNow } from "../../hooks/useNow";
+import { useEntitlement, useRefreshEntitlement } from "../../hooks/useSubscription";
+import { formatDateTime } from "../../utils/formatting";
+
+/** Renders only in the cache's last day, while the store is unreachable. */
+export const EntitlementNotice = () => {
+  const { cacheDeadline, hasCheckFailed, isNearDeadline } = useEntitlement();
+  const refresh = useRefreshEntitlement();
+  const nowMs = useNow();
+
+  if (!isNearDeadline || !hasCheckFailed) return null;
+  return (
+    <Notice
+      icon="wifi-off"
+      color="orange"
+      title="Go online to keep recording"
+      message={`Recording works offline until ${formatDateTime(cacheDeadline, nowMs)}. A moment of signal confirms your subscription.`}
+    >
+      <Button
+        label="Check now"
+        variant="secondary"
+        isBusy={refresh.isPending}
+        onPress={refresh.mutate}
+      />
+    </Notice>
+  );
+};
