@@ -9,6 +9,7 @@ import { appLifecycle } from "./src/adapters/appLifecycle";
 import { createBleTransport } from "./src/adapters/bleTransport";
 import { buildConfig } from "./src/adapters/buildConfig";
 import { feedback } from "./src/adapters/feedback";
+import { createRouteMap } from "./src/adapters/routeMap";
 import { openDatabaseConnection } from "./src/adapters/sqlite";
 import { systemClock } from "./src/adapters/systemClock";
 import { App } from "./src/App";
@@ -28,6 +29,7 @@ const adapters = {
     clock: systemClock,
   }),
   openDatabaseConnection,
+  routeMap: createRouteMap(buildConfig),
   secureStorage: SecureStore,
 };
 

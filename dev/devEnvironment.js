@@ -9,6 +9,7 @@ import { feedback } from "../src/adapters/feedback";
 import { DATABASE_NAME, openDatabaseConnection } from "../src/adapters/sqlite";
 import { createFakeCrashReporter } from "../test/fakes/fakeCrashReporter";
 import { createFakeLoggerLink } from "../test/fakes/fakeLoggerLink";
+import { createFakeRouteMap } from "../test/fakes/fakeRouteMap";
 import { createFakeSecureStorage } from "../test/fakes/memoryStorage";
 import { createSimulatedRaceBox } from "../test/fakes/raceBox/simulatedRaceBox";
 import { createDevFiles } from "./devFiles";
@@ -54,6 +55,7 @@ export const createDevEnvironment = () => {
     loggerLink,
     openDatabaseConnection: async () => (connection = await openDatabaseConnection()),
     peerLink: opponent.peerLink,
+    routeMap: createFakeRouteMap(),
     secureStorage: createFakeSecureStorage(AsyncStorage),
     subscriptionService: createFakeSubscriptionService({ storage: AsyncStorage, clock }),
   };

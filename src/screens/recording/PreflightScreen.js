@@ -12,6 +12,7 @@ import { useRunGates } from "../../hooks/useRunGates";
 import { joinDetails } from "../../utils/formatting";
 import { PreflightChecks } from "../logger/PreflightChecks";
 import { ArmingProblem } from "./ArmingProblem";
+import { TreeTypeRow } from "./TreeTypeRow";
 
 /** A repeated run (`runRequest.isRepeat`) arms by itself as soon as every check passes. */
 export const PreflightScreen = ({ navigation, route }) => {
@@ -79,6 +80,7 @@ export const PreflightScreen = ({ navigation, route }) => {
       footer={footer}
       onBack={navigation.goBack}
     >
+      {mode === "race" && <TreeTypeRow />}
       <PreflightChecks />
     </Screen>
   );

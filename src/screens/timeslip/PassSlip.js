@@ -4,6 +4,7 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { formatSeconds } from "../../utils/formatting";
 import { formatGearing } from "../../utils/setups";
 import { DataNotice } from "./DataNotice";
+import { LaunchCard } from "./LaunchCard";
 import { PassChartCard } from "./PassChartCard";
 import { SplitsCard } from "./SplitsCard";
 
@@ -22,13 +23,14 @@ const listMetrics = ({ mode, reactionMs, redLight, finishElapsedMs, stats, setup
 
 export const PassSlip = ({ timeslip }) => {
   const { units } = useAppearance();
-  const { run, trace } = timeslip;
+  const { run, trace, launchMotion } = timeslip;
   return (
     <>
       <SplitsCard timeslip={timeslip} />
       <DataNotice run={run} />
       <MetricTiles metrics={listMetrics(run, units)} />
       {trace.length > 1 && <PassChartCard trace={trace} />}
+      {launchMotion && <LaunchCard launchMotion={launchMotion} />}
     </>
   );
 };

@@ -13,6 +13,7 @@ import { useDeleteRuns, useTimeslip } from "../../hooks/useRuns";
 import { formatDateTime, formatDriverName, joinDetails } from "../../utils/formatting";
 import { NotesModal } from "./NotesModal";
 import { PassSlip } from "./PassSlip";
+import { SpeedRunSlip } from "./SpeedRunSlip";
 
 export const TimeslipScreen = ({ navigation, route }) => {
   const query = useTimeslip(route.params.runId);
@@ -70,7 +71,11 @@ export const TimeslipScreen = ({ navigation, route }) => {
       hasFloatingBar
       onBack={navigation.goBack}
     >
-      <PassSlip timeslip={query.data} />
+      {RUN_MODES[run.mode].hasSplits ? (
+        <PassSlip timeslip={query.data} />
+      ) : (
+        <SpeedRunSlip timeslip={query.data} />
+      )}
       {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
       {modalName === "notes" && <NotesModal run={run} onClose={handleCloseModal} />}
       <ConfirmModal

@@ -1,3 +1,5 @@
+import { RUN_MODES } from "../../constants/runs";
+import { measureLaunchMotion } from "../timing/launchMotion";
 import { buildRunTrace } from "../timing/trace";
 import { getBestRun, isPersonalBest } from "./personalBests";
 import { selectFirstRecord } from "./records";
@@ -23,6 +25,9 @@ export const getTimeslip = async (reader, runId) => {
   return {
     run,
     trace: buildRunTrace(run.mode, samples),
+    launchMotion: RUN_MODES[run.mode].hasSplits
+      ? measureLaunchMotion(samples, run.timingStartAt)
+      : null,
     isPersonalBest: await isPersonalBest(reader, run),
     previousBest: previousBest && (await getRunDetails(reader, previousBest.id)),
     previousPass: previousPass && (await getRunDetails(reader, previousPass.id)),

@@ -1,0 +1,86 @@
+import { greatest } from "d3-array";
+import { useMemo, useState } from "react";
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { FittedNumber } from "../../components/FittedNumber";
+import { MetricTiles } from "../../components/MetricTiles";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { interpolatePoint } from "../../services/timing/trace";
+import { joinDetails, MISSING_VALUE } from "../../utils/formatting";
+import { DataNotice } from "./DataNotice";
+import { RouteCard } from "./RouteCard";
+import { RunBadges } from "./RunBadges";
+import { TraceChartCard } from "./TraceChartCard";
+
+const TIME_AXIS = {
+  name: "time",
+  xUnit: "s",
+  getX: (point) => point.elapsedMs / 1000,
+  describePoint: (point) => `${(point.elapsedMs / 1000).toFixed(1)} s`,
+};
+
+const listMetrics = ({ peakAccelG, elevationChangeM, distanceM }, units) => [
+  { label: "Peak G", value: peakAccelG.toFixed(2) },
+  {
+    label: `Elevation, ${units.lengthLabel}`,
+    value: elevationChangeM === null ? MISSING_VALUE : units.formatLength(elevationChangeM),
+  },
+  { label: `Distance, ${units.lengthLabel}`, value: units.formatLength(distanceM) },
+];
+
+/** The chart and the route share one cursor, which starts at the fastest point. */
+const ChartAndRoute = ({ trace, fastestLabel }) => {
+  const [cursorMs, setCursorMs] = useState(
+    () => greatest(trace, (point) => point.speedMs).elapsedMs,
+  );
+  const hasAltitude = useMemo(() => trace.every((point) => point.altM !== null), [trace]);
+  const cursorPoint = interpolatePoint(trace, "elapsedMs", cursorMs) ?? trace.at(-1);
+
+  return (
+    <>
+      <TraceChartCard
+        trace={trace}
+        axis={TIME_AXIS}
+        channelKeys={["speed", "acceleration", ...(hasAltitude ? ["altitude"] : [])]}
+        color="purple"
+        cursorPoint={cursorPoint}
+        onCursorChange={(seconds) => setCursorMs(seconds * 1000)}
+      />
+      <RouteCard trace={trace} cursorPoint={cursorPoint} fastestLabel={fastestLabel} />
+    </>
+  );
+};
+
+export const SpeedRunSlip = ({ timeslip }) => {
+  const { units } = useAppearance();
+  const { run, trace, previousBest } = timeslip;
+  const describeSpeed = (speedKmh) => `${units.formatSpeed(speedKmh)}\u00A0${units.speedLabel}`;
+
+  return (
+    <>
+      <Card>
+        <RunBadges timeslip={timeslip} />
+        <FittedNumber
+          value={units.formatSpeed(run.stats.maxSpeedKmh)}
+          unit={units.speedLabel}
+          size={72}
+        />
+        <AppText variant="detail" color="secondaryText" align="center">
+          {joinDetails(
+            "Max speed",
+            previousBest && `last best ${describeSpeed(previousBest.resultSpeedKmh)}`,
+          )}
+        </AppText>
+      </Card>
+      <DataNotice run={run} />
+      <MetricTiles metrics={listMetrics(run.stats, units)} />
+      {trace.length > 1 && (
+        <ChartAndRoute
+          key={run.status}
+          trace={trace}
+          fastestLabel={describeSpeed(run.stats.maxSpeedKmh)}
+        />
+      )}
+    </>
+  );
+};
