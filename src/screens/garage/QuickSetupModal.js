@@ -1,0 +1,52 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { SheetModal } from "../../components/SheetModal";
+import { TextButton } from "../../components/TextButton";
+import { useSaveVehicle } from "../../hooks/useVehicles";
+import { buildDefaultValues } from "../../utils/formFields";
+import { SetupFields } from "./SetupFields";
+import { SETUP_SCHEMA } from "./vehicleSchema";
+
+/** The footer holds the discard prompt and the save error, because the sheet covers modals and toasts. */
+export const QuickSetupModal = ({ vehicle, onClose }) => {
+  const update = useSaveVehicle();
+  const [wasCloseBlocked, setWasCloseBlocked] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    defaultValues: buildDefaultValues(SETUP_SCHEMA, vehicle.setup),
+    resolver: yupResolver(SETUP_SCHEMA),
+  });
+
+  const handleSave = handleSubmit((values) =>
+    update.mutate({ ...values, id: vehicle.id }, { onSuccess: () => onClose() }),
+  );
+  const handleClose = () => (isDirty ? setWasCloseBlocked(true) : onClose());
+
+  const footer = (
+    <>
+      {(update.isError || (wasCloseBlocked && isDirty)) && (
+        <>
+          <AppText role="alert" variant="detail" weight="semibold" align="center">
+            {update.isError
+              ? "Not saved. Check the phone's free storage."
+              : "Your changes aren't saved yet."}
+          </AppText>
+          <TextButton label="Discard changes" color="red" onPress={onClose} />
+        </>
+      )}
+      <Button label="Save setup" isBusy={update.isPending} onPress={handleSave} />
+    </>
+  );
+
+  return (
+    <SheetModal title="Change setup" footer={footer} onClose={handleClose}>
+      <SetupFields control={control} />
+    </SheetModal>
+  );
+};

@@ -1,0 +1,50 @@
+import { useWatch } from "react-hook-form";
+import { AppText } from "../../components/AppText";
+import { FormField } from "../../components/FormField";
+import { Row } from "../../components/Row";
+import { MISSING_VALUE } from "../../utils/formatting";
+import { formatGearRatio } from "../../utils/setups";
+import { GearField } from "./GearField";
+import { readToothCount } from "./vehicleSchema";
+
+const LiveGearRatio = ({ control }) => {
+  const [pinion, spur] = useWatch({ control, name: ["pinion", "spur"] }).map(readToothCount);
+  const gearRatio = formatGearRatio({ pinion, spur });
+  return (
+    <Row
+      isSpread
+      accessible
+      aria-live="polite"
+      aria-label={`Gear ratio: ${gearRatio ?? "unknown"}`}
+    >
+      <AppText variant="detail" weight="medium" color="secondaryText">
+        Gear ratio
+      </AppText>
+      <AppText variant="section" color={gearRatio ? "text" : "secondaryText"} isNumeric>
+        {gearRatio ? `${gearRatio} : 1` : MISSING_VALUE}
+      </AppText>
+    </Row>
+  );
+};
+
+/** The inputs of SETUP_SCHEMA. */
+export const SetupFields = ({ control }) => (
+  <>
+    <GearField control={control} name="pinion" label="Pinion" />
+    <GearField control={control} name="spur" label="Spur" />
+    <LiveGearRatio control={control} />
+    <FormField control={control} name="tire" label="Tires" autoCorrect={false} />
+    <FormField control={control} name="battery" label="Battery" autoCorrect={false} />
+    <FormField control={control} name="motor" label="Motor" autoCorrect={false} />
+    <FormField
+      control={control}
+      name="weightGrams"
+      label="Weight, g"
+      placeholder="Grams, or add kg, lb, oz"
+      keyboardType="numbers-and-punctuation"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+    <FormField control={control} name="notes" label="Notes" multiline />
+  </>
+);

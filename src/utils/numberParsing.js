@@ -1,0 +1,48 @@
+import { sum } from "d3-array";
+
+const GRAMS_PER_POUND = 453.59237;
+const GRAMS_PER_OUNCE = GRAMS_PER_POUND / 16;
+
+/** "2", "2.14", "2,14" or ".5". */
+const DECIMAL = "(\\d+(?:[.,]\\d*)?|[.,]\\d+)";
+const GRAMS = "(?:g|gr|grams?)?";
+const KILOGRAMS = "(?:kgs?|kilos?|kilograms?)";
+const POUNDS = "(?:lbs?|pounds?)";
+const OUNCES = "(?:oz|ounces?)";
+
+/** `gramsPerUnit` has one factor for each capture group of `pattern`. */
+const WEIGHT_FORMATS = [
+  { pattern: new RegExp(`^${DECIMAL} ?${GRAMS}$`), gramsPerUnit: [1] },
+  { pattern: new RegExp(`^${DECIMAL} ?${KILOGRAMS}$`), gramsPerUnit: [1000] },
+  { pattern: new RegExp(`^${DECIMAL} ?${POUNDS}$`), gramsPerUnit: [GRAMS_PER_POUND] },
+  { pattern: new RegExp(`^${DECIMAL} ?${OUNCES}$`), gramsPerUnit: [GRAMS_PER_OUNCE] },
+  {
+    pattern: new RegExp(`^(\\d+) ?${POUNDS},? ?${DECIMAL} ?${OUNCES}$`),
+    gramsPerUnit: [GRAMS_PER_POUND, GRAMS_PER_OUNCE],
+  },
+];
+
+/** Only a weight in grams reaches the thousands, so the separator in "2,140 kg" is a decimal mark. */
+const GROUPED_GRAMS_PATTERN = new RegExp(`^(\\d{1,2})[.,'’ ](\\d{3}(?:[.,]\\d{1,2})? ?${GRAMS})$`);
+
+const TOOTH_COUNT_PATTERN = new RegExp(`^${DECIMAL}[ -]?(?:t|tooth|teeth)?$`);
+
+const normalizeText = (text) => text.normalize("NFKC").trim().replace(/\s+/g, " ").toLowerCase();
+
+const parseDecimal = (text) => Number(text.replace(",", "."));
+
+/** Parses "23", "23T" or "23,0 teeth". Returns NaN for other text. */
+export const parseToothCount = (text) => {
+  const match = normalizeText(text).match(TOOTH_COUNT_PATTERN);
+  return match ? parseDecimal(match[1]) : NaN;
+};
+
+/** Parses "2140", "2 140 g", "2,14 kg" or "4 lb 11 oz" to whole grams. Returns NaN for other text. */
+export const parseWeightGrams = (text) => {
+  const ungroupedText = normalizeText(text).replace(GROUPED_GRAMS_PATTERN, "$1$2");
+  const format = WEIGHT_FORMATS.find(({ pattern }) => pattern.test(ungroupedText));
+  if (!format) return NaN;
+
+  const amounts = ungroupedText.match(format.pattern).slice(1).map(parseDecimal);
+  return Math.round(sum(amounts, (amount, index) => amount * format.gramsPerUnit[index]));
+};
