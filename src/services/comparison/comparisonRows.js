@@ -1,0 +1,80 @@
+import { max, min } from "d3-array";
+import { MARKS } from "../../constants/timing";
+import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
+import { isSpeedRun } from "../../utils/runs";
+import { getSegmentDurationMs, isCompletePass, SEGMENTS } from "./segments";
+
+// A row is { label, cells: [{ text, isBest, isRedLight }] }, with one cell for each run.
+
+/** Values that display alike tie. Nothing is best unless the row shows two different values. */
+const buildRow = (runs, { label, getValue, formatValue, selectBest, isRedLight = () => false }) => {
+  const cells = runs.map((run) => {
+    const value = getValue(run) ?? null;
+    const text = value === null ? MISSING_VALUE : formatValue(value);
+    return { value, text, isRedLight: isRedLight(run) };
+  });
+  const measuredCells = cells.filter((cell) => cell.value !== null);
+  if (measuredCells.length === 0) return null;
+
+  const hasDifference = new Set(measuredCells.map((cell) => cell.text)).size > 1;
+  const eligibleCells = measuredCells.filter((cell) => !cell.isRedLight);
+  const bestValue = selectBest?.(eligibleCells, (cell) => cell.value);
+  const bestText = hasDifference && bestValue !== undefined ? formatValue(bestValue) : null;
+  return {
+    label,
+    cells: cells.map(({ value, ...cell }) => ({ ...cell, isBest: cell.text === bestText })),
+  };
+};
+
+/** Omits the rows for which no run has a value. */
+const buildRows = (runs, definitions) =>
+  definitions.map((definition) => buildRow(runs, definition)).filter(Boolean);
+
+const defineTimeRow = (label, getValue) => ({
+  label,
+  getValue,
+  formatValue: formatSeconds,
+  selectBest: min,
+});
+
+/** `runs` are getRunDetails results. Top speed and distance stand in for a run's missing splits. */
+export const buildResultRows = (runs, units) => {
+  const defineSpeedRow = (name, getValue) => ({
+    label: `${name}, ${units.speedLabel}`,
+    getValue,
+    formatValue: units.formatSpeed,
+    selectBest: max,
+  });
+  const defineLengthRow = (name, getValue) => ({
+    label: `${name}, ${units.lengthLabel}`,
+    getValue,
+    formatValue: units.formatLength,
+  });
+  const areSplitsMissing = !runs.every(isCompletePass);
+
+  const definitions = [
+    { ...defineTimeRow("Reaction", (run) => run.reactionMs), isRedLight: (run) => run.redLight },
+    ...MARKS.map(({ distanceFt }, index) =>
+      defineTimeRow(`${distanceFt} ft`, (run) => run.splits[index]?.elapsedMs),
+    ),
+    defineSpeedRow("Trap", (run) => run.splits.at(-1)?.speedKmh),
+    areSplitsMissing && defineSpeedRow("Top", (run) => run.stats?.maxSpeedKmh),
+    {
+      label: "Peak G",
+      getValue: (run) => run.stats?.peakAccelG,
+      formatValue: (accelG) => accelG.toFixed(2),
+      selectBest: max,
+    },
+    areSplitsMissing && defineLengthRow("Distance", (run) => run.stats?.distanceM),
+    runs.every(isSpeedRun) && defineLengthRow("Elevation", (run) => run.stats?.elevationChangeM),
+  ];
+  return buildRows(runs, definitions.filter(Boolean));
+};
+
+export const buildSegmentRows = (runs) =>
+  buildRows(
+    runs,
+    SEGMENTS.map(({ startFt, endFt }, index) =>
+      defineTimeRow(`${startFt}–${endFt} ft`, (run) => getSegmentDurationMs(run, index)),
+    ),
+  );

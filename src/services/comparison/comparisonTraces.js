@@ -1,0 +1,21 @@
+import { greatest } from "d3-array";
+import { isSpeedRun } from "../../utils/runs";
+import { findMovements } from "../timing/movements";
+import { buildLogTrace, buildPassTrace, buildRunTrace } from "../timing/trace";
+
+/**
+ * Traces a run from its launch, so that overlaid runs line up; the trace is empty without a recorded
+ * launch. A Speed Run contributes its fastest movement, cut at 132 ft when shouldEndAtFinish.
+ */
+export const buildComparisonTrace = (run, samples, { shouldEndAtFinish }) => {
+  if (!isSpeedRun(run))
+    return run.qualityReasons?.includes("launchNotRecorded")
+      ? []
+      : buildRunTrace(run.mode, samples);
+
+  const movement = greatest(findMovements(samples), ({ maxSpeedMps }) => maxSpeedMps);
+  if (!movement) return [];
+  return shouldEndAtFinish
+    ? buildPassTrace(samples, movement)
+    : buildLogTrace(samples.slice(movement.launchIndex, movement.endIndex + 1));
+};
