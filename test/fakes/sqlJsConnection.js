@@ -28,6 +28,16 @@ export const openSqlJsConnection = async (fileBytes) => {
     }
   };
 
+  // sql.js does not export sqlite3_get_autocommit, but BEGIN fails only inside a transaction.
+  const isInTransactionAsync = async () => {
+    try {
+      database.exec("BEGIN; ROLLBACK");
+      return false;
+    } catch {
+      return true;
+    }
+  };
+
   return {
     getAllAsync,
     getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
@@ -38,6 +48,7 @@ export const openSqlJsConnection = async (fileBytes) => {
       database.exec(sql);
     },
     withTransactionAsync,
+    isInTransactionAsync,
     exportFile: () => database.export(),
   };
 };

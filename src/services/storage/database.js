@@ -2,13 +2,18 @@ import { createTaskQueue } from "../../utils/async";
 import { createEmitter } from "../../utils/emitter";
 import { migrateDatabase } from "./migrations/migrateDatabase";
 
+/** Without a limit, the write-ahead log keeps the size of the largest restore. */
+const MAX_WAL_BYTES = 8 * 1024 * 1024;
+
 /**
  * Migrates an expo-sqlite connection and wraps it. All work goes through one queue, because any
- * statement issued during withTransactionAsync would join that transaction. A task must therefore
- * never call `read` or `write` itself.
+ * statement issued during a transaction would join that transaction. A task must therefore never
+ * call `read` or `write` itself.
  */
 export const openDatabase = async ({ connection, clock, createId }) => {
-  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;");
+  await connection.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = ${MAX_WAL_BYTES}; PRAGMA foreign_keys = ON;`,
+  );
   await migrateDatabase(connection);
 
   const enqueueTask = createTaskQueue();
@@ -18,17 +23,23 @@ export const openDatabase = async ({ connection, clock, createId }) => {
     getFirst: (sql, parameters = []) => connection.getFirstAsync(sql, parameters),
   };
 
+  // SQLite may roll back by itself on a full disk. withTransactionAsync would then issue a second
+  // ROLLBACK, whose error replaces the original one.
   const runTransaction = async (task) => {
-    let result;
-    await connection.withTransactionAsync(async () => {
-      result = await task({
+    await connection.execAsync("BEGIN");
+    try {
+      const result = await task({
         ...reader,
         run: (sql, parameters = []) => connection.runAsync(sql, parameters),
         timestamp: clock.getEpochMs(),
         createId,
       });
-    });
-    return result;
+      await connection.execAsync("COMMIT");
+      return result;
+    } catch (error) {
+      if (await connection.isInTransactionAsync()) await connection.execAsync("ROLLBACK");
+      throw error;
+    }
   };
 
   return {
