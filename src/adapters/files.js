@@ -35,9 +35,20 @@ const pickFile = async () => {
   return {
     name,
     size: file.size,
-    readText: () => file.text(),
+    // File.text rejects on iOS at the first byte that is not UTF-8.
+    readText: async () => new TextDecoder().decode(await file.bytes()),
     readBytes: async (offset, length) => readFileRange(file, offset, length),
   };
+};
+
+/** File.write's `append` option is avoided: on iOS it raises an NSException on a full disk. */
+const appendFileText = (file, text) => {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
 };
 
 const createCacheFile = (name) => {
@@ -53,7 +64,7 @@ const shareFile = (file) => shareAsync(file.uri, { mimeType: MIME_TYPES[file.ext
 const createOutputFile = async (name) => {
   const file = createCacheFile(name);
   return {
-    appendText: async (text) => file.write(text, { append: true }),
+    appendText: async (text) => appendFileText(file, text),
     share: () => shareFile(file),
     delete: async () => file.delete(),
   };

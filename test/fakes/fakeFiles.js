@@ -4,7 +4,7 @@ export const createPickedFile = (name, content) => {
   return {
     name,
     size: bytes.length,
-    readText: async () => new TextDecoder("utf-8", { ignoreBOM: true }).decode(bytes),
+    readText: async () => new TextDecoder().decode(bytes),
     readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
   };
 };
