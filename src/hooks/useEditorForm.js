@@ -1,12 +1,16 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useEffect, useEffectEvent } from "react";
 import { useForm } from "react-hook-form";
+import { buildDefaultValues } from "../utils/formFields";
 import { useDiscardPrompt } from "./useDiscardPrompt";
 
-/** A full-screen form: validates, saves through `mutation`, guards unsaved input, then calls onSaved. */
-export const useEditorForm = ({ schema, defaultValues, mutation, onSaved }) => {
+/**
+ * A full-screen form: validates, saves through `mutation`, guards unsaved input, then calls onSaved.
+ * `record` holds the id and values to edit, and is absent for a new record.
+ */
+export const useEditorForm = ({ schema, record, mutation, onSaved }) => {
   const { control, handleSubmit, formState } = useForm({
-    defaultValues,
+    defaultValues: buildDefaultValues(schema, record),
     resolver: yupResolver(schema),
   });
   const discardPrompt = useDiscardPrompt(formState.isDirty && !mutation.isSuccess);
@@ -21,6 +25,6 @@ export const useEditorForm = ({ schema, defaultValues, mutation, onSaved }) => {
     control,
     discardPrompt,
     isSaving: mutation.isPending || mutation.isSuccess,
-    submitForm: handleSubmit((values) => mutation.mutate(values)),
+    submitForm: handleSubmit((values) => mutation.mutate({ ...values, id: record?.id })),
   };
 };

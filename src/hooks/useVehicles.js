@@ -1,10 +1,50 @@
-import { createVehicle, listVehicles, updateVehicle } from "../services/storage/vehicleRepository";
+import { keepPreviousData } from "@tanstack/react-query";
+import { useReducer } from "react";
+import {
+  getVehiclePage,
+  listGarageVehicles,
+  SETUP_PAGE_SIZE,
+} from "../services/storage/garageQueries";
+import {
+  createVehicle,
+  deleteVehicle,
+  getVehicle,
+  listVehicles,
+  reuseSetup,
+  updateVehicle,
+} from "../services/storage/vehicleRepository";
 import { useDatabaseMutation, useDatabaseQuery } from "./useDatabase";
 
 export const useVehicles = () => useDatabaseQuery(["vehicles"], listVehicles);
+
+export const useGarageVehicles = () => useDatabaseQuery(["garageVehicles"], listGarageVehicles);
+
+/** Not cached after unmounting, because an editor must never start from a stale setup. */
+export const useVehicle = (vehicleId) =>
+  useDatabaseQuery(["vehicle", vehicleId], (reader) => getVehicle(reader, vehicleId), {
+    gcTime: 0,
+  });
+
+/** Returns the getVehiclePage query, and a function that extends its setup history by one page. */
+export const useVehiclePage = (vehicleId) => {
+  const [setupLimit, loadEarlierSetups] = useReducer(
+    (limit) => limit + SETUP_PAGE_SIZE,
+    SETUP_PAGE_SIZE,
+  );
+  const query = useDatabaseQuery(
+    ["vehiclePage", vehicleId, setupLimit],
+    (reader) => getVehiclePage(reader, { vehicleId, setupLimit }),
+    { placeholderData: keepPreviousData, gcTime: 0 },
+  );
+  return { query, loadEarlierSetups };
+};
 
 /** Creates the vehicle, or updates it when the values include an id. */
 export const useSaveVehicle = () =>
   useDatabaseMutation((transaction, values) =>
     values.id ? updateVehicle(transaction, values) : createVehicle(transaction, values),
   );
+
+export const useReuseSetup = () => useDatabaseMutation(reuseSetup);
+
+export const useDeleteVehicle = () => useDatabaseMutation(deleteVehicle);

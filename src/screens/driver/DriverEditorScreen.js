@@ -3,38 +3,66 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { DiscardModal } from "../../components/DiscardModal";
 import { FormField } from "../../components/FormField";
+import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
-import { useSaveDriver } from "../../hooks/useDrivers";
+import { useDrivers, useSaveDriver } from "../../hooks/useDrivers";
 import { useEditorForm } from "../../hooks/useEditorForm";
 import { useRunGates } from "../../hooks/useRunGates";
 import { createTextSchema, NAME_SCHEMA } from "../../utils/formFields";
 
-const DRIVER_SCHEMA = yup.object({ name: NAME_SCHEMA, racingNumber: createTextSchema(6) });
+const MAX_RACING_NUMBER_LENGTH = 6;
 
-export const DriverEditorScreen = ({ navigation }) => {
+const DRIVER_SCHEMA = yup.object({
+  name: NAME_SCHEMA,
+  // formatDriverName adds the "#".
+  racingNumber: createTextSchema(MAX_RACING_NUMBER_LENGTH).transform(
+    (text) => text?.replace(/^#\s*/, "") || null,
+  ),
+});
+
+const DriverForm = ({ driver, onBack }) => {
   const { leaveGate } = useRunGates();
   const { control, discardPrompt, isSaving, submitForm } = useEditorForm({
     schema: DRIVER_SCHEMA,
-    defaultValues: { name: "", racingNumber: "" },
+    record: driver,
     mutation: useSaveDriver(),
     onSaved: leaveGate,
   });
 
   return (
     <Screen
-      title="New driver"
+      title={driver ? "Edit driver" : "New driver"}
       footer={<Button label="Save driver" isBusy={isSaving} onPress={submitForm} />}
-      onBack={navigation.goBack}
+      onBack={onBack}
     >
       <AppText color="secondaryText">This name goes on your timeslips.</AppText>
-      <FormField control={control} name="name" label="Name" autoCapitalize="words" />
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FormField
         control={control}
         name="racingNumber"
         label="Racing number"
+        placeholder="Optional"
+        keyboardType="numbers-and-punctuation"
         autoCapitalize="characters"
+        autoCorrect={false}
       />
       <DiscardModal {...discardPrompt} />
     </Screen>
   );
+};
+
+export const DriverEditorScreen = ({ navigation, route }) => {
+  const query = useDrivers();
+  const driverId = route.params?.driverId;
+  const driver = query.data?.find(({ id }) => id === driverId);
+
+  if (driverId && !driver)
+    return <RecordFallbackScreen title="Driver" query={query} onBack={navigation.goBack} />;
+  return <DriverForm driver={driver} onBack={navigation.goBack} />;
 };

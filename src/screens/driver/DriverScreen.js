@@ -1,21 +1,78 @@
-import { Button } from "../../components/Button";
+import { IconButton } from "../../components/IconButton";
 import { ListCard } from "../../components/ListCard";
-import { ListRow } from "../../components/ListRow";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
-import { useDrivers } from "../../hooks/useDrivers";
+import { SettingsRow } from "../../components/SettingsRow";
+import { useAccount } from "../../hooks/useAccount";
+import { useDriverProfiles } from "../../hooks/useDrivers";
+import { useNow } from "../../hooks/useNow";
+import { usePreferences } from "../../hooks/usePreferences";
+import { useSubscriptionSummary } from "../../hooks/useSubscription";
+import { formatDate } from "../../utils/formatting";
+import { DriverList } from "./DriverList";
+import { SettingsCard } from "./SettingsCard";
 
-export const DriverScreen = ({ navigation }) => (
-  <Screen title="Driver" hasFloatingBar>
-    <QueryState query={useDrivers()}>
-      {(drivers) => (
-        <ListCard>
-          {drivers.map(({ id, name }) => (
-            <ListRow key={id} title={name} />
-          ))}
-        </ListCard>
-      )}
-    </QueryState>
-    <Button label="Add driver" onPress={() => navigation.navigate("DriverEditor")} />
-  </Screen>
-);
+const describeAccount = ({ status, email }) => {
+  if (status === "signedOut") return { label: "Sign in" };
+  return { label: "Account", value: status === "expired" ? "Sign in again" : email };
+};
+
+export const DriverScreen = ({ navigation }) => {
+  const query = useDriverProfiles();
+  const account = useAccount();
+  const subscriptionSummary = useSubscriptionSummary();
+  const { lastBackupAt } = usePreferences();
+  const nowMs = useNow();
+
+  const handleAdd = () => navigation.navigate("DriverEditor");
+  const handleOpen = (driverId) => navigation.navigate("DriverProfile", { driverId });
+
+  return (
+    <Screen
+      title="Driver"
+      action={<IconButton icon="account-plus-outline" label="Add driver" onPress={handleAdd} />}
+      hasFloatingBar
+    >
+      <QueryState query={query}>
+        {(drivers) => <DriverList drivers={drivers} onAdd={handleAdd} onOpen={handleOpen} />}
+      </QueryState>
+      <ListCard>
+        <SettingsRow
+          icon="star-circle-outline"
+          color="orange"
+          label="Subscription"
+          value={subscriptionSummary}
+          onPress={() => navigation.navigate("Subscription")}
+        />
+        <SettingsRow
+          icon="account-circle-outline"
+          color="blue"
+          {...describeAccount(account)}
+          onPress={() => navigation.navigate("Account")}
+        />
+      </ListCard>
+      <ListCard>
+        <SettingsRow
+          icon="file-delimited-outline"
+          color="green"
+          label="Export runs"
+          onPress={() => navigation.navigate("Export")}
+        />
+        <SettingsRow
+          icon="backup-restore"
+          color="green"
+          label="Backup & Restore"
+          value={lastBackupAt === null ? "No backup" : formatDate(lastBackupAt, nowMs)}
+          onPress={() => navigation.navigate("Backup")}
+        />
+        <SettingsRow
+          icon="file-import-outline"
+          color="green"
+          label="Import a log"
+          onPress={() => navigation.navigate("ImportLog", { source: "file" })}
+        />
+      </ListCard>
+      <SettingsCard />
+    </Screen>
+  );
+};

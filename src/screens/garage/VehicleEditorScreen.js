@@ -1,32 +1,64 @@
-import * as yup from "yup";
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { DiscardModal } from "../../components/DiscardModal";
 import { FormField } from "../../components/FormField";
+import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
+import { SectionHeader } from "../../components/SectionHeader";
 import { useEditorForm } from "../../hooks/useEditorForm";
+import { usePreferences } from "../../hooks/usePreferences";
 import { useRunGates } from "../../hooks/useRunGates";
-import { useSaveVehicle } from "../../hooks/useVehicles";
-import { NAME_SCHEMA } from "../../utils/formFields";
+import { useSaveVehicle, useVehicle } from "../../hooks/useVehicles";
+import { SetupFields } from "./SetupFields";
+import { VEHICLE_SCHEMA } from "./vehicleSchema";
 
-const VEHICLE_SCHEMA = yup.object({ name: NAME_SCHEMA });
-
-export const VehicleEditorScreen = ({ navigation }) => {
+const VehicleForm = ({ vehicle, onBack }) => {
   const { leaveGate } = useRunGates();
+  const { setPreferences } = usePreferences();
   const { control, discardPrompt, isSaving, submitForm } = useEditorForm({
     schema: VEHICLE_SCHEMA,
-    defaultValues: { name: "" },
+    record: vehicle && {
+      ...vehicle.setup,
+      id: vehicle.id,
+      name: vehicle.name,
+      class: vehicle.class,
+    },
     mutation: useSaveVehicle(),
-    onSaved: leaveGate,
+    onSaved: (savedVehicle) => {
+      if (!vehicle) setPreferences({ selectedVehicleId: savedVehicle.id });
+      leaveGate();
+    },
   });
 
   return (
     <Screen
-      title="New vehicle"
+      title={vehicle ? "Edit vehicle" : "New vehicle"}
       footer={<Button label="Save vehicle" isBusy={isSaving} onPress={submitForm} />}
-      onBack={navigation.goBack}
+      onBack={onBack}
     >
       <FormField control={control} name="name" label="Name" autoCapitalize="words" />
+      <FormField control={control} name="class" label="Class" autoCapitalize="words" />
+      <SectionHeader title="Setup" />
+      <AppText variant="detail" color="secondaryText">
+        {vehicle
+          ? "A change here starts a new setup. Earlier passes keep the one they ran on."
+          : "All optional. Fill in what you tune, now or later."}
+      </AppText>
+      <SetupFields control={control} />
       <DiscardModal {...discardPrompt} />
     </Screen>
   );
 };
+
+const ExistingVehicleForm = ({ vehicleId, onBack }) => {
+  const query = useVehicle(vehicleId);
+  if (!query.data) return <RecordFallbackScreen title="Vehicle" query={query} onBack={onBack} />;
+  return <VehicleForm vehicle={query.data} onBack={onBack} />;
+};
+
+export const VehicleEditorScreen = ({ navigation, route }) =>
+  route.params?.vehicleId ? (
+    <ExistingVehicleForm vehicleId={route.params.vehicleId} onBack={navigation.goBack} />
+  ) : (
+    <VehicleForm onBack={navigation.goBack} />
+  );

@@ -1,5 +1,6 @@
 import { listSetupChanges, SETUP_FIELDS } from "../../utils/setups";
 import { createRecord, getRecord, selectFirstRecord, selectRecords, updateRecord } from "./records";
+import { deleteRunOwner } from "./runOwners";
 import { SETUP_SNAPSHOTS, VEHICLES } from "./tables";
 
 export const getCurrentSetup = (reader, vehicleId) =>
@@ -27,13 +28,16 @@ export const listVehicles = async (reader) => {
   return Promise.all(vehicles.map((vehicle) => attachSetup(reader, vehicle)));
 };
 
+const selectSetupFields = (values) =>
+  Object.fromEntries(SETUP_FIELDS.map(({ key }) => [key, values[key]]));
+
 const createSnapshotIfChanged = async (transaction, vehicleId, values) => {
   const currentSetup = await getCurrentSetup(transaction, vehicleId);
   const mergedValues = { ...currentSetup, ...values };
   if (currentSetup && listSetupChanges(currentSetup, mergedValues).length === 0) return;
 
   await createRecord(transaction, SETUP_SNAPSHOTS, {
-    ...Object.fromEntries(SETUP_FIELDS.map(({ key }) => [key, mergedValues[key]])),
+    ...selectSetupFields(mergedValues),
     vehicleId,
     // createdAt orders the snapshots, so it must increase even after the clock was set back.
     createdAt: Math.max(transaction.timestamp, (currentSetup?.createdAt ?? 0) + 1),
@@ -60,3 +64,10 @@ export const updateVehicle = async (transaction, { id, ...values }) => {
   await createSnapshotIfChanged(transaction, id, values);
   return getVehicle(transaction, id);
 };
+
+/** Copies an earlier snapshot into a new current one, so that the history stays in date order. */
+export const reuseSetup = (transaction, setup) =>
+  updateVehicle(transaction, { ...selectSetupFields(setup), id: setup.vehicleId });
+
+export const deleteVehicle = (transaction, vehicleId) =>
+  deleteRunOwner(transaction, { table: VEHICLES, runColumn: "vehicleId", id: vehicleId });

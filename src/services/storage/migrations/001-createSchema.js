@@ -97,12 +97,17 @@ CREATE INDEX runsByDate ON runs (startedAt, id);
 CREATE INDEX runsByMode ON runs (mode, startedAt, id);
 CREATE INDEX runsByDriver ON runs (driverId, startedAt, id);
 CREATE INDEX runsByVehicle ON runs (vehicleId, startedAt, id);
-CREATE INDEX runsBySetup ON runs (setupSnapshotId);
+CREATE INDEX runsBySetup ON runs (setupSnapshotId, status, quality, mode, finishElapsedMs, resultSpeedKmh);
 CREATE INDEX runsByLaunch ON runs (launchAt);
 CREATE INDEX runsBySession ON runs (h2hSessionId) WHERE h2hSessionId IS NOT NULL;
 CREATE INDEX runsByImportKey ON runs (importKey) WHERE importKey IS NOT NULL;
 CREATE INDEX unsavedRuns ON runs (loggerId) WHERE status <> 'saved';
+CREATE INDEX driverReactions ON runs (driverId, quality, redLight, reactionMs) WHERE status = 'saved';
 CREATE INDEX bestPasses ON runs (vehicleId, finishElapsedMs, startedAt)
+  WHERE status = 'saved' AND quality = 'good' AND mode <> 'speedRun';
+CREATE INDEX bestTrapSpeeds ON runs (vehicleId, resultSpeedKmh)
+  WHERE status = 'saved' AND quality = 'good' AND mode <> 'speedRun';
+CREATE INDEX recentPasses ON runs (vehicleId, startedAt)
   WHERE status = 'saved' AND quality = 'good' AND mode <> 'speedRun';
 CREATE INDEX bestSpeedRuns ON runs (vehicleId, resultSpeedKmh DESC, startedAt)
   WHERE status = 'saved' AND quality = 'good' AND mode = 'speedRun';

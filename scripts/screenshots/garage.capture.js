@@ -1,0 +1,91 @@
+import { test } from "./captureTest";
+
+const loadDemoSeason = (app, { project }) =>
+  app.runScenario(
+    project.name === "small" ? "Load demo season with long names" : "Load demo season",
+  );
+
+test("a first vehicle", async ({ app, capture, names }) => {
+  await app.openTab("Garage");
+  await app.waitForText("Your garage is empty");
+  await capture("garage-empty");
+  await app.pressButton("Add vehicle");
+  await capture("vehicle-editor-new", { maxPageCount: 1 });
+  await app.fillField("Pinion", "23,5");
+  await app.fillField("Spur", "84T");
+  await app.fillField("Weight, g", "2.14");
+  await app.pressButton("Save vehicle");
+  await capture("vehicle-editor-errors");
+  await app.pressButton("Back");
+  await capture("vehicle-editor-discard", { maxPageCount: 1 });
+  await app.pressButton("Keep editing");
+  await app.fillField("Name", names.vehicleName);
+  await app.fillField("Pinion", "23T");
+  await app.fillField("Weight, g", "2.14 kg");
+  await app.pressButton("Save vehicle");
+  await app.waitForText("No runs yet");
+  await capture("garage-first-vehicle");
+  await app.pressButton(/No runs yet/);
+  await app.waitForText("No good passes yet");
+  await capture("vehicle-no-passes");
+  await app.pressButton("Delete vehicle");
+  await capture("vehicle-delete", { maxPageCount: 1 });
+});
+
+test("a season's vehicles", async ({ app, capture, page }, testInfo) => {
+  const vehicleCards = page.getByRole("button", { name: /Best ET/ });
+  await loadDemoSeason(app, testInfo);
+  await app.openTab("Garage");
+  await app.waitForText("Selected");
+  await capture("garage");
+  await vehicleCards.nth(1).click();
+  await app.waitForText("Fastest Speed Run");
+  await capture("vehicle-speed-runs");
+  await app.pressButton("Back");
+  await vehicleCards.first().click();
+  await app.waitForText("Setup history");
+  await capture("vehicle", { maxPageCount: 6 });
+  await page.getByRole("img", { name: /^Chart of the last/ }).click();
+  await capture("vehicle-trend-cursor", { maxPageCount: 1 });
+  await app.pressButton("Change setup");
+  await app.pressButton("Increase pinion");
+  await capture("setup-quick-edit", { maxPageCount: 1 });
+  await app.pressButton("Close");
+  await capture("setup-quick-edit-unsaved", { maxPageCount: 1 });
+  await app.pressButton("Save setup");
+  await app.pressButton(/^Use again/);
+  await capture("setup-use-again", { maxPageCount: 1 });
+});
+
+test("a first driver and the settings", async ({ app, capture, names }) => {
+  await app.openTab("Driver");
+  await app.waitForText("No drivers yet");
+  await capture("driver-tab-empty", { maxPageCount: 1 });
+  await app.pressButton("Add driver");
+  await app.pressButton("Save driver");
+  await capture("driver-editor-errors");
+  await app.fillField("Name", names.driverName);
+  await app.fillField("Racing number", "#707X");
+  await app.pressButton("Save driver");
+  await app.pressButton(/0 passes/);
+  await capture("driver-profile-no-passes");
+  await app.pressButton("Back");
+
+  const sheetLabels = { units: /^Units/, "text-size": /^Text size/, sound: /^Sound and voice/ };
+  for (const [sheetName, label] of Object.entries(sheetLabels)) {
+    await app.pressButton(label);
+    await capture(`settings-${sheetName}`, { maxPageCount: 1 });
+    await app.pressButton("Close");
+  }
+});
+
+test("a season's drivers", async ({ app, capture }, testInfo) => {
+  await loadDemoSeason(app, testInfo);
+  await app.openTab("Driver");
+  await app.waitForText("Active");
+  await capture("driver-tab");
+  await app.pressButton(/best light/);
+  await capture("driver-profile");
+  await app.pressButton("Delete driver");
+  await capture("driver-delete", { maxPageCount: 1 });
+});

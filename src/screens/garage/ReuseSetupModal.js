@@ -1,0 +1,31 @@
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { SetupChangeList } from "../../components/SetupChangeList";
+import { SheetModal } from "../../components/SheetModal";
+import { listSetupChanges } from "../../utils/setups";
+
+/** Lists what to change on the vehicle to return to `setup`, and asks before making it current. */
+export const ReuseSetupModal = ({ vehicle, setup, onConfirm, onClose }) => {
+  if (listSetupChanges(vehicle.setup, setup).length === 0) {
+    return (
+      <SheetModal
+        title="Already on this setup"
+        footer={<Button label="OK" onPress={onClose} />}
+        onClose={onClose}
+      >
+        <AppText color="secondaryText">The current setup is the same as this one.</AppText>
+      </SheetModal>
+    );
+  }
+
+  return (
+    <SheetModal
+      title="Use this setup again?"
+      footer={<Button label="Use this setup" onPress={onConfirm} />}
+      onClose={onClose}
+    >
+      <AppText color="secondaryText">Make these changes on the car before your next pass.</AppText>
+      <SetupChangeList previousSetup={vehicle.setup} currentSetup={setup} />
+    </SheetModal>
+  );
+};

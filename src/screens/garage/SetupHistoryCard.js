@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { Pill } from "../../components/Pill";
+import { Row } from "../../components/Row";
+import { SetupChangeList } from "../../components/SetupChangeList";
+import { SetupSummary } from "../../components/SetupSummary";
+import { TextButton } from "../../components/TextButton";
+import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { formatDay, formatTimeOfDay } from "../../utils/formatting";
+import { describeSetupResults, describeVerdict } from "./setupTexts";
+
+const SetupVerdict = ({ explanation, ...pillProps }) => (
+  <View style={styles.verdict}>
+    <Pill {...pillProps} />
+    {explanation && (
+      <AppText variant="caption" color="secondaryText">
+        {explanation}
+      </AppText>
+    )}
+  </View>
+);
+
+export const SetupHistoryCard = ({ entry, nowMs, isCurrent, hasVerdict, onReuse }) => {
+  const { units } = useAppearance();
+  const { setup, previousSetup } = entry;
+  const dateText = `${formatDay(setup.createdAt, nowMs)}, ${formatTimeOfDay(setup.createdAt)}`;
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Row isSpread style={styles.header}>
+          <AppText variant="label">{dateText}</AppText>
+          {isCurrent ? (
+            <Pill label="Current" />
+          ) : (
+            <TextButton
+              label="Use again"
+              aria-label={`Use again: setup of ${dateText}`}
+              variant="detail"
+              onPress={onReuse}
+            />
+          )}
+        </Row>
+        {previousSetup ? (
+          <SetupChangeList previousSetup={previousSetup} currentSetup={setup} />
+        ) : (
+          <SetupSummary setup={setup} />
+        )}
+      </View>
+      <AppText variant="detail" color="secondaryText">
+        {describeSetupResults(entry, units)}
+      </AppText>
+      {hasVerdict && <SetupVerdict {...describeVerdict(entry, isCurrent)} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.sm },
+  header: { minHeight: MIN_TOUCH_SIZE, alignContent: "center" },
+  verdict: { alignItems: "flex-start", gap: SPACING.xs },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { FittedNumber } from "../../components/FittedNumber";
+import { IconTile } from "../../components/IconTile";
+import { ListRow } from "../../components/ListRow";
+import { Pill } from "../../components/Pill";
+import { Row } from "../../components/Row";
+import { Separator } from "../../components/Separator";
+import { SPACING } from "../../constants/theme";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { useNow } from "../../hooks/useNow";
+import { formatAge, formatSeconds, joinDetails, MISSING_VALUE } from "../../utils/formatting";
+import { formatGearing } from "../../utils/setups";
+
+/** The speed is that of the best Speed Run, or else the trap speed of the quickest pass. */
+const listFigures = ({ bestPass, bestSpeedRun, setup }, units) => {
+  const speedKmh = (bestSpeedRun ?? bestPass)?.resultSpeedKmh;
+  return [
+    { label: "Best ET, s", value: formatSeconds(bestPass?.finishElapsedMs) },
+    {
+      label: `${bestSpeedRun ? "Top" : "Trap"} ${units.speedLabel}`,
+      value: speedKmh === undefined ? MISSING_VALUE : units.formatSpeed(speedKmh),
+    },
+    { label: "Gearing", value: formatGearing(setup) ?? MISSING_VALUE },
+  ];
+};
+
+export const VehicleCard = ({ vehicle, isSelected, onPress }) => {
+  const { units } = useAppearance();
+  const nowMs = useNow();
+
+  const figures = listFigures(vehicle, units);
+  const subtitle = joinDetails(
+    vehicle.class,
+    vehicle.lastRunAt === null ? "No runs yet" : `Ran ${formatAge(vehicle.lastRunAt, nowMs)}`,
+  );
+  const spokenParts = [
+    isSelected ? `${vehicle.name}, selected` : vehicle.name,
+    subtitle,
+    ...figures.map(({ label, value }) => `${label}: ${value}`),
+  ];
+
+  return (
+    <Card aria-label={spokenParts.join(". ")} style={styles.card} onPress={onPress}>
+      <ListRow
+        leading={<IconTile icon="car-sports" />}
+        title={vehicle.name}
+        subtitle={subtitle}
+        trailing={isSelected && <Pill label="Selected" color="green" />}
+        hasChevron={!isSelected}
+      />
+      <Separator />
+      <Row style={styles.figures}>
+        {figures.map(({ label, value }) => (
+          <View key={label} style={styles.figure}>
+            <FittedNumber value={value} size={24} minLength={5} />
+            <AppText variant="caption" color="secondaryText" align="center" maxScale={1.05}>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.xs, gap: 0 },
+  figures: { alignItems: "flex-end", paddingVertical: SPACING.md },
+  figure: { flex: 1, minWidth: 0 },
+});

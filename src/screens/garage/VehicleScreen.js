@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { ConfirmModal } from "../../components/ConfirmModal";
+import { IconButton } from "../../components/IconButton";
+import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
+import { Screen } from "../../components/Screen";
+import { TextButton } from "../../components/TextButton";
+import { useDeleteVehicle, useVehiclePage } from "../../hooks/useVehicles";
+import { joinDetails } from "../../utils/formatting";
+import { formatSetupValue } from "../../utils/setups";
+import { SetupHistory } from "./SetupHistory";
+import { VehicleResults } from "./VehicleResults";
+
+export const VehicleScreen = ({ navigation, route }) => {
+  const { vehicleId } = route.params;
+  const { query, loadEarlierSetups } = useVehiclePage(vehicleId);
+  const deletion = useDeleteVehicle();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  const handleEdit = () => navigation.navigate("VehicleEditor", { vehicleId });
+  const handleDelete = () => deletion.mutate(vehicleId, { onSuccess: () => navigation.goBack() });
+
+  if (!query.data)
+    return <RecordFallbackScreen title="Vehicle" query={query} onBack={navigation.goBack} />;
+
+  const { vehicle } = query.data;
+  const weight = vehicle.setup.weightGrams && formatSetupValue(vehicle.setup, "weightGrams");
+  return (
+    <Screen
+      title={vehicle.name}
+      subtitle={joinDetails(vehicle.class, weight)}
+      action={<IconButton icon="pencil-outline" label="Edit vehicle" onPress={handleEdit} />}
+      hasFloatingBar
+      onBack={navigation.goBack}
+    >
+      <VehicleResults page={query.data} />
+      <SetupHistory page={query.data} onLoadEarlier={loadEarlierSetups} />
+      <TextButton
+        label="Delete vehicle"
+        color="red"
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
+      <ConfirmModal
+        isVisible={isConfirmingDeletion}
+        title="Delete this vehicle?"
+        message={`${vehicle.name} leaves your garage for good. Its timeslips stay in History, with their setups.`}
+        confirmLabel="Delete vehicle"
+        onConfirm={handleDelete}
+        onClose={() => setIsConfirmingDeletion(false)}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,63 @@
+import { MIN_GOOD_PASS_COUNT } from "../../services/comparison/setupStatistics";
+import {
+  formatCount,
+  formatPassCount,
+  formatSeconds,
+  formatSignedSeconds,
+  joinDetails,
+} from "../../utils/formatting";
+
+/** Returns a line such as "5 passes (4 counted) · best 2.131 s · average 2.150 s". */
+export const describeSetupResults = (entry, units) => {
+  const { passCount, goodPassCount, bestElapsedMs, meanElapsedMs, bestSpeedRunKmh } = entry;
+  if (passCount === 0) return "No passes";
+
+  const hasExcludedPasses = goodPassCount > 0 && goodPassCount < passCount;
+  return joinDetails(
+    formatPassCount(passCount) + (hasExcludedPasses ? ` (${goodPassCount} counted)` : ""),
+    goodPassCount > 0 && `best\u00A0${formatSeconds(bestElapsedMs)}\u00A0s`,
+    goodPassCount > 1 && `average\u00A0${formatSeconds(meanElapsedMs)}\u00A0s`,
+    bestSpeedRunKmh && `top\u00A0${units.formatSpeed(bestSpeedRunKmh)}\u00A0${units.speedLabel}`,
+  );
+};
+
+const describeMissingPasses = ({ goodPassCount, previousGoodPassCount }, isCurrent) => {
+  if (previousGoodPassCount < MIN_GOOD_PASS_COUNT)
+    return `The setup before has fewer than ${MIN_GOOD_PASS_COUNT} good passes.`;
+  if (!isCurrent) return `This setup has fewer than ${MIN_GOOD_PASS_COUNT} good passes.`;
+  const missingCount = MIN_GOOD_PASS_COUNT - goodPassCount;
+  return `${formatCount(missingCount, "more good pass", "more good passes")} for a verdict.`;
+};
+
+/** Returns the Pill props of an entry's verdict, with an `explanation` where it needs one. */
+export const describeVerdict = (entry, isCurrent) => {
+  const { verdict, differenceMs } = entry.comparison;
+  switch (verdict) {
+    case "quicker":
+      return {
+        icon: "trending-down",
+        color: "green",
+        label: `${formatSeconds(-differenceMs)} s quicker`,
+      };
+    case "slower":
+      return {
+        icon: "trending-up",
+        color: "red",
+        label: `${formatSeconds(differenceMs)} s slower`,
+      };
+    case "withinVariation":
+      return {
+        icon: "approximately-equal",
+        color: "secondaryText",
+        label: "Within normal variation",
+        explanation: `${formatSignedSeconds(differenceMs)} s on average could be chance.`,
+      };
+    default:
+      return {
+        icon: "timer-sand",
+        color: "secondaryText",
+        label: "Needs more passes",
+        explanation: describeMissingPasses(entry, isCurrent),
+      };
+  }
+};
