@@ -2,15 +2,19 @@ import {
   activateDriver,
   createDriver,
   deleteDriver,
-  listDriverProfiles,
+  getDriverProfile,
   listDrivers,
+  listDriverSummaries,
   updateDriver,
 } from "../services/storage/driverRepository";
 import { useDatabaseMutation, useDatabaseQuery } from "./useDatabase";
 
 export const useDrivers = () => useDatabaseQuery(["drivers"], listDrivers);
 
-export const useDriverProfiles = () => useDatabaseQuery(["driverProfiles"], listDriverProfiles);
+export const useDriverSummaries = () => useDatabaseQuery(["driverSummaries"], listDriverSummaries);
+
+export const useDriverProfile = (driverId) =>
+  useDatabaseQuery(["driverProfile", driverId], (reader) => getDriverProfile(reader, driverId));
 
 /** Creates the driver, or updates it when the values include an id. */
 export const useSaveDriver = () =>

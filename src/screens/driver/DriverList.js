@@ -12,7 +12,7 @@ import {
 import { DriverBadge } from "./DriverBadge";
 
 const DriverRow = ({ driver, onPress }) => {
-  const { passCount, bestReactionMs } = driver.stats;
+  const { passCount, bestReactionMs } = driver;
   const subtitle = joinDetails(
     formatPassCount(passCount),
     bestReactionMs !== null && `best light ${formatSeconds(bestReactionMs)}`,

@@ -10,13 +10,13 @@ import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { SPACING } from "../../constants/theme";
-import { useActivateDriver, useDeleteDriver, useDriverProfiles } from "../../hooks/useDrivers";
+import { useActivateDriver, useDeleteDriver, useDriverProfile } from "../../hooks/useDrivers";
 import { DriverBadge } from "./DriverBadge";
 import { DriverStats } from "./DriverStats";
 
 export const DriverProfileScreen = ({ navigation, route }) => {
   const { driverId } = route.params;
-  const query = useDriverProfiles();
+  const query = useDriverProfile(driverId);
   const activation = useActivateDriver();
   const deletion = useDeleteDriver();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -24,7 +24,7 @@ export const DriverProfileScreen = ({ navigation, route }) => {
   const handleEdit = () => navigation.navigate("DriverEditor", { driverId });
   const handleDelete = () => deletion.mutate(driverId, { onSuccess: () => navigation.goBack() });
 
-  const driver = query.data?.find(({ id }) => id === driverId);
+  const driver = query.data;
   if (!driver)
     return <RecordFallbackScreen title="Driver" query={query} onBack={navigation.goBack} />;
 
@@ -50,7 +50,7 @@ export const DriverProfileScreen = ({ navigation, route }) => {
         </AppText>
         {driver.isActive && <Pill label="Active" color="green" />}
       </Card>
-      <DriverStats stats={driver.stats} />
+      <DriverStats profile={driver} />
       <TextButton
         label="Delete driver"
         color="red"

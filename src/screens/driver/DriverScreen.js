@@ -4,7 +4,7 @@ import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SettingsRow } from "../../components/SettingsRow";
 import { useAccount } from "../../hooks/useAccount";
-import { useDriverProfiles } from "../../hooks/useDrivers";
+import { useDriverSummaries } from "../../hooks/useDrivers";
 import { useNow } from "../../hooks/useNow";
 import { usePreferences } from "../../hooks/usePreferences";
 import { useSubscriptionSummary } from "../../hooks/useSubscription";
@@ -18,7 +18,7 @@ const describeAccount = ({ status, email }) => {
 };
 
 export const DriverScreen = ({ navigation }) => {
-  const query = useDriverProfiles();
+  const query = useDriverSummaries();
   const account = useAccount();
   const subscriptionSummary = useSubscriptionSummary();
   const { lastBackupAt } = usePreferences();

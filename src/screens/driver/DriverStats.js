@@ -5,8 +5,8 @@ import { formatCount, formatSeconds, MISSING_VALUE } from "../../utils/formattin
 const formatRate = (rate) =>
   rate === null ? MISSING_VALUE : `${Number((rate * 100).toFixed(1))}%`;
 
-export const DriverStats = ({ stats }) => {
-  const { passCount, startCount, redLightRate, bestReactionMs, meanReactionMs } = stats;
+export const DriverStats = ({ profile }) => {
+  const { passCount, startCount, redLightRate, bestReactionMs, meanReactionMs } = profile;
   return (
     <>
       <MetricTiles

@@ -8,24 +8,38 @@ export const listDrivers = (reader) =>
 
 export const getActiveDriver = (reader) => selectFirstRecord(reader, DRIVERS, "WHERE isActive = 1");
 
-/** Best and mean reaction cover good runs without a red light; the rate covers every tree start. */
-const getDriverStats = (reader, driverId) =>
-  reader.getFirst(
-    `SELECT COUNT(*) AS passCount,
-       COUNT(reactionMs) AS startCount,
-       AVG(redLight) FILTER (WHERE reactionMs IS NOT NULL) AS redLightRate,
-       MIN(reactionMs) FILTER (WHERE quality = 'good' AND NOT redLight) AS bestReactionMs,
-       AVG(reactionMs) FILTER (WHERE quality = 'good' AND NOT redLight) AS meanReactionMs
-     FROM runs INDEXED BY driverReactions WHERE driverId = ? AND status = 'saved'`,
+const FROM_DRIVER_RUNS =
+  "FROM runs INDEXED BY driverReactions WHERE driverId = ? AND status = 'saved'";
+const IS_GOOD_START = "quality = 'good' AND redLight = 0 AND reactionMs IS NOT NULL";
+
+/** Separate subqueries let SQLite count index entries and seek the minimum without reading values. */
+const attachTotals = async (reader, driver) => ({
+  ...driver,
+  ...(await reader.getFirst(
+    `SELECT (SELECT COUNT(*) ${FROM_DRIVER_RUNS}) AS passCount,
+       (SELECT MIN(reactionMs) ${FROM_DRIVER_RUNS} AND ${IS_GOOD_START}) AS bestReactionMs`,
+    [driver.id, driver.id],
+  )),
+});
+
+/** Returns each driver with passCount and bestReactionMs. */
+export const listDriverSummaries = async (reader) => {
+  const drivers = await listDrivers(reader);
+  return Promise.all(drivers.map((driver) => attachTotals(reader, driver)));
+};
+
+/** Returns the driver's summary with its tree statistics, or null when the driver is deleted. */
+export const getDriverProfile = async (reader, driverId) => {
+  const driver = await getRecord(reader, DRIVERS, driverId);
+  if (driver === null || driver.deletedAt !== null) return null;
+
+  const startStats = await reader.getFirst(
+    `SELECT COUNT(*) AS startCount, AVG(redLight) AS redLightRate,
+       AVG(reactionMs) FILTER (WHERE ${IS_GOOD_START}) AS meanReactionMs
+     ${FROM_DRIVER_RUNS} AND reactionMs IS NOT NULL`,
     [driverId],
   );
-
-/** Returns each driver with the `stats` of their saved runs. */
-export const listDriverProfiles = async (reader) => {
-  const drivers = await listDrivers(reader);
-  return Promise.all(
-    drivers.map(async (driver) => ({ ...driver, stats: await getDriverStats(reader, driver.id) })),
-  );
+  return { ...(await attachTotals(reader, driver)), ...startStats };
 };
 
 /** The first driver becomes the active one. */
