@@ -65,7 +65,7 @@ export const DriverProfileScreen = ({ navigation, route }) => {
       <ConfirmModal
         isVisible={isConfirmingDeletion}
         title="Delete this driver?"
-        message={`${driver.name} is removed for good. Their timeslips stay in History, with their name.`}
+        message={`${driver.name} is removed for good. Any timeslips stay in History, under this name.`}
         confirmLabel="Delete driver"
         onConfirm={handleDelete}
         onClose={() => setIsConfirmingDeletion(false)}

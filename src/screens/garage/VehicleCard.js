@@ -13,14 +13,13 @@ import { useNow } from "../../hooks/useNow";
 import { formatAge, formatSeconds, joinDetails, MISSING_VALUE } from "../../utils/formatting";
 import { formatGearing } from "../../utils/setups";
 
-/** The speed is that of the best Speed Run, or else the trap speed of the quickest pass. */
-const listFigures = ({ bestPass, bestSpeedRun, setup }, units) => {
-  const speedKmh = (bestSpeedRun ?? bestPass)?.resultSpeedKmh;
+const listFigures = ({ bestPass, bestSpeedRun, bestTrapSpeedKmh, setup }, units) => {
+  const speedKmh = bestSpeedRun?.resultSpeedKmh ?? bestTrapSpeedKmh;
   return [
     { label: "Best ET, s", value: formatSeconds(bestPass?.finishElapsedMs) },
     {
-      label: `${bestSpeedRun ? "Top" : "Trap"} ${units.speedLabel}`,
-      value: speedKmh === undefined ? MISSING_VALUE : units.formatSpeed(speedKmh),
+      label: `${bestSpeedRun ? "Top" : "Best"} ${units.speedLabel}`,
+      value: speedKmh === null ? MISSING_VALUE : units.formatSpeed(speedKmh),
     },
     { label: "Gearing", value: formatGearing(setup) ?? MISSING_VALUE },
   ];

@@ -42,7 +42,7 @@ export const VehicleScreen = ({ navigation, route }) => {
       <ConfirmModal
         isVisible={isConfirmingDeletion}
         title="Delete this vehicle?"
-        message={`${vehicle.name} leaves your garage for good. Its timeslips stay in History, with their setups.`}
+        message={`${vehicle.name} leaves your garage for good. Any timeslips stay in History, with their setups.`}
         confirmLabel="Delete vehicle"
         onConfirm={handleDelete}
         onClose={() => setIsConfirmingDeletion(false)}

@@ -7,16 +7,17 @@ import {
   joinDetails,
 } from "../../utils/formatting";
 
-/** Returns a line such as "5 passes (4 counted) · best 2.131 s · average 2.150 s". */
+/** Returns a line such as "5 passes (4 good) · best 2.131 s · avg 2.150 s". */
 export const describeSetupResults = (entry, units) => {
   const { passCount, goodPassCount, bestElapsedMs, meanElapsedMs, bestSpeedRunKmh } = entry;
   if (passCount === 0) return "No passes";
 
-  const hasExcludedPasses = goodPassCount > 0 && goodPassCount < passCount;
+  // A good Speed Run is outside goodPassCount, so the count would mislead beside one.
+  const hasExcludedPasses = bestSpeedRunKmh === null && goodPassCount < passCount;
   return joinDetails(
-    formatPassCount(passCount) + (hasExcludedPasses ? ` (${goodPassCount} counted)` : ""),
+    formatPassCount(passCount) + (hasExcludedPasses ? ` (${goodPassCount} good)` : ""),
     goodPassCount > 0 && `best\u00A0${formatSeconds(bestElapsedMs)}\u00A0s`,
-    goodPassCount > 1 && `average\u00A0${formatSeconds(meanElapsedMs)}\u00A0s`,
+    goodPassCount > 1 && `avg\u00A0${formatSeconds(meanElapsedMs)}\u00A0s`,
     bestSpeedRunKmh && `top\u00A0${units.formatSpeed(bestSpeedRunKmh)}\u00A0${units.speedLabel}`,
   );
 };

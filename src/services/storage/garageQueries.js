@@ -9,9 +9,19 @@ import { getVehicle, listVehicles } from "./vehicleRepository";
 export const SETUP_PAGE_SIZE = 10;
 const RECENT_PASS_COUNT = 20;
 
-const getBestRuns = async (reader, vehicleId) => ({
+const getBestTrapSpeedKmh = async (reader, vehicleId) => {
+  const { speedKmh } = await reader.getFirst(
+    `SELECT MAX(resultSpeedKmh) AS speedKmh FROM runs INDEXED BY bestTrapSpeeds
+     WHERE ${IS_GOOD_PASS} AND vehicleId = ?`,
+    [vehicleId],
+  );
+  return speedKmh;
+};
+
+const getPersonalBests = async (reader, vehicleId) => ({
   bestPass: await getBestRun(reader, { vehicleId, mode: "drag" }),
   bestSpeedRun: await getBestRun(reader, { vehicleId, mode: "speedRun" }),
+  bestTrapSpeedKmh: await getBestTrapSpeedKmh(reader, vehicleId),
 });
 
 const getLastRunAt = async (reader, vehicleId) => {
@@ -23,25 +33,16 @@ const getLastRunAt = async (reader, vehicleId) => {
   return run?.startedAt ?? null;
 };
 
-/** Returns each vehicle with its bestPass, bestSpeedRun and lastRunAt, any of which may be null. */
+/** Returns each vehicle with its personal bests and lastRunAt, any of which may be null. */
 export const listGarageVehicles = async (reader) => {
   const vehicles = await listVehicles(reader);
   return Promise.all(
     vehicles.map(async (vehicle) => ({
       ...vehicle,
-      ...(await getBestRuns(reader, vehicle.id)),
+      ...(await getPersonalBests(reader, vehicle.id)),
       lastRunAt: await getLastRunAt(reader, vehicle.id),
     })),
   );
-};
-
-const getBestTrapSpeedKmh = async (reader, vehicleId) => {
-  const { speedKmh } = await reader.getFirst(
-    `SELECT MAX(resultSpeedKmh) AS speedKmh FROM runs INDEXED BY bestTrapSpeeds
-     WHERE ${IS_GOOD_PASS} AND vehicleId = ?`,
-    [vehicleId],
-  );
-  return speedKmh;
 };
 
 /** Returns the newest good passes, oldest first, each with its `setup`. */
@@ -109,8 +110,7 @@ export const getVehiclePage = async (reader, { vehicleId, setupLimit = SETUP_PAG
   const setupHistory = await listSetupHistory(reader, { vehicleId, setupLimit });
   return {
     vehicle,
-    ...(await getBestRuns(reader, vehicleId)),
-    bestTrapSpeedKmh: await getBestTrapSpeedKmh(reader, vehicleId),
+    ...(await getPersonalBests(reader, vehicleId)),
     consistencyMs: computeConsistencyMs(recentPasses),
     recentPasses,
     setupHistory,
