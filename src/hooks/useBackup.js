@@ -1,0 +1,43 @@
+import { useServices } from "../contexts/ServicesContext";
+import { createBackup, getBackupSummary } from "../services/backup/createBackup";
+import { previewRestore, restoreBackup } from "../services/backup/restoreBackup";
+import { useDatabaseQuery } from "./useDatabase";
+import { useFileTask, useSharedFileTask } from "./useFileTask";
+import { usePreferences } from "./usePreferences";
+
+export const useBackupSummary = () => useDatabaseQuery(["backupSummary"], getBackupSummary);
+
+export const useCreateBackup = () => {
+  const { clock } = useServices();
+  const { setPreferences } = usePreferences();
+  return useSharedFileTask(
+    ({ services, reportProgress }) => createBackup(services, reportProgress),
+    { onShared: () => setPreferences({ lastBackupAt: clock.getEpochMs() }) },
+  );
+};
+
+/** The steps of a restore. `validation.result` is the preview that `merge` takes as its input. */
+export const useRestore = () => {
+  const picker = useFileTask(({ services }) => services.files.pickFile());
+  const validation = useFileTask(({ services, input: file, reportProgress }) =>
+    previewRestore(services, file, reportProgress),
+  );
+  const merge = useFileTask(({ services, input: preview, reportProgress }) =>
+    restoreBackup(services, preview, reportProgress),
+  );
+
+  const resetRestore = () => [picker, validation, merge].forEach((task) => task.resetTask());
+  const chooseFile = () => {
+    resetRestore();
+    picker.startTask(undefined, { onSuccess: (file) => file && validation.startTask(file) });
+  };
+
+  return {
+    isPicking: picker.isRunning,
+    validation,
+    merge,
+    error: picker.error ?? validation.error ?? merge.error,
+    chooseFile,
+    resetRestore,
+  };
+};

@@ -1,0 +1,15 @@
+import { useAppearance } from "../contexts/AppearanceContext";
+import { createRunsCsv, getExportSummary } from "../services/export/exportService";
+import { useDatabaseQuery } from "./useDatabase";
+import { useSharedFileTask } from "./useFileTask";
+
+/** Without runIds, covers every finished run. */
+export const useExportSummary = (runIds) =>
+  useDatabaseQuery(["exportSummary", runIds], (reader) => getExportSummary(reader, runIds));
+
+export const useExportRuns = (runIds) => {
+  const { units } = useAppearance();
+  return useSharedFileTask(({ services, reportProgress }) =>
+    createRunsCsv(services, { runIds, units, reportProgress }),
+  );
+};

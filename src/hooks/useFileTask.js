@@ -1,0 +1,73 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useId, useRef, useState } from "react";
+import { useServices } from "../contexts/ServicesContext";
+import { CodedError } from "../utils/CodedError";
+import { createProgressReporter } from "../utils/progressReporter";
+
+/**
+ * Runs runTask({ services, input, reportProgress }) on startTask(input), with the screen awake.
+ * cancelTask and unmounting both cancel it; a cancelled task has no `error`.
+ */
+export const useFileTask = (runTask) => {
+  const services = useServices();
+  const keepAwakeTag = useId();
+  const abortControllerRef = useRef(null);
+  const [fraction, setFraction] = useState(0);
+
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  const mutation = useMutation({
+    mutationFn: async (input) => {
+      abortControllerRef.current = new AbortController();
+      const reportProgress = createProgressReporter({
+        clock: services.clock,
+        signal: abortControllerRef.current.signal,
+        onProgress: setFraction,
+      });
+      const releaseScreen = services.feedback.keepScreenAwake(keepAwakeTag);
+      try {
+        return await runTask({ services, input, reportProgress });
+      } finally {
+        releaseScreen();
+      }
+    },
+    onMutate: () => setFraction(0),
+    onError: (error) => {
+      if (!(error instanceof CodedError)) services.crashReporter.recordFailure("save", error);
+    },
+  });
+
+  return {
+    isRunning: mutation.isPending,
+    isSuccess: mutation.isSuccess,
+    fraction,
+    result: mutation.data,
+    error: mutation.error?.code === "cancelled" ? null : mutation.error,
+    startTask: mutation.mutate,
+    cancelTask: () => abortControllerRef.current?.abort(),
+    resetTask: mutation.reset,
+  };
+};
+
+/** A file task whose resulting output file then opens in the share sheet. */
+export const useSharedFileTask = (createFile, { onShared } = {}) => {
+  const creation = useFileTask(createFile);
+  const sharing = useFileTask(({ input: file }) => file.share());
+
+  const startTask = (input) => {
+    sharing.resetTask();
+    creation.startTask(input, {
+      onSuccess: (file) => sharing.startTask(file, { onSuccess: onShared }),
+    });
+  };
+
+  return {
+    isCreating: creation.isRunning,
+    isSharing: sharing.isRunning,
+    isSuccess: sharing.isSuccess,
+    fraction: creation.fraction,
+    error: creation.error ?? sharing.error,
+    startTask,
+    cancelTask: creation.cancelTask,
+  };
+};

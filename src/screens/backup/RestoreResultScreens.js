@@ -1,0 +1,34 @@
+import { Button } from "../../components/Button";
+import { MessageState } from "../../components/MessageState";
+import { Screen } from "../../components/Screen";
+import { describeFileError } from "./fileErrorTexts";
+import { RestoreCountsCard } from "./RestoreCountsCard";
+
+export const RestoreDoneScreen = ({ counts, onOpenHistory, onClose }) => (
+  <Screen
+    title="Restore"
+    footer={<Button label="Open History" onPress={onOpenHistory} />}
+    onBack={onClose}
+  >
+    <MessageState icon="check-circle" color="green" title="Backup restored" />
+    <RestoreCountsCard counts={counts} />
+  </Screen>
+);
+
+export const RestoreErrorScreen = ({ error, actionLabel, onAction, onClose }) => {
+  const { title, message } = describeFileError(error, "The backup wasn't restored");
+  return (
+    <Screen
+      title="Restore"
+      footer={<Button label={actionLabel} onPress={onAction} />}
+      onBack={onClose}
+    >
+      <MessageState
+        icon="file-alert"
+        color="red"
+        title={title}
+        message={`${message} Nothing on this phone was changed.`}
+      />
+    </Screen>
+  );
+};

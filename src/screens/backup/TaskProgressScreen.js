@@ -1,0 +1,26 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { MessageState } from "../../components/MessageState";
+import { ProgressBar } from "../../components/ProgressBar";
+import { Screen } from "../../components/Screen";
+
+/** Stands in for a screen while its file task runs. Going back cancels the task. */
+export const TaskProgressScreen = ({ title, icon, label, task }) => {
+  usePreventRemove(true, task.cancelTask);
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label="Cancel" variant="secondary" onPress={task.cancelTask} />}
+      onBack={task.cancelTask}
+    >
+      <MessageState icon={icon} title={label} message="Keep Slipline open until this finishes.">
+        <ProgressBar label={label} fraction={task.fraction} />
+        <AppText variant="title" align="center" isNumeric aria-hidden>
+          {Math.floor(task.fraction * 100)}%
+        </AppText>
+      </MessageState>
+    </Screen>
+  );
+};

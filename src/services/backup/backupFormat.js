@@ -1,0 +1,46 @@
+import { DRIVERS, H2H_SESSIONS, LOGGERS, RUNS, SETUP_SNAPSHOTS, VEHICLES } from "../storage/tables";
+import {
+  DRIVER_SCHEMA,
+  findInconsistentRunField,
+  H2H_SESSION_SCHEMA,
+  LOGGER_SCHEMA,
+  RUN_SCHEMA,
+  SETUP_SNAPSHOT_SCHEMA,
+  VEHICLE_SCHEMA,
+} from "./recordSchemas";
+
+export const BACKUP_FORMAT = "slipline-backup";
+
+/** About 100,000 passes. */
+export const MAX_BACKUP_BYTES = 2e9;
+
+/** The backup's arrays of records, by key. `references` maps a field to the collection of its id. */
+export const COLLECTIONS = {
+  drivers: { table: DRIVERS, schema: DRIVER_SCHEMA, references: {} },
+  vehicles: { table: VEHICLES, schema: VEHICLE_SCHEMA, references: {} },
+  setupSnapshots: {
+    table: SETUP_SNAPSHOTS,
+    schema: SETUP_SNAPSHOT_SCHEMA,
+    references: { vehicleId: "vehicles" },
+  },
+  loggers: { table: LOGGERS, schema: LOGGER_SCHEMA, references: {} },
+  h2hSessions: { table: H2H_SESSIONS, schema: H2H_SESSION_SCHEMA, references: {} },
+  runs: {
+    table: RUNS,
+    schema: RUN_SCHEMA,
+    findInconsistentField: findInconsistentRunField,
+    references: {
+      driverId: "drivers",
+      vehicleId: "vehicles",
+      setupSnapshotId: "setupSnapshots",
+      h2hSessionId: "h2hSessions",
+      loggerId: "loggers",
+    },
+  },
+};
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
+
+/** Returns an object that holds getValue(collectionName) for each collection. */
+export const mapCollections = (getValue) =>
+  Object.fromEntries(COLLECTION_NAMES.map((name) => [name, getValue(name)]));

@@ -1,0 +1,133 @@
+import * as yup from "yup";
+import {
+  FAILURE_REASONS,
+  QUALITY_REASONS,
+  RUN_MODES,
+  RUN_QUALITIES,
+  TREE_TYPES,
+} from "../../constants/runs";
+import { MARKS } from "../../constants/timing";
+import { LANES } from "../headToHead/raceResult";
+import { RACER_SCHEMA, RUN_SUMMARY_SCHEMA } from "../headToHead/runSummary";
+import { findInvalidSampleField, MAX_MAGNITUDE, MAX_TIMESTAMP_MS } from "./sampleColumns";
+
+// These schemas are looser than the forms: they must accept every record that any release stored,
+// and reject only what a screen could not display.
+
+const MAX_TEXT_LENGTH = 10_000;
+
+const allowNull = (schema) => schema.nullable().defined();
+const createEnumSchema = (values) => yup.string().oneOf(values).required();
+
+const ID = yup.string().max(MAX_TEXT_LENGTH).required();
+const NAME = ID.matches(/\S/);
+const TEXT = yup.string().max(MAX_TEXT_LENGTH).defined();
+const BOOLEAN = yup.boolean().required();
+const QUANTITY = yup.number().min(0).max(MAX_MAGNITUDE).required();
+const MILLISECONDS = yup.number().min(-MAX_TIMESTAMP_MS).max(MAX_TIMESTAMP_MS).required();
+
+const createRecordSchema = (fields) =>
+  yup.object({ id: ID, updatedAt: MILLISECONDS, ...fields }).required();
+
+export const DRIVER_SCHEMA = createRecordSchema({
+  name: NAME,
+  racingNumber: allowNull(TEXT),
+  isActive: BOOLEAN,
+  createdAt: MILLISECONDS,
+  deletedAt: allowNull(MILLISECONDS),
+});
+
+export const VEHICLE_SCHEMA = createRecordSchema({
+  name: NAME,
+  class: allowNull(TEXT),
+  weightGrams: allowNull(QUANTITY),
+  notes: allowNull(TEXT),
+  createdAt: MILLISECONDS,
+  deletedAt: allowNull(MILLISECONDS),
+});
+
+export const SETUP_SNAPSHOT_SCHEMA = createRecordSchema({
+  vehicleId: ID,
+  pinion: allowNull(QUANTITY),
+  spur: allowNull(QUANTITY),
+  tire: allowNull(TEXT),
+  battery: allowNull(TEXT),
+  motor: allowNull(TEXT),
+  weightGrams: allowNull(QUANTITY),
+  notes: allowNull(TEXT),
+  createdAt: MILLISECONDS,
+});
+
+export const LOGGER_SCHEMA = createRecordSchema({
+  name: TEXT,
+  firmware: TEXT,
+  lastCalibratedAt: allowNull(MILLISECONDS),
+  airborneConfirmed: BOOLEAN,
+  speed3dOffConfirmed: BOOLEAN,
+  recordingConfirmed: BOOLEAN,
+});
+
+export const H2H_SESSION_SCHEMA = createRecordSchema({
+  hostDeviceId: TEXT,
+  peerDeviceId: TEXT,
+  isHost: BOOLEAN,
+  laneHost: createEnumSchema(LANES),
+  state: createEnumSchema(["complete", "aborted"]),
+  localSaved: BOOLEAN,
+  peerSaved: BOOLEAN,
+  opponent: RACER_SCHEMA.required(),
+  localRunSummary: allowNull(RUN_SUMMARY_SCHEMA),
+  peerRunSummary: allowNull(RUN_SUMMARY_SCHEMA),
+  createdAt: MILLISECONDS,
+});
+
+const SPLIT_SCHEMA = yup.object({ distanceFt: QUANTITY, elapsedMs: QUANTITY, speedKmh: QUANTITY });
+
+const STATS_SCHEMA = yup.object({
+  maxSpeedKmh: QUANTITY,
+  peakAccelG: QUANTITY,
+  elevationChangeM: allowNull(QUANTITY),
+  distanceM: QUANTITY,
+});
+
+export const RUN_SCHEMA = createRecordSchema({
+  mode: createEnumSchema(Object.keys(RUN_MODES)),
+  driverId: ID,
+  vehicleId: ID,
+  setupSnapshotId: ID,
+  h2hSessionId: allowNull(TEXT),
+  loggerId: allowNull(TEXT),
+  status: createEnumSchema(["saved", "failed"]),
+  failureReason: allowNull(TEXT.oneOf(FAILURE_REASONS)),
+  startedAt: MILLISECONDS,
+  armedAt: allowNull(MILLISECONDS),
+  treeType: allowNull(TEXT.oneOf(Object.keys(TREE_TYPES))),
+  treeStartAt: allowNull(MILLISECONDS),
+  greenAt: allowNull(MILLISECONDS),
+  launchAt: allowNull(MILLISECONDS),
+  timingStartAt: allowNull(MILLISECONDS),
+  reactionMs: allowNull(MILLISECONDS),
+  redLight: BOOLEAN,
+  quality: createEnumSchema(Object.keys(RUN_QUALITIES)),
+  qualityReasons: yup.array(createEnumSchema(Object.keys(QUALITY_REASONS))).required(),
+  sampleRateHz: QUANTITY,
+  notes: allowNull(TEXT),
+  importKey: allowNull(TEXT),
+  splits: yup.array(SPLIT_SCHEMA.required()).required(),
+  stats: STATS_SCHEMA.required(),
+  samples: yup.object().required(),
+});
+
+/** For a run that matches RUN_SCHEMA, returns the field that contradicts the others, or null. */
+export const findInconsistentRunField = (run) => {
+  const expectedMarks = RUN_MODES[run.mode].hasSplits && run.quality !== "incomplete" ? MARKS : [];
+  const hasExpectedSplits =
+    run.splits.length === expectedMarks.length &&
+    expectedMarks.every((mark, index) => run.splits[index].distanceFt === mark.distanceFt);
+  if (!hasExpectedSplits) return "splits";
+  if ((run.status === "failed") !== (run.failureReason !== null)) return "failureReason";
+  if (run.redLight !== (run.reactionMs !== null && run.reactionMs < 0)) return "redLight";
+
+  const sampleField = findInvalidSampleField(run.samples);
+  return sampleField && `samples.${sampleField}`;
+};

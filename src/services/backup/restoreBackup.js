@@ -1,0 +1,89 @@
+import { sum } from "d3-array";
+import { activateDriver, getActiveDriver } from "../storage/driverRepository";
+import { selectFirstRecord, updateRecord, upsertRecord } from "../storage/records";
+import { deriveResultColumns, replaceRunData } from "../storage/runRepository";
+import { DRIVERS, RUNS } from "../storage/tables";
+import { COLLECTIONS, mapCollections } from "./backupFormat";
+import { readBackup } from "./readBackup";
+import { convertColumnsToSamples } from "./sampleColumns";
+import { validateBackup } from "./validateBackup";
+
+/** Returns, for each collection, a Map from id to the fields that classifyRecord compares. */
+const loadLocalIndex = async (reader) => {
+  const localIndex = {};
+  for (const [name, { table }] of Object.entries(COLLECTIONS)) {
+    const columns = table === RUNS ? "id, updatedAt, status" : "id, updatedAt";
+    const rows = await reader.getAll(`SELECT ${columns} FROM ${table.name}`);
+    localIndex[name] = new Map(rows.map((row) => [row.id, row]));
+  }
+  return localIndex;
+};
+
+/** Returns "new", "updated" or "unchanged". On equal updatedAt, the local record stays. */
+const classifyRecord = (localIndex, collectionName, record) => {
+  const localRecord = localIndex[collectionName].get(record.id);
+  if (!localRecord) return "new";
+  // A failed run holds partial data, so the saved copy of the same run wins at any updatedAt.
+  if (collectionName === "runs" && record.status !== localRecord.status)
+    return record.status === "saved" ? "updated" : "unchanged";
+  return record.updatedAt > localRecord.updatedAt ? "updated" : "unchanged";
+};
+
+/**
+ * Validates a picked file without writing. Resolves to { file, createdAt, counts, changeCount },
+ * where `counts` holds { new, updated, unchanged } for each collection.
+ */
+export const previewRestore = async ({ database, config }, file, reportProgress) => {
+  const { createdAt, recordIndex } = await validateBackup(file, {
+    supportedVersion: config.backupSchemaVersion,
+    reportProgress,
+  });
+  const localIndex = await database.read(loadLocalIndex);
+
+  const counts = mapCollections((name) => {
+    const collectionCounts = { new: 0, updated: 0, unchanged: 0 };
+    for (const entry of recordIndex[name].values())
+      collectionCounts[classifyRecord(localIndex, name, entry)] += 1;
+    return collectionCounts;
+  });
+  const changeCount = sum(Object.values(counts), (count) => count.new + count.updated);
+  return { file, createdAt, counts, changeCount };
+};
+
+const writeRun = async (transaction, run) => {
+  await upsertRecord(transaction, RUNS, { ...run, ...deriveResultColumns(run.mode, run) });
+  const samples = convertColumnsToSamples(run.samples);
+  await replaceRunData(transaction, run.id, { ...run, samples });
+};
+
+/** Prefers the phone's active driver, then the backup's, then the oldest. */
+const ensureOneActiveDriver = async (transaction, localDriverId) => {
+  const driver = await selectFirstRecord(
+    transaction,
+    DRIVERS,
+    "ORDER BY deletedAt IS NULL DESC, id IS ? DESC, isActive DESC, createdAt",
+    [localDriverId],
+  );
+  if (driver === null) return;
+  // Two phones can each have deleted the other's active driver, which leaves none.
+  if (driver.deletedAt !== null)
+    await updateRecord(transaction, DRIVERS, driver.id, { deletedAt: null });
+  await activateDriver(transaction, driver.id);
+};
+
+/** Merges the file of a previewRestore result in one transaction. */
+export const restoreBackup = ({ database }, { file }, reportProgress) =>
+  database.write(async (transaction) => {
+    // A run can precede its vehicle in the file. SQLite resets this when the transaction ends.
+    await transaction.run("PRAGMA defer_foreign_keys = ON");
+    const localIndex = await loadLocalIndex(transaction);
+    const localDriver = await getActiveDriver(transaction);
+
+    const onRecord = async ({ collectionName, record }) => {
+      if (classifyRecord(localIndex, collectionName, record) === "unchanged") return;
+      if (collectionName === "runs") await writeRun(transaction, record);
+      else await upsertRecord(transaction, COLLECTIONS[collectionName].table, record);
+    };
+    await readBackup(file, { onRecord, reportProgress });
+    await ensureOneActiveDriver(transaction, localDriver?.id ?? null);
+  });

@@ -1,0 +1,120 @@
+import { ValidationError } from "yup";
+import { CodedError } from "../../utils/CodedError";
+import { COLLECTION_NAMES, COLLECTIONS, mapCollections } from "./backupFormat";
+import { readBackup } from "./readBackup";
+import { MAX_TIMESTAMP_MS } from "./sampleColumns";
+
+// A record index holds, for each collection, a Map from id to the few fields that merging and the
+// reference checks need. It stays small, because it holds no samples.
+
+/** `recordNumber` counts from 1. */
+const createRecordError = (code, { collectionName, recordNumber }, details) =>
+  new CodedError(code, `${collectionName}[${recordNumber - 1}]: ${JSON.stringify(details)}`, {
+    collectionName,
+    recordNumber,
+    ...details,
+  });
+
+/** Returns the path of the first invalid field, or null. */
+const findInvalidField = ({ schema, findInconsistentField }, record) => {
+  try {
+    schema.validateSync(record, { strict: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    // The path is empty when the record is not an object, and so has no id.
+    return error.path || "id";
+  }
+  return findInconsistentField?.(record) ?? null;
+};
+
+/** Adds a valid record to the index and returns null, or returns the record's error. */
+const indexRecord = (recordIndex, { collectionName, record }) => {
+  const collection = COLLECTIONS[collectionName];
+  const entriesById = recordIndex[collectionName];
+  const entry = { collectionName, recordNumber: entriesById.size + 1 };
+
+  const field = findInvalidField(collection, record);
+  if (field) return createRecordError("backupInvalidValue", entry, { field });
+  if (entriesById.has(record.id))
+    return createRecordError("backupDuplicateId", entry, { id: record.id });
+
+  for (const key of ["id", "updatedAt", "status", ...Object.keys(collection.references)])
+    entry[key] = record[key];
+  entriesById.set(record.id, entry);
+  return null;
+};
+
+const assertValidHeader = ({ schemaVersion, createdAt, recordCounts }, supportedVersion) => {
+  const isVersionValid = Number.isInteger(schemaVersion) && schemaVersion >= 1;
+  if (isVersionValid && schemaVersion > supportedVersion) {
+    throw new CodedError(
+      "backupTooNew",
+      `schemaVersion=${schemaVersion} exceeds supportedVersion=${supportedVersion}`,
+    );
+  }
+
+  const validityByField = {
+    schemaVersion: isVersionValid,
+    createdAt: Number.isFinite(createdAt) && Math.abs(createdAt) <= MAX_TIMESTAMP_MS,
+    recordCounts: COLLECTION_NAMES.every((name) => Number.isInteger(recordCounts?.[name])),
+  };
+  const field = Object.keys(validityByField).find((key) => !validityByField[key]);
+  if (field) throw new CodedError("backupInvalidHeader", `Invalid field=${field}`, { field });
+};
+
+const assertReferencesResolve = (recordIndex) => {
+  for (const [collectionName, { references }] of Object.entries(COLLECTIONS)) {
+    for (const entry of recordIndex[collectionName].values()) {
+      for (const [field, targetName] of Object.entries(references)) {
+        if (entry[field] !== null && !recordIndex[targetName].has(entry[field]))
+          throw createRecordError("backupDanglingReference", entry, { targetName });
+      }
+    }
+  }
+};
+
+/** Every vehicle has a setup, and every run has a setup of its own vehicle. */
+const assertSetupsMatchVehicles = ({ vehicles, setupSnapshots, runs }) => {
+  const vehicleIdsWithSetup = new Set([...setupSnapshots.values()].map((setup) => setup.vehicleId));
+  for (const vehicle of vehicles.values()) {
+    if (!vehicleIdsWithSetup.has(vehicle.id))
+      throw createRecordError("backupDanglingReference", vehicle, { targetName: "setupSnapshots" });
+  }
+  for (const run of runs.values()) {
+    if (setupSnapshots.get(run.setupSnapshotId).vehicleId !== run.vehicleId)
+      throw createRecordError("backupInvalidValue", run, { field: "setupSnapshotId" });
+  }
+};
+
+/** Detects a missing or misnamed array, which would otherwise restore as an empty one. */
+const assertRecordCounts = (recordIndex, recordCounts) => {
+  for (const collectionName of COLLECTION_NAMES) {
+    const expectedCount = recordCounts[collectionName];
+    const actualCount = recordIndex[collectionName].size;
+    if (actualCount !== expectedCount) {
+      throw new CodedError(
+        "backupCountMismatch",
+        `${collectionName} has actualCount=${actualCount}, expectedCount=${expectedCount}`,
+        { collectionName, expectedCount, actualCount },
+      );
+    }
+  }
+};
+
+/** Reads the whole file. Resolves to { createdAt, recordIndex }, or rejects with a CodedError. */
+export const validateBackup = async (file, { supportedVersion, reportProgress }) => {
+  const recordIndex = mapCollections(() => new Map());
+  let recordError = null;
+  const onRecord = (entry) => {
+    recordError ??= indexRecord(recordIndex, entry);
+  };
+  const header = await readBackup(file, { onRecord, reportProgress });
+
+  // The header can follow the records, and a newer schemaVersion explains any invalid record.
+  assertValidHeader(header, supportedVersion);
+  if (recordError) throw recordError;
+  assertReferencesResolve(recordIndex);
+  assertSetupsMatchVehicles(recordIndex);
+  assertRecordCounts(recordIndex, header.recordCounts);
+  return { createdAt: header.createdAt, recordIndex };
+};

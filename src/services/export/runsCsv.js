@@ -1,0 +1,56 @@
+import { format } from "date-fns";
+import { RUN_MODES, TREE_TYPES } from "../../constants/runs";
+import { MARKS } from "../../constants/timing";
+import { formatShortResult } from "../headToHead/raceResult";
+
+const createColumn = (header, getValue) => ({ header, getValue });
+
+/** The cell stays a number, so that a negative value is not escaped as a formula. */
+const createDecimalColumn = (header, decimalCount, getValue, convertValue = (value) => value) =>
+  createColumn(header, (run) => {
+    const value = getValue(run);
+    return value == null ? null : Number(convertValue(value).toFixed(decimalCount));
+  });
+
+const createSecondsColumn = (name, getDurationMs) =>
+  createDecimalColumn(`${name} (s)`, 3, getDurationMs, (durationMs) => durationMs / 1000);
+
+/** Returns the CSV columns of a getRunDetails result. `units` is a value of UNIT_SYSTEMS. */
+export const listRunColumns = (units) => {
+  const createSpeedColumn = (name, getSpeedKmh) =>
+    createDecimalColumn(`${name} (${units.speedLabel})`, 2, getSpeedKmh, units.convertSpeed);
+  const createLengthColumn = (name, getLengthM) =>
+    createDecimalColumn(`${name} (${units.lengthLabel})`, 1, getLengthM, units.convertLength);
+
+  return [
+    createColumn("Date", (run) => format(run.startedAt, "yyyy-MM-dd")),
+    createColumn("Local time", (run) => format(run.startedAt, "HH:mm:ss")),
+    createColumn("Mode", (run) => RUN_MODES[run.mode].label),
+    createColumn("Driver", (run) => run.driver.name),
+    createColumn("Racing number", (run) => run.driver.racingNumber),
+    createColumn("Vehicle", (run) => run.vehicle.name),
+    createColumn("Class", (run) => run.vehicle.class),
+    createColumn("Data quality", (run) => (run.status === "failed" ? "failed" : run.quality)),
+    createColumn("Tree", (run) => TREE_TYPES[run.treeType]?.label),
+    createSecondsColumn("Reaction", (run) => run.reactionMs),
+    createColumn("Red light", (run) => (run.reactionMs === null ? null : run.redLight)),
+    ...MARKS.flatMap(({ distanceFt }, index) => [
+      createSecondsColumn(`${distanceFt} ft time`, (run) => run.splits[index]?.elapsedMs),
+      createSpeedColumn(`${distanceFt} ft speed`, (run) => run.splits[index]?.speedKmh),
+    ]),
+    createSpeedColumn("Max speed", (run) => run.stats.maxSpeedKmh),
+    createDecimalColumn("Peak acceleration (G)", 2, (run) => run.stats.peakAccelG),
+    createLengthColumn("Elevation change", (run) => run.stats.elevationChangeM),
+    createLengthColumn("Distance", (run) => run.stats.distanceM),
+    createColumn("Head-to-Head result", (run) => run.session && formatShortResult(run.session)),
+    createColumn("Pinion (teeth)", (run) => run.setup.pinion),
+    createColumn("Spur (teeth)", (run) => run.setup.spur),
+    createColumn("Tires", (run) => run.setup.tire),
+    createColumn("Battery", (run) => run.setup.battery),
+    createColumn("Motor", (run) => run.setup.motor),
+    createColumn("Weight (g)", (run) => run.setup.weightGrams),
+    createColumn("Setup notes", (run) => run.setup.notes),
+    createColumn("Run notes", (run) => run.notes),
+    createColumn("Run ID", (run) => run.id),
+  ];
+};
