@@ -1,5 +1,35 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 import { useSelector } from "react-redux";
+import { useServices } from "../contexts/ServicesContext";
 import { selectAccount } from "../store/accountSlice";
+import { useSecondsUntil } from "./useNow";
+
+const RESEND_DELAY_MS = 30_000;
+
+const useAccountService = () => useServices().accountService;
 
 /** Returns { status, email }, where status is "signedOut", "signedIn" or "expired". */
 export const useAccount = () => useSelector(selectAccount);
+
+export const useIsSignInAvailable = () => useAccountService().isAvailable;
+
+export const useRequestCode = () => useMutation({ mutationFn: useAccountService().requestCode });
+
+export const useSignIn = () => useMutation({ mutationFn: useAccountService().signIn });
+
+export const useSignOut = () => useAccountService().signOut;
+
+export const useDeleteAccount = () =>
+  useMutation({ mutationFn: useAccountService().deleteAccount });
+
+/** Counts down, from mount or restartCountdown, to when another code may be requested. */
+export const useResendCountdown = () => {
+  const { clock } = useServices();
+  const computeDeadline = () => clock.getMonotonicMs() + RESEND_DELAY_MS;
+  const [deadlineMs, setDeadlineMs] = useState(computeDeadline);
+  return {
+    remainingSeconds: useSecondsUntil(deadlineMs),
+    restartCountdown: () => setDeadlineMs(computeDeadline()),
+  };
+};

@@ -5,10 +5,12 @@ export const accountSlice = createSlice({
   /** status: "signedOut", "signedIn" or "expired". The token is in secure storage, never here. */
   initialState: { status: "signedOut", email: null },
   reducers: {
-    updateAccount: (state, action) => ({ ...state, ...action.payload }),
+    startSession: (_, action) => ({ status: "signedIn", email: action.payload }),
+    expireSession: (state) => ({ ...state, status: "expired" }),
+    endSession: () => ({ status: "signedOut", email: null }),
   },
 });
 
-export const { updateAccount } = accountSlice.actions;
+export const { startSession, expireSession, endSession } = accountSlice.actions;
 
 export const selectAccount = (state) => state.account;

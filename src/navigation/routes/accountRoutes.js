@@ -1,1 +1,7 @@
-export const ACCOUNT_ROUTES = [];
+import { AccountScreen } from "../../screens/account/AccountScreen";
+import { SignInCodeScreen } from "../../screens/account/SignInCodeScreen";
+
+export const ACCOUNT_ROUTES = [
+  { name: "Account", component: AccountScreen },
+  { name: "SignInCode", component: SignInCodeScreen },
+];

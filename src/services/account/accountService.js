@@ -1,1 +1,73 @@
-export const createAccountService = () => ({});
+import { endSession, expireSession, selectAccount, startSession } from "../../store/accountSlice";
+import { createAccountApi } from "./accountApi";
+
+const TOKEN_KEY = "slipline.sessionToken";
+
+const ignoreError = () => {};
+
+/** Sign-in and the session. Only a 401 ends a session without the racer asking for it. */
+export const createAccountService = ({
+  fetch,
+  config,
+  secureStorage,
+  store,
+  clock,
+  appLifecycle,
+}) => {
+  const api = createAccountApi({ fetch, apiUrl: config.apiUrl, clock });
+  const isAvailable = Boolean(config.apiUrl);
+
+  const getAccount = () => selectAccount(store.getState());
+
+  const sendWithToken = async (sendRequest) => {
+    const account = getAccount();
+    try {
+      return await sendRequest(await secureStorage.getItemAsync(TOKEN_KEY));
+    } catch (error) {
+      // A late 401 says nothing about a session that started after the request.
+      const isSameSession = getAccount() === account;
+      if (error.details?.status === 401 && isSameSession) store.dispatch(expireSession());
+      throw error;
+    }
+  };
+
+  const checkSession = () => {
+    if (isAvailable && getAccount().status === "signedIn") {
+      sendWithToken(api.getSession).catch(ignoreError);
+    }
+  };
+
+  /** A failure is retried at the next launch. */
+  const deleteToken = () => secureStorage.deleteItemAsync(TOKEN_KEY).catch(ignoreError);
+
+  const clearSession = async () => {
+    await deleteToken();
+    store.dispatch(endSession());
+  };
+
+  /** `credentials` is { email, code }, { email, password }, or all three to set the password. */
+  const signIn = async (credentials) => {
+    const { token } = await api.verifyCredentials(credentials);
+    await secureStorage.setItemAsync(TOKEN_KEY, token);
+    store.dispatch(startSession(credentials.email));
+  };
+
+  /** Does not wait for the server: without a network, the discarded token expires by itself. */
+  const signOut = async () => {
+    const token = await secureStorage.getItemAsync(TOKEN_KEY).catch(ignoreError);
+    await clearSession();
+    if (token) api.signOut(token).catch(ignoreError);
+  };
+
+  const deleteAccount = async () => {
+    await sendWithToken(api.deleteAccount);
+    await clearSession();
+  };
+
+  // The iOS keychain outlives a reinstall. The persisted status does not, so it marks the install.
+  if (getAccount().status === "signedOut") deleteToken();
+  checkSession();
+  appLifecycle.onActiveChange((isActive) => isActive && checkSession());
+
+  return { isAvailable, requestCode: api.requestCode, signIn, signOut, deleteAccount };
+};
