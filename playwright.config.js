@@ -14,7 +14,8 @@ export default defineConfig({
     command: "npm run dev",
     cwd: __dirname,
     url: baseURL,
-    env: { SLIPLINE_DEV_PORT: port },
+    // A test that signs in starts its own accounts server, on its own schema.
+    env: { SLIPLINE_DEV_PORT: port, DATABASE_URL: "", SLIPLINE_API_URL: "" },
     reuseExistingServer: !process.env.CI,
     timeout: 120_000,
   },
