@@ -3,9 +3,10 @@ import { setHours, startOfDay, subDays } from "date-fns";
 import { createDriver, updateDriver } from "../../src/services/storage/driverRepository";
 import { createRecord, selectRecords } from "../../src/services/storage/records";
 import { saveRunAnalysis } from "../../src/services/storage/runRepository";
-import { DRIVERS, RUNS, VEHICLES } from "../../src/services/storage/tables";
+import { DRIVERS, H2H_SESSIONS, RUNS, VEHICLES } from "../../src/services/storage/tables";
 import { createVehicle, updateVehicle } from "../../src/services/storage/vehicleRepository";
 import { simulateRun } from "./demoRuns";
+import { insertDemoSession, renameRacers } from "./demoSessions";
 import { DEMO_DRIVERS, DEMO_RACE_DAYS, DEMO_VEHICLES } from "./seasonPlan";
 
 const SEED = 2027;
@@ -17,10 +18,14 @@ const RACE_DAY_END_HOUR = 20;
 const LONG_NAMES = {
   Alex: "Maximiliana Featherstonehaugh-Wolverston",
   Jo: "Josephine Vandenberghe-Castellanos-Ortiz",
+  Sam: "Samuel Bartholomew Okonkwo-Lindqvist Jr.",
+  "Black Widow": "Black Widow No Prep Heads Up Bracket Car",
   "Blue Nova": "Midnight Widowmaker Outlaw Pro Mod Mk II",
   "Red Arrow": "Crimson Thunderbolt Streamliner Mark III",
   "Green Hornet": "Emerald Hornet Street Eliminator Special",
 };
+
+const getLongName = (name) => LONG_NAMES[name] ?? name;
 
 const listDemoRecords = (reader, table) =>
   selectRecords(reader, table, "WHERE id LIKE ?", [`${ID_PREFIX}%`]);
@@ -54,6 +59,8 @@ const insertRun = async (transaction, { step, driver, vehicle, getRandom }) => {
   });
   const failureReason = step.fault === "recordingMissing" ? step.fault : null;
   await saveRunAnalysis(transaction, run, analysis, failureReason);
+  if (run.mode === "h2h")
+    await insertDemoSession(transaction, { ...step, runId: run.id, getRandom });
 };
 
 const insertSeason = async (transaction) => {
@@ -96,7 +103,9 @@ export const loadDemoSeason = (database) =>
 export const applyLongNames = (database) =>
   database.write(async (transaction) => {
     for (const { id, name } of await listDemoRecords(transaction, DRIVERS))
-      await updateDriver(transaction, { id, name: LONG_NAMES[name] });
+      await updateDriver(transaction, { id, name: getLongName(name) });
     for (const { id, name } of await listDemoRecords(transaction, VEHICLES))
-      await updateVehicle(transaction, { id, name: LONG_NAMES[name] });
+      await updateVehicle(transaction, { id, name: getLongName(name) });
+    for (const session of await listDemoRecords(transaction, H2H_SESSIONS))
+      await renameRacers(transaction, session, getLongName);
   });

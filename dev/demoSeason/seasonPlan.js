@@ -46,6 +46,12 @@ export const DEMO_VEHICLES = {
   },
 };
 
+export const DEMO_OPPONENT = {
+  driver: { name: "Sam", racingNumber: "7" },
+  vehicle: { name: "Black Widow" },
+  model: { peakG: 2.62, topSpeedMps: 45 },
+};
+
 const createRunStep = (driverKey, vehicleKey) => (mode, options) => ({
   driverKey,
   vehicleKey,
@@ -98,7 +104,10 @@ export const DEMO_RACE_DAYS = [
       changeSetup("nova", { pinion: 24, battery: "2S 8200 mAh" }, { peakG: 2.6, topSpeedMps: 44 }),
       ...repeatStep(3, runNova("drag")),
       ...repeatStep(2, runHornet("race")),
-      ...repeatStep(2, runNova("race")),
+      runNova("race"),
+      runNova("h2h", { reactionMs: 204, opponentReactionMs: 131 }),
+      runNova("h2h", { reactionMs: 152, opponentReactionMs: -27 }),
+      runNova("h2h", { fault: "peerLost" }),
     ],
   },
   {
@@ -111,7 +120,7 @@ export const DEMO_RACE_DAYS = [
       runHornet("drag", { fault: "sampleGap" }),
       runNova("testTune", { fault: "endsShort", notes: "Wheelied and lifted." }),
       runNova("race", { reactionMs: -38 }),
-      runNova("race"),
+      runNova("h2h", { reactionMs: 96, opponentReactionMs: 178 }),
       changeSetup("nova", { pinion: 23 }, { peakG: 2.76, topSpeedMps: 41 }),
       runNova("drag"),
       runNova("race", { notes: "Fresh prep. Dead straight." }),

@@ -1,0 +1,49 @@
+import { buildRacer, buildRunSummary } from "../../src/services/headToHead/runSummary";
+import { createRecord, updateRecord } from "../../src/services/storage/records";
+import { getRunDetails } from "../../src/services/storage/runRepository";
+import { H2H_SESSIONS, RUNS } from "../../src/services/storage/tables";
+import { simulateRun } from "./demoRuns";
+import { DEMO_OPPONENT } from "./seasonPlan";
+
+const simulateOpponentSummary = (options) => {
+  const { fields, analysis } = simulateRun({ ...options, mode: "h2h", model: DEMO_OPPONENT.model });
+  return buildRunSummary({ ...DEMO_OPPONENT, ...fields, ...analysis, status: "saved" });
+};
+
+/** Gives a saved Head-to-Head run its session, which the fault "peerLost" leaves aborted. */
+export const insertDemoSession = async (
+  transaction,
+  { runId, fault, opponentReactionMs, getRandom },
+) => {
+  const run = await getRunDetails(transaction, runId);
+  const isComplete = fault !== "peerLost";
+  const opponentOptions = { startedAt: run.startedAt, reactionMs: opponentReactionMs, getRandom };
+  const session = await createRecord(transaction, H2H_SESSIONS, {
+    hostDeviceId: transaction.createId(),
+    peerDeviceId: transaction.createId(),
+    isHost: true,
+    laneHost: "left",
+    state: isComplete ? "complete" : "aborted",
+    localSaved: true,
+    peerSaved: isComplete,
+    opponent: buildRacer(DEMO_OPPONENT),
+    localRunSummary: buildRunSummary(run),
+    peerRunSummary: isComplete ? simulateOpponentSummary(opponentOptions) : null,
+  });
+  await updateRecord(transaction, RUNS, runId, { h2hSessionId: session.id });
+};
+
+/** Replaces every driver and vehicle name in the session with getName(name). */
+export const renameRacers = (transaction, session, getName) => {
+  const renameRacer = (racer) => ({
+    ...racer,
+    name: getName(racer.name),
+    vehicleName: getName(racer.vehicleName),
+  });
+  const renameSummary = (summary) => summary && { ...summary, racer: renameRacer(summary.racer) };
+  return updateRecord(transaction, H2H_SESSIONS, session.id, {
+    opponent: renameRacer(session.opponent),
+    localRunSummary: renameSummary(session.localRunSummary),
+    peerRunSummary: renameSummary(session.peerRunSummary),
+  });
+};
