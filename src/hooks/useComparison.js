@@ -1,15 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
+import { keepPreviousData } from "@tanstack/react-query";
 import { useDispatch, useSelector } from "react-redux";
-import { selectComparedRunIds, setComparedRunIds } from "../store/comparisonSlice";
+import { listComparedRuns, listComparisonSuggestions } from "../services/storage/comparisonQueries";
+import { addComparedRun, selectComparedRunIds, setComparedRunIds } from "../store/comparisonSlice";
+import { useDatabaseQuery } from "./useDatabase";
 
-/** Returns addToCompare(runId), which adds the run to the comparison and opens it. */
-export const useAddToCompare = () => {
+const useCompareAction = (createAction) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const runIds = useSelector(selectComparedRunIds);
-
-  return (runId) => {
-    dispatch(setComparedRunIds([...new Set([...runIds, runId])]));
-    navigation.navigate("Compare");
+  return (payload) => {
+    dispatch(createAction(payload));
+    navigation.navigate("Compare", undefined, { pop: true });
   };
 };
+
+/** Returns addToCompare(runId), which adds the run to the comparison and opens it. */
+export const useAddToCompare = () => useCompareAction(addComparedRun);
+
+/** Returns compareRuns(runIds), which replaces the comparison and opens it. */
+export const useCompareRuns = () => useCompareAction(setComparedRunIds);
+
+/** Not cached after unmounting, because a long Speed Run's trace takes megabytes. */
+export const useComparedRuns = () => {
+  const runIds = useSelector(selectComparedRunIds);
+  return useDatabaseQuery(["comparedRuns", runIds], (reader) => listComparedRuns(reader, runIds), {
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  });
+};
+
+export const useComparisonSuggestions = (run) =>
+  useDatabaseQuery(["comparisonSuggestions", run.id], (reader) =>
+    listComparisonSuggestions(reader, run),
+  );

@@ -1,9 +1,50 @@
-import { selectRecords } from "../services/storage/records";
-import { IS_FINISHED_RUN } from "../services/storage/runRepository";
-import { RUNS } from "../services/storage/tables";
+import { useIsFocused } from "@react-navigation/native";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { DATABASE_QUERY_KEY, useServices } from "../contexts/ServicesContext";
+import {
+  FIRST_PAGE_CURSOR,
+  getFilterChoices,
+  getHistoryPage,
+} from "../services/storage/historyQueries";
 import { useDatabaseQuery } from "./useDatabase";
 
-export const useHistory = () =>
-  useDatabaseQuery(["history"], (reader) =>
-    selectRecords(reader, RUNS, `WHERE ${IS_FINISHED_RUN} ORDER BY startedAt DESC`),
-  );
+const mergePages = ({ pages }) => ({
+  runs: pages.flatMap((page) => page.runs),
+  daysByStart: new Map(pages.flatMap((page) => page.days).map((day) => [day.dayStartAt, day])),
+});
+
+/** The filters and the pages loaded for them. The data of `query` is { runs, daysByStart }. */
+export const useHistory = () => {
+  const { database } = useServices();
+  const [filters, setFilters] = useState({});
+  const isFocused = useIsFocused();
+  const query = useInfiniteQuery({
+    queryKey: [DATABASE_QUERY_KEY, "history", filters],
+    queryFn: ({ pageParam: cursor }) =>
+      database.read((reader) => getHistoryPage(reader, { filters, cursor })),
+    initialPageParam: FIRST_PAGE_CURSOR,
+    getNextPageParam: (page) => page.nextCursor,
+    select: mergePages,
+    // A reload reads every loaded page, so a hidden list waits and an unused filter drops its pages.
+    enabled: isFocused,
+    gcTime: 0,
+  });
+
+  const loadNextPage = async () => {
+    // Joins a reload under way, because cancelling it would leave stale rows in the list.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+  };
+
+  return {
+    query,
+    runs: query.data?.runs ?? [],
+    filters,
+    hasFilters: Object.values(filters).some(Boolean),
+    setFilters,
+    loadNextPage,
+  };
+};
+
+export const useFilterChoices = () => useDatabaseQuery(["historyFilterChoices"], getFilterChoices);

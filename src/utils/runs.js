@@ -1,4 +1,5 @@
 import { RUN_MODES, RUN_QUALITIES } from "../constants/runs";
+import { formatSeconds, MISSING_VALUE } from "./formatting";
 
 const FAILED_WARNING = { label: "Failed", color: "red" };
 
@@ -8,4 +9,17 @@ export const isSpeedRun = (run) => !RUN_MODES[run.mode].hasSplits;
 export const getRunWarning = ({ status, quality }) => {
   if (status === "failed") return FAILED_WARNING;
   return quality === "good" ? null : RUN_QUALITIES[quality];
+};
+
+/** Returns { value, unit }: a pass's ET, or a Speed Run's top speed. */
+export const getRunResult = (run, units) => {
+  if (!isSpeedRun(run)) return { value: formatSeconds(run.finishElapsedMs), unit: "s" };
+  const value = run.resultSpeedKmh === null ? MISSING_VALUE : units.formatSpeed(run.resultSpeedKmh);
+  return { value, unit: units.speedLabel };
+};
+
+/** Returns "2.104 s" or "118.4 mph", or null for a run without a result. */
+export const formatRunResult = (run, units) => {
+  const { value, unit } = getRunResult(run, units);
+  return value === MISSING_VALUE ? null : `${value}\u00A0${unit}`;
 };

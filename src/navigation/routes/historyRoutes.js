@@ -1,1 +1,7 @@
-export const HISTORY_ROUTES = [];
+import { ComparePickerScreen } from "../../screens/history/ComparePickerScreen";
+import { CompareScreen } from "../../screens/history/CompareScreen";
+
+export const HISTORY_ROUTES = [
+  { name: "Compare", component: CompareScreen },
+  { name: "ComparePicker", component: ComparePickerScreen },
+];

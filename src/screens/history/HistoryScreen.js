@@ -1,31 +1,52 @@
-import { ListCard } from "../../components/ListCard";
-import { ListRow } from "../../components/ListRow";
-import { MessageState } from "../../components/MessageState";
-import { QueryState } from "../../components/QueryState";
+import { useCallback } from "react";
+import { useFloatingBarClearance } from "../../components/FloatingBar";
 import { Screen } from "../../components/Screen";
-import { RUN_MODES } from "../../constants/runs";
+import { TextButton } from "../../components/TextButton";
 import { useHistory } from "../../hooks/useHistory";
-import { formatSeconds } from "../../utils/formatting";
+import { useRunSelection } from "../../hooks/useRunSelection";
+import { HistoryFilters } from "./HistoryFilters";
+import { HistoryResults } from "./HistoryResults";
+import { SelectionBar } from "./SelectionBar";
+import { SelectionHint } from "./SelectionHint";
 
-export const HistoryScreen = ({ navigation }) => (
-  <Screen title="History" hasFloatingBar>
-    <QueryState query={useHistory()}>
-      {(runs) =>
-        runs.length === 0 ? (
-          <MessageState icon="history" title="No runs yet — record your first pass." />
+export const HistoryScreen = ({ navigation }) => {
+  const history = useHistory();
+  const { runIds, isSelecting, startSelection, endSelection, toggleRun } = useRunSelection();
+  const barClearance = useFloatingBarClearance();
+
+  const handleOpenRun = useCallback(
+    (runId) => navigation.navigate("Timeslip", { runId }),
+    [navigation],
+  );
+
+  // In list order, and without any run that was deleted from its timeslip meanwhile.
+  const selectedRunIds =
+    runIds && history.runs.map((run) => run.id).filter((id) => runIds.includes(id));
+  const isEmpty = history.query.isSuccess && history.runs.length === 0;
+  const canFilter = !isSelecting && (!isEmpty || history.hasFilters);
+
+  return (
+    <Screen
+      title={isSelecting ? `${selectedRunIds.length} selected` : "History"}
+      action={
+        isSelecting ? (
+          <TextButton label="Done" onPress={endSelection} />
         ) : (
-          <ListCard>
-            {runs.map(({ id, mode, finishElapsedMs }) => (
-              <ListRow
-                key={id}
-                title={RUN_MODES[mode].label}
-                subtitle={formatSeconds(finishElapsedMs)}
-                onPress={() => navigation.navigate("Timeslip", { runId: id })}
-              />
-            ))}
-          </ListCard>
+          !isEmpty && <TextButton label="Select" onPress={startSelection} />
         )
       }
-    </QueryState>
-  </Screen>
-);
+      overlay={isSelecting && <SelectionBar runIds={selectedRunIds} onDeleted={endSelection} />}
+      isScrollable={false}
+    >
+      {isSelecting && <SelectionHint runCount={selectedRunIds.length} />}
+      {canFilter && <HistoryFilters filters={history.filters} onChange={history.setFilters} />}
+      <HistoryResults
+        history={history}
+        selectedRunIds={selectedRunIds}
+        paddingBottom={barClearance}
+        onOpenRun={handleOpenRun}
+        onToggleRun={toggleRun}
+      />
+    </Screen>
+  );
+};

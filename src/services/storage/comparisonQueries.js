@@ -1,6 +1,9 @@
 import { isSpeedRun } from "../../utils/runs";
 import { buildComparisonTrace } from "../comparison/comparisonTraces";
+import { getBestRun, IS_GOOD_PASS, IS_GOOD_SPEED_RUN } from "./personalBests";
+import { selectFirstRecord } from "./records";
 import { getRunDetails, listSamples } from "./runRepository";
+import { RUNS } from "./tables";
 
 /** Returns the details of the runs that still exist, in the order of runIds, each with a `trace`. */
 export const listComparedRuns = async (reader, runIds) => {
@@ -13,4 +16,27 @@ export const listComparedRuns = async (reader, runIds) => {
       trace: buildComparisonTrace(run, await listSamples(reader, run.id), { shouldEndAtFinish }),
     })),
   );
+};
+
+const getPreviousGoodRun = (reader, run) =>
+  selectFirstRecord(
+    reader,
+    RUNS,
+    `INDEXED BY runsByVehicle WHERE vehicleId = ? AND startedAt < ?
+     AND ${isSpeedRun(run) ? IS_GOOD_SPEED_RUN : IS_GOOD_PASS} ORDER BY startedAt DESC`,
+    [run.vehicleId, run.startedAt],
+  );
+
+/** Returns [{ kind, run }]: the vehicle's other runs that are most worth comparing with `run`. */
+export const listComparisonSuggestions = async (reader, run) => {
+  const suggestions = [
+    { kind: "personalBest", run: await getBestRun(reader, run) },
+    {
+      kind: "previousBest",
+      run: await getBestRun(reader, { ...run, startedBefore: run.startedAt }),
+    },
+    { kind: "previousRun", run: await getPreviousGoodRun(reader, run) },
+  ].filter((suggestion) => suggestion.run !== null && suggestion.run.id !== run.id);
+  const runIds = suggestions.map((suggestion) => suggestion.run.id);
+  return suggestions.filter((suggestion, index) => runIds.indexOf(suggestion.run.id) === index);
 };

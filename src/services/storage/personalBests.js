@@ -1,4 +1,5 @@
-import { RUN_MODES } from "../../constants/runs";
+import { flatGroup } from "d3-array";
+import { isSpeedRun } from "../../utils/runs";
 import { selectFirstRecord } from "./records";
 import { RUNS } from "./tables";
 
@@ -21,7 +22,7 @@ export const getBestRun = (
   reader,
   { vehicleId, mode, startedBefore = Number.MAX_SAFE_INTEGER },
 ) => {
-  const { index, condition, order } = RUN_MODES[mode].hasSplits ? PASS_RANKING : SPEED_RUN_RANKING;
+  const { index, condition, order } = isSpeedRun({ mode }) ? SPEED_RUN_RANKING : PASS_RANKING;
   return selectFirstRecord(
     reader,
     RUNS,
@@ -32,3 +33,12 @@ export const getBestRun = (
 
 export const isPersonalBest = async (reader, { id, vehicleId, mode }) =>
   (await getBestRun(reader, { vehicleId, mode }))?.id === id;
+
+/** Returns the id of each personal best for which one of `runs` competes. */
+export const listBestRunIds = async (reader, runs) => {
+  const rankings = flatGroup(runs, (run) => run.vehicleId, isSpeedRun);
+  const bestRuns = await Promise.all(
+    rankings.map(([vehicleId, , [{ mode }]]) => getBestRun(reader, { vehicleId, mode })),
+  );
+  return bestRuns.filter(Boolean).map((run) => run.id);
+};

@@ -1,0 +1,106 @@
+import { expect } from "@playwright/test";
+import { test as captureTest } from "./captureTest";
+
+const LONG_PRESS_MS = 900;
+
+/** Adds `history`, which opens History on the demo season. */
+const test = captureTest.extend({
+  history: async ({ app, page }, provideFixture, { project }) => {
+    await app.runScenario(`Load demo season${project.name === "small" ? " with long names" : ""}`);
+    await app.openTab("History");
+    await app.waitForText("Today");
+
+    await provideFixture({
+      findRow: (name) => page.getByRole("button", { name }).first(),
+      toggleRows: async (...rowIndexes) => {
+        for (const rowIndex of rowIndexes) await page.getByRole("checkbox").nth(rowIndex).click();
+      },
+      applyFilter: async (chipLabel, optionName) => {
+        await app.pressButton(chipLabel);
+        await app.chooseOption(optionName);
+      },
+    });
+  },
+});
+
+test("empty History", async ({ app, capture }) => {
+  await app.openTab("History");
+  await app.waitForText("No runs yet — record your first pass.");
+  await capture("history-empty");
+});
+
+test("History and its filters", async ({ app, capture, history, names }) => {
+  await capture("history");
+  await history.applyFilter("All modes", "Speed Run");
+  await capture("history-filtered");
+  await app.pressButton("All vehicles");
+  await capture("history-filter-sheet");
+  await app.chooseOption(names.vehicleName);
+  await app.waitForText("No runs match these filters");
+  await capture("history-no-matches");
+});
+
+test("History when the database fails", async ({ app, capture, history, page }) => {
+  await page.evaluate(() => {
+    globalThis.slipline.services.database.read = () =>
+      Promise.reject(new Error("Injected failure"));
+  });
+  await history.applyFilter("All modes", "Drag");
+  await app.waitForText("This didn't load");
+  await capture("history-error");
+});
+
+test("selecting runs", async ({ app, capture, history, page }) => {
+  await history.findRow(/, Race, /).click({ delay: LONG_PRESS_MS });
+  await expect(page.getByRole("checkbox").first()).toBeChecked();
+  await history.toggleRows(2);
+  await capture("history-selection", { maxPageCount: 1 });
+  await history.toggleRows(1, 3, 4);
+  await capture("history-selection-fifth", { maxPageCount: 1 });
+  await app.pressButton("Delete");
+  await capture("history-delete", { maxPageCount: 1 });
+});
+
+test("comparing passes", async ({ app, capture, history }) => {
+  await app.pressButton("Select");
+  await history.toggleRows(0, 2, 3);
+  await app.pressButton("Compare");
+  await app.waitForText("Setup differences");
+  await capture("compare", { maxPageCount: 7 });
+  await app.chooseOption("Time gap");
+  await capture("compare-time-gap", { maxPageCount: 1 });
+  await app.chooseOption("G");
+  await capture("compare-g", { maxPageCount: 1 });
+  await app.pressButton("Back");
+  await history.toggleRows(4);
+  await app.pressButton("Compare");
+  await app.waitForText("Setup differences");
+  await capture("compare-four", { maxPageCount: 3 });
+  await app.pressButton("Back");
+  await app.pressButton("Done");
+  await history.applyFilter("All modes", "Drag");
+  await history.findRow(/, Drag, /).click();
+  await app.pressButton("Add to compare");
+  await app.waitForText("Compare takes four runs at most");
+  await capture("compare-fifth", { maxPageCount: 1 });
+});
+
+test("comparing from a Speed Run's slip", async ({ app, capture, history }) => {
+  await history.applyFilter("All modes", "Speed Run");
+  await history.findRow(/, Speed Run, /).click();
+  await app.pressButton("Add to compare");
+  await app.waitForText("Best before it");
+  await capture("compare-one-run");
+  await app.pressButton(/Best before it/);
+  await app.waitForText("A was fastest");
+  await capture("compare-speed-runs", { maxPageCount: 2 });
+  await app.pressButton("Choose from History");
+  await history.toggleRows(0);
+  await capture("compare-picker", { maxPageCount: 1 });
+  await app.pressButton("Compare 3 runs");
+  await app.waitForText("2 vehicles · 3 runs");
+  await capture("compare-mixed");
+  await app.pressButton("Clear the comparison");
+  await app.waitForText("Nothing to compare yet");
+  await capture("compare-empty");
+});

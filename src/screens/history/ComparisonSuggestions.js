@@ -1,0 +1,44 @@
+import { IconTile } from "../../components/IconTile";
+import { ListCard } from "../../components/ListCard";
+import { ListRow } from "../../components/ListRow";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { useAddToCompare, useComparisonSuggestions } from "../../hooks/useComparison";
+import { useNow } from "../../hooks/useNow";
+import { formatDateTime, joinDetails } from "../../utils/formatting";
+import { formatRunResult } from "../../utils/runs";
+
+const SUGGESTION_KINDS = {
+  personalBest: { title: "Personal best", icon: "trophy", color: "green" },
+  previousBest: { title: "Best before it", icon: "trophy-outline", color: "green" },
+  previousRun: { title: "Last good run before it", icon: "history", color: "blue" },
+};
+
+/** One-tap choices for the second run. */
+export const ComparisonSuggestions = ({ firstRun }) => {
+  const { data: suggestions = [] } = useComparisonSuggestions(firstRun);
+  const addToCompare = useAddToCompare();
+  const { units } = useAppearance();
+  const nowMs = useNow();
+
+  if (suggestions.length === 0) return null;
+  return (
+    <ListCard>
+      {suggestions.map(({ kind, run }) => {
+        const { title, icon, color } = SUGGESTION_KINDS[kind];
+        return (
+          <ListRow
+            key={kind}
+            leading={<IconTile icon={icon} color={color} />}
+            title={title}
+            subtitle={joinDetails(
+              formatRunResult(run, units),
+              formatDateTime(run.startedAt, nowMs),
+            )}
+            hasChevron
+            onPress={() => addToCompare(run.id)}
+          />
+        );
+      })}
+    </ListCard>
+  );
+};
