@@ -1,0 +1,93 @@
+import { buildOverlayViews } from "../../../src/services/comparison/overlayViews";
+import {
+  listComparedRuns,
+  listComparisonSuggestions,
+} from "../../../src/services/storage/comparisonQueries";
+import { UNIT_SYSTEMS } from "../../../src/utils/units";
+import { insertGarage, insertRun, openTestDatabase } from "../../fixtures/records";
+import {
+  buildCarryLeg,
+  buildPassLeg,
+  buildPassSamples,
+  buildRestLeg,
+  buildSpeedRunSamples,
+  sampleLegs,
+} from "../../fixtures/samples";
+
+const FINISH_DISTANCE_M = 40.234;
+const SPEED_RUN = { mode: "speedRun", samples: buildSpeedRunSamples() };
+
+let database;
+
+const definePass = (options) => ({ samples: buildPassSamples(options) });
+
+/** Saves the runs, oldest first, and loads them for comparison. */
+const loadRuns = async (...definitions) => {
+  ({ database } = await openTestDatabase());
+  const garage = await insertGarage(database);
+  const runIds = await Promise.all(
+    definitions.map((fields, index) =>
+      insertRun(database, { ...garage, ...fields, startedAt: index }),
+    ),
+  );
+  return database.read((reader) => listComparedRuns(reader, runIds));
+};
+
+const getView = (runs, key) =>
+  buildOverlayViews(runs, UNIT_SYSTEMS.metric).find((view) => view.key === key);
+
+test("the time gap at the finish is the difference in ET from the quickest pass", async () => {
+  const runs = await loadRuns(definePass({ peakG: 2.4 }), definePass({ peakG: 2.6 }));
+
+  const gapsS = getView(runs, "timeGap").lines.map((line) => line.getValueAt(FINISH_DISTANCE_M));
+
+  expect(gapsS).toEqual([(runs[0].finishElapsedMs - runs[1].finishElapsedMs) / 1000, 0]);
+});
+
+test("a pass that ended short has no speed at the finish", async () => {
+  const runs = await loadRuns(definePass(), definePass({ brakeAtM: 8 }));
+
+  expect(getView(runs, "speed").lines[1].getValueAt(FINISH_DISTANCE_M)).toBeNull();
+});
+
+test("the time gap needs two complete passes", async () => {
+  const runs = await loadRuns(definePass(), definePass({ brakeAtM: 8 }), SPEED_RUN);
+
+  expect(getView(runs, "timeGap")).toBeUndefined();
+});
+
+test("a run without a recorded launch is not drawn", async () => {
+  const runs = await loadRuns(
+    { samples: sampleLegs([buildRestLeg(3000)]) },
+    { samples: buildPassSamples().slice(70) },
+    definePass(),
+  );
+
+  expect(getView(runs, "speed").lines).toMatchObject([{ runIndex: 2 }]);
+});
+
+test("beside a pass, a Speed Run is cut at 132 ft", async () => {
+  const [speedRun] = await loadRuns(SPEED_RUN, definePass());
+
+  expect(speedRun.trace.at(-1).distanceM).toBe(FINISH_DISTANCE_M);
+});
+
+test("Speed Runs line up at their launch, however far the car was carried first", async () => {
+  const legs = [buildRestLeg(1000), buildPassLeg()];
+  const runs = await loadRuns(
+    { mode: "speedRun", samples: sampleLegs(legs) },
+    { mode: "speedRun", samples: sampleLegs([buildCarryLeg(), ...legs]) },
+  );
+
+  const [firstKmh, secondKmh] = getView(runs, "speed").lines.map((line) => line.getValueAt(10));
+
+  expect(secondKmh).toBeCloseTo(firstKmh, 0);
+});
+
+test("suggestions name each other run once, and never the run itself", async () => {
+  const runs = await loadRuns(definePass({ peakG: 2.4 }), definePass({ peakG: 2.6 }));
+
+  const suggestions = await database.read((reader) => listComparisonSuggestions(reader, runs[1]));
+
+  expect(suggestions).toMatchObject([{ kind: "previousBest", run: { id: runs[0].id } }]);
+});

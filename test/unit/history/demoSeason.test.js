@@ -1,0 +1,62 @@
+import { applyLongNames, loadDemoSeason } from "../../../dev/demoSeason/loadDemoSeason";
+import { formatShortResult } from "../../../src/services/headToHead/raceResult";
+import { listAllRuns, openTestDatabase } from "../../fixtures/records";
+
+const NOW_MS = new Date("2027-01-09T00:05").getTime();
+
+let database;
+let runs;
+
+beforeAll(async () => {
+  ({ database } = await openTestDatabase({ getEpochMs: () => NOW_MS }));
+  await loadDemoSeason(database);
+  runs = await listAllRuns(database);
+});
+
+test("the season has every mode", () => {
+  expect(new Set(runs.map((run) => run.mode))).toEqual(
+    new Set(["drag", "testTune", "race", "h2h", "speedRun"]),
+  );
+});
+
+test("the season has each kind of bad run", () => {
+  expect(new Set(runs.map((run) => `${run.status} ${run.quality}`))).toEqual(
+    new Set(["saved good", "saved degraded", "saved incomplete", "failed incomplete"]),
+  );
+});
+
+test("the season has a win, a loss and an aborted race", () => {
+  const sessions = runs.map((run) => run.session).filter(Boolean);
+
+  expect(new Set(sessions.map(formatShortResult))).toEqual(
+    new Set(["Won vs Sam", "Lost vs Sam", "No result vs Sam"]),
+  );
+});
+
+test("the last of five race days is today, even just after midnight", () => {
+  expect([...new Set(runs.map((run) => new Date(run.startedAt).getDate()))]).toEqual([
+    5, 12, 26, 2, 9,
+  ]);
+});
+
+test("loading the season again changes nothing", async () => {
+  const runsBefore = await listAllRuns(database);
+
+  await loadDemoSeason(database);
+
+  expect(await listAllRuns(database)).toEqual(runsBefore);
+});
+
+test("every long name has 40 characters", async () => {
+  await applyLongNames(database);
+
+  const names = (await listAllRuns(database))
+    .flatMap((run) => [
+      run.driver.name,
+      run.vehicle.name,
+      run.session?.opponent.name,
+      run.session?.opponent.vehicleName,
+    ])
+    .filter(Boolean);
+  expect(new Set(names.map((name) => name.length))).toEqual(new Set([40]));
+});
