@@ -1,17 +1,23 @@
-import { readFileSync } from "node:fs";
+import { readFile, stat } from "node:fs/promises";
 import { resolve } from "node:path";
-import { parseLogFile } from "../src/services/logImport/parseLogFile";
-import { analyzePasses } from "../src/services/timing/analyzePasses";
+import { analyzeLog, convertAnalysis } from "../src/services/logImport/analyzeLog";
+import { readLogFile } from "../src/services/logImport/parseLogFile";
 
-const analyzeFile = (path) => {
-  if (!path) throw new Error("Usage: npm run --silent analyze -- <file>");
-  const { samples } = parseLogFile(readFileSync(resolve(process.env.INIT_CWD ?? "", path), "utf8"));
-  return analyzePasses(samples).map(({ samples: _, ...result }) => result);
+const analyzeFile = async (relativePath) => {
+  if (!relativePath) throw new Error("Usage: npm run --silent analyze -- <file>");
+  const path = resolve(process.env.INIT_CWD ?? "", relativePath);
+  const { size } = await stat(path);
+  const log = await readLogFile({ size, readText: () => readFile(path, "utf8") });
+  const analyses = await analyzeLog(log, "drag");
+  return analyses
+    .map((analysis) => convertAnalysis(analysis, log))
+    .map(({ samples: _, ...result }) => result);
 };
 
-try {
-  console.log(JSON.stringify(analyzeFile(process.argv[2]), null, 2));
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+analyzeFile(process.argv[2]).then(
+  (results) => console.log(JSON.stringify(results, null, 2)),
+  (error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  },
+);

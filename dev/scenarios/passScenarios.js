@@ -1,12 +1,12 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { parseLogFile } from "../../src/services/logImport/parseLogFile";
+import { convertSpeeds } from "../../src/services/logImport/logUnits";
+import { readLogFile } from "../../src/services/logImport/parseLogFile";
 import { buildReplaySamples } from "../../test/fakes/raceBox/logReplay";
 
-const replayLogFile = async ({ driver }) => {
-  const { canceled, assets } = await getDocumentAsync();
-  if (canceled) return;
-  const { samples } = parseLogFile(await (await fetch(assets[0].uri)).text());
-  driver.setNextPass({ logSamples: buildReplaySamples(samples) });
+const replayLogFile = async ({ driver, services }) => {
+  const file = await services.files.pickFile();
+  if (file === null) return;
+  const { recordings, speedUnit } = await readLogFile(file);
+  driver.setNextPass({ logSamples: buildReplaySamples(convertSpeeds(recordings[0], speedUnit)) });
 };
 
 export const PASS_SCENARIOS = {

@@ -2,14 +2,14 @@ import { analyzeRun } from "./analyzeRun";
 import { findMovements } from "./movements";
 import { selectValidSamples } from "./validSamples";
 
-/** Returns one Drag result for each standing-start pass in a log. */
-export const analyzePasses = (logSamples) => {
-  const samples = selectValidSamples(logSamples);
+/** Yields one Drag result for each standing-start pass in a recording. */
+export function* analyzePasses(recordedSamples) {
+  const samples = selectValidSamples(recordedSamples);
   const passes = findMovements(samples).filter((movement) => movement.isPass);
-  return passes.flatMap((pass, index) => {
-    if (pass.launchIndex === 0) return [];
+  for (const [index, pass] of passes.entries()) {
+    if (pass.launchIndex === 0) continue;
     // The slice between the neighbouring passes holds only this one.
     const passSamples = samples.slice(passes[index - 1]?.endIndex, passes[index + 1]?.launchIndex);
-    return analyzeRun({ mode: "drag", samples: passSamples });
-  });
-};
+    yield analyzeRun({ mode: "drag", samples: passSamples });
+  }
+}

@@ -19,11 +19,11 @@ test("times each pass of a log and skips the carry between them", () => {
     rest,
   ]);
 
-  const peaksG = analyzePasses(samples).map(({ stats }) => stats.peakAccelG);
+  const peaksG = [...analyzePasses(samples)].map(({ stats }) => stats.peakAccelG);
 
   expect(peaksG).toEqual([expect.closeTo(1.4, 0), expect.closeTo(2.7, 0)]);
 });
 
 test("skips a pass that was under way when the log began", () => {
-  expect(analyzePasses(buildPassSamples().slice(70))).toEqual([]);
+  expect([...analyzePasses(buildPassSamples().slice(70))]).toEqual([]);
 });

@@ -1,0 +1,52 @@
+import { bisector } from "d3-array";
+import { analyzePasses } from "../timing/analyzePasses";
+import { analyzeRun } from "../timing/analyzeRun";
+import { convertSpeeds, METRES_PER_ALTITUDE_UNIT } from "./logUnits";
+
+const timeBisector = bisector((sample) => sample.tMs);
+
+const analyzeRecording = (samples, mode) =>
+  mode === "drag"
+    ? analyzePasses(samples)
+    : [analyzeRun({ mode, samples })].filter((analysis) => analysis.hasPass);
+
+/**
+ * Resolves to an analyzeRun result, with its recordingIndex, for each pass (mode "drag") or each
+ * recording with a pass (mode "speedRun"). Times and altitudes are still the log's own.
+ */
+export const analyzeLog = async ({ recordings, speedUnit }, mode, reportProgress) => {
+  const analyses = [];
+  for (const [index, recording] of recordings.entries()) {
+    const samples = convertSpeeds(recording, speedUnit);
+    await reportProgress?.(index / recordings.length);
+    for (const analysis of analyzeRecording(samples, mode)) {
+      analyses.push({ ...analysis, recordingIndex: index });
+      const fraction = timeBisector.left(samples, analysis.launchAt) / samples.length;
+      await reportProgress?.((index + fraction) / recordings.length);
+    }
+  }
+  return analyses;
+};
+
+/** Adds timeOffsetMs to every time and converts altitudes to metres; without a unit they become null. */
+export const convertAnalysis = (analysis, { timeOffsetMs = 0, altitudeUnit }) => {
+  const convertAltitude = (altitude) =>
+    altitude === null || altitudeUnit === null
+      ? null
+      : altitude * METRES_PER_ALTITUDE_UNIT[altitudeUnit];
+
+  return {
+    ...analysis,
+    launchAt: analysis.launchAt + timeOffsetMs,
+    timingStartAt: analysis.timingStartAt + timeOffsetMs,
+    stats: {
+      ...analysis.stats,
+      elevationChangeM: convertAltitude(analysis.stats.elevationChangeM),
+    },
+    samples: analysis.samples.map((sample) => ({
+      ...sample,
+      tMs: sample.tMs + timeOffsetMs,
+      altM: convertAltitude(sample.altM),
+    })),
+  };
+};

@@ -1,0 +1,54 @@
+import { CodedError } from "../../utils/CodedError";
+import { createAnalyzedRun, insertRunRecords } from "../storage/runRepository";
+import { SAMPLES } from "../storage/tables";
+import { convertAnalysis } from "./analyzeLog";
+import { resolveSetupId } from "./historicalSetup";
+import { findSavedStatus } from "./savedRuns";
+
+const SAMPLE_BATCH_SIZE = 2000;
+
+/** Inserts the samples in batches, because a Speed Run can hold hours of them. */
+const saveCandidate = async (
+  transaction,
+  candidate,
+  { conversion, driverId, vehicleId },
+  reportProgress,
+) => {
+  const { mode, importKey } = candidate;
+  const { samples, ...result } = convertAnalysis(candidate.analysis, conversion);
+  const startedAt = result.launchAt;
+  const setupSnapshotId = await resolveSetupId(transaction, vehicleId, startedAt);
+  const fields = { mode, importKey, driverId, vehicleId, setupSnapshotId, startedAt };
+  const runId = await createAnalyzedRun(transaction, fields, { ...result, samples: [] });
+
+  for (let index = 0; index < samples.length; index += SAMPLE_BATCH_SIZE) {
+    const batch = samples.slice(index, index + SAMPLE_BATCH_SIZE);
+    await insertRunRecords(transaction, SAMPLES, runId, batch);
+    await reportProgress((index + batch.length) / samples.length);
+  }
+  return runId;
+};
+
+/**
+ * Saves the candidates in one transaction, skipping those already saved, and resolves to the new
+ * runs' ids. `options` holds driverId, vehicleId and `conversion`, the options of convertAnalysis.
+ */
+export const importRuns = async (
+  { database, entitlementService },
+  { candidates, ...options },
+  reportProgress,
+) => {
+  if (!entitlementService.isEntitled())
+    throw new CodedError("notEntitled", "Importing runs requires an active entitlement");
+
+  return database.write(async (transaction) => {
+    const runIds = [];
+    for (const [index, candidate] of candidates.entries()) {
+      if ((await findSavedStatus(transaction, candidate)) === "saved") continue;
+      const reportRunProgress = (fraction) =>
+        reportProgress?.((index + fraction) / candidates.length);
+      runIds.push(await saveCandidate(transaction, candidate, options, reportRunProgress));
+    }
+    return runIds;
+  });
+};

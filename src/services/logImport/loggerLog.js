@@ -1,0 +1,9 @@
+/** Downloads the connected logger's recordings as a log, in the shape that parseLogFile returns. */
+export const readLoggerLog = async ({ loggerMemoryService }) => ({
+  recordings: await loggerMemoryService.readRecordings(),
+  speedUnit: "m/s",
+  altitudeUnit: "m",
+  unlabelledAltitude: null,
+  hasDate: true,
+  originAt: 0,
+});
