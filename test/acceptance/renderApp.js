@@ -49,7 +49,10 @@ export const pressControl = async (role, name) => {
   const control = await waitUntil(() =>
     screen.queryAllByRole(role, { name, disabled: false }).at(-1),
   );
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not returned, because it can depend on timers that have not advanced.
+  await act(async () => {
+    fireEvent.press(control);
+  });
   await advanceTime(STEP_MS);
 };
 
