@@ -1,1 +1,60 @@
-export const createHeadToHeadService = () => ({});
+import { createObservable } from "../../utils/observable";
+import { getRecord } from "../storage/records";
+import { RUNS } from "../storage/tables";
+import { createLobby } from "./lobby";
+import { createRaceSession } from "./raceSession";
+import { abortOpenSessions, saveAbortedSession } from "./sessionRepository";
+
+/** Owns the lobby and the race that it leads to. State: { session }, which is null until paired. */
+export const createHeadToHeadService = (dependencies) => {
+  const { loggerMemoryService, database, crashReporter } = dependencies;
+  const state = createObservable({ session: null });
+  let raceSession = null;
+
+  const publishSession = () => state.updateState({ session: raceSession?.getState() ?? null });
+  const recordSaveFailure = (error) => crashReporter.recordFailure("save", error);
+
+  const startSession = (pairing) => {
+    raceSession = createRaceSession({ ...dependencies, pairing });
+    raceSession.subscribe(publishSession);
+    publishSession();
+  };
+
+  const { openLobby, closeLobby, ...lobby } = createLobby({
+    ...dependencies,
+    onPaired: startSession,
+  });
+
+  const leaveRace = () => {
+    raceSession?.abortSession("cancelled");
+    raceSession = null;
+    closeLobby();
+    publishSession();
+  };
+
+  /** Gives an aborted slip the figures of a run that was downloaded after its session ended. */
+  const handleRunSaved = async (runId) => {
+    const run = await database.read((reader) => getRecord(reader, RUNS, runId));
+    const { session } = state.getState();
+    const openSessionId = session && !session.isClosed ? session.pairing.sessionId : null;
+    if (run?.h2hSessionId && run.h2hSessionId !== openSessionId)
+      await database.write((transaction) => saveAbortedSession(transaction, run.h2hSessionId));
+  };
+
+  loggerMemoryService.onRunSaved((runId) => handleRunSaved(runId).catch(recordSaveFailure));
+  database.write(abortOpenSessions, { isSilent: true }).catch(recordSaveFailure);
+
+  return {
+    getState: state.getState,
+    subscribe: state.subscribe,
+    lobby,
+    /** Leaves any earlier race, then hosts or joins. lobby.js describes `options`. */
+    findOpponent: (options) => {
+      leaveRace();
+      openLobby(options);
+    },
+    armRun: async () => raceSession?.armRun(),
+    cancelRace: () => raceSession?.cancelRace(),
+    leaveRace,
+  };
+};

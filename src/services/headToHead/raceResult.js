@@ -5,16 +5,16 @@ export const LANES = ["left", "right"];
 /** A smaller margin is within the measurement error of two loggers. */
 const MIN_MARGIN_MS = 10;
 
-export const getOppositeLane = (lane) => (lane === "left" ? "right" : "left");
+export const getLocalLane = ({ isHost, laneHost }) =>
+  isHost ? laneHost : LANES.find((lane) => lane !== laneHost);
 
 export const hasRedLight = (summary) => summary.reactionMs !== null && summary.reactionMs < 0;
 
 /** Returns the left and the right lane of an h2hSessions record: { lane, isLocal, racer, summary }. */
 const listLanes = (session) => {
-  const localLane = session.isHost ? session.laneHost : getOppositeLane(session.laneHost);
   const peerSummary = session.state === "complete" ? session.peerRunSummary : null;
   return LANES.map((lane) => {
-    const isLocal = lane === localLane;
+    const isLocal = lane === getLocalLane(session);
     const summary = isLocal ? session.localRunSummary : peerSummary;
     return { lane, isLocal, racer: summary?.racer ?? (isLocal ? null : session.opponent), summary };
   });
@@ -89,4 +89,18 @@ export const formatShortResult = (session) => {
   let outcome = isTooClose(result) ? "Too close" : "No result";
   if (result.winner) outcome = result.winner.isLocal ? "Won" : "Lost";
   return `${outcome} vs ${session.opponent.name}`;
+};
+
+/** Repeats the racer's own ET, because this announcement can interrupt that of the run. */
+export const buildResultAnnouncement = (session) => {
+  const result = computeRaceResult(session);
+  const { winner, marginMs } = result;
+  const headline = winner?.isLocal ? "You win" : describeRaceResult(result).headline;
+  const margin = winner && marginMs !== null ? ` by ${formatSeconds(marginMs)}` : "";
+  const elapsedMs = session.localRunSummary.splits.at(-1)?.elapsedMs;
+  const ownResult = elapsedMs ? ` You ran ${formatSeconds(elapsedMs)}.` : "";
+  return {
+    text: `${headline}${margin}.${ownResult}`,
+    haptic: winner?.isLocal ? "success" : "warning",
+  };
 };

@@ -1,0 +1,181 @@
+import { createStateMachine } from "../../utils/stateMachine";
+import { createSession, saveAbortedSession, updateSession } from "./sessionRepository";
+import {
+  hasSessionEnded,
+  hasTimeslip,
+  INITIAL_SESSION_STATE,
+  isRunActive,
+  SESSION_TRANSITIONS,
+} from "./sessionStates";
+import { createSharedTree } from "./sharedTree";
+import { createSummaryExchange } from "./summaryExchange";
+import { createTimer } from "./timer";
+
+/** `racing` and `saving` allow for a car's 60 s of download retries and a slow download. */
+const TIMEOUTS_MS = {
+  lobby: 600_000,
+  staged: 15_000,
+  racing: 180_000,
+  saving: 180_000,
+  awaitingSaveAck: 15_000,
+};
+
+const getTimeoutKey = ({ name, hasPeerSummary }) =>
+  name === "saving" && hasPeerSummary ? "awaitingSaveAck" : name;
+
+/** One race against a paired opponent, from preflight to the stored dual slip. */
+export const createRaceSession = (dependencies) => {
+  const { pairing, peerLink, recordingService, database, crashReporter, clock } = dependencies;
+  const { sessionId } = pairing;
+  const machine = createStateMachine({
+    transitions: SESSION_TRANSITIONS,
+    initialState: { ...INITIAL_SESSION_STATE, pairing },
+  });
+  const timer = createTimer(clock);
+  const creation = database.write((transaction) => createSession(transaction, pairing));
+  let timeoutKey = null;
+  let isClosing = false;
+
+  const hasEnded = () => hasSessionEnded(machine.getState());
+  const isRecordingInState = (...names) => names.includes(recordingService.getState().name);
+
+  const sendMessage = (message) => {
+    if (!hasEnded()) peerLink.send({ ...message, sessionId });
+  };
+
+  /** Resolves to null on failure; abortOpenSessions then ends the record at the next launch. */
+  const writeRecord = (task, options) =>
+    creation
+      .then(() => database.write(task, options))
+      .catch((error) => {
+        crashReporter.recordFailure("save", error);
+        return null;
+      });
+
+  const saveFinalRecord = (transaction) =>
+    machine.getState().name === "complete"
+      ? updateSession(transaction, sessionId, { state: "complete", peerSaved: true })
+      : saveAbortedSession(transaction, sessionId);
+
+  /** A run outlives its session once the ambers have started, so that no pass is lost. */
+  const closeAfterRun = async () => {
+    if (!hasEnded() || isClosing || machine.getState().isArming) return;
+    if (isRunActive(machine.getState())) {
+      if (isRecordingInState("arming", "staging", "staged")) recordingService.cancelRun();
+      return;
+    }
+    isClosing = true;
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    machine.updateState({ record: await writeRecord(saveFinalRecord), isClosed: true });
+  };
+
+  const endSession = (eventName, abortReason = null) => {
+    if (!machine.sendEvent(eventName, { abortReason })) return;
+    timer.cancelTimeout();
+    tree.cancelAttempt();
+    exchange.stopResending();
+    peerLink.close();
+    closeAfterRun();
+  };
+
+  const abortSession = (abortReason) => {
+    sendMessage({ type: "leave" });
+    endSession("abort", abortReason);
+  };
+
+  const handleSaveError = (error) => {
+    crashReporter.recordFailure("save", error);
+    abortSession("saveFailed");
+  };
+
+  const tree = createSharedTree({ ...dependencies, machine, sendMessage, abortSession });
+  const exchange = createSummaryExchange({
+    ...dependencies,
+    machine,
+    sendMessage,
+    handleSaveError,
+    completeSession: () => endSession("complete"),
+  });
+  const messageHandlers = {
+    ...tree.messageHandlers,
+    ...exchange.messageHandlers,
+    leave: () => endSession("abort", "peerLeft"),
+  };
+
+  const handleMessage = (message) => {
+    if (message.sessionId === sessionId && !hasEnded()) messageHandlers[message.type]?.(message);
+  };
+
+  const handleRunEnd = (runOutcome) => {
+    machine.updateState({ runOutcome });
+    if (!hasTimeslip({ runOutcome }))
+      abortSession(runOutcome === "saveFailed" ? "saveFailed" : "cancelled");
+    else if (machine.sendEvent("finishRun")) exchange.startExchange(machine.getState().runId);
+    else abortSession("noTree");
+  };
+
+  const handleRecordingChange = () => {
+    if (isRunActive(machine.getState())) {
+      const { lamps, outcome } = recordingService.getState();
+      if (outcome === null) tree.handleLampsChange(lamps);
+      else handleRunEnd(outcome);
+    }
+    closeAfterRun();
+  };
+
+  const handleStateChange = () => {
+    const state = machine.getState();
+    if (hasEnded() || timeoutKey === getTimeoutKey(state)) return;
+    timeoutKey = getTimeoutKey(state);
+    timer.startTimeout(() => abortSession("timeout"), TIMEOUTS_MS[timeoutKey]);
+    writeRecord((transaction) => updateSession(transaction, sessionId, { state: state.name }), {
+      isSilent: true,
+    });
+  };
+
+  /** Checks this phone's entitlement and preflight, and rejects as recordingService.armRun does. */
+  const armRun = async () => {
+    const { isArming, runId } = machine.getState();
+    if (hasEnded() || isArming || runId !== null) return;
+    machine.updateState({ isArming: true });
+    try {
+      await creation;
+      await recordingService.armRun({
+        mode: "h2h",
+        h2hSessionId: sessionId,
+        driverId: pairing.driver.id,
+        vehicleId: pairing.vehicle.id,
+        treeType: pairing.treeType,
+      });
+      machine.updateState({ runId: recordingService.getState().run.id });
+    } finally {
+      machine.updateState({ isArming: false });
+      handleRecordingChange();
+    }
+  };
+
+  /** After green or red, the recording decides: a pass that it holds still counts in the race. */
+  const cancelRace = () => {
+    const { green, red } = recordingService.getState().lamps;
+    const wasRunActive = isRunActive(machine.getState());
+    if (!wasRunActive || !(green || red)) abortSession("cancelled");
+    if (wasRunActive) recordingService.cancelRun();
+  };
+
+  const unsubscribeFunctions = [
+    machine.subscribe(handleStateChange),
+    recordingService.subscribe(handleRecordingChange),
+    peerLink.onMessage(handleMessage),
+    peerLink.onDisconnect(() => endSession("abort", "peerLost")),
+  ];
+  creation.catch(handleSaveError);
+  handleStateChange();
+
+  return {
+    getState: machine.getState,
+    subscribe: machine.subscribe,
+    armRun,
+    cancelRace,
+    abortSession,
+  };
+};
