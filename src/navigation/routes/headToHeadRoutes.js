@@ -1,1 +1,5 @@
-export const HEAD_TO_HEAD_ROUTES = [];
+import { HeadToHeadScreen } from "../../screens/headToHead/HeadToHeadScreen";
+
+export const HEAD_TO_HEAD_ROUTES = [
+  { name: "HeadToHead", component: HeadToHeadScreen, options: { gestureEnabled: false } },
+];

@@ -1,0 +1,79 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useToast } from "../../contexts/ToastContext";
+import { useAnnouncer } from "../../hooks/useAnnouncements";
+import { useHeadToHeadActions, useRaceSession, useRematch } from "../../hooks/useHeadToHead";
+import { useKeepAwake } from "../../hooks/useRecording";
+import { buildResultAnnouncement } from "../../services/headToHead/raceResult";
+import { hasTimeslip, isRunActive } from "../../services/headToHead/sessionStates";
+import { OUTCOME_TOASTS } from "../recording/RecordingScreen";
+import { AbortedView, describeAbort } from "./AbortedView";
+import { LobbyView } from "./LobbyView";
+import { PairedView } from "./PairedView";
+import { RaceView } from "./RaceView";
+import { SavingView } from "./SavingView";
+
+/** Reports an abort at once, and leaves for the timeslip when the session has closed. */
+const useSessionEnd = (session, navigation) => {
+  const showToast = useToast();
+  const announce = useAnnouncer();
+  const isInterrupted = session?.name === "aborted" && session.abortReason !== "cancelled";
+  const isClosed = session?.isClosed ?? false;
+
+  const handleInterrupted = useEffectEvent(() => {
+    const { title } = describeAbort(session);
+    announce({ text: `${title}.`, haptic: "warning" });
+  });
+
+  const handleClosed = useEffectEvent(() => {
+    const { record, runId, runOutcome } = session;
+    if (hasTimeslip(session)) {
+      if (record?.state === "complete") announce(buildResultAnnouncement(record));
+      if (isInterrupted) showToast({ tone: "info", text: describeAbort(session).title });
+      navigation.replace("Timeslip", { runId });
+    } else if (!isInterrupted || runOutcome === "saveFailed") {
+      if (runOutcome) showToast(OUTCOME_TOASTS[runOutcome]);
+      navigation.goBack();
+    }
+  });
+
+  useEffect(() => {
+    if (isInterrupted) handleInterrupted();
+  }, [isInterrupted]);
+
+  useEffect(() => {
+    if (isClosed) handleClosed();
+  }, [isClosed]);
+};
+
+export const HeadToHeadScreen = ({ navigation, route }) => {
+  const { runRequest } = route.params;
+  const session = useRaceSession();
+  const { cancelRace, leaveRace } = useHeadToHeadActions();
+  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+  const hasOpenRun = session !== null && session.runId !== null && !session.isClosed;
+  useKeepAwake();
+  useRematch(runRequest);
+
+  // Android's back button acts as Cancel or Stop waiting.
+  usePreventRemove(hasOpenRun, () =>
+    session.name === "saving" ? setIsConfirmingStop(true) : cancelRace(),
+  );
+  useSessionEnd(session, navigation);
+  useEffect(() => leaveRace, [leaveRace]);
+
+  if (session === null) return <LobbyView />;
+  if (isRunActive(session)) return <RaceView session={session} onCancel={cancelRace} />;
+  if (hasTimeslip(session)) {
+    return (
+      <SavingView
+        session={session}
+        isConfirmingStop={isConfirmingStop}
+        onConfirmingStopChange={setIsConfirmingStop}
+        onStop={cancelRace}
+      />
+    );
+  }
+  if (session.name === "aborted") return <AbortedView session={session} />;
+  return <PairedView session={session} isRepeat={runRequest.isRepeat} />;
+};

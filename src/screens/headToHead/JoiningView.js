@@ -1,0 +1,55 @@
+import { Button } from "../../components/Button";
+import { IconTile } from "../../components/IconTile";
+import { ListCard } from "../../components/ListCard";
+import { ListRow } from "../../components/ListRow";
+import { SectionHeader } from "../../components/SectionHeader";
+import { Spinner } from "../../components/Spinner";
+import { TextButton } from "../../components/TextButton";
+import { useHeadToHeadActions, useLobby } from "../../hooks/useHeadToHead";
+import { formatDriverName } from "../../utils/formatting";
+import { LobbyScreenFrame } from "./LobbyScreenFrame";
+import { SearchNotice } from "./SearchNotice";
+
+const HostRow = ({ host, isInvited, onInvite }) => (
+  <ListRow
+    leading={<IconTile icon="cellphone" />}
+    title={host.name}
+    subtitle={isInvited ? "Waiting for them to accept" : "Hosting a race"}
+    trailing={
+      isInvited ? (
+        <Spinner />
+      ) : (
+        <TextButton label="Race" aria-label={`Race ${host.name}`} onPress={onInvite} />
+      )
+    }
+  />
+);
+
+export const JoiningView = () => {
+  const { options, hosts, invitedHost, inviteHost } = useLobby();
+  const { leaveRace } = useHeadToHeadActions();
+  const listedHosts = invitedHost ? [invitedHost] : hosts;
+
+  return (
+    <LobbyScreenFrame
+      subtitle={`Joining as ${formatDriverName(options.driver)}`}
+      footer={<Button label="Cancel" variant="secondary" onPress={leaveRace} />}
+    >
+      <SectionHeader title="Nearby phones">{!invitedHost && <Spinner />}</SectionHeader>
+      {listedHosts.length === 0 ? (
+        <SearchNotice />
+      ) : (
+        <ListCard>
+          {listedHosts.map((host) => (
+            <HostRow
+              key={host.peerId}
+              host={host}
+              isInvited={host === invitedHost}
+              onInvite={() => inviteHost(host)}
+            />
+          ))}
+        </ListCard>
+      )}
+    </LobbyScreenFrame>
+  );
+};

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button";
+import { ConfirmModal } from "../../components/ConfirmModal";
+import { Screen } from "../../components/Screen";
+import { SPACING } from "../../constants/theme";
+import { useTimeslip } from "../../hooks/useRuns";
+import { formatSeconds } from "../../utils/formatting";
+import { RunStatus } from "../recording/RunStatus";
+
+const describeProgress = ({ hasPeerSummary, pairing: { opponent } }) =>
+  hasPeerSummary
+    ? { fraction: 0.9, title: "Saving on both phones…", message: "Keep the phones close together." }
+    : {
+        fraction: 0.5,
+        title: `Waiting for ${opponent.name}'s car`,
+        message: "Your run is saved. The result follows once that car is back in range.",
+      };
+
+/** From the end of this phone's run until both phones hold the dual slip. */
+export const SavingView = ({ session, isConfirmingStop, onConfirmingStopChange, onStop }) => {
+  const elapsedMs = useTimeslip(session.runId).data?.run.finishElapsedMs;
+
+  const footer = (
+    <Button
+      label="Stop waiting"
+      variant="secondary"
+      isLarge
+      onPress={() => onConfirmingStopChange(true)}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <View style={styles.status} aria-live="polite">
+        <RunStatus
+          icon="cellphone-link"
+          figure={elapsedMs && { value: formatSeconds(elapsedMs), unit: "s" }}
+          {...describeProgress(session)}
+        />
+      </View>
+      <ConfirmModal
+        isVisible={isConfirmingStop && session.name === "saving"}
+        title="Stop waiting?"
+        message="Your own run is kept, but the race ends without a result on both phones."
+        confirmLabel="End the race"
+        cancelLabel="Keep waiting"
+        onConfirm={onStop}
+        onClose={() => onConfirmingStopChange(false)}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, justifyContent: "center", gap: SPACING.lg },
+});

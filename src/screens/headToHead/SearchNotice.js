@@ -1,0 +1,40 @@
+import { Platform } from "react-native";
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { useLobby } from "../../hooks/useHeadToHead";
+import { useLinking } from "../../hooks/useLinking";
+
+/** Says what the opponent must do, and after a while what else to check. */
+export const SearchNotice = () => {
+  const { options, isNobodyFound } = useLobby();
+  const { openSettings } = useLinking();
+  const instruction = options.rematch
+    ? `Ask ${options.rematch.name} to tap Run again.`
+    : `Ask your opponent to open Head-to-Head and tap ${options.isHost ? "Join" : "Host"}.`;
+
+  if (!isNobodyFound) {
+    return (
+      <Notice
+        icon="cellphone-wireless"
+        title={options.isHost ? "Your phone is visible" : "Looking for a host"}
+        message={instruction}
+      />
+    );
+  }
+
+  // iOS reports no error for a denied Local Network permission; the search only finds nobody.
+  const isIos = Platform.OS === "ios";
+  const requirement = isIos
+    ? "Both iPhones need Wi-Fi on, and Local Network allowed for Slipline."
+    : "Both Android phones need Wi-Fi and Bluetooth on.";
+  return (
+    <Notice
+      icon="magnify-close"
+      color="orange"
+      title="Nobody nearby yet"
+      message={`${instruction} ${requirement}`}
+    >
+      {isIos && <Button label="Open Settings" variant="secondary" onPress={openSettings} />}
+    </Notice>
+  );
+};
