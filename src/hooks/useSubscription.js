@@ -9,6 +9,7 @@ import {
 } from "../services/subscription/entitlementCache";
 import { selectEntitlement } from "../store/entitlementSlice";
 import { joinDetails } from "../utils/formatting";
+import { useLinking } from "./useLinking";
 import { useNow } from "./useNow";
 import { useObservable } from "./useObservable";
 
@@ -55,3 +56,16 @@ export const usePurchasePlan = () =>
 
 export const useRefreshEntitlement = () =>
   useMutation({ mutationFn: useServices().entitlementService.refreshEntitlement });
+
+export const useRestorePurchases = () =>
+  useMutation({ mutationFn: useServices().entitlementService.restorePurchases });
+
+export const useSubscriptionLinks = () => {
+  const { config, subscriptionService } = useServices();
+  const { openUrl } = useLinking();
+  return {
+    openManagement: (planId) => openUrl(subscriptionService.getManagementUrl(planId)),
+    openTerms: () => openUrl(config.termsUrl),
+    openPrivacy: () => openUrl(config.privacyUrl),
+  };
+};

@@ -1,13 +1,12 @@
-import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { useNow } from "../../hooks/useNow";
-import { useEntitlement, useRefreshEntitlement } from "../../hooks/useSubscription";
+import { useEntitlement } from "../../hooks/useSubscription";
 import { formatDateTime } from "../../utils/formatting";
+import { CheckNowButton } from "./CheckNowButton";
 
 /** Renders only in the cache's last day, while the store is unreachable. */
 export const EntitlementNotice = () => {
   const { cacheDeadline, hasCheckFailed, isNearDeadline } = useEntitlement();
-  const refresh = useRefreshEntitlement();
   const nowMs = useNow();
 
   if (!isNearDeadline || !hasCheckFailed) return null;
@@ -18,12 +17,7 @@ export const EntitlementNotice = () => {
       title="Go online to keep recording"
       message={`Recording works offline until ${formatDateTime(cacheDeadline, nowMs)}. A moment of signal confirms your subscription.`}
     >
-      <Button
-        label="Check now"
-        variant="secondary"
-        isBusy={refresh.isPending}
-        onPress={refresh.mutate}
-      />
+      <CheckNowButton variant="secondary" />
     </Notice>
   );
 };

@@ -1,34 +1,56 @@
-import { useState } from "react";
-import { Button } from "../../components/Button";
-import { QueryState } from "../../components/QueryState";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../components/IconButton";
+import { LoadingState } from "../../components/LoadingState";
+import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SPACING } from "../../constants/theme";
 import { useRunGates } from "../../hooks/useRunGates";
-import { usePlans, usePurchasePlan } from "../../hooks/useSubscription";
+import { useEntitlement, useRefreshEntitlement } from "../../hooks/useSubscription";
+import { CheckNowButton } from "./CheckNowButton";
+import { PaywallOffer } from "./PaywallOffer";
+import { STATUS_TEXTS } from "./subscriptionTexts";
+
+/** A subscriber whose cache has lapsed is asked to go online, and is not offered a second plan. */
+const PaywallContent = ({ status, isChecking }) => {
+  if (status === "none" || status === "expired")
+    return <PaywallOffer isExpired={status === "expired"} />;
+  if (status === "active") return <MessageState {...STATUS_TEXTS.active} />;
+  if (isChecking) return <LoadingState label="Checking your subscription…" />;
+  return (
+    <MessageState {...STATUS_TEXTS[status]}>
+      <CheckNowButton />
+    </MessageState>
+  );
+};
 
 export const PaywallScreen = ({ navigation }) => {
-  const purchase = usePurchasePlan();
+  const { status } = useEntitlement();
+  const { mutate: refreshEntitlement, isSuccess: hasChecked } = useRefreshEntitlement();
   const { leaveGate } = useRunGates();
-  const [planId, setPlanId] = useState("annual");
+  const isFocused = useIsFocused();
+  const handleEntitled = useEffectEvent(() => leaveGate());
 
-  const handleSubscribe = () => purchase.mutate(planId, { onSuccess: leaveGate });
+  useEffect(() => {
+    refreshEntitlement();
+  }, [refreshEntitlement]);
+
+  // Covers a purchase, a restore, a recheck and the approval of a pending purchase.
+  useEffect(() => {
+    if (status === "active" && isFocused) handleEntitled();
+  }, [isFocused, status]);
 
   return (
-    <Screen
-      title="Record every pass"
-      footer={<Button label="Subscribe" isBusy={purchase.isPending} onPress={handleSubscribe} />}
-      onBack={navigation.goBack}
-    >
-      <QueryState query={usePlans()}>
-        {(plans) => (
-          <SegmentedControl
-            label="Plan"
-            options={plans.map((plan) => ({ value: plan.id, label: plan.localizedPrice }))}
-            value={planId}
-            onChange={setPlanId}
-          />
-        )}
-      </QueryState>
+    <Screen>
+      <View style={styles.close}>
+        <IconButton icon="close" label="Close" color="secondaryText" onPress={navigation.goBack} />
+      </View>
+      <PaywallContent status={status} isChecking={!hasChecked} />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  close: { alignSelf: "flex-end", marginRight: -SPACING.sm, marginBottom: -SPACING.md },
+});

@@ -40,7 +40,10 @@ export const createEntitlementService = ({ subscriptionService, store, clock, ap
   const isEntitled = () =>
     getEntitlementStatus(selectEntitlement(store.getState()), clock.getEpochMs()) === "active";
 
-  /** Never rejects. A failure leaves the cache unchanged; a response after the timeout is saved. */
+  /**
+   * Resolves to whether the store responded in time, and never rejects. A failure leaves the cache
+   * unchanged. A response after the timeout is still saved.
+   */
   const refreshEntitlement = async () => {
     const sequenceNumber = createSequenceNumber();
     const query = subscriptionService
@@ -48,8 +51,10 @@ export const createEntitlementService = ({ subscriptionService, store, clock, ap
       .then((entitlement) => saveEntitlement(entitlement, sequenceNumber));
     try {
       await applyTimeout(query);
+      return true;
     } catch {
       if (sequenceNumber > cachedSequenceNumber) updateState({ hasCheckFailed: true });
+      return false;
     }
   };
 

@@ -1,0 +1,75 @@
+import { Button } from "../../components/Button";
+import { ListCard } from "../../components/ListCard";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { SettingsRow } from "../../components/SettingsRow";
+import { useToast } from "../../contexts/ToastContext";
+import {
+  useEntitlement,
+  useRestorePurchases,
+  useSubscriptionLinks,
+} from "../../hooks/useSubscription";
+import { CheckNowButton } from "./CheckNowButton";
+import { EntitlementNotice } from "./EntitlementNotice";
+import { StoreErrorNotice } from "./StoreErrorNotice";
+import { SubscriptionDetails } from "./SubscriptionDetails";
+import { STATUS_TEXTS } from "./subscriptionTexts";
+
+export const SubscriptionScreen = ({ navigation }) => {
+  const entitlement = useEntitlement();
+  const restore = useRestorePurchases();
+  const { openManagement, openTerms, openPrivacy } = useSubscriptionLinks();
+  const showToast = useToast();
+  const { status, plan } = entitlement;
+
+  const handleRestore = () =>
+    restore.mutate(undefined, { onSuccess: () => showToast({ text: "Subscription restored" }) });
+
+  const handleOpenPlans = () => {
+    restore.reset();
+    navigation.navigate("Paywall");
+  };
+
+  return (
+    <Screen title="Subscription" onBack={navigation.goBack}>
+      <Notice {...STATUS_TEXTS[status]}>
+        {(status === "none" || status === "expired") && (
+          <Button label="See plans" onPress={handleOpenPlans} />
+        )}
+        {(status === "stale" || status === "clockSetBack") && <CheckNowButton />}
+      </Notice>
+      <EntitlementNotice />
+      {plan && <SubscriptionDetails entitlement={entitlement} />}
+      <ListCard>
+        {plan && (
+          <SettingsRow
+            icon="credit-card-outline"
+            color="blue"
+            label="Manage subscription"
+            onPress={() => openManagement(plan)}
+          />
+        )}
+        <SettingsRow
+          icon="file-document-outline"
+          color="secondaryText"
+          label="Terms of use"
+          onPress={openTerms}
+        />
+        <SettingsRow
+          icon="shield-lock-outline"
+          color="secondaryText"
+          label="Privacy policy"
+          onPress={openPrivacy}
+        />
+      </ListCard>
+      {restore.error && <StoreErrorNotice error={restore.error} />}
+      <Button
+        label="Restore purchases"
+        icon="restore"
+        variant="secondary"
+        isBusy={restore.isPending}
+        onPress={handleRestore}
+      />
+    </Screen>
+  );
+};
