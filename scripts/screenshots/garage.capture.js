@@ -22,6 +22,7 @@ test("a first vehicle", async ({ app, capture, names }) => {
   await app.fillField("Name", names.vehicleName);
   await app.fillField("Pinion", "23T");
   await app.fillField("Weight, g", "2.14 kg");
+  await app.fillField("Notes", "Wheelie bar 4 mm off the ground, 35 wt oil in the rear shocks.");
   await app.pressButton("Save vehicle");
   await app.waitForText("No runs yet");
   await capture("garage-first-vehicle");
@@ -55,6 +56,17 @@ test("a season's vehicles", async ({ app, capture, page }, testInfo) => {
   await app.pressButton("Save setup");
   await app.pressButton(/^Use again/);
   await capture("setup-use-again", { maxPageCount: 1 });
+});
+
+test("a failed query", async ({ app, capture, page }) => {
+  await page.evaluate(() => {
+    globalThis.slipline.services.database.read = () => Promise.reject(new Error("disk I/O error"));
+  });
+  await app.openTab("Garage");
+  await app.waitForText("Try again");
+  await capture("garage-error");
+  await app.openTab("Driver");
+  await capture("driver-tab-error", { maxPageCount: 1 });
 });
 
 test("a first driver and the settings", async ({ app, capture, names }) => {

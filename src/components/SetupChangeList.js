@@ -14,6 +14,7 @@ export const SetupChangeList = ({ previousSetup, currentSetup }) => {
       {changes.map((change) => (
         <SetupLine
           key={change.key}
+          fieldKey={change.key}
           label={change.label}
           value={`${change.previousText} → ${change.currentText}`}
           spokenValue={`from ${change.previousText} to ${change.currentText}`}

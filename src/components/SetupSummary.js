@@ -20,6 +20,7 @@ export const SetupSummary = ({ setup }) => {
       {filledFields.map(({ key, label }) => (
         <SetupLine
           key={key}
+          fieldKey={key}
           label={label}
           value={formatSetupValue(setup, key)}
           gearRatio={key === "spur" ? formatGearRatio(setup) : null}

@@ -30,8 +30,10 @@ export const SetupHistoryCard = ({ entry, nowMs, isCurrent, hasVerdict, onReuse 
   return (
     <Card style={styles.card}>
       <View>
-        <Row isSpread style={styles.header}>
-          <AppText variant="label">{dateText}</AppText>
+        <Row style={styles.header}>
+          <AppText variant="label" maxScale={1.3} style={styles.date}>
+            {dateText}
+          </AppText>
           {isCurrent ? (
             <Pill label="Current" />
           ) : (
@@ -59,6 +61,7 @@ export const SetupHistoryCard = ({ entry, nowMs, isCurrent, hasVerdict, onReuse 
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm },
-  header: { minHeight: MIN_TOUCH_SIZE, alignContent: "center" },
+  header: { minHeight: MIN_TOUCH_SIZE },
+  date: { flex: 1, paddingVertical: SPACING.xs },
   verdict: { alignItems: "flex-start", gap: SPACING.xs },
 });
