@@ -45,6 +45,8 @@ export const LAMP_COLORS = {
   red: { lit: "#FF3B30", unlit: "#2D1110" },
 };
 
+export const TINT_OPACITY = 0.12;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 export const RADII = { card: 20, tile: 16, button: 14, chip: 12, sheet: 28, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;

@@ -1,3 +1,5 @@
+import { TINT_OPACITY } from "../constants/theme";
+
 /** Appends an alpha channel, from 0 to 1, to a #RRGGBB color. */
 export const applyOpacity = (color, opacity) =>
   color +
@@ -5,4 +7,4 @@ export const applyOpacity = (color, opacity) =>
     .toString(16)
     .padStart(2, "0");
 
-export const createTint = (color) => applyOpacity(color, 0.12);
+export const createTint = (color) => applyOpacity(color, TINT_OPACITY);

@@ -8,6 +8,10 @@ const RANDOM_DELAY_RANGE_MS = 800;
 /** A lost link is reported seconds late, so the countdown also requires a sample this recent. */
 const MAX_SAMPLE_AGE_MS = 500;
 
+/** Fewer live samples than this estimate the logger's clock too coarsely, so staging waits for them. */
+const MIN_CLOCK_SAMPLE_COUNT = 260;
+const MAX_CLOCK_WAIT_MS = 8000;
+
 const STAGED_LAMPS = { ...UNLIT_LAMPS, preStage: true, stage: true };
 
 /**
@@ -87,7 +91,8 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
     stagingSince ??= sample.tMs;
     const stagingRestMs = Math.min(restDurationMs, sample.tMs - stagingSince);
     const preStage = stagingRestMs >= PRE_STAGE_REST_MS;
-    if (stagingRestMs >= STAGE_REST_MS) stageCar(sample);
+    const isClockKnown = liveFeed.listFixedSamples().length >= MIN_CLOCK_SAMPLE_COUNT;
+    if (stagingRestMs >= (isClockKnown ? STAGE_REST_MS : MAX_CLOCK_WAIT_MS)) stageCar(sample);
     else if (preStage !== machine.getState().lamps.preStage)
       machine.updateState({ lamps: { ...UNLIT_LAMPS, preStage } });
   };

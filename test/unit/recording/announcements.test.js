@@ -1,0 +1,30 @@
+import {
+  describeRecordingChange,
+  describeRunResult,
+} from "../../../src/services/recording/announcements";
+import { UNIT_SYSTEMS } from "../../../src/utils/units";
+
+const GOOD_RUN = {
+  quality: "good",
+  redLight: false,
+  reactionMs: null,
+  finishElapsedMs: 2104,
+  resultSpeedKmh: 115.5,
+};
+
+test.each([
+  [{ reactionMs: 142 }, "2.104 seconds. 115.5 kilometers an hour. Reaction 0.142."],
+  [{ reactionMs: -120, redLight: true }, "Red light. 2.104 seconds. 115.5 kilometers an hour."],
+  [{ finishElapsedMs: null }, "115.5 kilometers an hour."],
+  [{ quality: "incomplete", finishElapsedMs: null, resultSpeedKmh: null }, "Run incomplete."],
+])("a run with %j is announced as %j", (fields, expectedText) => {
+  expect(
+    describeRunResult({ run: { ...GOOD_RUN, ...fields }, units: UNIT_SYSTEMS.metric }).text,
+  ).toBe(expectedText);
+});
+
+test("a link lost during the ambers is not announced", () => {
+  const state = { name: "countdown", run: { mode: "race" }, isLinkUp: true };
+
+  expect(describeRecordingChange(state, { ...state, isLinkUp: false })).toBeNull();
+});
