@@ -2,8 +2,9 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ErrorBoundary } from "./components/ErrorBoundary";
 import { AppearanceProvider } from "./contexts/AppearanceContext";
-import { ServicesProvider } from "./contexts/ServicesContext";
+import { ServicesProvider, useServices } from "./contexts/ServicesContext";
 import { ToastProvider } from "./contexts/ToastContext";
 import { usePreferences } from "./hooks/usePreferences";
 import { useStartup } from "./hooks/useStartup";
@@ -12,11 +13,14 @@ import { StartupErrorScreen } from "./screens/StartupErrorScreen";
 import { UNIT_SYSTEMS } from "./utils/units";
 
 const StartedApp = () => {
+  const { crashReporter } = useServices();
   const { textScale, units } = usePreferences();
   return (
     <AppearanceProvider textScale={textScale} units={UNIT_SYSTEMS[units]}>
       <ToastProvider>
-        <RootNavigator />
+        <ErrorBoundary onError={crashReporter.captureError}>
+          <RootNavigator />
+        </ErrorBoundary>
       </ToastProvider>
     </AppearanceProvider>
   );

@@ -1,23 +1,138 @@
 import { completeFirstRunGates } from "../../test/e2e/racerSteps";
 import { test } from "./captureTest";
 
-test("a Drag pass", async ({ app, capture, names }) => {
-  await capture("race-fresh");
+const SIMULATION_SPEED = 8;
+
+/** Runs the simulation until `condition`, an expression over `state`, `readings` and `memory`, holds. */
+const pauseWhen = (page, condition) =>
+  page.evaluate(`new Promise((resolve) => {
+    const { clock, services: { recordingService, loggerMemoryService } } = slipline;
+    const checkCondition = () => {
+      const [state, readings, memory] = [recordingService, recordingService.readings, loggerMemoryService].map((source) => source.getState());
+      if (${condition}) resolve(clock.setSpeed(0));
+      else clock.scheduleTimeout(checkCondition, 20);
+    };
+    clock.setSpeed(${SIMULATION_SPEED});
+    checkCondition();
+  })`);
+
+const openSlip = async (app, page) => {
+  await page.evaluate(`slipline.clock.setSpeed(${SIMULATION_SPEED})`);
+  await app.waitForText("Peak G");
+};
+
+test.beforeEach(async ({ app, names, capture: _ }) => {
+  await app.runScenario("Fast-forward");
   await completeFirstRunGates(app, names);
   await app.waitForText("Ready to run");
+  await app.runScenario("Real time");
+});
+
+test("a Drag pass", async ({ app, page, capture }) => {
   await capture("preflight-ready");
   await app.pressButton("Start");
-  await app.waitForText("Armed — launch when ready");
-  await capture("recording-armed");
-  await app.waitForText("Elapsed");
-  await capture("recording-live");
-  await app.waitForText("Out of range. Bring the car back.");
-  await capture("recording-out-of-range");
-  await app.waitForText("Peak G");
+  const conditions = {
+    arming:
+      'state.name === "arming" && slipline.raceBox.state.dataGapEndAt - clock.getEpochMs() < 500 && slipline.raceBox.state.isRecording',
+    armed: 'state.name === "armed"',
+    live: "readings.distanceM > 16",
+    "out-of-range": "!state.isLinkUp",
+    downloading: "memory.progress > 0.6",
+  };
+  for (const [name, condition] of Object.entries(conditions)) {
+    await pauseWhen(page, condition);
+    await capture(`recording-${name}`);
+  }
+  await openSlip(app, page);
   await capture("slip-drag");
+  await app.pressButton("Notes");
+  await app.fillField("Surface, prep, weather, how it felt", "Cool asphalt, light prep.");
+  await capture("slip-notes");
+  await app.pressButton("Save notes");
+  await app.pressButton("Delete");
+  await capture("slip-delete");
+  await app.pressButton("Cancel");
   await app.pressButton("Back");
   await capture("race");
-  await app.pressButton(/^Logger:/);
-  await app.waitForText("RaceBox Mini");
-  await capture("logger-connected");
+});
+
+test("preflight problems", async ({ app, capture }) => {
+  await app.runScenario("5 satellites");
+  await capture("preflight-satellites");
+  await app.runScenario("Switched off");
+  await app.waitForText("Waiting for your logger");
+  await capture("preflight-disconnected");
+  await app.runScenario("Clear logger faults");
+  await app.runScenario("Holds other recordings");
+  await app.pressButton("Start");
+  await app.waitForText("Keep them");
+  await capture("preflight-other-recordings");
+  await app.pressButton("Erase them");
+  await capture("preflight-erase");
+});
+
+for (const [name, scenario] of Object.entries({
+  incomplete: "Ends short",
+  degraded: "Loses the satellites",
+  failed: "Stranded for 70 s",
+})) {
+  test(`a pass that is ${name}`, async ({ app, page, capture }) => {
+    await app.runScenario(scenario);
+    await app.pressButton("Start");
+    await pauseWhen(page, "state.outcome");
+    await app.waitForText("Peak G");
+    await capture(`slip-${name}`, { maxPageCount: 2 });
+  });
+}
+
+test("a Race", async ({ app, page, capture }) => {
+  await app.pressButton("Back");
+  await app.pressButton("Race");
+  await app.pressButton("Tree, Sportsman");
+  await capture("preflight-tree-types");
+  await app.pressButton("Close");
+  await app.pressButton("Start");
+  await pauseWhen(page, 'state.name === "staged"');
+  await app.runScenario("Bluetooth off");
+  await pauseWhen(page, "state.treeStopReason");
+  await capture("tree-stopped");
+  await app.runScenario("Clear logger faults");
+  await pauseWhen(page, "state.lamps.ambers[1]");
+  await capture("tree-amber");
+  await pauseWhen(page, "state.lamps.green");
+  await capture("tree-green");
+  await openSlip(app, page);
+  await app.runScenario("Red light");
+  await app.pressButton("Run again");
+  await pauseWhen(page, "state.lamps.red");
+  await capture("tree-red");
+  await openSlip(app, page);
+  await capture("slip-red-light", { maxPageCount: 1 });
+});
+
+test("Test & Tune", async ({ app, page, capture }) => {
+  await app.pressButton("Start");
+  await openSlip(app, page);
+  await app.pressButton("Back");
+  await app.pressButton("Test & Tune");
+  await app.pressButton(/setup$/i);
+  await app.fillField("Tires", "Soft belted");
+  await app.pressButton("Save setup");
+  await capture("preflight-test-tune");
+  await app.pressButton("Start");
+  await openSlip(app, page);
+  await capture("slip-test-tune", { maxPageCount: 2 });
+});
+
+test("a Speed Run", async ({ app, page, capture }) => {
+  await app.pressButton("Back");
+  await app.pressButton("Speed Run");
+  await app.pressButton("Start");
+  await pauseWhen(page, "readings.speedMps > 16");
+  await capture("speed-run-live");
+  await pauseWhen(page, "!state.isLinkUp");
+  await capture("speed-run-out-of-range");
+  await app.pressButton("Stop");
+  await openSlip(app, page);
+  await capture("slip-speed-run");
 });

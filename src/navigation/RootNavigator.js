@@ -11,6 +11,7 @@ import { IMPORT_ROUTES } from "./routes/importRoutes";
 import { RACE_ROUTES } from "./routes/raceRoutes";
 import { SUBSCRIPTION_ROUTES } from "./routes/subscriptionRoutes";
 import { TabNavigator } from "./TabNavigator";
+import { useInitialNavigationState } from "./useInitialNavigationState";
 
 const Stack = createNativeStackNavigator();
 
@@ -27,13 +28,14 @@ const ROUTES = [
 
 export const RootNavigator = () => {
   const { colors, scheme } = useAppearance();
+  const initialState = useInitialNavigationState();
   useRunAnnouncements();
 
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {ROUTES.map((route) => (

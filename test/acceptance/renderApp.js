@@ -66,7 +66,7 @@ export const fillField = async (label, text) => {
 };
 
 /** Renders the whole App on a fresh install. `adapters` replace the test phone's own. */
-export const renderApp = async ({ adapters, ...phoneOptions } = {}) => {
+export const renderApp = async ({ adapters, isTutorialKeptOpen = false, ...phoneOptions } = {}) => {
   jest.useFakeTimers({ now: new Date("2027-01-09T18:00:00Z") });
   const phone = await createTestPhone({ clock: systemClock, ...phoneOptions });
   const handleStartup = jest.fn();
@@ -74,7 +74,7 @@ export const renderApp = async ({ adapters, ...phoneOptions } = {}) => {
   render(<App adapters={phone.createAdapters(adapters)} onStartup={handleStartup} />);
 
   const [{ services }] = await waitUntil(() => handleStartup.mock.lastCall);
-  await advanceTime(STEP_MS);
+  if (!isTutorialKeptOpen) await pressButton("Finish later");
   return { ...phone, services };
 };
 

@@ -10,9 +10,13 @@ export const createAppPage = (page) => {
     findButton,
     pressButton,
     findText,
+    /** Loads the app and closes the tutorial of a first launch. */
     openApp: async () => {
       await page.goto("/");
       await expect(findButton("Scenarios")).toBeEnabled();
+      const finishLaterButton = findButton("Finish later");
+      await finishLaterButton.or(findButton("Drag")).waitFor();
+      if (await finishLaterButton.isVisible()) await finishLaterButton.click();
     },
     waitForText: (text) => findText(text).waitFor(),
     openTab: (name) => page.getByRole("tab", { name }).click(),

@@ -3,6 +3,7 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useRaceEntry } from "../../hooks/useRaceEntry";
 import { useRunGates } from "../../hooks/useRunGates";
+import { EntitlementNotice } from "../subscription/EntitlementNotice";
 import { LastPassCard } from "./LastPassCard";
 import { LoggerPill } from "./LoggerPill";
 import { ModeCards } from "./ModeCards";
@@ -19,6 +20,7 @@ export const RaceScreen = ({ navigation }) => {
       action={<LoggerPill onPress={() => navigation.navigate("LoggerSetup")} />}
     >
       <RaceEntryChips />
+      <EntitlementNotice />
       {isLoaded && !driver && (
         <Notice
           icon="racing-helmet"

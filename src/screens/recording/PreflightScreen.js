@@ -10,6 +10,7 @@ import { useRaceEntry } from "../../hooks/useRaceEntry";
 import { useArmRun, useKeepAwake } from "../../hooks/useRecording";
 import { useRunGates } from "../../hooks/useRunGates";
 import { joinDetails } from "../../utils/formatting";
+import { QuickSetupCard } from "../garage/QuickSetupCard";
 import { PreflightChecks } from "../logger/PreflightChecks";
 import { ArmingProblem } from "./ArmingProblem";
 import { TreeTypeRow } from "./TreeTypeRow";
@@ -81,6 +82,7 @@ export const PreflightScreen = ({ navigation, route }) => {
       onBack={navigation.goBack}
     >
       {mode === "race" && <TreeTypeRow />}
+      {mode === "testTune" && vehicle && <QuickSetupCard vehicle={vehicle} />}
       <PreflightChecks />
     </Screen>
   );

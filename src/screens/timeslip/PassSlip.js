@@ -1,12 +1,15 @@
 import { MetricTiles } from "../../components/MetricTiles";
+import { SectionHeader } from "../../components/SectionHeader";
 import { RUN_MODES } from "../../constants/runs";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { formatSeconds } from "../../utils/formatting";
 import { formatGearing } from "../../utils/setups";
+import { DualSlip } from "../headToHead/DualSlip";
 import { DataNotice } from "./DataNotice";
 import { LaunchCard } from "./LaunchCard";
 import { PassChartCard } from "./PassChartCard";
 import { SplitsCard } from "./SplitsCard";
+import { TuneResultCard } from "./TuneResultCard";
 
 const listMetrics = ({ mode, reactionMs, redLight, finishElapsedMs, stats, setup }, units) => {
   const gearing = formatGearing(setup);
@@ -23,11 +26,20 @@ const listMetrics = ({ mode, reactionMs, redLight, finishElapsedMs, stats, setup
 
 export const PassSlip = ({ timeslip }) => {
   const { units } = useAppearance();
-  const { run, trace, launchMotion } = timeslip;
+  const { run, trace, launchMotion, previousPass } = timeslip;
   return (
     <>
+      {run.session && (
+        <>
+          <DualSlip session={run.session} />
+          <SectionHeader title="Your pass" />
+        </>
+      )}
       <SplitsCard timeslip={timeslip} />
       <DataNotice run={run} />
+      {run.mode === "testTune" && run.splits.length > 0 && (
+        <TuneResultCard run={run} previousPass={previousPass} />
+      )}
       <MetricTiles metrics={listMetrics(run, units)} />
       {trace.length > 1 && <PassChartCard trace={trace} />}
       {launchMotion && <LaunchCard launchMotion={launchMotion} />}

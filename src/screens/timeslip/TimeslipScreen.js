@@ -7,18 +7,21 @@ import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { RUN_MODES } from "../../constants/runs";
+import { useAddToCompare } from "../../hooks/useComparison";
 import { useNow } from "../../hooks/useNow";
-import { useRunGates } from "../../hooks/useRunGates";
+import { useRunAgain } from "../../hooks/useRunAgain";
 import { useDeleteRuns, useTimeslip } from "../../hooks/useRuns";
 import { formatDateTime, formatDriverName, joinDetails } from "../../utils/formatting";
 import { NotesModal } from "./NotesModal";
 import { PassSlip } from "./PassSlip";
+import { SetupCard } from "./SetupCard";
 import { SpeedRunSlip } from "./SpeedRunSlip";
 
 export const TimeslipScreen = ({ navigation, route }) => {
   const query = useTimeslip(route.params.runId);
   const deletion = useDeleteRuns();
-  const { replaceWithRun } = useRunGates();
+  const addToCompare = useAddToCompare();
+  const runAgain = useRunAgain();
   const nowMs = useNow();
   const [modalName, setModalName] = useState(null);
 
@@ -45,10 +48,16 @@ export const TimeslipScreen = ({ navigation, route }) => {
   const { run } = query.data;
   const actions = [
     { icon: "note-edit-outline", label: "Notes", onPress: () => setModalName("notes") },
+    { icon: "compare-horizontal", label: "Add to compare", onPress: () => addToCompare(run.id) },
+    {
+      icon: "export-variant",
+      label: "Share",
+      onPress: () => navigation.navigate("Share", { runIds: [run.id] }),
+    },
     {
       icon: "restart",
       label: "Run again",
-      onPress: () => replaceWithRun({ mode: run.mode, isRepeat: true }),
+      onPress: () => runAgain(run),
     },
   ];
 
@@ -76,6 +85,7 @@ export const TimeslipScreen = ({ navigation, route }) => {
       ) : (
         <SpeedRunSlip timeslip={query.data} />
       )}
+      <SetupCard run={run} />
       {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
       {modalName === "notes" && <NotesModal run={run} onClose={handleCloseModal} />}
       <ConfirmModal

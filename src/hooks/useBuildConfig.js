@@ -1,0 +1,3 @@
+import { useServices } from "../contexts/ServicesContext";
+
+export const useBuildConfig = () => useServices().config;

@@ -1,0 +1,21 @@
+import { useActivateDriver } from "./useDrivers";
+import { usePreferences } from "./usePreferences";
+import { useRunGates } from "./useRunGates";
+
+/** Returns runAgain(run), which arms the same mode for the same driver and vehicle. */
+export const useRunAgain = () => {
+  const { setPreferences } = usePreferences();
+  const { replaceWithRun } = useRunGates();
+  const activation = useActivateDriver();
+
+  return ({ mode, driver, vehicle }) => {
+    // With another driver or vehicle, the racer sees the entry and taps Start.
+    const isRepeat = driver.deletedAt === null && vehicle.deletedAt === null;
+    if (isRepeat) {
+      setPreferences({ selectedVehicleId: vehicle.id });
+      activation.mutate(driver.id, { onSuccess: () => replaceWithRun({ mode, isRepeat }) });
+    } else {
+      replaceWithRun({ mode });
+    }
+  };
+};
