@@ -72,6 +72,7 @@ export const createDevEnvironment = () => {
     adapters,
     clock,
     raceBox,
+    unsupportedRaceBox,
     driver: createSimulatedDriver({ car: raceBox.car, clock }),
     opponent,
     resetInstallation,

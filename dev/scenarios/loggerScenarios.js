@@ -10,9 +10,10 @@ const createFaultScenario =
     Object.assign(raceBox.faults, faults);
 
 export const LOGGER_SCENARIOS = {
-  "Clear logger faults": ({ raceBox, services }) => {
+  "Clear logger faults": ({ raceBox, unsupportedRaceBox, services }) => {
     Object.assign(raceBox.faults, NO_FAULTS);
     raceBox.state.isPowered = true;
+    unsupportedRaceBox.state.isPowered = true;
     services.loggerLink.setAccessError(null);
   },
   "5 satellites": createFaultScenario({ satelliteCount: 5 }),
@@ -42,7 +43,8 @@ export const LOGGER_SCENARIOS = {
     raceBox.setPowered(false);
     clock.scheduleTimeout(() => raceBox.setPowered(true), BATTERY_SWAP_DURATION_MS);
   },
-  "Switched off": ({ raceBox }) => raceBox.setPowered(false),
+  "Switched off": ({ raceBox, unsupportedRaceBox }) =>
+    [raceBox, unsupportedRaceBox].forEach((device) => device.setPowered(false)),
   "Bluetooth off": ({ services }) => services.loggerLink.setAccessError("bluetoothOff"),
   "Bluetooth denied": ({ services }) => services.loggerLink.setAccessError("bluetoothDenied"),
 };
