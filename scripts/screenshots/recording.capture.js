@@ -60,7 +60,7 @@ test("preflight problems", async ({ app, capture }) => {
   await app.runScenario("5 satellites");
   await capture("preflight-satellites");
   await app.runScenario("Switched off");
-  await app.waitForText("Waiting for your logger");
+  await app.waitForText("Logger not connected");
   await capture("preflight-disconnected");
   await app.runScenario("Clear logger faults");
   await app.runScenario("Holds other recordings");
@@ -118,6 +118,7 @@ test("Test & Tune", async ({ app, page, capture }) => {
   await app.pressButton(/setup$/i);
   await app.fillField("Tires", "Soft belted");
   await app.pressButton("Save setup");
+  await app.findButton("Save setup").waitFor({ state: "detached" });
   await capture("preflight-test-tune");
   await app.pressButton("Start");
   await openSlip(app, page);

@@ -32,7 +32,7 @@ const describeLamps = (lamps) =>
 
 const Lamp = ({ row: { kind, y, radius }, x, isLit, idPrefix }) => (
   <G>
-    {isLit && <Circle cx={x} cy={y} r={radius + 24} fill={`url(#${idPrefix}${kind}Glow)`} />}
+    {isLit && <Circle cx={x} cy={y} r={radius * 1.6} fill={`url(#${idPrefix}${kind}Glow)`} />}
     <Circle
       cx={x}
       cy={y}

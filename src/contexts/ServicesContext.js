@@ -21,9 +21,11 @@ export const ServicesProvider = ({ services, children }) => {
 
   useEffect(
     () =>
-      services.database.onCommit(() =>
-        queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] }),
-      ),
+      services.database.onCommit(() => {
+        // A screen that opens later must not start from outdated records, such as a form's defaults.
+        queryClient.removeQueries({ queryKey: [DATABASE_QUERY_KEY], type: "inactive" });
+        queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+      }),
     [queryClient, services],
   );
 

@@ -68,7 +68,7 @@ export const PreflightChecks = () => {
         <Notice
           icon="bluetooth-off"
           color="orange"
-          title="Waiting for your logger"
+          title="Logger not connected"
           message="It reconnects by itself once it has power and is close."
         >
           <Button

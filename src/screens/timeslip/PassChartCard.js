@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { MARKS } from "../../constants/timing";
 import { interpolatePoint } from "../../services/timing/trace";
 import { MARK_TICKS } from "../../utils/chartChannels";
 import { formatSeconds } from "../../utils/formatting";
@@ -14,7 +13,7 @@ const DISTANCE_AXIS = {
 };
 
 export const PassChartCard = ({ trace }) => {
-  const [cursorDistanceM, setCursorDistanceM] = useState(MARKS[1].distanceM);
+  const [cursorDistanceM, setCursorDistanceM] = useState(trace.at(-1).distanceM / 2);
   return (
     <TraceChartCard
       trace={trace}

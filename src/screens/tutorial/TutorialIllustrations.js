@@ -29,7 +29,7 @@ const EXAMPLE_SPLITS = [
 
 const LabelledTile = ({ icon, color, label }) => (
   <View style={styles.tile}>
-    <IconTile icon={icon} color={color} size={56} />
+    <IconTile icon={icon} color={color} size={64} />
     <AppText variant="caption" weight="semibold" maxScale={1} align="center">
       {label}
     </AppText>
