@@ -1,6 +1,15 @@
 const { version } = require("./package.json");
 
 const APPLICATION_ID = "app.slipline.timer";
+const REQUIRED_RELEASE_SETTINGS = ["SLIPLINE_TERMS_URL", "SLIPLINE_PRIVACY_URL"];
+
+const { env } = process;
+
+// Both stores reject a paywall without these links.
+const missingSettings = REQUIRED_RELEASE_SETTINGS.filter((name) => !env[name]);
+if (env.SLIPLINE_RELEASE && missingSettings.length > 0) {
+  throw new Error(`SLIPLINE_RELEASE requires ${missingSettings.join(" and ")}`);
+}
 
 module.exports = {
   name: "Slipline",
@@ -10,9 +19,27 @@ module.exports = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APPLICATION_ID },
-  android: { package: APPLICATION_ID },
+  icon: require.resolve("./src/assets/icon.png"),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      backgroundImage: require.resolve("./src/assets/adaptive-background.png"),
+      foregroundImage: require.resolve("./src/assets/adaptive-foreground.png"),
+      monochromeImage: require.resolve("./src/assets/adaptive-foreground.png"),
+    },
+    // Files go through the system's picker and share sheet, which need no storage permission.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
   plugins: [
+    require.resolve("./plugins/withNearbyPermissions"),
     [
       "react-native-ble-plx",
       {
@@ -20,15 +47,27 @@ module.exports = {
         bluetoothAlwaysPermission: "Slipline uses Bluetooth to time passes with your logger.",
       },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey: env.GOOGLE_MAPS_API_KEY }],
     ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: require.resolve("./src/assets/splash-icon.png"),
+        imageWidth: 120,
+        backgroundColor: "#F2F2F7",
+        dark: { backgroundColor: "#000000" },
+      },
+    ],
   ],
-  // A setting that is absent from the environment is absent at run time.
   extra: {
     applicationId: APPLICATION_ID,
     backupSchemaVersion: 1,
-    apiUrl: process.env.SLIPLINE_API_URL,
-    termsUrl: process.env.SLIPLINE_TERMS_URL,
-    privacyUrl: process.env.SLIPLINE_PRIVACY_URL,
-    sentryDsn: process.env.SENTRY_DSN,
+    apiUrl: env.SLIPLINE_API_URL,
+    termsUrl: env.SLIPLINE_TERMS_URL,
+    privacyUrl: env.SLIPLINE_PRIVACY_URL,
+    playLicenseKey: env.SLIPLINE_PLAY_LICENSE_KEY,
+    sentryDsn: env.SENTRY_DSN,
+    // Expo removes the key itself from the configuration that the app can read.
+    hasAndroidMapKey: Boolean(env.GOOGLE_MAPS_API_KEY),
   },
 };
