@@ -1,6 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
 import { resolve } from "node:path";
-import { analyzeLog, convertAnalysis } from "../src/services/logImport/analyzeLog";
+import { analyzeLog } from "../src/services/logImport/analyzeLog";
+import { convertResult } from "../src/services/logImport/conversion";
 import { readLogFile } from "../src/services/logImport/parseLogFile";
 
 const analyzeFile = async (relativePath) => {
@@ -9,9 +10,7 @@ const analyzeFile = async (relativePath) => {
   const { size } = await stat(path);
   const log = await readLogFile({ size, readText: () => readFile(path, "utf8") });
   const analyses = await analyzeLog(log, "drag");
-  return analyses
-    .map((analysis) => convertAnalysis(analysis, log))
-    .map(({ samples: _, ...result }) => result);
+  return analyses.map((analysis) => convertResult(analysis, { altitudeUnit: log.altitudeUnit }));
 };
 
 analyzeFile(process.argv[2]).then(

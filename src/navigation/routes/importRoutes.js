@@ -1,1 +1,3 @@
-export const IMPORT_ROUTES = [];
+import { ImportLogScreen } from "../../screens/logImport/ImportLogScreen";
+
+export const IMPORT_ROUTES = [{ name: "ImportLog", component: ImportLogScreen }];

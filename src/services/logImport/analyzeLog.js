@@ -1,7 +1,7 @@
 import { bisector } from "d3-array";
 import { analyzePasses } from "../timing/analyzePasses";
 import { analyzeRun } from "../timing/analyzeRun";
-import { convertSpeeds, METRES_PER_ALTITUDE_UNIT } from "./logUnits";
+import { convertSpeeds } from "./logUnits";
 
 const timeBisector = bisector((sample) => sample.tMs);
 
@@ -26,27 +26,4 @@ export const analyzeLog = async ({ recordings, speedUnit }, mode, reportProgress
     }
   }
   return analyses;
-};
-
-/** Adds timeOffsetMs to every time and converts altitudes to metres; without a unit they become null. */
-export const convertAnalysis = (analysis, { timeOffsetMs = 0, altitudeUnit }) => {
-  const convertAltitude = (altitude) =>
-    altitude === null || altitudeUnit === null
-      ? null
-      : altitude * METRES_PER_ALTITUDE_UNIT[altitudeUnit];
-
-  return {
-    ...analysis,
-    launchAt: analysis.launchAt + timeOffsetMs,
-    timingStartAt: analysis.timingStartAt + timeOffsetMs,
-    stats: {
-      ...analysis.stats,
-      elevationChangeM: convertAltitude(analysis.stats.elevationChangeM),
-    },
-    samples: analysis.samples.map((sample) => ({
-      ...sample,
-      tMs: sample.tMs + timeOffsetMs,
-      altM: convertAltitude(sample.altM),
-    })),
-  };
 };

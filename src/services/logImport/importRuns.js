@@ -1,7 +1,7 @@
 import { CodedError } from "../../utils/CodedError";
 import { createAnalyzedRun, insertRunRecords } from "../storage/runRepository";
 import { SAMPLES } from "../storage/tables";
-import { convertAnalysis } from "./analyzeLog";
+import { convertResult, convertSamples } from "./conversion";
 import { resolveSetupId } from "./historicalSetup";
 import { findSavedStatus } from "./savedRuns";
 
@@ -14,15 +14,16 @@ const saveCandidate = async (
   { conversion, driverId, vehicleId },
   reportProgress,
 ) => {
-  const { mode, importKey } = candidate;
-  const { samples, ...result } = convertAnalysis(candidate.analysis, conversion);
+  const { mode, importKey, analysis } = candidate;
+  const result = convertResult(analysis, conversion);
   const startedAt = result.launchAt;
   const setupSnapshotId = await resolveSetupId(transaction, vehicleId, startedAt);
   const fields = { mode, importKey, driverId, vehicleId, setupSnapshotId, startedAt };
   const runId = await createAnalyzedRun(transaction, fields, { ...result, samples: [] });
 
+  const { samples } = analysis;
   for (let index = 0; index < samples.length; index += SAMPLE_BATCH_SIZE) {
-    const batch = samples.slice(index, index + SAMPLE_BATCH_SIZE);
+    const batch = convertSamples(samples.slice(index, index + SAMPLE_BATCH_SIZE), conversion);
     await insertRunRecords(transaction, SAMPLES, runId, batch);
     await reportProgress((index + batch.length) / samples.length);
   }
@@ -31,7 +32,7 @@ const saveCandidate = async (
 
 /**
  * Saves the candidates in one transaction, skipping those already saved, and resolves to the new
- * runs' ids. `options` holds driverId, vehicleId and `conversion`, the options of convertAnalysis.
+ * runs' ids. `options` holds driverId, vehicleId and conversion.
  */
 export const importRuns = async (
   { database, entitlementService },

@@ -14,10 +14,13 @@ const MAX_ROUNDED_INTERVAL_FRACTION = 0.25;
 const isTruncatedRow = (row, header) =>
   row.isUnterminated && (row.isMalformed || row.cells.length < header.names.length);
 
-/** Surplus cells mean that values moved to other columns, as unquoted decimal commas do. */
-const assertRowShape = ({ cells, rowNumber, isMalformed }, header) => {
+const assertRowLimit = ({ rowNumber }) => {
   if (rowNumber > MAX_LOG_ROW_COUNT)
     throw new CodedError("logTooLarge", `The log exceeds maxRowCount=${MAX_LOG_ROW_COUNT}`);
+};
+
+/** Surplus cells mean that values moved to other columns, as unquoted decimal commas do. */
+const assertRowShape = ({ cells, rowNumber, isMalformed }, header) => {
   if (isMalformed || cells.slice(header.names.length).some((cell) => cell.trim() !== "")) {
     throw new CodedError(
       "malformedRow",
@@ -63,6 +66,7 @@ export const parseLogFile = async (text, reportProgress) => {
   for (const { rows, fraction } of readRowBatches(text, header.delimiter)) {
     for (const row of rows) {
       if (row.rowNumber <= header.rowNumber || isTruncatedRow(row, header)) continue;
+      assertRowLimit(row);
       assertRowShape(row, header);
       if (!isSampleRow(row, header)) continue;
 

@@ -1,0 +1,140 @@
+import { completeFirstRunGates } from "../../test/e2e/racerSteps";
+import {
+  buildSessionSamples,
+  formatRaceBoxCsv,
+  LOG_START_AT,
+  TIME_FORMATTERS,
+} from "../../test/fixtures/logFiles";
+import { buildPassSamples } from "../../test/fixtures/samples";
+import { test } from "./captureTest";
+
+const PASS_INTERVAL_MS = 240_000;
+const SESSION_CSV = formatRaceBoxCsv(
+  [{ peakG: 2.5, hasDriveBack: true }, { brakeAtM: 8 }, { peakG: 2.7 }].flatMap((options, index) =>
+    buildPassSamples({ ...options, launchAt: LOG_START_AT + index * PASS_INTERVAL_MS }),
+  ),
+);
+
+const chooseFile = async ({ app, page }, buttonName, text) => {
+  const chooser = page.waitForEvent("filechooser");
+  await app.pressButton(buttonName);
+  const file = {
+    name: "RaceBox Track Session on 15-08-2026.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(text),
+  };
+  await (await chooser).setFiles(file);
+};
+
+const openImport = async (app) => {
+  await app.openTab("Driver");
+  await app.pressButton("Import a log");
+};
+
+const subscribeFromImport = async (app) => {
+  await app.pressButton("See the plans");
+  await app.pressButton("Subscribe");
+};
+
+/** Blocks the database queue while `task` runs, so that a progress state stays on screen. */
+const withBlockedDatabase = async (page, task) => {
+  await page.evaluate(() => {
+    globalThis.slipline.services.database.read(
+      () => new Promise((resolve) => (globalThis.unblockDatabase = resolve)),
+    );
+  });
+  await task();
+  await page.evaluate(() => globalThis.unblockDatabase());
+};
+
+test("import a file", async ({ app, page, capture, names }) => {
+  await openImport(app);
+  await capture("import-locked");
+  await subscribeFromImport(app);
+  await app.waitForText("Bring your old passes");
+  await capture("import-start");
+
+  await withBlockedDatabase(page, async () => {
+    await chooseFile({ app, page }, "Choose a file", SESSION_CSV);
+    await app.waitForText("Timing the log");
+    await capture("import-timing");
+  });
+  await app.pressButton("Driver, Add driver");
+  await app.fillField("Name", names.driverName);
+  await app.pressButton("Save driver");
+  await app.pressButton("Vehicle, Add vehicle");
+  await app.fillField("Name", names.vehicleName);
+  await app.pressButton("Save vehicle");
+  await app.chooseOption("Meters");
+  await capture("import-preview");
+
+  await withBlockedDatabase(page, async () => {
+    await app.pressButton("Import 2 passes");
+    await capture("import-saving");
+  });
+  await app.waitForText("2 passes imported");
+  await capture("import-done");
+
+  await chooseFile({ app, page }, "Import another log", SESSION_CSV);
+  await app.waitForText("4 passes found");
+  await capture("import-already-saved");
+  await app.chooseOption("Speed Run");
+  await app.waitForText("3 Speed Runs found");
+  await capture("import-speed-run");
+});
+
+test("import an incomplete or invalid file", async ({ app, page, capture }) => {
+  const samples = buildSessionSamples();
+  await openImport(app);
+  await subscribeFromImport(app);
+
+  await chooseFile(
+    { app, page },
+    "Choose a file",
+    formatRaceBoxCsv(samples, { formatTime: () => "8/15/2026 14:52" }),
+  );
+  await app.waitForText("The times have lost their fractions of a second");
+  await capture("import-refused");
+
+  await chooseFile(
+    { app, page },
+    "Choose another file",
+    formatRaceBoxCsv(samples.slice(0, 100)).replace("Speed", "KPH"),
+  );
+  await app.waitForText("No passes in this log");
+  await capture("import-no-passes");
+
+  const undatedCsv = formatRaceBoxCsv(samples, {
+    formatTime: TIME_FORMATTERS.elapsed,
+    formatCoordinate: () => "",
+  });
+  await chooseFile({ app, page }, "Choose another file", undatedCsv);
+  await app.chooseOption("km/h");
+  await app.fillField("Date", "1/2/2026");
+  await app.findText("When was this recorded?").click();
+  await capture("import-questions");
+});
+
+test("import from the logger", async ({ app, page, capture, names }) => {
+  const setClockSpeed = (speed) =>
+    page.evaluate((value) => globalThis.slipline.services.clock.setSpeed(value), speed);
+  await app.runScenario("Holds other recordings");
+  await app.runScenario("Drops mid-download");
+  await completeFirstRunGates(app, names);
+  await app.pressButton("Start");
+  await app.waitForText("Import them");
+
+  await setClockSpeed(0);
+  await app.pressButton("Import them");
+  await capture("import-logger-reading");
+  await setClockSpeed(1);
+  await app.waitForText("The download stopped");
+  await capture("import-logger-failed");
+
+  await page.waitForFunction(() => globalThis.slipline.services.loggerService.getUsableLoggerId());
+  await app.pressButton("Try again");
+  await app.waitForText("2 passes found");
+  await capture("import-logger-preview");
+  await app.pressButton("Import 2 passes");
+  await app.waitForText("Preflight");
+});
