@@ -29,8 +29,14 @@ test("empty History", async ({ app, capture }) => {
   await capture("history-empty");
 });
 
-test("History and its filters", async ({ app, capture, history, names }) => {
+test("History and its filters", async ({ app, capture, history, names, page }) => {
   await capture("history");
+  await page.mouse.move(160, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(page.getByText(/^10 passes/)).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  await capture("history-second-page", { maxPageCount: 1 });
   await history.applyFilter("All modes", "Speed Run");
   await capture("history-filtered");
   await app.pressButton("All vehicles");
@@ -89,9 +95,9 @@ test("comparing from a Speed Run's slip", async ({ app, capture, history }) => {
   await history.applyFilter("All modes", "Speed Run");
   await history.findRow(/, Speed Run, /).click();
   await app.pressButton("Add to compare");
-  await app.waitForText("Best before it");
+  await app.findButton(/Previous best/).waitFor();
   await capture("compare-one-run");
-  await app.pressButton(/Best before it/);
+  await app.pressButton(/Previous best/);
   await app.waitForText("A was fastest");
   await capture("compare-speed-runs", { maxPageCount: 2 });
   await app.pressButton("Choose from History");

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   row: { flexWrap: "wrap", paddingVertical: 9 },
   header: { paddingTop: 0 },
   cells: { flexDirection: "row", flexGrow: 1, maxWidth: "100%" },
-  cell: { flex: 1, alignItems: "flex-end" },
+  cell: { flex: 1, alignItems: "flex-end", justifyContent: "center" },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
 import { RunMarker } from "../../components/comparison/RunMarker";
 import { IconButton } from "../../components/IconButton";
 import { IconTile } from "../../components/IconTile";
@@ -48,9 +49,13 @@ export const ComparedRunList = ({ runs }) => {
               <ListRow
                 leading={<MarkerTile runIndex={runIndex} />}
                 title={title}
-                subtitle={`${joinDetails(run.driver.name, run.vehicle.name)}\n${formatDateTime(run.startedAt, nowMs)}`}
+                subtitle={formatDateTime(run.startedAt, nowMs)}
                 onPress={() => navigation.push("Timeslip", { runId: run.id })}
-              />
+              >
+                <AppText variant="detail" color="secondaryText" numberOfLines={1}>
+                  {joinDetails(run.vehicle.name, run.driver.name)}
+                </AppText>
+              </ListRow>
             </View>
             <IconButton
               icon="close"

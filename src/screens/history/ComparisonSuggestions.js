@@ -9,8 +9,8 @@ import { formatRunResult } from "../../utils/runs";
 
 const SUGGESTION_KINDS = {
   personalBest: { title: "Personal best", icon: "trophy", color: "green" },
-  previousBest: { title: "Best before it", icon: "trophy-outline", color: "green" },
-  previousRun: { title: "Last good run before it", icon: "history", color: "blue" },
+  previousBest: { title: "Previous best", icon: "trophy-outline", color: "green" },
+  previousRun: { title: "Previous run", icon: "history", color: "blue" },
 };
 
 /** One-tap choices for the second run. */
@@ -29,11 +29,8 @@ export const ComparisonSuggestions = ({ firstRun }) => {
           <ListRow
             key={kind}
             leading={<IconTile icon={icon} color={color} />}
-            title={title}
-            subtitle={joinDetails(
-              formatRunResult(run, units),
-              formatDateTime(run.startedAt, nowMs),
-            )}
+            title={joinDetails(title, formatRunResult(run, units))}
+            subtitle={formatDateTime(run.startedAt, nowMs)}
             hasChevron
             onPress={() => addToCompare(run.id)}
           />

@@ -1,4 +1,4 @@
-import { max } from "d3-array";
+import { greatest, max } from "d3-array";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -26,6 +26,12 @@ const getAxis = (runs, units) =>
   runs.every(isSpeedRun)
     ? { unitsPerM: units.convertLength(1), xUnit: units.lengthLabel }
     : { unitsPerM: 1, xTicks: MARK_TICKS };
+
+const getInitialCursorM = (runs) => {
+  if (!runs.every(isSpeedRun)) return MARKS[1].distanceM;
+  const points = runs.flatMap((run) => run.trace);
+  return greatest(points, (point) => point.speedMs)?.distanceM ?? 0;
+};
 
 const buildSeries = ({ runIndex, points }, unitsPerM) => {
   const { letter, color, dashPattern } = COMPARISON_MARKERS[runIndex];
@@ -79,7 +85,7 @@ const CursorReadout = ({ view, distanceM, values }) => {
 export const OverlayChartCard = ({ runs }) => {
   const { units } = useAppearance();
   const [viewKey, setViewKey] = useState("speed");
-  const [cursorDistanceM, setCursorDistanceM] = useState(MARKS[1].distanceM);
+  const [cursorDistanceM, setCursorDistanceM] = useState(() => getInitialCursorM(runs));
   const views = useMemo(() => buildOverlayViews(runs, units), [runs, units]);
   const view = views.find(({ key }) => key === viewKey) ?? views[0];
   const { unitsPerM, ...axisProps } = getAxis(runs, units);
@@ -103,6 +109,7 @@ export const OverlayChartCard = ({ runs }) => {
         value={view.key}
         onChange={setViewKey}
       />
+      <CursorReadout view={view} distanceM={distanceM} values={values} />
       <LineChart
         {...axisProps}
         series={series}
@@ -111,7 +118,6 @@ export const OverlayChartCard = ({ runs }) => {
         cursor={{ x: distanceM * unitsPerM, values }}
         onCursorChange={(x) => setCursorDistanceM(x / unitsPerM)}
       />
-      <CursorReadout view={view} distanceM={distanceM} values={values} />
       {isMixed && view.key !== "timeGap" && (
         <AppText variant="caption" color="secondaryText">
           A Speed Run is drawn for its first 132 ft.

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
@@ -15,6 +15,8 @@ import { formatTimeOfDay, joinDetails } from "../../utils/formatting";
 import { formatRunResult, getRunResult, getRunWarning, isSpeedRun } from "../../utils/runs";
 
 const MAX_TEXT_SCALE = 1.5;
+/** In a narrower window, after dividing by the text scale, the vehicle name gets its own line. */
+const MIN_INLINE_WIDTH = 330;
 
 const describeMode = ({ mode, session }) =>
   session ? formatShortResult(session) : RUN_MODES[mode].label;
@@ -38,23 +40,38 @@ const buildAccessibleName = (run, units) =>
     .filter(Boolean)
     .join(", ");
 
-const RunTitles = ({ run }) => (
+const DetailText = (props) => (
+  <AppText variant="detail" color="secondaryText" maxScale={MAX_TEXT_SCALE} {...props} />
+);
+
+const VehicleName = ({ run }) => (
+  <Row gap={SPACING.xs}>
+    <AppText variant="label" maxScale={MAX_TEXT_SCALE} numberOfLines={2} style={styles.name}>
+      {run.vehicleName}
+    </AppText>
+    {run.isPersonalBest && <Icon name="trophy" color="green" size={16} />}
+  </Row>
+);
+
+const RunTitles = ({ run, isStacked }) => (
   <View style={styles.titles}>
-    <Row gap={SPACING.xs}>
-      <AppText variant="label" maxScale={MAX_TEXT_SCALE} numberOfLines={1} style={styles.name}>
-        {run.vehicleName}
-      </AppText>
-      {run.isPersonalBest && <Icon name="trophy" color="green" size={16} />}
-    </Row>
-    <AppText variant="detail" color="secondaryText" maxScale={MAX_TEXT_SCALE}>
-      {joinDetails(describeMode(run), formatTimeOfDay(run.startedAt).replace(" ", "\u00A0"))}
+    {isStacked ? (
+      <DetailText numberOfLines={2}>{describeMode(run)}</DetailText>
+    ) : (
+      <VehicleName run={run} />
+    )}
+    <DetailText>
+      {joinDetails(
+        !isStacked && describeMode(run),
+        formatTimeOfDay(run.startedAt).replace(" ", "\u00A0"),
+      )}
       {run.redLight && " · "}
       {run.redLight && (
-        <AppText variant="detail" weight="bold" color="red" maxScale={MAX_TEXT_SCALE}>
+        <DetailText weight="bold" color="red">
           RED
-        </AppText>
+        </DetailText>
       )}
-    </AppText>
+    </DetailText>
   </View>
 );
 
@@ -100,7 +117,8 @@ export const RunRow = memo(function RunRow({
   onOpen,
   onToggle,
 }) {
-  const { colors, units } = useAppearance();
+  const { colors, fontScale, units } = useAppearance();
+  const isStacked = useWindowDimensions().width / fontScale < MIN_INLINE_WIDTH;
   const { icon, color } = RUN_MODES[run.mode];
   const longPress = Gesture.LongPress()
     .withTestId(`selectRun-${run.id}`)
@@ -121,19 +139,24 @@ export const RunRow = memo(function RunRow({
           { backgroundColor: colors.card },
         ]}
       >
-        {!isFirst && <Separator />}
+        <View style={isFirst && styles.hidden}>
+          <Separator />
+        </View>
         <Touchable
           aria-label={buildAccessibleName(run, units)}
           style={styles.row}
           {...controlProps}
         >
-          {isSelecting ? (
-            <Checkbox isChecked={isSelected} />
-          ) : (
-            <IconTile icon={icon} color={color} />
-          )}
-          <RunTitles run={run} />
-          <RunFigures run={run} />
+          {isStacked && <VehicleName run={run} />}
+          <Row gap={0}>
+            {isSelecting ? (
+              <Checkbox isChecked={isSelected} />
+            ) : (
+              <IconTile icon={icon} color={color} />
+            )}
+            <RunTitles run={run} isStacked={isStacked} />
+            <RunFigures run={run} />
+          </Row>
         </Touchable>
       </View>
     </GestureDetector>
@@ -142,13 +165,11 @@ export const RunRow = memo(function RunRow({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.lg },
-  cardTop: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card, paddingTop: 2 },
-  cardBottom: {
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-    paddingBottom: 2,
-  },
-  row: { flexDirection: "row", alignItems: "center", paddingVertical: 10 },
+  cardTop: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  cardBottom: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  // The separator keeps its height: FlashList ignores a change of 1 px and would leave a gap.
+  hidden: { opacity: 0 },
+  row: { gap: SPACING.xs, paddingVertical: 10 },
   titles: { flex: 1, minWidth: 0, marginLeft: SPACING.md, marginRight: SPACING.sm },
   name: { flexShrink: 1 },
   figures: { alignItems: "flex-end" },
