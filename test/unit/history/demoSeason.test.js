@@ -1,5 +1,6 @@
 import { applyLongNames, loadDemoSeason } from "../../../dev/demoSeason/loadDemoSeason";
 import { formatShortResult } from "../../../src/services/headToHead/raceResult";
+import { getVehiclePage } from "../../../src/services/storage/garageQueries";
 import { listAllRuns, openTestDatabase } from "../../fixtures/records";
 
 const NOW_MS = new Date("2027-01-09T00:05").getTime();
@@ -30,6 +31,16 @@ test("the season has a win, a loss and an aborted race", () => {
 
   expect(new Set(sessions.map(formatShortResult))).toEqual(
     new Set(["Won vs Sam", "Lost vs Sam", "No result vs Sam"]),
+  );
+});
+
+test("Blue Nova's setups get every verdict", async () => {
+  const { vehicleId } = runs.find((run) => run.vehicle.name === "Blue Nova");
+
+  const { setupHistory } = await database.read((reader) => getVehiclePage(reader, { vehicleId }));
+
+  expect(new Set(setupHistory.map((entry) => entry.comparison.verdict))).toEqual(
+    new Set(["quicker", "slower", "withinVariation", "needsMorePasses"]),
   );
 });
 
