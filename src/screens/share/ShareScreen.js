@@ -1,0 +1,81 @@
+import { useRef } from "react";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { MessageState } from "../../components/MessageState";
+import { Notice } from "../../components/Notice";
+import { QueryState } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
+import { useExportSamples, useShareContent, useShareImage } from "../../hooks/useShare";
+import { FileErrorNotice } from "../backup/FileErrorNotice";
+import { ComparisonImage } from "./ComparisonImage";
+import { ImagePreview } from "./ImagePreview";
+import { SlipImage } from "./SlipImage";
+
+export const ShareScreen = ({ navigation, route }) => {
+  const viewRef = useRef(null);
+  const query = useShareContent(route.params.runIds);
+  const imageShare = useShareImage(viewRef);
+  const samplesExport = useExportSamples();
+
+  if (!query.data) {
+    return (
+      <Screen title="Share" onBack={navigation.goBack}>
+        <QueryState query={query}>
+          {() => (
+            <MessageState
+              icon="image-off-outline"
+              title="Nothing to share"
+              message="The run was deleted. Go back and choose another."
+            />
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const { runs, timeslip } = query.data;
+  // Android rejects a second share while one is open.
+  const isExporting = samplesExport.isCreating || samplesExport.isSharing;
+  const footer = (
+    <>
+      <FileErrorNotice
+        error={imageShare.error ?? samplesExport.error}
+        fallbackTitle="That wasn't shared"
+      />
+      <Button
+        label="Share image"
+        icon="export-variant"
+        isBusy={imageShare.isRunning}
+        isDisabled={isExporting}
+        onPress={() => imageShare.startTask(query.data)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Share" footer={footer} onBack={navigation.goBack}>
+      <ImagePreview viewRef={viewRef}>
+        {timeslip ? <SlipImage timeslip={timeslip} /> : <ComparisonImage runs={runs} />}
+      </ImagePreview>
+      <AppText variant="detail" color="secondaryText" align="center">
+        The image shows no location, setup or notes.
+      </AppText>
+      {timeslip?.trace.length > 0 && (
+        <Notice
+          icon="file-table"
+          color="green"
+          title="Raw data"
+          message="Every sample of this run, for a spreadsheet. This file does include GPS positions."
+        >
+          <Button
+            label="Export samples"
+            variant="secondary"
+            isBusy={isExporting}
+            isDisabled={imageShare.isRunning}
+            onPress={() => samplesExport.startTask(timeslip.run)}
+          />
+        </Notice>
+      )}
+    </Screen>
+  );
+};

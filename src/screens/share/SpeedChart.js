@@ -1,0 +1,51 @@
+import { max } from "d3-array";
+import { View } from "react-native";
+import Svg from "react-native-svg";
+import { AppText } from "../../components/AppText";
+import { buildChartGeometry } from "../../components/charts/chartGeometry";
+import { ChartPlot } from "../../components/charts/ChartPlot";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { CHART_CHANNELS, formatChannelValue, MARK_TICKS } from "../../utils/chartChannels";
+import { CONTENT_WIDTH } from "./ShareFrame";
+
+const TIME_AXIS = { name: "time", xUnit: "s", getX: (point) => point.elapsedMs / 1000 };
+const DISTANCE_AXIS = { name: "distance", xTicks: MARK_TICKS, getX: (point) => point.distanceM };
+
+/** A chart without a cursor, at the shared image's width. `lines` holds { trace, color, dashPattern? }. */
+export const SpeedChart = ({ lines, hasTimeAxis, height }) => {
+  const { units } = useAppearance();
+  const { name, getX, ...axis } = hasTimeAxis ? TIME_AXIS : DISTANCE_AXIS;
+  const series = lines
+    .filter(({ trace }) => trace.length > 1)
+    .map(({ trace, color, dashPattern }) => ({
+      key: color,
+      color,
+      dashPattern,
+      hasFill: lines.length === 1,
+      points: trace.map((point) => ({
+        x: getX(point),
+        y: CHART_CHANNELS.speed.getValue(point, units),
+      })),
+    }));
+  if (series.length === 0) return null;
+
+  const size = { width: CONTENT_WIDTH, height };
+  const peakSpeed = max(series, ({ points }) => max(points, (point) => point.y));
+  const peakText = formatChannelValue(CHART_CHANNELS.speed, peakSpeed, units);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Chart of speed against ${name}, with a peak of ${peakText}.`}
+    >
+      <AppText variant="caption" color="secondaryText">
+        {units.speedLabel}
+      </AppText>
+      <Svg {...size}>
+        <ChartPlot
+          geometry={buildChartGeometry({ ...axis, ...size, series, includesZero: true })}
+        />
+      </Svg>
+    </View>
+  );
+};
