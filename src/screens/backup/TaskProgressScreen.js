@@ -9,12 +9,18 @@ import { Screen } from "../../components/Screen";
 export const TaskProgressScreen = ({ title, icon, label, task }) => {
   usePreventRemove(true, task.cancelTask);
 
+  // The commit follows the last chunk, and cannot be cancelled.
+  const footer = (
+    <Button
+      label={task.fraction < 1 ? "Cancel" : "Finishing…"}
+      variant="secondary"
+      isBusy={task.fraction === 1}
+      onPress={task.cancelTask}
+    />
+  );
+
   return (
-    <Screen
-      title={title}
-      footer={<Button label="Cancel" variant="secondary" onPress={task.cancelTask} />}
-      onBack={task.cancelTask}
-    >
+    <Screen title={title} footer={footer} onBack={task.cancelTask}>
       <MessageState icon={icon} title={label} message="Keep Slipline open until this finishes.">
         <ProgressBar label={label} fraction={task.fraction} />
         <AppText variant="title" align="center" isNumeric aria-hidden>

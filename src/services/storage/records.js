@@ -45,10 +45,9 @@ export const getRecord = (reader, table, id) =>
 export const insertRecords = async (transaction, table, records) => {
   for (let index = 0; index < records.length; index += INSERT_BATCH_ROW_COUNT) {
     const batch = records.slice(index, index + INSERT_BATCH_ROW_COUNT);
-    await transaction.run(
-      buildInsertSql(table, batch.length),
-      batch.flatMap((record) => listParameters(table, record)),
-    );
+    const parameters = [];
+    for (const record of batch) parameters.push(...listParameters(table, record));
+    await transaction.run(buildInsertSql(table, batch.length), parameters);
   }
 };
 

@@ -20,6 +20,14 @@ test("progress is reported at most every 100 ms", async () => {
   expect(onProgress.mock.calls).toEqual([[0.2]]);
 });
 
+test("completion is reported without waiting for the interval", async () => {
+  const { clock, onProgress, reportProgress } = createReporter();
+
+  await clock.waitForResult(reportProgress(1));
+
+  expect(onProgress.mock.calls).toEqual([[1]]);
+});
+
 test("the first report after an abort rejects", async () => {
   const { controller, reportProgress } = createReporter();
 
