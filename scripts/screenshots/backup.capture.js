@@ -1,0 +1,132 @@
+import { readFileSync } from "node:fs";
+import { test } from "./captureTest";
+
+const VERSION_1_BACKUP = readFileSync("test/fixtures/version1/backup.json", "utf8");
+
+const REFUSED_FILES = [
+  ["foreign", "Time,Speed", "This isn't a Slipline backup"],
+  ["truncated", VERSION_1_BACKUP.slice(0, 9000), "This backup is cut short"],
+  [
+    "newer",
+    VERSION_1_BACKUP.replace('"schemaVersion":1', '"schemaVersion":99'),
+    "This backup needs a newer Slipline",
+  ],
+  [
+    "invalid",
+    VERSION_1_BACKUP.replace('"mode":"race"', '"mode":"drift"'),
+    "This backup is damaged",
+  ],
+];
+
+const loadSeason = (app) =>
+  app.runScenario(
+    test.info().project.name === "small" ? "Load demo season with long names" : "Load demo season",
+  );
+
+const chooseFile = async ({ app, page }, buttonName, text) => {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    app.pressButton(buttonName),
+  ]);
+  await chooser.setFiles({
+    name: "backup.json",
+    mimeType: "application/json",
+    buffer: Buffer.from(text),
+  });
+};
+
+const setClockSpeed = (page, speed) =>
+  page.evaluate((value) => globalThis.slipline.clock.setSpeed(value), speed);
+
+const simulateFullStorage = (page) =>
+  page.evaluate(() => {
+    const rejectWrite = () => Promise.reject(new Error("No space left on device"));
+    Object.assign(globalThis.slipline.services.files, {
+      createOutputFile: rejectWrite,
+      shareViewImage: rejectWrite,
+    });
+  });
+
+test("restoring on a fresh install", async ({ app, page, capture }) => {
+  await app.openTab("Driver");
+  await app.pressButton("Export runs");
+  await app.waitForText("No runs to export");
+  await capture("export-empty");
+  await app.pressButton("Back");
+  await app.pressButton(/^Backup & Restore/);
+  await app.waitForText("Nothing to back up yet");
+  await capture("backup-empty");
+
+  for (const [name, text, title] of REFUSED_FILES) {
+    await chooseFile({ app, page }, /^Choose (backup|another) file$/, text);
+    await app.waitForText(title);
+    await capture(`restore-${name}`);
+  }
+
+  await chooseFile({ app, page }, "Choose another file", VERSION_1_BACKUP);
+  await app.waitForText("Ready to merge");
+  await capture("restore-preview");
+  // A task waits on the clock at each progress report, so a paused clock holds its screen.
+  await setClockSpeed(page, 0);
+  await app.pressButton("Restore backup");
+  await app.waitForText("Finishing…");
+  await capture("restore-progress");
+  await setClockSpeed(page, 1);
+  await app.waitForText("Backup restored");
+  await capture("restore-done");
+  await app.pressButton("Back");
+  await chooseFile({ app, page }, "Choose backup file", VERSION_1_BACKUP);
+  await app.waitForText("Nothing to restore");
+  await capture("restore-unchanged");
+});
+
+test("backing up and exporting a season", async ({ app, page, capture }) => {
+  await loadSeason(app);
+  await app.openTab("Driver");
+  await app.pressButton(/^Backup & Restore/);
+  await app.waitForText("No backup yet");
+  await capture("backup-none");
+  await app.pressButton("Create backup");
+  await app.waitForText("Backup created");
+  await capture("backup-created");
+
+  await simulateFullStorage(page);
+  await app.pressButton("Create backup");
+  await app.waitForText("This phone's storage is full");
+  await capture("backup-storage-full");
+
+  await app.pressButton("Back");
+  await app.pressButton("Export runs");
+  await app.waitForText("In each row");
+  await capture("export");
+});
+
+test("sharing each kind of image", async ({ app, page, capture }) => {
+  const openShare = async (rowName, runCount = 1) => {
+    await app.pressButton("Select");
+    for (let index = 0; index < runCount; index += 1)
+      await page.getByRole("checkbox", { name: rowName }).nth(index).click();
+    await app.pressButton("Share");
+    await app.waitForText("Share image");
+  };
+  const captureShare = async (name, rowName, runCount) => {
+    await openShare(rowName, runCount);
+    await capture(`share-${name}`);
+    await app.pressButton("Back");
+    await app.pressButton(/^(Cancel|Done)$/);
+  };
+
+  await loadSeason(app);
+  await app.openTab("History");
+  await captureShare("comparison", /Race|Drag|Head|Won/, 4);
+  await captureShare("pass", /\ss, .*Personal best/);
+  await captureShare("dual-slip", /Won vs Sam/);
+  await captureShare("red-light", /Red light/);
+  await captureShare("incomplete", /Incomplete/);
+  await openShare(/Speed Run/);
+  await capture("share-speed-run");
+  await simulateFullStorage(page);
+  await app.pressButton("Share image");
+  await app.waitForText("This phone's storage is full");
+  await capture("share-storage-full", { maxPageCount: 1 });
+});
