@@ -4,7 +4,6 @@ import { randomUUID } from "expo-crypto";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { Linking } from "react-native";
 import { appLifecycle } from "../src/adapters/appLifecycle";
-import { buildConfig } from "../src/adapters/buildConfig";
 import { feedback } from "../src/adapters/feedback";
 import { DATABASE_NAME, openDatabaseConnection } from "../src/adapters/sqlite";
 import { createFakeCrashReporter } from "../test/fakes/fakeCrashReporter";
@@ -12,6 +11,7 @@ import { createFakeLoggerLink } from "../test/fakes/fakeLoggerLink";
 import { createFakeRouteMap } from "../test/fakes/fakeRouteMap";
 import { createFakeSecureStorage } from "../test/fakes/memoryStorage";
 import { createSimulatedRaceBox } from "../test/fakes/raceBox/simulatedRaceBox";
+import { devConfig } from "./devConfig";
 import { createDevFiles } from "./devFiles";
 import { createFakeSubscriptionService } from "./fakeSubscriptionService";
 import { createSimulatedDriver } from "./simulatedDriver";
@@ -39,7 +39,7 @@ export const createDevEnvironment = () => {
   const adapters = {
     appLifecycle,
     clock,
-    config: buildConfig,
+    config: devConfig,
     crashReporter: createFakeCrashReporter(),
     createId: randomUUID,
     feedback,
