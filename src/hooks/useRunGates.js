@@ -3,12 +3,22 @@ import { useServices } from "../contexts/ServicesContext";
 import { isLoggerSetUp } from "../services/logger/setupChecklist";
 import { getActiveDriver } from "../services/storage/driverRepository";
 import { listVehicles } from "../services/storage/vehicleRepository";
+import { selectPreferences } from "../store/preferencesSlice";
 
-const findNextRouteName = async ({ entitlementService, database, loggerService }, mode) => {
+/** A repeated run waits in preflight for a remembered logger, as after a battery swap. */
+const isLoggerGateOpen = ({ loggerService, store }, isRepeat) => {
+  const loggerState = loggerService.getState();
+  const isReconnecting =
+    loggerState.logger === null && selectPreferences(store.getState()).rememberedLoggerId !== null;
+  return isLoggerSetUp(loggerState) || (isRepeat && isReconnecting);
+};
+
+const findNextRouteName = async (services, { mode, isRepeat }) => {
+  const { entitlementService, database } = services;
   if (!entitlementService.isEntitled()) return "Paywall";
   if ((await database.read(getActiveDriver)) === null) return "DriverEditor";
   if ((await database.read(listVehicles)).length === 0) return "VehicleEditor";
-  if (!isLoggerSetUp(loggerService.getState())) return "LoggerSetup";
+  if (!isLoggerGateOpen(services, isRepeat)) return "LoggerSetup";
   return mode === "h2h" ? "HeadToHead" : "Preflight";
 };
 
@@ -22,11 +32,11 @@ export const useRunGates = () => {
   const { params } = useRoute();
 
   const openRun = async (runRequest) =>
-    navigation.navigate(await findNextRouteName(services, runRequest.mode), { runRequest });
+    navigation.navigate(await findNextRouteName(services, runRequest), { runRequest });
 
   const replaceWithRun = async (runRequest) =>
     navigation.dispatch(
-      StackActions.replace(await findNextRouteName(services, runRequest.mode), { runRequest }),
+      StackActions.replace(await findNextRouteName(services, runRequest), { runRequest }),
     );
 
   /** Leaves a screen whose job is done: to the next gate, or back if it was opened on its own. */
