@@ -113,6 +113,16 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
   await app.fillField("Date", "1/2/2026");
   await app.findText("When was this recorded?").click();
   await capture("import-questions");
+
+  await page.evaluate(() => {
+    globalThis.slipline.services.files.pickFile = async () => ({
+      size: 1,
+      readText: () => new Promise(() => {}),
+    });
+  });
+  await app.pressButton("Choose another file");
+  await app.waitForText("Reading the log");
+  await capture("import-reading");
 });
 
 test("import from the logger", async ({ app, page, capture, names }) => {

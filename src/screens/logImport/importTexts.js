@@ -103,12 +103,12 @@ export const describeCandidateStatus = ({ mode, status, analysis: { quality } })
 
 /** Returns what the racer must do before importing, or null. */
 export const describeMissingStep = ({ answers, driver, vehicle, selectedCount }) => {
-  if (answers.timeOffsetMs === null) return "Enter the date and time";
   if (answers.speedUnit === null) return "Choose the speed unit";
+  if (selectedCount === 0) return "Nothing selected";
+  if (answers.timeOffsetMs === null) return "Enter the date and time";
   if (answers.isAltitudeUnitMissing) return "Choose the altitude unit";
   if (!driver) return "Add a driver first";
-  if (!vehicle) return "Add a vehicle first";
-  return selectedCount === 0 ? "Nothing selected" : null;
+  return vehicle ? null : "Add a vehicle first";
 };
 
 export const describeSetupAssignment = ({ selectedCandidates, answers, vehicle }) =>

@@ -1,5 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { LOG_DATE_SCHEMA, parseLogDate } from "./logDateSchema";
 
@@ -23,6 +23,12 @@ export const useLogAnswers = (log, nowMs) => {
     context: { nowMs },
   });
   const timeOffsetMs = getTimeOffsetMs(log, useWatch({ control: dateForm.control }), nowMs);
+
+  // The form revalidates only the edited field, but a new date can also make the time valid.
+  const { clearErrors } = dateForm;
+  useEffect(() => {
+    if (timeOffsetMs !== null) clearErrors();
+  }, [clearErrors, timeOffsetMs]);
 
   return {
     speedUnit,
