@@ -29,7 +29,8 @@ export const useResendCountdown = () => {
   const computeDeadline = () => clock.getMonotonicMs() + RESEND_DELAY_MS;
   const [deadlineMs, setDeadlineMs] = useState(computeDeadline);
   return {
-    remainingSeconds: useSecondsUntil(deadlineMs),
+    // Just after a restart, useSecondsUntil has a clock reading that is up to 1 s old.
+    remainingSeconds: Math.min(useSecondsUntil(deadlineMs), RESEND_DELAY_MS / 1000),
     restartCountdown: () => setDeadlineMs(computeDeadline()),
   };
 };

@@ -61,6 +61,17 @@ test("a pasted code signs in without another tap", async () => {
   ]);
 });
 
+test("a wrong code is explained and cleared for the next try", async () => {
+  const { server } = await renderWithServer();
+  server.setResponse("POST /auth/verify", { status: 401, json: { error: "invalidCode" } });
+  await requestCode(EMAIL);
+
+  await fillField("6-digit code", "042917");
+
+  expect(await findText(/^That code is wrong/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
+});
+
 test("a new code can be requested after 30 s", async () => {
   const { server } = await renderWithServer();
   await requestCode(EMAIL);

@@ -31,6 +31,8 @@ export const CodeField = ({ control, onComplete }) => {
         ref={ref}
         aria-label={LABEL}
         value={value}
+        placeholder={"–".repeat(CODE_LENGTH)}
+        placeholderTextColor={colors.inputBorder}
         autoFocus
         selectTextOnFocus
         autoComplete="one-time-code"

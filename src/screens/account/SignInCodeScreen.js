@@ -15,6 +15,7 @@ import {
   MIN_PASSWORD_LENGTH,
   PASSWORD_SCHEMA,
 } from "../../services/account/accountRules.mjs";
+import { describeAccountError } from "./accountErrorTexts";
 import { CodeField } from "./CodeField";
 import { PasswordField } from "./PasswordField";
 import { RequestError } from "./RequestError";
@@ -30,7 +31,7 @@ export const SignInCodeScreen = ({ navigation, route }) => {
   const signIn = useSignIn();
   const codeRequest = useRequestCode();
   const { remainingSeconds, restartCountdown } = useResendCountdown();
-  const { control, handleSubmit, resetField, setFocus } = useForm({
+  const { control, handleSubmit, resetField, setError, setFocus } = useForm({
     defaultValues: { code: "", password: "" },
     resolver: yupResolver(isSettingPassword ? PASSWORD_FORM_SCHEMA : CODE_FORM_SCHEMA),
   });
@@ -42,11 +43,19 @@ export const SignInCodeScreen = ({ navigation, route }) => {
     navigation.goBack();
   };
 
+  const handleSignInError = (signInError) => {
+    if (signInError.code !== "invalidCode") return;
+    signIn.reset();
+    // A full field has no room for a pasted or autofilled code.
+    resetField("code");
+    setError("code", { message: describeAccountError(signInError) }, { shouldFocus: true });
+  };
+
   const handleVerify = handleSubmit(({ code, password }) => {
     if (isBusy) return;
     codeRequest.reset();
     const credentials = isSettingPassword ? { email, code, password } : { email, code };
-    signIn.mutate(credentials, { onSuccess: handleSignedIn });
+    signIn.mutate(credentials, { onSuccess: handleSignedIn, onError: handleSignInError });
   });
 
   const handleCodeResent = () => {
@@ -77,11 +86,6 @@ export const SignInCodeScreen = ({ navigation, route }) => {
       footer={footer}
       onBack={navigation.goBack}
     >
-      <Notice
-        icon="email-fast"
-        title="Check your email"
-        message={`We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
-      />
       <Card>
         <CodeField
           control={control}
@@ -104,13 +108,19 @@ export const SignInCodeScreen = ({ navigation, route }) => {
           />
         )}
       </Card>
-      <TextButton
-        label={
-          remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : "Send a new code"
-        }
-        isDisabled={isBusy || remainingSeconds > 0}
-        onPress={handleResend}
-      />
+      <Notice
+        icon="email-fast"
+        title="Check your email"
+        message={`We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+      >
+        <TextButton
+          label={
+            remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : "Send a new code"
+          }
+          isDisabled={isBusy || remainingSeconds > 0}
+          onPress={handleResend}
+        />
+      </Notice>
     </Screen>
   );
 };

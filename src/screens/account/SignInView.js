@@ -10,6 +10,7 @@ import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { useRequestCode, useSignIn } from "../../hooks/useAccount";
 import { EMAIL_SCHEMA, PASSWORD_SCHEMA } from "../../services/account/accountRules.mjs";
+import { describeAccountError } from "./accountErrorTexts";
 import { PasswordField } from "./PasswordField";
 import { RequestError } from "./RequestError";
 
@@ -33,7 +34,7 @@ export const SignInView = ({ initialEmail, isExpired, onCodeSent, onBack }) => {
   const [isUsingPassword, setIsUsingPassword] = useState(false);
   const codeRequest = useRequestCode();
   const signIn = useSignIn();
-  const { control, getValues, handleSubmit, setFocus, trigger } = useForm({
+  const { control, getValues, handleSubmit, setError, setFocus, trigger } = useForm({
     defaultValues: { email: initialEmail, password: "" },
     resolver: yupResolver(isUsingPassword ? PASSWORD_FORM_SCHEMA : EMAIL_FORM_SCHEMA),
   });
@@ -48,10 +49,16 @@ export const SignInView = ({ initialEmail, isExpired, onCodeSent, onBack }) => {
     });
   };
 
+  const handleSignInError = (signInError) => {
+    if (signInError.code !== "invalidPassword") return;
+    signIn.reset();
+    setError("password", { message: describeAccountError(signInError) }, { shouldFocus: true });
+  };
+
   const signInWithPassword = (credentials) => {
     if (isBusy) return;
     codeRequest.reset();
-    signIn.mutate(credentials);
+    signIn.mutate(credentials, { onError: handleSignInError });
   };
 
   const handleContinue = handleSubmit((values) =>

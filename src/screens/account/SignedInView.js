@@ -56,7 +56,7 @@ export const SignedInView = ({ email, onCodeSent, onBack }) => {
     <Screen title="Account" onBack={onBack}>
       <Card style={styles.summary}>
         <IconTile icon="account-check" color="green" size={72} />
-        <AppText variant="heading" align="center" maxScale={1.3}>
+        <AppText variant="heading" align="center" maxScale={1.3} style={styles.email}>
           {email}
         </AppText>
         <Pill icon="check" label="Signed in" color="green" />
@@ -115,4 +115,5 @@ export const SignedInView = ({ email, onCodeSent, onBack }) => {
 
 const styles = StyleSheet.create({
   summary: { alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.xxl },
+  email: { alignSelf: "stretch" },
 });

@@ -1,7 +1,7 @@
 const ERROR_TEXTS = {
   serverUnreachable: "No connection. Try again when you have signal.",
   requestTimeout: "No answer from Slipline. Check your signal and try again.",
-  invalidCode: "That code is wrong or no longer valid. Check it, or send a new one.",
+  invalidCode: "That code is wrong or no longer valid. Try again, or send a new one.",
   invalidPassword: "That email and password don't match. Try again, or use a code.",
   invalidToken: "Your session has ended. Sign in and try again.",
   emailRejected: "We can't deliver to that address. Check the spelling.",
