@@ -8,9 +8,8 @@ import { useLoggerState } from "../../hooks/useLogger";
 import { usePreferences } from "../../hooks/usePreferences";
 import { joinDetails } from "../../utils/formatting";
 import { UNIT_SYSTEMS } from "../../utils/units";
+import { TUTORIAL_PAGES } from "../tutorial/tutorialPages";
 import { SoundModal } from "./SoundModal";
-
-const TUTORIAL_PAGE_COUNT = 5;
 
 const describeUnits = ({ speedLabel, lengthLabel }) => joinDetails(speedLabel, lengthLabel);
 
@@ -25,7 +24,7 @@ const describeSound = ({ isVoiceEnabled, isHapticsEnabled }) => {
 };
 
 const describeTutorial = ({ tutorialDone, tutorialPage }) =>
-  tutorialDone ? "Done" : `Page ${tutorialPage + 1} of ${TUTORIAL_PAGE_COUNT}`;
+  tutorialDone ? "Done" : `Page ${tutorialPage + 1} of ${TUTORIAL_PAGES.length}`;
 
 export const SettingsCard = () => {
   const navigation = useNavigation();
