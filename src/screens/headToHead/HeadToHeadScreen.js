@@ -47,13 +47,12 @@ const useSessionEnd = (session, navigation) => {
 };
 
 export const HeadToHeadScreen = ({ navigation, route }) => {
-  const { runRequest } = route.params;
   const session = useRaceSession();
   const { cancelRace, leaveRace } = useHeadToHeadActions();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const hasOpenRun = session !== null && session.runId !== null && !session.isClosed;
   useKeepAwake();
-  useRematch(runRequest);
+  useRematch(route.params.runRequest);
 
   // Android's back button acts as Cancel or Stop waiting.
   usePreventRemove(hasOpenRun, () =>
@@ -75,5 +74,5 @@ export const HeadToHeadScreen = ({ navigation, route }) => {
     );
   }
   if (session.name === "aborted") return <AbortedView session={session} />;
-  return <PairedView session={session} isRepeat={runRequest.isRepeat} />;
+  return <PairedView session={session} />;
 };

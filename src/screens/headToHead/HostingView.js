@@ -1,13 +1,16 @@
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
-import { Notice } from "../../components/Notice";
-import { SectionHeader } from "../../components/SectionHeader";
+import { Card } from "../../components/Card";
+import { MessageState } from "../../components/MessageState";
+import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
-import { Spinner } from "../../components/Spinner";
+import { SPACING } from "../../constants/theme";
 import { useHeadToHeadActions, useLobby } from "../../hooks/useHeadToHead";
 import { formatDriverName } from "../../utils/formatting";
 import { TreeTypeRow } from "../recording/TreeTypeRow";
 import { LobbyScreenFrame } from "./LobbyScreenFrame";
-import { SearchNotice } from "./SearchNotice";
+import { SearchStatus } from "./SearchStatus";
 
 const LANE_OPTIONS = [
   { value: "left", label: "Left lane" },
@@ -19,35 +22,38 @@ export const HostingView = () => {
   const { leaveRace } = useHeadToHeadActions();
 
   const footer = joinRequest ? (
-    <>
-      <Button label="Accept" onPress={acceptGuest} />
-      <Button label="Decline" variant="secondary" onPress={declineGuest} />
-    </>
+    <Row isSpread gap={SPACING.sm}>
+      <Button label="Decline" variant="secondary" style={styles.answer} onPress={declineGuest} />
+      <Button label="Accept" style={styles.answer} onPress={acceptGuest} />
+    </Row>
   ) : (
     <Button label="Stop hosting" variant="secondary" onPress={leaveRace} />
   );
 
   return (
     <LobbyScreenFrame subtitle={`Hosting as ${formatDriverName(options.driver)}`} footer={footer}>
-      <SectionHeader title="Opponent">{!joinRequest && <Spinner />}</SectionHeader>
       {joinRequest ? (
-        <Notice
+        <MessageState
           icon="sword-cross"
           color="green"
           title={`${formatDriverName(joinRequest.racer)} wants to race`}
           message={joinRequest.racer.vehicleName}
         />
       ) : (
-        <SearchNotice />
+        <SearchStatus />
       )}
-      <SectionHeader title="Your lane" />
-      <SegmentedControl
-        label="Your lane"
-        options={LANE_OPTIONS}
-        value={options.laneHost}
-        onChange={setHostLane}
-      />
+      <Card>
+        <AppText variant="label">Your lane</AppText>
+        <SegmentedControl
+          label="Your lane"
+          options={LANE_OPTIONS}
+          value={options.laneHost}
+          onChange={setHostLane}
+        />
+      </Card>
       <TreeTypeRow />
     </LobbyScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({ answer: { flexGrow: 1 } });

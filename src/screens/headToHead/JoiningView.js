@@ -8,7 +8,7 @@ import { TextButton } from "../../components/TextButton";
 import { useHeadToHeadActions, useLobby } from "../../hooks/useHeadToHead";
 import { formatDriverName } from "../../utils/formatting";
 import { LobbyScreenFrame } from "./LobbyScreenFrame";
-import { SearchNotice } from "./SearchNotice";
+import { SearchStatus } from "./SearchStatus";
 
 const HostRow = ({ host, isInvited, onInvite }) => (
   <ListRow
@@ -35,20 +35,22 @@ export const JoiningView = () => {
       subtitle={`Joining as ${formatDriverName(options.driver)}`}
       footer={<Button label="Cancel" variant="secondary" onPress={leaveRace} />}
     >
-      <SectionHeader title="Nearby phones">{!invitedHost && <Spinner />}</SectionHeader>
       {listedHosts.length === 0 ? (
-        <SearchNotice />
+        <SearchStatus />
       ) : (
-        <ListCard>
-          {listedHosts.map((host) => (
-            <HostRow
-              key={host.peerId}
-              host={host}
-              isInvited={host === invitedHost}
-              onInvite={() => inviteHost(host)}
-            />
-          ))}
-        </ListCard>
+        <>
+          <SectionHeader title="Nearby phones">{!invitedHost && <Spinner />}</SectionHeader>
+          <ListCard>
+            {listedHosts.map((host) => (
+              <HostRow
+                key={host.peerId}
+                host={host}
+                isInvited={host === invitedHost}
+                onInvite={() => inviteHost(host)}
+              />
+            ))}
+          </ListCard>
+        </>
       )}
     </LobbyScreenFrame>
   );

@@ -21,13 +21,13 @@ const OpponentPill = ({ lamps }) =>
     <Pill label="Not ready" color="orange" />
   );
 
-/** The two lanes and this phone's preflight. With `isRepeat` it arms as soon as every check passes. */
-export const PairedView = ({ session: { pairing, opponentLamps }, isRepeat = false }) => {
+/** The two lanes and this phone's preflight. A rematch arms as soon as every check passes. */
+export const PairedView = ({ session: { pairing, opponentLamps } }) => {
   const { replaceWithRun } = useRunGates();
   const isReady = useIsReadyToArm();
   const isFocused = useIsFocused();
   const arming = useArmHeadToHeadRun();
-  const [isAutoStartEnabled, setIsAutoStartEnabled] = useState(isRepeat);
+  const [isAutoStartEnabled, setIsAutoStartEnabled] = useState(pairing.isRematch);
   const isAutoStartPending = isAutoStartEnabled && arming.isIdle;
 
   const handleStart = () =>

@@ -16,19 +16,20 @@ const ROLES = [
 ];
 
 export const RoleView = () => {
-  const { isLoaded, driver, vehicle } = useRaceEntry();
+  const { driver, vehicle } = useRaceEntry();
   const { findOpponent } = useHeadToHeadActions();
   const { icon, color, description } = RUN_MODES.h2h;
+  const hasEntry = Boolean(driver && vehicle);
 
   return (
-    <LobbyScreenFrame subtitle={isLoaded && joinDetails(formatDriverName(driver), vehicle.name)}>
+    <LobbyScreenFrame subtitle={hasEntry && joinDetails(formatDriverName(driver), vehicle.name)}>
       <MessageState icon={icon} color={color} title={description} />
       {ROLES.map((role) => (
         <Card
           key={role.title}
           aria-label={role.title}
           accessibilityHint={role.subtitle}
-          isDisabled={!isLoaded}
+          isDisabled={!hasEntry}
           style={{ paddingVertical: SPACING.xs }}
           onPress={() => findOpponent({ isHost: role.isHost })}
         >
@@ -41,7 +42,7 @@ export const RoleView = () => {
         </Card>
       ))}
       <Notice
-        icon="cellphone-link"
+        icon="information"
         color="secondaryText"
         title="iPhone with iPhone, Android with Android"
         message="Each racer needs a logger and a subscription. Keep Wi-Fi and Bluetooth on; no signal is needed."

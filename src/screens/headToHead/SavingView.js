@@ -13,7 +13,7 @@ const describeProgress = ({ hasPeerSummary, pairing: { opponent } }) =>
     : {
         fraction: 0.5,
         title: `Waiting for ${opponent.name}'s car`,
-        message: "Your run is saved. The result follows once that car is back in range.",
+        message: "The result follows once that car is back in range.",
       };
 
 /** From the end of this phone's run until both phones hold the dual slip. */
@@ -33,7 +33,7 @@ export const SavingView = ({ session, isConfirmingStop, onConfirmingStopChange, 
     <Screen footer={footer}>
       <View style={styles.status} aria-live="polite">
         <RunStatus
-          icon="cellphone-link"
+          icon="flag-checkered"
           figure={elapsedMs && { value: formatSeconds(elapsedMs), unit: "s" }}
           {...describeProgress(session)}
         />
@@ -41,7 +41,7 @@ export const SavingView = ({ session, isConfirmingStop, onConfirmingStopChange, 
       <ConfirmModal
         isVisible={isConfirmingStop && session.name === "saving"}
         title="Stop waiting?"
-        message="Your own run is kept, but the race ends without a result on both phones."
+        message="Your own run is kept, but neither phone gets a result."
         confirmLabel="End the race"
         cancelLabel="Keep waiting"
         onConfirm={onStop}

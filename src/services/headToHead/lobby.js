@@ -96,12 +96,13 @@ export const createLobby = ({ peerLink, store, clock, createId, onPaired }) => {
   };
 
   const completePairing = (settings, opponentIdentity) => {
-    const { isHost, driver, vehicle } = getOptions();
+    const { isHost, driver, vehicle, rematch } = getOptions();
     timer.cancelTimeout();
     machine.sendEvent("pair");
     onPaired({
       ...settings,
       isHost,
+      isRematch: opponentIdentity.deviceId === rematch?.deviceId,
       driver,
       vehicle,
       opponent: opponentIdentity.racer,

@@ -45,7 +45,7 @@ const FIELDS_BY_TYPE = {
   treeAck: { sessionId: ID_SCHEMA, greenAt: INTEGER_SCHEMA },
   runSummary: { sessionId: ID_SCHEMA, summary: RUN_SUMMARY_SCHEMA.required() },
   saveAck: { sessionId: ID_SCHEMA },
-  leave: { sessionId: ID_SCHEMA },
+  leave: { sessionId: ID_SCHEMA, reason: yup.string().required() },
 };
 
 const SCHEMAS_BY_TYPE = new Map(

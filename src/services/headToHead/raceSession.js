@@ -20,6 +20,9 @@ const TIMEOUTS_MS = {
   awaitingSaveAck: 15_000,
 };
 
+/** The peer's abort reasons that are equally true on this phone. */
+const SHARED_ABORT_REASONS = ["timeout", "treeFailed"];
+
 const getTimeoutKey = ({ name, hasPeerSummary }) =>
   name === "saving" && hasPeerSummary ? "awaitingSaveAck" : name;
 
@@ -79,7 +82,7 @@ export const createRaceSession = (dependencies) => {
   };
 
   const abortSession = (abortReason) => {
-    sendMessage({ type: "leave" });
+    sendMessage({ type: "leave", reason: abortReason });
     endSession("abort", abortReason);
   };
 
@@ -99,7 +102,8 @@ export const createRaceSession = (dependencies) => {
   const messageHandlers = {
     ...tree.messageHandlers,
     ...exchange.messageHandlers,
-    leave: () => endSession("abort", "peerLeft"),
+    leave: ({ reason }) =>
+      endSession("abort", SHARED_ABORT_REASONS.includes(reason) ? reason : "peerLeft"),
   };
 
   const handleMessage = (message) => {

@@ -143,7 +143,7 @@ test("a red light shows on the opponent's tree and loses the race", async () => 
 });
 
 test("no amber lights on either phone while treeStart goes unacknowledged", async () => {
-  const { host, racers, network, startRace, waitUntilClosed } = await createRaceHarness();
+  const { racers, network, startRace, waitUntilClosed } = await createRaceHarness();
   const recordingStates = new Set();
   for (const { services } of racers)
     services.recordingService.subscribe(({ name }) => recordingStates.add(name));
@@ -155,7 +155,10 @@ test("no amber lights on either phone while treeStart goes unacknowledged", asyn
   await waitUntilClosed();
 
   expect(recordingStates).not.toContain("countdown");
-  expect(host.getSession().abortReason).toBe("treeFailed");
+  expect(racers.map((racer) => racer.getSession().abortReason)).toEqual([
+    "treeFailed",
+    "treeFailed",
+  ]);
 });
 
 test("a runSummary is resent until it is acknowledged", async () => {

@@ -134,7 +134,9 @@ describe("a race", () => {
     const records = await runRace(({ text, deliverText }) => {
       deliverText(encodeSummary());
       for (const type of ["saveAck", "leave"])
-        deliverText(JSON.stringify({ version: 1, type, sessionId: OTHER_SESSION_ID }));
+        deliverText(
+          JSON.stringify({ version: 1, type, sessionId: OTHER_SESSION_ID, reason: "cancelled" }),
+        );
       deliverText(text);
     });
 

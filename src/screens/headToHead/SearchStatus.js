@@ -1,11 +1,12 @@
 import { Platform } from "react-native";
 import { Button } from "../../components/Button";
-import { Notice } from "../../components/Notice";
+import { MessageState } from "../../components/MessageState";
+import { Spinner } from "../../components/Spinner";
 import { useLobby } from "../../hooks/useHeadToHead";
 import { useLinking } from "../../hooks/useLinking";
 
 /** Says what the opponent must do, and after a while what else to check. */
-export const SearchNotice = () => {
+export const SearchStatus = () => {
   const { options, isNobodyFound } = useLobby();
   const { openSettings } = useLinking();
   const instruction = options.rematch
@@ -14,11 +15,13 @@ export const SearchNotice = () => {
 
   if (!isNobodyFound) {
     return (
-      <Notice
+      <MessageState
         icon="cellphone-wireless"
-        title={options.isHost ? "Your phone is visible" : "Looking for a host"}
+        title={options.isHost ? "Waiting for an opponent" : "Looking for a host"}
         message={instruction}
-      />
+      >
+        <Spinner />
+      </MessageState>
     );
   }
 
@@ -26,15 +29,16 @@ export const SearchNotice = () => {
   const isIos = Platform.OS === "ios";
   const requirement = isIos
     ? "Both iPhones need Wi-Fi on, and Local Network allowed for Slipline."
-    : "Both Android phones need Wi-Fi and Bluetooth on.";
+    : "Both phones need Wi-Fi and Bluetooth on.";
   return (
-    <Notice
+    <MessageState
       icon="magnify-close"
       color="orange"
       title="Nobody nearby yet"
       message={`${instruction} ${requirement}`}
     >
+      <Spinner />
       {isIos && <Button label="Open Settings" variant="secondary" onPress={openSettings} />}
-    </Notice>
+    </MessageState>
   );
 };

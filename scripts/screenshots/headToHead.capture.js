@@ -1,0 +1,122 @@
+import { completeFirstRunGates } from "../../test/e2e/racerSteps";
+import { test } from "./captureTest";
+
+const setClockSpeed = (page, speed) =>
+  page.evaluate((value) => globalThis.slipline.clock.setSpeed(value), speed);
+
+/** Runs the simulation until this phone's tree lights the lamp, then pauses it. */
+const pauseAtLamp = (page, lampName) =>
+  page.evaluate(
+    (name) =>
+      new Promise((resolve) => {
+        const { clock, services } = globalThis.slipline;
+        const unsubscribe = services.recordingService.subscribe(({ lamps }) => {
+          if (!(name === "lastAmber" ? lamps.ambers[2] : lamps[name])) return;
+          clock.setSpeed(0);
+          unsubscribe();
+          resolve();
+        });
+        clock.setSpeed(2);
+      }),
+    lampName,
+  );
+
+test.beforeEach(async ({ app, page, names }) => {
+  await setClockSpeed(page, 4);
+  await completeFirstRunGates(app, names);
+  await app.waitForText("Ready to run");
+  await app.pressButton("Back");
+  await app.pressButton("Head-to-Head");
+});
+
+test("the Head-to-Head lobby's problems", async ({ app, page, capture }) => {
+  const captureAtText = async (text, name) => {
+    await setClockSpeed(page, 12);
+    await app.waitForText(text);
+    await setClockSpeed(page, 2);
+    await capture(name);
+  };
+  const inviteHost = async (scenario) => {
+    await app.runScenario(scenario);
+    await app.pressButton("Try again");
+    await app.pressButton("Race Sam #7");
+  };
+
+  await app.runScenario("Nobody nearby");
+  await app.pressButton("Join");
+  await capture("h2h-searching");
+  await captureAtText("Nobody nearby yet", "h2h-nobody-nearby");
+  await app.pressButton("Cancel");
+  await app.pressButton("Host");
+  await capture("h2h-hosting");
+  await app.pressButton("Stop hosting");
+  await app.runScenario("Nearby devices denied");
+  await app.pressButton("Join");
+  await captureAtText("Open Settings", "h2h-denied");
+  await inviteHost("Host never answers");
+  await capture("h2h-inviting");
+  await captureAtText("The invitation timed out", "h2h-timed-out");
+  await inviteHost("Host declines");
+  await captureAtText("The host declined", "h2h-declined");
+  await inviteHost("Different app version");
+  await captureAtText("Different versions of Slipline", "h2h-version-mismatch");
+  await inviteHost("Disconnects while staging");
+  await captureAtText("Lost the link to Sam", "h2h-link-lost");
+});
+
+test("a hosted Head-to-Head race and its rematch", async ({ app, page, capture }) => {
+  await capture("h2h-lobby");
+  await app.pressButton("Host");
+  await app.waitForText("Sam #7 wants to race");
+  await setClockSpeed(page, 1);
+  await capture("h2h-invitation");
+  await app.pressButton("Accept");
+  await capture("h2h-paired");
+  await app.pressButton("Start");
+  await pauseAtLamp(page, "green");
+  await capture("h2h-tree-green");
+  await setClockSpeed(page, 6);
+  await app.waitForText("Saved on both phones");
+  await capture("h2h-slip");
+
+  await app.runScenario("Opponent goes red");
+  await setClockSpeed(page, 0);
+  await app.pressButton("Run again");
+  await capture("h2h-rematch");
+  await pauseAtLamp(page, "lastAmber");
+  await capture("h2h-tree-opponent-red");
+  await setClockSpeed(page, 6);
+  await app.waitForText("Sam went red");
+  await capture("h2h-slip-red-light");
+});
+
+test("a joined Head-to-Head race that is never acknowledged", async ({ app, page, capture }) => {
+  const captureWhilePaused = async (text, name) => {
+    await setClockSpeed(page, 5);
+    await app.waitForText(text);
+    await setClockSpeed(page, 0);
+    await capture(name);
+  };
+
+  await app.runScenario("Opponent never stages");
+  await app.pressButton("Join");
+  await app.waitForText("Hosting a race");
+  await capture("h2h-nearby-phones");
+  await app.pressButton("Race Sam #7");
+  await app.pressButton("Start");
+  await app.waitForText("Waiting for opponent");
+  await capture("h2h-tree-waiting");
+  await app.pressButton("Cancel");
+
+  await app.pressButton("Head-to-Head");
+  await app.runScenario("Slow and never acknowledges");
+  await app.pressButton("Join");
+  await app.pressButton("Race Sam #7");
+  await app.pressButton("Start");
+  await captureWhilePaused("Waiting for Sam's car", "h2h-waiting-for-car");
+  await app.pressButton("Stop waiting");
+  await capture("h2h-stop-waiting");
+  await app.pressButton("Keep waiting");
+  await captureWhilePaused("Saving on both phones…", "h2h-saving");
+  await captureWhilePaused("not received", "h2h-slip-not-received");
+});
