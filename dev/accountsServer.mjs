@@ -3,7 +3,8 @@ import { buildApp } from "../server/src/app.js";
 import { migrateDatabase } from "../server/src/database.js";
 import { allowPreviewOrigin } from "./previewCors.mjs";
 
-const { DATABASE_URL, HOST, PORT } = process.env;
+const databaseUrl = process.env.DATABASE_URL;
+const port = Number(process.env.PORT);
 
 const printingMailer = {
   sendCode: async ({ email, purpose, code }) =>
@@ -11,15 +12,15 @@ const printingMailer = {
 };
 
 try {
-  await migrateDatabase(DATABASE_URL);
+  await migrateDatabase(databaseUrl);
   const app = await buildApp({
-    databaseUrl: DATABASE_URL,
+    databaseUrl,
     mailer: printingMailer,
     loggerOptions: { level: "warn" },
   });
   allowPreviewOrigin(app);
-  await app.listen({ host: HOST, port: Number(PORT) });
-  console.log(`Accounts server: http://localhost:${PORT}. Sign-in codes are printed here.`);
+  await app.listen({ host: process.env.HOST, port });
+  console.log(`Accounts server: http://localhost:${port}. Sign-in codes are printed here.`);
 } catch (error) {
   console.error(`Sign-in is unavailable. ${error.message}`);
   // Exit code 0 keeps start.mjs from stopping the app, which works without sign-in.

@@ -3,12 +3,11 @@ import concurrently from "concurrently";
 const LOOPBACK_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 const SERVER_PORT_OFFSET = 1000;
 
-const { DATABASE_URL, SLIPLINE_API_URL, SLIPLINE_DEV_PORT } = process.env;
 const isLan = process.argv.includes("--lan");
-const port = Number(SLIPLINE_DEV_PORT ?? 8081);
+const port = Number(process.env.SLIPLINE_DEV_PORT ?? 8081);
 const serverPort = port + SERVER_PORT_OFFSET;
-const hasLocalServer = Boolean(DATABASE_URL) && !SLIPLINE_API_URL;
-const apiUrl = hasLocalServer ? `http://localhost:${serverPort}` : SLIPLINE_API_URL;
+const hasLocalServer = Boolean(process.env.DATABASE_URL) && !process.env.SLIPLINE_API_URL;
+const apiUrl = hasLocalServer ? `http://localhost:${serverPort}` : process.env.SLIPLINE_API_URL;
 
 const appCommand = {
   name: "app",
