@@ -7,12 +7,24 @@ import { RunMarker } from "../../components/comparison/RunMarker";
 import { Row } from "../../components/Row";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { SPACING } from "../../constants/theme";
-import { useAppearance } from "../../contexts/AppearanceContext";
+import { AppearanceProvider, useAppearance } from "../../contexts/AppearanceContext";
 import { describeComparison } from "../../services/comparison/describeComparison";
 import { formatDriverName, joinDetails } from "../../utils/formatting";
 import { isSpeedRun } from "../../utils/runs";
 import { ShareFrame } from "./ShareFrame";
 import { SpeedChart } from "./SpeedChart";
+
+/** Keeps the labels beside four columns within the width of the paper. */
+const TABLE_TEXT_SCALE = 0.9;
+
+const CompactTable = ({ runs }) => {
+  const { scheme, textScale } = useAppearance();
+  return (
+    <AppearanceProvider scheme={scheme} textScale={textScale * TABLE_TEXT_SCALE}>
+      <ComparisonTable runs={runs} />
+    </AppearanceProvider>
+  );
+};
 
 const Legend = ({ runs }) => (
   <View>
@@ -42,7 +54,7 @@ export const ComparisonImage = ({ runs }) => {
           {message}
         </AppText>
       </Card>
-      <ComparisonTable runs={runs} />
+      <CompactTable runs={runs} />
       <Card style={styles.footer}>
         <SpeedChart lines={lines} hasTimeAxis={runs.every(isSpeedRun)} height={120} />
         <Legend runs={runs} />
