@@ -24,7 +24,7 @@ const ResultCard = ({ result }) => {
           <Icon name="flag-checkered" color="secondaryText" size={40} />
         )}
       </View>
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" align="center" maxScale={1.1}>
         {headline}
       </AppText>
       <AppText variant="detail" color="secondaryText" align="center">
