@@ -17,10 +17,13 @@ export const useDriverProfile = (driverId) =>
   useDatabaseQuery(["driverProfile", driverId], (reader) => getDriverProfile(reader, driverId));
 
 /** Creates the driver, or updates it when the values include an id. */
-export const useSaveDriver = () =>
-  useDatabaseMutation((transaction, values) =>
-    values.id ? updateDriver(transaction, values) : createDriver(transaction, values),
-  );
+export const useSaveDriver = ({ shouldActivate }) =>
+  useDatabaseMutation(async (transaction, values) => {
+    if (values.id) return updateDriver(transaction, values);
+    const driver = await createDriver(transaction, values);
+    if (shouldActivate) await activateDriver(transaction, driver.id);
+    return driver;
+  });
 
 export const useActivateDriver = () => useDatabaseMutation(activateDriver);
 

@@ -6,6 +6,9 @@ import { comparisonSlice } from "./comparisonSlice";
 import { entitlementSlice } from "./entitlementSlice";
 import { preferencesSlice } from "./preferencesSlice";
 
+/** The development checks warn after 32 ms by default, which one garbage collection can take. */
+const SLOW_CHECK_MS = 1000;
+
 const PERSISTED_SLICES = [preferencesSlice, entitlementSlice, accountSlice];
 
 /** Resolves to the Redux store once its persisted slices are loaded from keyValueStorage. */
@@ -23,7 +26,10 @@ export const openStore = (keyValueStorage) => {
   const store = configureStore({
     reducer: persistReducer(persistConfig, combineSlices(...PERSISTED_SLICES, comparisonSlice)),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+      getDefaultMiddleware({
+        immutableCheck: { warnAfter: SLOW_CHECK_MS },
+        serializableCheck: { warnAfter: SLOW_CHECK_MS, ignoredActions: [PERSIST, REHYDRATE] },
+      }),
   });
   return new Promise((resolve) => {
     persistStore(store, null, () => resolve(store));

@@ -20,12 +20,12 @@ const DRIVER_SCHEMA = yup.object({
   ),
 });
 
-const DriverForm = ({ driver, onBack }) => {
+const DriverForm = ({ driver, shouldActivate, onBack }) => {
   const { leaveGate } = useRunGates();
   const { control, discardPrompt, isSaving, submitForm } = useEditorForm({
     schema: DRIVER_SCHEMA,
     record: driver,
-    mutation: useSaveDriver(),
+    mutation: useSaveDriver({ shouldActivate }),
     onSaved: leaveGate,
   });
 
@@ -59,10 +59,10 @@ const DriverForm = ({ driver, onBack }) => {
 
 export const DriverEditorScreen = ({ navigation, route }) => {
   const query = useDrivers();
-  const driverId = route.params?.driverId;
+  const { driverId, shouldActivate = false } = route.params ?? {};
   const driver = query.data?.find(({ id }) => id === driverId);
 
   if (driverId && !driver)
     return <RecordFallbackScreen title="Driver" query={query} onBack={navigation.goBack} />;
-  return <DriverForm driver={driver} onBack={navigation.goBack} />;
+  return <DriverForm driver={driver} shouldActivate={shouldActivate} onBack={navigation.goBack} />;
 };

@@ -11,14 +11,13 @@ import { useRaceEntry } from "../../hooks/useRaceEntry";
 import { formatDriverName, joinDetails } from "../../utils/formatting";
 import { formatGearing } from "../../utils/setups";
 
-const EntryChip = ({ title, icon, addLabel, editorRouteName, options, value, onChange }) => {
-  const navigation = useNavigation();
+const EntryChip = ({ title, icon, addLabel, options, value, onChange, onAdd }) => {
   const [isChoosing, setIsChoosing] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
   const handleAdd = () => {
     setIsChoosing(false);
-    navigation.navigate(editorRouteName);
+    onAdd();
   };
 
   if (!selectedOption)
@@ -55,6 +54,7 @@ const EntryChip = ({ title, icon, addLabel, editorRouteName, options, value, onC
 
 /** Selects the driver and the vehicle of the next run. */
 export const RaceEntryChips = () => {
+  const navigation = useNavigation();
   const { drivers, vehicles, driver, vehicle } = useRaceEntry();
   const { setPreferences } = usePreferences();
   const activation = useActivateDriver();
@@ -65,16 +65,17 @@ export const RaceEntryChips = () => {
         title="Driver"
         icon="racing-helmet"
         addLabel="Add driver"
-        editorRouteName="DriverEditor"
+
         options={drivers.map((option) => ({ value: option.id, label: formatDriverName(option) }))}
         value={driver?.id}
         onChange={activation.mutate}
+        onAdd={() => navigation.navigate("DriverEditor", { shouldActivate: true })}
       />
       <EntryChip
         title="Vehicle"
         icon="car-sports"
         addLabel="Add vehicle"
-        editorRouteName="VehicleEditor"
+
         options={vehicles.map((option) => ({
           value: option.id,
           label: option.name,
@@ -82,6 +83,7 @@ export const RaceEntryChips = () => {
         }))}
         value={vehicle?.id}
         onChange={(selectedVehicleId) => setPreferences({ selectedVehicleId })}
+        onAdd={() => navigation.navigate("VehicleEditor")}
       />
     </Row>
   );
