@@ -2,6 +2,8 @@ import { openDatabase } from "../../../src/services/storage/database";
 import { createDriver, listDrivers } from "../../../src/services/storage/driverRepository";
 import { getBestRun } from "../../../src/services/storage/personalBests";
 import { deleteRuns } from "../../../src/services/storage/runRepository";
+import { openSqlJsConnection } from "../../fakes/sqlJsConnection";
+import { readVersion1Fixture } from "../../fixtures/backupHarness";
 import { insertGarage, insertRun, openTestDatabase } from "../../fixtures/records";
 import { buildPassSamples } from "../../fixtures/samples";
 
@@ -65,4 +67,15 @@ test("a database from a newer release is refused", async () => {
   await expect(openDatabase({ connection, clock })).rejects.toMatchObject({
     code: "databaseTooNew",
   });
+});
+
+test("a version 1 database migrates to the schema of a fresh install", async () => {
+  const readSchema = (connection) =>
+    connection.getAllAsync("SELECT sql FROM sqlite_schema ORDER BY name", []);
+  const { connection: freshConnection, clock } = await openTestDatabase();
+  const connection = await openSqlJsConnection(readVersion1Fixture("database.sqlite"));
+
+  await openDatabase({ connection, clock });
+
+  expect(await readSchema(connection)).toEqual(await readSchema(freshConnection));
 });
