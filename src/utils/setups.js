@@ -11,9 +11,9 @@ export const SETUP_FIELDS = [
   { key: "notes", label: "Notes" },
 ];
 
-export const formatSetupValue = (setup, key) => {
+export const formatSetupValue = (setup, key, missingText = MISSING_VALUE) => {
   const value = setup[key];
-  if (value == null) return MISSING_VALUE;
+  if (value == null) return missingText;
   return key === "weightGrams" ? `${value.toLocaleString("en-US")} g` : String(value);
 };
 
@@ -23,8 +23,8 @@ export const listSetupChanges = (previousSetup, currentSetup) =>
     ({ key }) => (previousSetup[key] ?? null) !== (currentSetup[key] ?? null),
   ).map((field) => ({
     ...field,
-    previousText: formatSetupValue(previousSetup, field.key),
-    currentText: formatSetupValue(currentSetup, field.key),
+    previousText: formatSetupValue(previousSetup, field.key, "not set"),
+    currentText: formatSetupValue(currentSetup, field.key, "not set"),
   }));
 
 /** Returns "23/84", or null when either gear is unknown. */
@@ -33,3 +33,6 @@ export const formatGearing = ({ pinion, spur }) => (pinion && spur ? `${pinion}/
 /** Returns spur ÷ pinion as "3.65", or null when either gear is unknown. */
 export const formatGearRatio = ({ pinion, spur }) =>
   pinion && spur ? (spur / pinion).toFixed(2) : null;
+
+/** The empty snapshot of imported runs that predate the vehicle. It may cover several real setups. */
+export const isUnknownSetup = (setup, vehicle) => setup.createdAt < vehicle.createdAt;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { Notice } from "../../components/Notice";
 import { Pill } from "../../components/Pill";
 import { Row } from "../../components/Row";
 import { SetupChangeList } from "../../components/SetupChangeList";
@@ -26,6 +27,15 @@ export const SetupHistoryCard = ({ entry, nowMs, isCurrent, hasVerdict, onReuse 
   const { units } = useAppearance();
   const { setup, previousSetup } = entry;
   const dateText = `${formatDay(setup.createdAt, nowMs)}, ${formatTimeOfDay(setup.createdAt)}`;
+
+  if (entry.isUnknown)
+    return (
+      <Notice
+        icon="file-import-outline"
+        title="Imported, setup unknown"
+        message={describeSetupResults(entry, units)}
+      />
+    );
 
   return (
     <Card style={styles.card}>

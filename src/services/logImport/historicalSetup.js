@@ -1,8 +1,6 @@
+import { isUnknownSetup } from "../../utils/setups";
 import { createRecord, getRecord, selectFirstRecord, updateRecord } from "../storage/records";
 import { SETUP_SNAPSHOTS, VEHICLES } from "../storage/tables";
-
-/** The empty snapshot of imported runs that predate the vehicle. It may cover several real setups. */
-export const isUnknownSetup = (setup, vehicle) => setup.createdAt < vehicle.createdAt;
 
 /**
  * Resolves to the id of the snapshot in force at startedAt. Before the vehicle's first snapshot that

@@ -1,4 +1,5 @@
 import { mean, min } from "d3-array";
+import { isUnknownSetup } from "../../utils/setups";
 import { compareSetupTimes, computeConsistencyMs } from "../comparison/setupStatistics";
 import { getBestRun, IS_GOOD_PASS, IS_GOOD_SPEED_RUN } from "./personalBests";
 import { buildPlaceholders, selectRecords } from "./records";
@@ -75,23 +76,25 @@ const getSetupResults = async (reader, setup) => {
   return { ...totals, goodTimesMs: JSON.parse(goodTimesJson) };
 };
 
-/** Returns the newest setups first. previousSetup is null for the vehicle's first setup. */
-const listSetupHistory = async (reader, { vehicleId, setupLimit }) => {
+/** Lists the newest setups first. previousSetup is null unless a known setup precedes the entry. */
+const getSetupHistory = async (reader, { vehicle, setupLimit }) => {
   // The extra setup is the baseline of the last entry.
   const setups = await selectRecords(
     reader,
     SETUP_SNAPSHOTS,
     "WHERE vehicleId = ? ORDER BY createdAt DESC LIMIT ?",
-    [vehicleId, setupLimit + 1],
+    [vehicle.id, setupLimit + 1],
   );
   const results = await Promise.all(setups.map((setup) => getSetupResults(reader, setup)));
 
-  return results.slice(0, setupLimit).map(({ goodTimesMs, ...totals }, index) => {
-    const previousTimesMs = results[index + 1]?.goodTimesMs ?? [];
+  const setupHistory = results.slice(0, setupLimit).map(({ goodTimesMs, ...totals }, index) => {
+    const hasBaseline = index + 1 < setups.length && !isUnknownSetup(setups[index + 1], vehicle);
+    const previousTimesMs = hasBaseline ? results[index + 1].goodTimesMs : [];
     return {
       ...totals,
       setup: setups[index],
-      previousSetup: setups[index + 1] ?? null,
+      isUnknown: isUnknownSetup(setups[index], vehicle),
+      previousSetup: hasBaseline ? setups[index + 1] : null,
       goodPassCount: goodTimesMs.length,
       previousGoodPassCount: previousTimesMs.length,
       bestElapsedMs: min(goodTimesMs) ?? null,
@@ -99,6 +102,7 @@ const listSetupHistory = async (reader, { vehicleId, setupLimit }) => {
       comparison: compareSetupTimes(previousTimesMs, goodTimesMs),
     };
   });
+  return { setupHistory, hasEarlierSetups: setups.length > setupLimit };
 };
 
 /** Returns everything that the vehicle page shows, or null when the vehicle is deleted. */
@@ -107,13 +111,13 @@ export const getVehiclePage = async (reader, { vehicleId, setupLimit = SETUP_PAG
   if (vehicle === null || vehicle.deletedAt !== null) return null;
 
   const recentPasses = await listRecentPasses(reader, vehicleId);
-  const setupHistory = await listSetupHistory(reader, { vehicleId, setupLimit });
   return {
     vehicle,
     ...(await getPersonalBests(reader, vehicleId)),
-    consistencyMs: computeConsistencyMs(recentPasses),
+    consistencyMs: computeConsistencyMs(
+      recentPasses.filter(({ setup }) => !isUnknownSetup(setup, vehicle)),
+    ),
     recentPasses,
-    setupHistory,
-    hasEarlierSetups: setupHistory.at(-1).previousSetup !== null,
+    ...(await getSetupHistory(reader, { vehicle, setupLimit })),
   };
 };

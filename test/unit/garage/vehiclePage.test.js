@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { describeVerdict } from "../../../src/screens/garage/setupTexts";
 import { buildTrendChart } from "../../../src/screens/garage/trendChart";
+import { resolveSetupId } from "../../../src/services/logImport/historicalSetup";
 import { getVehiclePage, listGarageVehicles } from "../../../src/services/storage/garageQueries";
 import { createGarageHarness } from "../../fixtures/garageHarness";
 
@@ -106,4 +107,18 @@ test("the Garage's last run date ignores a run that is still recording", async (
   await garage.insertResult({ startedAt: 2000, status: "recording" });
 
   expect(await garage.database.read(listGarageVehicles)).toMatchObject([{ lastRunAt: 1000 }]);
+});
+
+test("imported passes that predate the vehicle are no baseline for a verdict", async () => {
+  const setupSnapshotId = await garage.database.write((transaction) =>
+    resolveSetupId(transaction, garage.vehicleId, 0),
+  );
+  for (const finishElapsedMs of [2490, 2500, 2510])
+    await garage.insertResult({ setupSnapshotId, finishElapsedMs });
+  await garage.insertPasses([2090, 2100, 2110]);
+
+  expect((await loadPage()).setupHistory).toMatchObject([
+    { previousSetup: null, previousGoodPassCount: 0 },
+    { isUnknown: true },
+  ]);
 });
