@@ -1,11 +1,15 @@
 const { version } = require("./package.json");
 
 const APPLICATION_ID = "app.slipline.timer";
-const REQUIRED_RELEASE_SETTINGS = ["SLIPLINE_TERMS_URL", "SLIPLINE_PRIVACY_URL"];
+const REQUIRED_RELEASE_SETTINGS = [
+  "SLIPLINE_TERMS_URL",
+  "SLIPLINE_PRIVACY_URL",
+  "SLIPLINE_PLAY_LICENSE_KEY",
+];
 
 const { env } = process;
 
-// Both stores reject a paywall without these links.
+// Both stores reject a paywall without the links, and Android verifies purchases with the key.
 const missingSettings = REQUIRED_RELEASE_SETTINGS.filter((name) => !env[name]);
 if (env.SLIPLINE_RELEASE && missingSettings.length > 0) {
   throw new Error(`SLIPLINE_RELEASE requires ${missingSettings.join(" and ")}`);

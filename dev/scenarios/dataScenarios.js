@@ -1,3 +1,4 @@
+import { insertManyRuns } from "../../test/fixtures/manyRuns";
 import { applyLongNames, loadDemoSeason } from "../demoSeason/loadDemoSeason";
 
 export const DATA_SCENARIOS = {
@@ -6,4 +7,6 @@ export const DATA_SCENARIOS = {
     await loadDemoSeason(services.database);
     await applyLongNames(services.database);
   },
+  "Add 100 runs": ({ services }) => insertManyRuns(services.database, { runCount: 100 }),
+  "Add 10,000 runs": ({ services }) => insertManyRuns(services.database, { runCount: 10_000 }),
 };

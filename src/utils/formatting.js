@@ -24,7 +24,7 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 export const formatDriverName = ({ name, racingNumber }) =>
   racingNumber ? `${name} #${racingNumber}` : name;
 
-export const formatTimeOfDay = (epochMs) => format(epochMs, "p");
+export const formatTimeOfDay = (epochMs) => format(epochMs, "p").replace(" ", "\u00A0");
 
 export const formatDate = (epochMs, nowMs) =>
   format(epochMs, isSameYear(epochMs, nowMs) ? "MMM d" : "MMM d, yyyy");

@@ -1,17 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { BrandMark } from "../../components/BrandMark";
-import { ListCard } from "../../components/ListCard";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { SettingsRow } from "../../components/SettingsRow";
 import { SPACING } from "../../constants/theme";
 import { useBuildConfig } from "../../hooks/useBuildConfig";
-import { useLinking } from "../../hooks/useLinking";
+import { LegalLinks } from "./LegalLinks";
 
 export const AboutScreen = ({ navigation }) => {
-  const { appVersion, termsUrl, privacyUrl } = useBuildConfig();
-  const { openUrl } = useLinking();
+  const { appVersion } = useBuildConfig();
 
   return (
     <Screen title="About" onBack={navigation.goBack}>
@@ -31,20 +28,7 @@ export const AboutScreen = ({ navigation }) => {
         title="Your runs stay on this phone"
         message="They leave it only when you share, export, back up or race Head-to-Head."
       />
-      <ListCard>
-        <SettingsRow
-          icon="file-document-outline"
-          color="blue"
-          label="Terms of use"
-          onPress={() => openUrl(termsUrl)}
-        />
-        <SettingsRow
-          icon="shield-account-outline"
-          color="blue"
-          label="Privacy policy"
-          onPress={() => openUrl(privacyUrl)}
-        />
-      </ListCard>
+      <LegalLinks />
       <AppText variant="caption" color="secondaryText" align="center">
         Slipline is not affiliated with RaceBox. Set in Inter (SIL Open Font License), with Material
         Design Icons (Apache 2.0).

@@ -61,10 +61,7 @@ const RunTitles = ({ run, isStacked }) => (
       <VehicleName run={run} />
     )}
     <DetailText>
-      {joinDetails(
-        !isStacked && describeMode(run),
-        formatTimeOfDay(run.startedAt).replace(" ", "\u00A0"),
-      )}
+      {joinDetails(!isStacked && describeMode(run), formatTimeOfDay(run.startedAt))}
       {run.redLight && " · "}
       {run.redLight && (
         <DetailText weight="bold" color="red">

@@ -10,6 +10,7 @@ import {
   useSubscriptionLinks,
 } from "../../hooks/useSubscription";
 import { CheckNowButton } from "./CheckNowButton";
+import { LegalLinks } from "../about/LegalLinks";
 import { EntitlementNotice } from "./EntitlementNotice";
 import { StoreErrorNotice } from "./StoreErrorNotice";
 import { SubscriptionDetails } from "./SubscriptionDetails";
@@ -18,7 +19,7 @@ import { STATUS_TEXTS } from "./subscriptionTexts";
 export const SubscriptionScreen = ({ navigation }) => {
   const entitlement = useEntitlement();
   const restore = useRestorePurchases();
-  const { openManagement, openTerms, openPrivacy } = useSubscriptionLinks();
+  const { openManagement } = useSubscriptionLinks();
   const showToast = useToast();
   const { status, plan } = entitlement;
 
@@ -40,28 +41,17 @@ export const SubscriptionScreen = ({ navigation }) => {
       </Notice>
       <EntitlementNotice />
       {plan && <SubscriptionDetails entitlement={entitlement} />}
-      <ListCard>
-        {plan && (
+      {plan && (
+        <ListCard>
           <SettingsRow
             icon="credit-card-outline"
             color="blue"
             label="Manage subscription"
             onPress={() => openManagement(plan)}
           />
-        )}
-        <SettingsRow
-          icon="file-document-outline"
-          color="secondaryText"
-          label="Terms of use"
-          onPress={openTerms}
-        />
-        <SettingsRow
-          icon="shield-lock-outline"
-          color="secondaryText"
-          label="Privacy policy"
-          onPress={openPrivacy}
-        />
-      </ListCard>
+        </ListCard>
+      )}
+      <LegalLinks />
       {restore.error && <StoreErrorNotice error={restore.error} />}
       <Button
         label="Restore purchases"

@@ -2,9 +2,8 @@ import { useState } from "react";
 import { ConfirmModal } from "../../components/ConfirmModal";
 import { FloatingBar } from "../../components/FloatingBar";
 import { IconButton } from "../../components/IconButton";
-import { MessageState } from "../../components/MessageState";
 import { Notice } from "../../components/Notice";
-import { QueryState } from "../../components/QueryState";
+import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { RUN_MODES } from "../../constants/runs";
 import { useAddToCompare } from "../../hooks/useComparison";
@@ -29,21 +28,8 @@ export const TimeslipScreen = ({ navigation, route }) => {
   const handleDelete = () =>
     deletion.mutate([route.params.runId], { onSuccess: () => navigation.goBack() });
 
-  if (!query.data) {
-    return (
-      <Screen title="Timeslip" onBack={navigation.goBack}>
-        <QueryState query={query}>
-          {() => (
-            <MessageState
-              icon="receipt-text-remove"
-              title="This run is gone"
-              message="It was deleted, or its recording held no pass."
-            />
-          )}
-        </QueryState>
-      </Screen>
-    );
-  }
+  if (!query.data)
+    return <RecordFallbackScreen title="Run" query={query} onBack={navigation.goBack} />;
 
   const { run } = query.data;
   const actions = [
