@@ -38,6 +38,15 @@ const chooseFile = async ({ app, page }, buttonName, text) => {
 const setClockSpeed = (page, speed) =>
   page.evaluate((value) => globalThis.slipline.clock.setSpeed(value), speed);
 
+/** A task waits on the clock at each progress report, so a paused clock holds its screen. */
+const captureProgress = async ({ app, page, capture }, buttonName, name) => {
+  await setClockSpeed(page, 0);
+  await app.pressButton(buttonName);
+  await app.waitForText("Keep Slipline open until this finishes.");
+  await capture(name);
+  await setClockSpeed(page, 1);
+};
+
 const simulateFullStorage = (page) =>
   page.evaluate(() => {
     const rejectWrite = () => Promise.reject(new Error("No space left on device"));
@@ -66,12 +75,7 @@ test("restoring on a fresh install", async ({ app, page, capture }) => {
   await chooseFile({ app, page }, "Choose another file", VERSION_1_BACKUP);
   await app.waitForText("Ready to merge");
   await capture("restore-preview");
-  // A task waits on the clock at each progress report, so a paused clock holds its screen.
-  await setClockSpeed(page, 0);
-  await app.pressButton("Restore backup");
-  await app.waitForText("Finishing…");
-  await capture("restore-progress");
-  await setClockSpeed(page, 1);
+  await captureProgress({ app, page, capture }, "Restore backup", "restore-progress");
   await app.waitForText("Backup restored");
   await capture("restore-done");
   await app.pressButton("Back");
@@ -83,10 +87,17 @@ test("restoring on a fresh install", async ({ app, page, capture }) => {
 test("backing up and exporting a season", async ({ app, page, capture }) => {
   await loadSeason(app);
   await app.openTab("Driver");
+  await app.pressButton("Export runs");
+  await app.waitForText("In each row");
+  await capture("export");
+  await captureProgress({ app, page, capture }, "Export CSV", "export-progress");
+  await app.waitForText("In each row");
+  await app.pressButton("Back");
+
   await app.pressButton(/^Backup & Restore/);
   await app.waitForText("No backup yet");
   await capture("backup-none");
-  await app.pressButton("Create backup");
+  await captureProgress({ app, page, capture }, "Create backup", "backup-progress");
   await app.waitForText("Backup created");
   await capture("backup-created");
 
@@ -94,11 +105,6 @@ test("backing up and exporting a season", async ({ app, page, capture }) => {
   await app.pressButton("Create backup");
   await app.waitForText("This phone's storage is full");
   await capture("backup-storage-full");
-
-  await app.pressButton("Back");
-  await app.pressButton("Export runs");
-  await app.waitForText("In each row");
-  await capture("export");
 });
 
 test("sharing each kind of image", async ({ app, page, capture }) => {
@@ -125,6 +131,11 @@ test("sharing each kind of image", async ({ app, page, capture }) => {
   await captureShare("incomplete", /Incomplete/);
   await openShare(/Speed Run/);
   await capture("share-speed-run");
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    app.pressButton("Share image"),
+  ]);
+  await download.saveAs(`screenshots/${test.info().project.name}/share-file.png`);
   await simulateFullStorage(page);
   await app.pressButton("Share image");
   await app.waitForText("This phone's storage is full");
