@@ -50,10 +50,16 @@ export const createDevEnvironment = () => {
     // Opening Settings stands for the racer granting the permission there.
     linking: {
       openURL: (url) => Linking.openURL(url),
-      openSettings: async () => loggerLink.setAccessError(null),
+      openSettings: async () =>
+        [loggerLink, opponent.network].forEach((radio) => radio.setAccessError(null)),
     },
     loggerLink,
-    openDatabaseConnection: async () => (connection = await openDatabaseConnection()),
+    openDatabaseConnection: async () => {
+      connection = await openDatabaseConnection();
+      // A browser's file system takes tens of milliseconds for each lock and flush.
+      await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF;");
+      return connection;
+    },
     peerLink: opponent.peerLink,
     routeMap: createFakeRouteMap(),
     secureStorage: createFakeSecureStorage(AsyncStorage),

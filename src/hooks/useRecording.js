@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useId, useLayoutEffect } from "react";
 import { useServices } from "../contexts/ServicesContext";
+import { getActiveDriver } from "../services/storage/driverRepository";
+import { listVehicles } from "../services/storage/vehicleRepository";
 import { useObservable } from "./useObservable";
 import { usePreferences } from "./usePreferences";
-import { useRaceEntry } from "./useRaceEntry";
+import { findSelectedVehicle } from "./useRaceEntry";
 
 export const useRecordingState = (select) => useObservable(useServices().recordingService, select);
 
@@ -18,13 +20,17 @@ export const useRecordingActions = () => {
 
 /** mutate({ mode }) arms a run for the current driver, vehicle and tree. */
 export const useArmRun = () => {
-  const { recordingService } = useServices();
-  const { driver, vehicle } = useRaceEntry();
-  const { treeType } = usePreferences();
-  return useMutation({
-    mutationFn: (options) =>
-      recordingService.armRun({ driverId: driver.id, vehicleId: vehicle.id, treeType, ...options }),
-  });
+  const { recordingService, database } = useServices();
+  const { treeType, selectedVehicleId } = usePreferences();
+
+  // Reads the database, because a cached driver can be outdated just after Run again.
+  const armRun = async ({ mode }) => {
+    const driver = await database.read(getActiveDriver);
+    const vehicle = findSelectedVehicle(await database.read(listVehicles), selectedVehicleId);
+    await recordingService.armRun({ mode, driverId: driver.id, vehicleId: vehicle.id, treeType });
+  };
+
+  return useMutation({ mutationFn: armRun });
 };
 
 export const useForeignRecordings = () => {

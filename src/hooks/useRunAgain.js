@@ -8,12 +8,14 @@ export const useRunAgain = () => {
   const { replaceWithRun } = useRunGates();
   const activation = useActivateDriver();
 
-  return ({ mode, driver, vehicle }) => {
+  return ({ mode, driver, vehicle, h2hSessionId }) => {
     // With another driver or vehicle, the racer sees the entry and taps Start.
     const isRepeat = driver.deletedAt === null && vehicle.deletedAt === null;
     if (isRepeat) {
       setPreferences({ selectedVehicleId: vehicle.id });
-      activation.mutate(driver.id, { onSuccess: () => replaceWithRun({ mode, isRepeat }) });
+      activation.mutate(driver.id, {
+        onSuccess: () => replaceWithRun({ mode, isRepeat, h2hSessionId }),
+      });
     } else {
       replaceWithRun({ mode });
     }
