@@ -34,7 +34,7 @@ const IMPORT_ZONES = [
   {
     target: "./src/components",
     from: "./src/hooks",
-    except: ["./useLayoutSize.js"],
+    except: ["./useLayoutSize.js", "./useScreenReaderAnnouncement.js"],
     message: "Components take props.",
   },
   {

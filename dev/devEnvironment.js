@@ -54,12 +54,7 @@ export const createDevEnvironment = () => {
         [loggerLink, opponent.network].forEach((radio) => radio.setAccessError(null)),
     },
     loggerLink,
-    openDatabaseConnection: async () => {
-      connection = await openDatabaseConnection();
-      // A browser's file system takes tens of milliseconds for each lock and flush.
-      await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF;");
-      return connection;
-    },
+    openDatabaseConnection: async () => (connection = await openDatabaseConnection()),
     peerLink: opponent.peerLink,
     routeMap: createFakeRouteMap(),
     secureStorage: createFakeSecureStorage(AsyncStorage),

@@ -25,7 +25,7 @@ export const ListRow = ({
     <Container style={styles.row} {...props}>
       {leading}
       <Row isSpread style={styles.body}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { width: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="label">{title}</AppText>
           {subtitle ? (
             <AppText variant="detail" color="secondaryText">
@@ -44,5 +44,5 @@ export const ListRow = ({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.md },
   body: { flex: 1, minWidth: 0 },
-  text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  text: { flexGrow: 1, maxWidth: "100%" },
 });

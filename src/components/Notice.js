@@ -1,26 +1,30 @@
 import { StyleSheet, View } from "react-native";
+import { useScreenReaderAnnouncement } from "../hooks/useScreenReaderAnnouncement";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { IconTile } from "./IconTile";
 import { Row } from "./Row";
 
 /** A card with one message. `children` are its actions. */
-export const Notice = ({ icon = "information", color = "blue", title, message, children }) => (
-  <Card aria-live="polite">
-    <Row style={styles.row}>
-      <IconTile icon={icon} color={color} />
-      <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        {message ? (
-          <AppText variant="detail" color="secondaryText">
-            {message}
-          </AppText>
-        ) : null}
-      </View>
-    </Row>
-    {children}
-  </Card>
-);
+export const Notice = ({ icon = "information", color = "blue", title, message, children }) => {
+  useScreenReaderAnnouncement(color === "red" && title);
+  return (
+    <Card>
+      <Row style={styles.row}>
+        <IconTile icon={icon} color={color} />
+        <View style={styles.text}>
+          <AppText variant="label">{title}</AppText>
+          {message ? (
+            <AppText variant="detail" color="secondaryText">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+      </Row>
+      {children}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start" },

@@ -19,6 +19,7 @@ export const OptionsModal = ({ options, value, onChange, onClose, ...props }) =>
             key={String(option.value)}
             role="radio"
             aria-label={option.label}
+            accessibilityHint={option.description}
             aria-checked={option.value === value}
             title={option.label}
             subtitle={option.description}

@@ -31,6 +31,7 @@ export const Screen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {title !== undefined && (

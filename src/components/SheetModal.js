@@ -34,6 +34,7 @@ const Sheet = ({ title, footer, onClose, children }) => {
           onPress={() => onClose()}
         />
         <Animated.View
+          onAccessibilityEscape={() => onClose()}
           style={[
             styles.sheet,
             { backgroundColor: colors.card, paddingBottom: insets.bottom + SPACING.md },

@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { FONT_FAMILIES, RADII, SPACING, TEXT_VARIANTS } from "../constants/theme";
 import { useAppearance } from "../contexts/AppearanceContext";
+import { AlertText } from "./AlertText";
 import { AppText } from "./AppText";
 
 /** A labelled input with its error. Other props go to TextInput. */
@@ -26,11 +27,7 @@ export const TextField = ({ label, error, style, ...props }) => {
         style={[styles.input, props.multiline && styles.multiline, inputStyle]}
         {...props}
       />
-      {error ? (
-        <AppText role="alert" variant="detail" color="red">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <AlertText>{error}</AlertText> : null}
     </View>
   );
 };

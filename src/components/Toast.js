@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FLOATING_SHADOW, RADII, SPACING, SPRING_MOTION } from "../constants/theme";
 import { useAppearance } from "../contexts/AppearanceContext";
+import { useScreenReaderAnnouncement } from "../hooks/useScreenReaderAnnouncement";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
@@ -21,6 +22,7 @@ export const Toast = ({ text, tone = "success" }) => {
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
+  useScreenReaderAnnouncement(text);
   useEffect(() => offset.set(withSpring(0, SPRING_MOTION)), [offset]);
 
   return (

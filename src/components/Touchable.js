@@ -1,5 +1,8 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../constants/theme";
+
+/** iOS has no trait for "tab", so VoiceOver would read one as plain text. */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /** The base of every control: a role, a pressed state and the minimum touch size. */
 export const Touchable = ({ role = "button", isDisabled = false, onPress, style, ...props }) => (

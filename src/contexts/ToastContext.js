@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 import { Toast } from "../components/Toast";
 
 const TOAST_DURATION_MS = 3500;
@@ -11,7 +10,6 @@ export const ToastProvider = ({ children }) => {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);

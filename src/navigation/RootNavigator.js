@@ -10,6 +10,7 @@ import { HISTORY_ROUTES } from "./routes/historyRoutes";
 import { IMPORT_ROUTES } from "./routes/importRoutes";
 import { RACE_ROUTES } from "./routes/raceRoutes";
 import { SUBSCRIPTION_ROUTES } from "./routes/subscriptionRoutes";
+import { STACK_OPTIONS } from "./stackOptions";
 import { TabNavigator } from "./TabNavigator";
 import { useInitialNavigationState } from "./useInitialNavigationState";
 
@@ -36,7 +37,7 @@ export const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {ROUTES.map((route) => (
           <Stack.Screen key={route.name} {...route} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { FloatingBar } from "../components/FloatingBar";
+import { TAB_ROLE } from "../components/Touchable";
 import { DriverScreen } from "../screens/driver/DriverScreen";
 import { HistoryScreen } from "../screens/history/HistoryScreen";
 import { RaceScreen } from "../screens/race/RaceScreen";
@@ -27,7 +28,8 @@ const TabBar = ({ state, descriptors, navigation }) => {
   if (descriptors[focusedRoute.key].options.isTabBarHidden) return null;
 
   const items = state.routes.map((route) => ({
-    role: "tab",
+    role: TAB_ROLE,
+    "aria-label": TAB_ROLE === "tab" ? route.name : `${route.name}, tab`,
     "aria-selected": route === focusedRoute,
     icon: TAB_ICONS[route.name],
     label: route.name,

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { systemClock } from "../../src/adapters/systemClock";
 import { App } from "../../src/App";
+import { TAB_ROLE } from "../../src/components/Touchable";
 import { connectAndConfigureLogger } from "../fixtures/recordingHarness";
 import { insertGarage } from "../fixtures/records";
 import { createTestPhone } from "../fixtures/testPhone";
@@ -58,7 +59,7 @@ export const pressControl = async (role, name) => {
 
 export const pressButton = (name) => pressControl("button", name);
 
-export const openTab = (name) => pressControl("tab", name);
+export const openTab = (name) => pressControl(TAB_ROLE, TAB_ROLE === "tab" ? name : `${name}, tab`);
 
 export const fillField = async (label, text) => {
   const field = await findLabel(label);

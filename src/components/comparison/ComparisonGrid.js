@@ -60,7 +60,7 @@ export const ComparisonGrid = ({ runs, rows, hasDates = false }) => {
   const { fontScale } = useAppearance();
   const { width, ...textProps } = runs.length < MAX_COMPARED_RUN_COUNT ? WIDE_CELL : NARROW_CELL;
   const scale = Math.min(fontScale, textProps.maxScale);
-  const cellsStyle = [styles.cells, { flexBasis: width * scale * runs.length }];
+  const cellsStyle = [styles.cells, { width: width * scale * runs.length }];
   const labelStyle = { minWidth: LABEL_WIDTH * scale };
   const isOneDay = runs.every((run) => isSameDay(run.startedAt, runs[0].startedAt));
 

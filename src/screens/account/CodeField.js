@@ -1,5 +1,6 @@
 import { useController } from "react-hook-form";
 import { StyleSheet, TextInput } from "react-native";
+import { AlertText } from "../../components/AlertText";
 import { AppText } from "../../components/AppText";
 import { FONT_FAMILIES, RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
@@ -45,11 +46,7 @@ export const CodeField = ({ control, onComplete }) => {
         ]}
         onChangeText={handleChangeText}
       />
-      {error && (
-        <AppText role="alert" variant="detail" color="red">
-          {error.message}
-        </AppText>
-      )}
+      {error && <AlertText>{error.message}</AlertText>}
     </>
   );
 };

@@ -1,6 +1,5 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
-import { AppText } from "../../components/AppText";
+import { StyleSheet } from "react-native";
+import { AlertText } from "../../components/AlertText";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { SPACING } from "../../constants/theme";
@@ -10,23 +9,12 @@ import { describeAccountError } from "./accountErrorTexts";
 export const RequestError = ({ error }) => {
   const text = describeAccountError(error);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-
   return (
     <Row gap={SPACING.sm}>
       <Icon name="alert-circle" color="red" />
-      <AppText
-        role="alert"
-        variant="detail"
-        weight="medium"
-        color="red"
-        maxScale={1.3}
-        style={styles.text}
-      >
+      <AlertText weight="medium" maxScale={1.3} style={styles.text}>
         {text}
-      </AppText>
+      </AlertText>
     </Row>
   );
 };

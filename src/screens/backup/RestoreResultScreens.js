@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { Button } from "../../components/Button";
 import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
@@ -16,6 +17,7 @@ export const RestoreDoneScreen = ({ counts, onOpenHistory, onClose }) => (
 );
 
 export const RestoreErrorScreen = ({ error, actionLabel, onAction, onClose }) => {
+  usePreventRemove(true, onClose);
   const { title, message } = describeFileError(error, "The backup wasn't restored");
   return (
     <Screen

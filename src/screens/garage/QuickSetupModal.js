@@ -1,7 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { AppText } from "../../components/AppText";
+import { AlertText } from "../../components/AlertText";
 import { Button } from "../../components/Button";
 import { SheetModal } from "../../components/SheetModal";
 import { TextButton } from "../../components/TextButton";
@@ -32,11 +32,11 @@ export const QuickSetupModal = ({ vehicle, onClose }) => {
     <>
       {(update.isError || (wasCloseBlocked && isDirty)) && (
         <>
-          <AppText role="alert" variant="detail" weight="semibold" align="center">
+          <AlertText color="text" weight="semibold" align="center">
             {update.isError
               ? "Not saved. Check the phone's free storage."
               : "Your changes aren't saved yet."}
-          </AppText>
+          </AlertText>
           <TextButton label="Discard changes" color="red" onPress={onClose} />
         </>
       )}

@@ -4,6 +4,7 @@ import { ConfirmModal } from "../../components/ConfirmModal";
 import { Screen } from "../../components/Screen";
 import { SPACING } from "../../constants/theme";
 import { useTimeslip } from "../../hooks/useRuns";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import { formatSeconds } from "../../utils/formatting";
 import { RunStatus } from "../recording/RunStatus";
 
@@ -19,6 +20,8 @@ const describeProgress = ({ hasPeerSummary, pairing: { opponent } }) =>
 /** From the end of this phone's run until both phones hold the dual slip. */
 export const SavingView = ({ session, isConfirmingStop, onConfirmingStopChange, onStop }) => {
   const elapsedMs = useTimeslip(session.runId).data?.run.finishElapsedMs;
+  const progress = describeProgress(session);
+  useScreenReaderAnnouncement(progress.title);
 
   const footer = (
     <Button
@@ -31,11 +34,11 @@ export const SavingView = ({ session, isConfirmingStop, onConfirmingStopChange, 
 
   return (
     <Screen footer={footer}>
-      <View style={styles.status} aria-live="polite">
+      <View style={styles.status}>
         <RunStatus
           icon="flag-checkered"
           figure={elapsedMs && { value: formatSeconds(elapsedMs), unit: "s" }}
-          {...describeProgress(session)}
+          {...progress}
         />
       </View>
       <ConfirmModal

@@ -4,6 +4,7 @@ import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { MAX_COMPARED_RUN_COUNT } from "../../constants/comparison";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 
 const HINTS = {
   withinLimit: { color: "secondaryText", text: "Pick two to four runs to compare them." },
@@ -12,8 +13,9 @@ const HINTS = {
 
 export const SelectionHint = ({ runCount }) => {
   const { color, text } = runCount > MAX_COMPARED_RUN_COUNT ? HINTS.overLimit : HINTS.withinLimit;
+  useScreenReaderAnnouncement(text);
   return (
-    <Row gap={SPACING.sm} aria-live="polite" style={styles.hint}>
+    <Row gap={SPACING.sm} style={styles.hint}>
       <Icon name="information-outline" color={color} size={18} />
       <AppText variant="detail" color={color} maxScale={1.4} style={styles.text}>
         {text}

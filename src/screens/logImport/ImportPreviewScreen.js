@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { AlertText } from "../../components/AlertText";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { DiscardModal } from "../../components/DiscardModal";
@@ -90,9 +91,9 @@ export const ImportPreviewScreen = ({ log, fileName, action, onImported, onBack 
   const footer = (
     <>
       {saving.error && (
-        <AppText role="alert" variant="detail" color="red" align="center">
+        <AlertText align="center">
           Nothing was imported. Check the phone&apos;s free storage and try again.
-        </AppText>
+        </AlertText>
       )}
       <Button
         label={missingStep ?? `Import ${IMPORT_MODES[mode].formatRunCount(selectedCount)}`}

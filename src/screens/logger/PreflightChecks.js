@@ -10,6 +10,7 @@ import { Notice } from "../../components/Notice";
 import { ProgressBar } from "../../components/ProgressBar";
 import { RingGauge } from "../../components/RingGauge";
 import { useLoggerMemory, useLoggerState, usePreflight } from "../../hooks/useLogger";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import { isLoggerSetUp } from "../../services/logger/setupChecklist";
 import { MISSING_VALUE } from "../../utils/formatting";
 import { getCheckTexts } from "./preflightTexts";
@@ -60,6 +61,8 @@ export const PreflightChecks = () => {
   const isSetUp = useLoggerState(isLoggerSetUp);
 
   const { checks, hasData, isPassing } = preflight;
+  const status = ACTIVITY_TEXTS[activity] ?? describeStatus(preflight);
+  useScreenReaderAnnouncement(status);
   const passingCount = checks.filter((check) => check.isPassing).length;
 
   return (
@@ -89,8 +92,8 @@ export const PreflightChecks = () => {
             checks pass
           </AppText>
         </RingGauge>
-        <AppText variant="label" align="center" aria-live="polite">
-          {ACTIVITY_TEXTS[activity] ?? describeStatus(preflight)}
+        <AppText variant="label" align="center">
+          {status}
         </AppText>
         {activity !== "idle" && (
           <ProgressBar label={ACTIVITY_TEXTS[activity]} fraction={progress} />

@@ -53,7 +53,7 @@ export const ModeCards = ({ onSelect }) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  halfCard: { flexGrow: 1, flexBasis: "40%", padding: 14 },
+  halfCard: { flexGrow: 1, width: "40%", padding: 14 },
   wideCard: {
     width: "100%",
     flexDirection: "row",

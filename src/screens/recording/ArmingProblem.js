@@ -1,4 +1,4 @@
-import { AppText } from "../../components/AppText";
+import { AlertText } from "../../components/AlertText";
 import { ForeignRecordingsModal } from "./ForeignRecordingsModal";
 
 const NO_ANSWER_MESSAGE = "The logger stopped answering. Move closer and start again.";
@@ -20,9 +20,5 @@ export const ArmingProblem = ({ error, onResolved, onDismiss }) => {
     return (
       <ForeignRecordingsModal {...error.details} onResolved={onResolved} onClose={onDismiss} />
     );
-  return (
-    <AppText role="alert" variant="detail" color="red" align="center">
-      {MESSAGES_BY_CODE[error.code] ?? STORAGE_MESSAGE}
-    </AppText>
-  );
+  return <AlertText align="center">{MESSAGES_BY_CODE[error.code] ?? STORAGE_MESSAGE}</AlertText>;
 };

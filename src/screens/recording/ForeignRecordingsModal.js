@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDistanceStrict } from "date-fns";
 import { useState } from "react";
+import { AlertText } from "../../components/AlertText";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { ProgressBar } from "../../components/ProgressBar";
@@ -35,9 +36,7 @@ export const ForeignRecordingsModal = ({ storedCount, canKeep, onResolved, onClo
         </AppText>
         {erasure.isPending && <ProgressBar label="Erasing" fraction={progress} />}
         {erasure.isError && (
-          <AppText role="alert" color="red">
-            The logger stopped answering. Move closer and try again.
-          </AppText>
+          <AlertText>The logger stopped answering. Move closer and try again.</AlertText>
         )}
         <Button
           label="Erase the logger"

@@ -1,5 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
+import { AlertText } from "../../components/AlertText";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -52,9 +53,9 @@ export const TreeView = ({
         <StartingTree leftLamps={leftLamps} rightLamps={rightLamps} />
         {message ? (
           <Card style={styles.message}>
-            <AppText role="alert" align="center" maxScale={1.3}>
+            <AlertText variant="body" color="text" align="center" maxScale={1.3}>
               {message}
-            </AppText>
+            </AlertText>
           </Card>
         ) : null}
       </View>

@@ -1,5 +1,6 @@
 import { max } from "d3-array";
 import { useMemo, useState } from "react";
+import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { LineChart } from "../../components/charts/LineChart";
@@ -48,12 +49,15 @@ export const TraceChartCard = ({
             at {axis.describePoint(cursorPoint, units)}
           </AppText>
         </AppText>
-        <SegmentedControl
-          label="Chart"
-          options={listChannelOptions(channelKeys)}
-          value={channelKey}
-          onChange={setChannelKey}
-        />
+        {/* Without this View, Yoga stretches the control to a line of its own. */}
+        <View>
+          <SegmentedControl
+            label="Chart"
+            options={listChannelOptions(channelKeys)}
+            value={channelKey}
+            onChange={setChannelKey}
+          />
+        </View>
       </Row>
       <LineChart
         series={series}

@@ -12,10 +12,11 @@ import { Button } from "../../components/Button";
 import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
-import { Touchable } from "../../components/Touchable";
+import { TAB_ROLE, Touchable } from "../../components/Touchable";
 import { EASE_MOTION, RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { usePreferences } from "../../hooks/usePreferences";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import { TUTORIAL_PAGES } from "./tutorialPages";
 
 const SWIPE_DISTANCE = 50;
@@ -28,7 +29,7 @@ const PageDots = ({ pageIndex, onSelect }) => {
       {TUTORIAL_PAGES.map(({ title }, index) => (
         <Touchable
           key={title}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={`Page ${index + 1} of ${TUTORIAL_PAGES.length}`}
           aria-selected={index === pageIndex}
           style={styles.centered}
@@ -56,6 +57,8 @@ export const TutorialScreen = ({ navigation }) => {
   useEffect(() => {
     setPreferences({ hasSeenTutorial: true });
   }, [setPreferences]);
+
+  useScreenReaderAnnouncement(TUTORIAL_PAGES[pageIndex].title);
 
   const handleSelectPage = (index) => {
     const isOtherPage = index !== pageIndex && TUTORIAL_PAGES[index] !== undefined;
@@ -107,7 +110,7 @@ export const TutorialScreen = ({ navigation }) => {
             role="heading"
             variant="title"
             align="center"
-            aria-live="polite"
+
             style={styles.title}
           >
             {title}
