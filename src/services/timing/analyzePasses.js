@@ -7,7 +7,7 @@ export function* analyzePasses(recordedSamples) {
   const samples = selectValidSamples(recordedSamples);
   const passes = findMovements(samples).filter((movement) => movement.isPass);
   for (const [index, pass] of passes.entries()) {
-    if (pass.launchIndex === 0) continue;
+    if (!pass.isLaunchRecorded) continue;
     // The slice between the neighbouring passes holds only this one.
     const passSamples = samples.slice(passes[index - 1]?.endIndex, passes[index + 1]?.launchIndex);
     yield analyzeRun({ mode: "drag", samples: passSamples });

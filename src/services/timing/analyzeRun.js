@@ -54,19 +54,15 @@ const selectPassSegment = (samples, movement, launchAt) => {
   return {
     trace,
     timedSamples: samples.slice(
-      Math.max(movement.launchIndex - 1, 0),
+      movement.isLaunchRecorded ? movement.launchIndex - 1 : movement.launchIndex,
       timeBisector.left(samples, endAt) + 1,
     ),
     storedSamples: samples.slice(
-      // The sample before launch fixes the time origin, so it is kept even across a long gap.
-      Math.min(
-        timeBisector.left(samples, launchAt - STORED_MARGIN_MS),
-        Math.max(movement.launchIndex - 1, 0),
-      ),
+      timeBisector.left(samples, launchAt - STORED_MARGIN_MS),
       timeBisector.left(samples, endAt + STORED_MARGIN_MS) + 1,
     ),
     incompleteReasons: [
-      movement.launchIndex === 0 && "launchNotRecorded",
+      !movement.isLaunchRecorded && "launchNotRecorded",
       !hasReachedFinish(trace) && "finishNotReached",
     ].filter(Boolean),
   };
@@ -87,9 +83,10 @@ export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }
   );
   const movement = selectTimedMovement(movements);
   // Once the car is staged, even a creep that stops again counts as leaving the line.
-  const launchAt = (isStaged ? movements[0] : movement)?.launchAt ?? null;
-  const reactionMs =
-    hasTree && greenAt !== null && launchAt !== null ? launchAt - Math.round(greenAt) : null;
+  const launchMovement = isStaged ? movements[0] : movement;
+  const launchAt = launchMovement?.launchAt ?? null;
+  const hasReaction = hasTree && greenAt !== null && launchMovement?.isLaunchRecorded;
+  const reactionMs = hasReaction ? launchAt - Math.round(greenAt) : null;
 
   const { trace, timedSamples, storedSamples, incompleteReasons } = hasSplits
     ? selectPassSegment(validSamples, movement, launchAt)

@@ -39,6 +39,8 @@ const measureMovement = (samples, launchIndex) => {
     endIndex,
     launchAt: samples[launchIndex].tMs,
     endAt: samples[endIndex].tMs,
+    isLaunchRecorded:
+      launchIndex > 0 && samples[launchIndex].tMs - samples[launchIndex - 1].tMs <= MAX_LIVE_GAP_MS,
     hasEnded,
     maxSpeedMps,
     isPass: maxSpeedMps > PASS_SPEED_MPS && distanceM > PASS_DISTANCE_M,

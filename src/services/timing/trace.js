@@ -51,9 +51,9 @@ export const interpolatePoint = (trace, key, value) => {
 };
 
 /** Traces a movement from where speed crosses LAUNCH_SPEED_MPS to the finish mark or its own end. */
-export const buildPassTrace = (samples, { launchIndex, endIndex }) => {
+export const buildPassTrace = (samples, { launchIndex, endIndex, isLaunchRecorded }) => {
   const trace = [];
-  if (launchIndex > 0) {
+  if (isLaunchRecorded) {
     const restPoint = createPoint(samples, launchIndex - 1);
     const launchPoint = createPoint(samples, launchIndex);
     trace.push(interpolateBetween(restPoint, launchPoint, "speedMs", LAUNCH_SPEED_MPS));

@@ -143,6 +143,12 @@ describe("reaction", () => {
     });
   });
 
+  test("is absent when the samples begin after the launch", () => {
+    const lateSamples = samples.filter(({ tMs }) => tMs > 11_000);
+
+    expect(analyzeRun({ mode: "race", samples: lateSamples, greenAt: 9858 }).reactionMs).toBeNull();
+  });
+
   const creepSamples = sampleLegs([buildRestLeg(1000), padLeg(buildCreepLeg()), buildPassLeg()]);
 
   test("comes from a creep after staging, while the splits come from the pass", () => {

@@ -31,6 +31,7 @@ test.each([
 test.each([
   ["finishNotReached", buildPassSamples({ brakeAtM: 8 })],
   ["launchNotRecorded", samples.slice(70)],
+  ["launchNotRecorded", changeSamples(({ tMs }) => ({ hasFix: tMs < 1000 || tMs > 3000 }))],
   ["noLaunch", sampleLegs([buildRestLeg(3000)])],
   ["tooFewSamples", buildPassSamples({ intervalMs: 200, restMs: 400 }).slice(0, 19)],
 ])("%s makes a run incomplete, with blank splits", (reason, runSamples) => {
