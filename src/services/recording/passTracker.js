@@ -6,8 +6,11 @@ import { selectValidSamples } from "../timing/validSamples";
 const SHORT_PASS_REST_MS = 3000;
 /** A car at PASS_SPEED_MPS covers 132 ft, plus the stored margin, within this time. */
 const MAX_PASS_DURATION_MS = 13_000;
-/** Outside a movement only this much history is kept, so the cost of a sample stays constant. */
-const HISTORY_MS = 4000;
+/**
+ * Outside a movement only this much history is kept, so the cost of a sample stays constant.
+ * It caps restDurationMs, so it must exceed MAX_CLOCK_WAIT_MS in startingTree.js.
+ */
+const HISTORY_MS = 9000;
 
 /** Follows a drag run's live samples with the timing functions that analyzeRun uses. */
 export const createPassTracker = () => {

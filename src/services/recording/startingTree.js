@@ -40,15 +40,20 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
     if (!isInState("staged", "countdown")) return;
     cancelTimers();
     schedule = null;
-    saveRunFields({ treeStartAt: null, greenAt: null });
     machine.sendEvent("unstage", { lamps: UNLIT_LAMPS, treeStopReason });
+  };
+
+  /** Only a tree that reaches green or red is stored, so an interrupted one gives no reaction. */
+  const endCountdown = (lamps) => {
+    saveRunFields({ treeStartAt, greenAt: schedule.greenAt });
+    machine.sendEvent("ready", { lamps });
   };
 
   /** Derives the lamps from the deadline, so a late timer delays no later lamp. */
   const updateLamps = () => {
     const remainingMs = schedule.greenMonotonicMs - clock.getMonotonicMs();
     if (remainingMs <= 0) {
-      machine.sendEvent("ready", { lamps: { ...STAGED_LAMPS, green: true } });
+      endCountdown({ ...STAGED_LAMPS, green: true });
       return;
     }
     const { ambers, nextRemainingMs } = computeAmberStep(run.treeType, remainingMs);
@@ -62,7 +67,6 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
       return;
     }
     schedule.greenAt ??= liveFeed.convertToLoggerTime(schedule.greenMonotonicMs);
-    saveRunFields({ treeStartAt, greenAt: schedule.greenAt });
     machine.sendEvent("countDown");
     updateLamps();
   };
@@ -100,7 +104,7 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
   const showRedLight = () => {
     cancelTimers();
     const lamps = { ...STAGED_LAMPS, red: true };
-    if (isInState("countdown")) machine.sendEvent("ready", { lamps });
+    if (isInState("countdown")) endCountdown(lamps);
     else if (!machine.getState().lamps.red) machine.updateState({ lamps });
   };
 

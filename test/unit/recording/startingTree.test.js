@@ -1,5 +1,5 @@
 import { createRecordingHarness } from "../../fixtures/recordingHarness";
-import { buildCreepLeg, buildPassSamples, sampleLegs } from "../../fixtures/samples";
+import { buildCreepLeg, buildPassSamples, buildRestLeg, sampleLegs } from "../../fixtures/samples";
 
 /** The smallest notification latency cannot be measured, so it remains in every reaction. */
 const LATENCY_MS = 15;
@@ -125,4 +125,28 @@ test("a link lost during the ambers does not stop the tree", async () => {
   await harness.clock.advanceTime(1600);
 
   expect(harness.getRecordingState().lamps.green).toBe(true);
+});
+
+test("the car stages at the lowest sample rate that preflight accepts", async () => {
+  const harness = await createRecordingHarness();
+  harness.raceBox.car.driveSamples(sampleLegs([buildRestLeg(20_000)], { intervalMs: 100 }));
+  await harness.armRun({ mode: "race" });
+
+  await harness.clock.advanceTime(8500);
+
+  expect(harness.getRecordingState().name).toBe("staged");
+});
+
+test("a pass has no reaction when the app was killed before green", async () => {
+  const harness = await createRecordingHarness();
+  await harness.armRun({ mode: "race" });
+  await harness.waitForState("countdown");
+
+  harness.killApp();
+  harness.raceBox.car.driveSamples(buildPassSamples());
+  await harness.clock.waitUntil(() => !harness.raceBox.car.isDriving());
+  await harness.launchApp();
+  await harness.clock.advanceTime(3000);
+
+  expect(await harness.listRuns()).toMatchObject([{ status: "saved", reactionMs: null }]);
 });
