@@ -64,6 +64,7 @@ export const createCommandChannel = ({ writeBytes, clock }) => {
       isClosed = true;
       pendingCommand?.failCommand("loggerDisconnected", "connection closed before the response");
     },
-    isCommandPending: () => pendingCommand !== null,
+    /** Whether a download or an erase is under way. */
+    isStreaming: () => pendingCommand?.onData !== undefined,
   };
 };

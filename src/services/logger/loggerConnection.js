@@ -6,13 +6,21 @@ import { createPacketFramer } from "./packetFraming";
 const SILENCE_TIMEOUT_MS = 2500;
 
 /** The state of one connection. A new one is created each time, so no partial packet survives. */
-export const createLoggerConnection = ({ loggerId, transport, clock, onSample, onClose }) => {
+export const createLoggerConnection = ({
+  loggerId,
+  transport,
+  clock,
+  onSample,
+  onRecordingChange,
+  onClose,
+}) => {
   const channel = createCommandChannel({
     writeBytes: (bytes) => transport.writeBytes(loggerId, bytes),
     clock,
   });
   const framer = createPacketFramer((messageId, payload) => {
-    if (messageId !== MESSAGE_IDS.liveSample) channel.handlePacket(messageId, payload);
+    if (messageId === MESSAGE_IDS.stateChange && !channel.isStreaming()) onRecordingChange();
+    else if (messageId !== MESSAGE_IDS.liveSample) channel.handlePacket(messageId, payload);
     else if (payload.length === SAMPLE_PAYLOAD_LENGTH) onSample(decodeSample(payload));
   });
   let isClosed = false;
@@ -28,9 +36,9 @@ export const createLoggerConnection = ({ loggerId, transport, clock, onSample, o
     await transport.disconnect(loggerId);
   };
 
-  /** A pending command has its own timeout, and an erase can be silent for longer than this one. */
+  /** A download or an erase pauses live samples and has its own timeout. */
   const checkSilence = () => {
-    const silenceMs = channel.isCommandPending() ? 0 : clock.getMonotonicMs() - lastArrivalMs;
+    const silenceMs = channel.isStreaming() ? 0 : clock.getMonotonicMs() - lastArrivalMs;
     if (silenceMs >= SILENCE_TIMEOUT_MS) closeConnection();
     else
       cancelSilenceCheck = clock.scheduleTimeout(

@@ -35,6 +35,7 @@ const readLoggerDetails = async (transport, loggerId) => {
 /** LoggerLink: the RaceBox protocol over a byte transport (see adapters/bleTransport.js). */
 export const createLoggerLink = ({ transport, clock }) => {
   const samples = createEmitter();
+  const recordingChanges = createEmitter();
   const disconnections = createEmitter();
   let connection = null;
 
@@ -62,6 +63,7 @@ export const createLoggerLink = ({ transport, clock }) => {
       transport,
       clock,
       onSample: samples.emit,
+      onRecordingChange: recordingChanges.emit,
       onClose: disconnections.emit,
     });
     connection = newConnection;
@@ -91,6 +93,7 @@ export const createLoggerLink = ({ transport, clock }) => {
     connect,
     disconnect,
     onSample: samples.subscribe,
+    onRecordingChange: recordingChanges.subscribe,
     onDisconnect: disconnections.subscribe,
     readGnssConfig,
     writeGnssConfig: (config) => sendCommand(MESSAGE_IDS.gnssConfig, encodeGnssConfig(config)),

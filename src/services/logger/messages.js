@@ -14,8 +14,6 @@ export const MESSAGE_IDS = {
   unlock: 0x30,
 };
 
-export const RECORDING_STATES = { stopped: 0, running: 1, paused: 2 };
-
 const FIX_3D = 3;
 const DATE_AND_TIME_VALID = 0b11;
 const RECORDING_CONFIG_LENGTH = 12;

@@ -14,8 +14,17 @@ const RECORDING_START_DELAY_MS = 1700;
 
 /** Takes one run from the start of onboard recording to its outcome. */
 export const createActiveRun = (dependencies) => {
-  const { run, machine, readings, loggerService, database, appLifecycle, crashReporter, clock } =
-    dependencies;
+  const {
+    run,
+    machine,
+    readings,
+    loggerLink,
+    loggerService,
+    database,
+    appLifecycle,
+    crashReporter,
+    clock,
+  } = dependencies;
   const { hasTree, hasSplits } = RUN_MODES[run.mode];
   let cancelArming = null;
   let cancelRetryTimeout = null;
@@ -39,7 +48,7 @@ export const createActiveRun = (dependencies) => {
     : null;
   const missedPassCheck = createMissedPassCheck({
     ...dependencies,
-    onPassFound: () => finishRun(),
+    onRunOver: () => finishRun(),
   });
 
   const startRetryPeriod = () => {
@@ -94,8 +103,19 @@ export const createActiveRun = (dependencies) => {
     else if (isInState("recording") && !missedPassCheck.isPending()) awaitLaunch();
   };
 
-  /** Live samples were missed, so only the onboard recording can tell whether a pass happened. */
-  const checkForMissedPass = () => {
+  /** A loss of power, a full memory or the logger's button stops recording; a later pass would be lost. */
+  const finishIfRecordingStopped = async () => {
+    if (isInState("arming", "downloading")) return;
+    try {
+      if (!(await loggerLink.readRecordingStatus()).isRecording) finishRun();
+    } catch (error) {
+      crashReporter.recordFailure("connection", error);
+    }
+  };
+
+  /** Live packets were missed, so only the logger can tell what happened meanwhile. */
+  const checkMissedEvents = () => {
+    finishIfRecordingStopped();
     if (hasSplits && !tracker.hasSeenPass() && !isInState("arming", "downloading"))
       missedPassCheck.startCheck();
   };
@@ -103,7 +123,7 @@ export const createActiveRun = (dependencies) => {
   const handleLinkChange = (isLinkUp) => {
     machine.updateState({ isLinkUp });
     if (isLinkUp) {
-      checkForMissedPass();
+      checkMissedEvents();
     } else if (!isInState("downloading")) {
       sampleWriter.flushSamples();
       if (isInState("staged")) tree.stopTree("linkLost");
@@ -112,13 +132,14 @@ export const createActiveRun = (dependencies) => {
   };
 
   const handleActiveChange = (isActive) => {
-    if (isActive) checkForMissedPass();
+    if (isActive) checkMissedEvents();
     else tree?.stopTree("backgrounded");
   };
 
   return {
     tree,
     finishRun,
+    finishIfRecordingStopped,
     handleRecordingStarted,
     handleSample,
     handleLinkChange,

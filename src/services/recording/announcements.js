@@ -3,6 +3,7 @@
 const SPOKEN_SPEED_UNITS = { mph: "miles an hour", "km/h": "kilometers an hour" };
 
 const OUTCOME_ANNOUNCEMENTS = {
+  discarded: { text: "Run cancelled.", haptic: "warning" },
   failed: { text: "Not downloaded yet. The run is safe on the logger.", haptic: "warning" },
   saveFailed: { text: "Not saved. Check the phone.", haptic: "error" },
 };

@@ -1,3 +1,4 @@
+import { MAX_LIVE_GAP_MS } from "../../constants/timing";
 import { waitForDelay } from "../../utils/async";
 import { findMovements } from "../timing/movements";
 import { buildPassTrace, hasReachedFinish } from "../timing/trace";
@@ -21,19 +22,24 @@ const classifyPass = (recordedSamples) => {
 export const createMissedPassCheck = ({
   run,
   machine,
+  loggerService,
   loggerMemoryService,
   crashReporter,
   clock,
-  onPassFound,
+  onRunOver,
 }) => {
   let isPending = false;
   let isCancelled = false;
 
   const readPassState = async () => {
+    // A recording that began at power-up is not in the download until samples flow again.
+    if (!loggerService.liveFeed.getLatestSample(MAX_LIVE_GAP_MS)) return "unknown";
     try {
-      return classifyPass(
-        findRecording(await loggerMemoryService.readRecordings(), run.armedAt) ?? [],
-      );
+      const recordings = await loggerMemoryService.readRecordings();
+      const samples = findRecording(recordings, run.armedAt);
+      if (!samples) return "none";
+      // Once the logger has begun another recording, no pass can enter this one.
+      return samples === recordings.at(-1) ? classifyPass(samples) : "over";
     } catch (error) {
       crashReporter.recordFailure("download", error);
       return "unknown";
@@ -45,7 +51,7 @@ export const createMissedPassCheck = ({
     isPending = true;
     while (!isCancelled && machine.getState().isLinkUp) {
       const passState = await readPassState();
-      if (passState === "over" && !isCancelled) onPassFound();
+      if (passState === "over" && !isCancelled) onRunOver();
       if (passState === "over" || passState === "none") break;
       await waitForDelay(clock, RETRY_INTERVAL_MS);
     }

@@ -57,8 +57,16 @@ export const createRecordingService = (dependencies) => {
     activeRun?.handleRecordingStarted();
   };
 
-  /** Completes failed and interrupted runs. A failure is retried on the next connection or arming. */
-  const recoverRuns = () => loggerMemoryService.collectRuns().catch(() => {});
+  /**
+   * Completes failed and interrupted runs. A timeout is retried at once; any other failure on the
+   * next connection or arming.
+   */
+  const recoverRuns = () => {
+    if (usableLoggerId === null || machine.getState().name !== "idle") return;
+    loggerMemoryService.collectRuns().catch((error) => {
+      if (error.code === "loggerTimeout") recoverRuns();
+    });
+  };
 
   /** Resolves once the logger is recording. Rejects with a CodedError, leaving the machine idle. */
   const armRun = async (options) => {
@@ -87,14 +95,16 @@ export const createRecordingService = (dependencies) => {
     if (usableLoggerId === loggerService.getUsableLoggerId()) return;
     usableLoggerId = loggerService.getUsableLoggerId();
     if (activeRun) activeRun.handleLinkChange(usableLoggerId === machine.getState().run.loggerId);
-    else if (usableLoggerId !== null && machine.getState().name === "idle") recoverRuns();
+    else recoverRuns();
   };
 
-  machine.subscribe(({ name }) => {
+  machine.subscribe(({ name, outcome }) => {
     if (name === "idle") activeRun = null;
+    if (outcome === "failed") recoverRuns();
   });
   loggerService.subscribe(handleLoggerChange);
   loggerLink.onSample((sample) => activeRun?.handleSample(sample));
+  loggerLink.onRecordingChange(() => activeRun?.finishIfRecordingStopped());
   appLifecycle.onActiveChange((isActive) => activeRun?.handleActiveChange(isActive));
 
   return {

@@ -1,7 +1,8 @@
-import { encodeUint32, MESSAGE_IDS, RECORDING_STATES } from "../../../src/services/logger/messages";
+import { encodeUint32, MESSAGE_IDS } from "../../../src/services/logger/messages";
 import { encodePacket } from "../../../src/services/logger/packetFraming";
 import { encodeSamplePayload } from "./samplePayload";
 
+export const RECORDING_STATES = { stopped: 0, running: 1, paused: 2 };
 export const MEMORY_CAPACITY = 196_608;
 /** 15 records of 88 bytes every 22 ms are 60 KB/s. */
 const TRANSFER_INTERVAL_MS = 22;
@@ -10,7 +11,7 @@ const BURST_FACTOR = 60;
 const FULL_ERASE_DURATION_MS = 120_000;
 const ERASE_STEP_COUNT = 20;
 
-const encodeStateChange = (state) =>
+export const encodeStateChange = (state) =>
   // The rate byte claims 1 Hz: real devices misreport it.
   encodePacket(MESSAGE_IDS.stateChange, [state, 0, 3, 0, 0, 0, 0, 0, 0, 0, 0, 0]);
 

@@ -1,9 +1,4 @@
-import {
-  decodeUint32,
-  encodeUint32,
-  MESSAGE_IDS,
-  RECORDING_STATES,
-} from "../../../src/services/logger/messages";
+import { decodeUint32, encodeUint32, MESSAGE_IDS } from "../../../src/services/logger/messages";
 import {
   createPacketFramer,
   encodePacket,
@@ -12,7 +7,12 @@ import {
 import { createEmitter } from "../../../src/utils/emitter";
 import { encodeSamplePayload } from "./samplePayload";
 import { createSimulatedCar } from "./simulatedCar";
-import { createSimulatedMemory, MEMORY_CAPACITY } from "./simulatedMemory";
+import {
+  createSimulatedMemory,
+  encodeStateChange,
+  MEMORY_CAPACITY,
+  RECORDING_STATES,
+} from "./simulatedMemory";
 
 const RECORDING_GAP_MS = 1500;
 const MAX_TICK_INTERVAL_MS = 40;
@@ -73,8 +73,11 @@ export const createSimulatedRaceBox = ({
 
   const setRecording = (isRecording) => {
     if (isRecording) state.dataGapEndAt = clock.getEpochMs() + RECORDING_GAP_MS;
-    if (isRecording || state.isRecording)
-      memory.storeStateChange(isRecording ? RECORDING_STATES.running : RECORDING_STATES.stopped);
+    if (isRecording || state.isRecording) {
+      const recordingState = isRecording ? RECORDING_STATES.running : RECORDING_STATES.stopped;
+      memory.storeStateChange(recordingState);
+      if (!memory.getOperation()) sendBytes(encodeStateChange(recordingState));
+    }
     state.isRecording = isRecording;
   };
 

@@ -28,3 +28,9 @@ test("a link lost during the ambers is not announced", () => {
 
   expect(describeRecordingChange(state, { ...state, isLinkUp: false })).toBeNull();
 });
+
+test("a run that ends without a pass is announced", () => {
+  const state = { name: "idle", outcome: "discarded" };
+
+  expect(describeRecordingChange({ name: "downloading" }, state).text).toBe("Run cancelled.");
+});

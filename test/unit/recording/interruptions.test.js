@@ -1,4 +1,5 @@
 import { MESSAGE_IDS } from "../../../src/services/logger/messages";
+import { RECORDING_STATES } from "../../fakes/raceBox/simulatedMemory";
 import { createRecordingHarness } from "../../fixtures/recordingHarness";
 import { buildPassSamples, buildRestLeg, sampleLegs } from "../../fixtures/samples";
 
@@ -122,6 +123,36 @@ test("a pass survives a battery swap before its download", async () => {
   expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
 });
 
+test("a failed run completes on the same connection after its downloads stall", async () => {
+  const harness = await createRecordingHarness({ raceBoxOptions: { rangeM: Infinity } });
+  const { raceBox, clock } = harness;
+  const stallNextDownload = async () => {
+    await clock.waitUntil(() => raceBox.memory.getOperation() === "download", 5000);
+    raceBox.memory.endOperation();
+  };
+  await harness.armRun();
+  raceBox.car.driveSamples(passSamples);
+  await harness.waitForState("downloading");
+  harness.services.recordingService.deferDownload();
+
+  await stallNextDownload();
+  await stallNextDownload();
+  await clock.advanceTime(5000);
+
+  expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
+});
+
+test("download retries do not hide a loss of power", async () => {
+  const harness = await createRecordingHarness();
+  await harness.armRun();
+
+  harness.raceBox.setPowered(false);
+  harness.services.recordingService.stopRun();
+  await harness.clock.advanceTime(6000);
+
+  expect(harness.getRecordingState().isLinkUp).toBe(false);
+});
+
 test("an interrupted run is completed before the next one is armed", async () => {
   const harness = await createRecordingHarness();
   await recordInterruptedPass(harness, STEPS["the launch"], () =>
@@ -152,6 +183,19 @@ describe("a recording that this phone did not start", () => {
     );
 
     expect(harness.raceBox.memory.getRecordCount()).toBe(0);
+  });
+
+  test("that lost power while paused does not absorb the next run", async () => {
+    const harness = await createRecordingHarness();
+    harness.raceBox.memory.storeSample(passSamples[0]);
+    harness.raceBox.memory.storeStateChange(RECORDING_STATES.paused);
+    harness.services.loggerMemoryService.keepForeignRecordings();
+    await harness.armRun();
+
+    harness.raceBox.car.driveSamples(passSamples);
+    await harness.waitForState("idle");
+
+    expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
   });
 
   test("that takes over 60 s to download does not fail the run", async () => {
