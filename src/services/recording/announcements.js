@@ -24,6 +24,8 @@ export const describeRecordingChange = (previousState, state) => {
     };
   }
 
+  // Head-to-Head speaks its own abort reason, which a later announcement would interrupt.
+  if (state.outcome === "discarded" && run.mode === "h2h") return null;
   if (name === "idle") return OUTCOME_ANNOUNCEMENTS[state.outcome] ?? null;
   if (name === "staged") return { text: "Staged.", haptic: "success" };
   if (name === "staging") {

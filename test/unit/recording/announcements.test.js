@@ -30,7 +30,13 @@ test("a link lost during the ambers is not announced", () => {
 });
 
 test("a run that ends without a pass is announced", () => {
-  const state = { name: "idle", outcome: "discarded" };
+  const state = { name: "idle", run: { mode: "drag" }, outcome: "discarded" };
 
   expect(describeRecordingChange({ name: "downloading" }, state).text).toBe("Run cancelled.");
+});
+
+test("a discarded Head-to-Head run is not announced", () => {
+  const state = { name: "idle", run: { mode: "h2h" }, outcome: "discarded" };
+
+  expect(describeRecordingChange({ name: "downloading" }, state)).toBeNull();
 });
