@@ -3,7 +3,10 @@ import concurrently from "concurrently";
 const LOOPBACK_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 const SERVER_PORT_OFFSET = 1000;
 
-const isLan = process.argv.includes("--lan");
+/** Passed on to `expo start`. */
+const expoArguments = process.argv.slice(2);
+const isLan = expoArguments.includes("--lan");
+if (!isLan) expoArguments.push("--localhost");
 const port = Number(process.env.SLIPLINE_DEV_PORT ?? 8081);
 const serverPort = port + SERVER_PORT_OFFSET;
 const hasLocalServer = Boolean(process.env.DATABASE_URL) && !process.env.SLIPLINE_API_URL;
@@ -11,7 +14,7 @@ const apiUrl = hasLocalServer ? `http://localhost:${serverPort}` : process.env.S
 
 const appCommand = {
   name: "app",
-  command: `expo start dev --dev-client --web --port ${port} ${isLan ? "--lan" : "--localhost"}`,
+  command: `expo start dev --dev-client --web --port ${port} ${expoArguments.join(" ")}`,
   env: {
     EXPO_NO_TELEMETRY: "1",
     EXPO_PUBLIC_API_URL: apiUrl,

@@ -42,8 +42,6 @@ export const RUN_MODES = {
   },
 };
 
-export const RUN_STATUSES = ["recording", "processing", "saved", "failed"];
-
 export const RUN_QUALITIES = {
   good: { label: "Good data", icon: "check-decagram", color: "blue" },
   degraded: { label: "Degraded", icon: "alert", color: "orange" },

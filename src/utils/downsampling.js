@@ -1,6 +1,6 @@
 import { greatest, least } from "d3-array";
 
-export const MAX_DRAWN_POINT_COUNT = 600;
+const MAX_DRAWN_POINT_COUNT = 600;
 
 /** Keeps both ends and each bucket's lowest and highest point, so that no peak is lost. */
 export const downsamplePoints = (points, getValue, maxPointCount = MAX_DRAWN_POINT_COUNT) => {

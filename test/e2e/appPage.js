@@ -13,7 +13,6 @@ export const createAppPage = (page) => {
     /** Loads the app and closes the tutorial of a first launch. */
     openApp: async () => {
       await page.goto("/");
-      await expect(findButton("Scenarios")).toBeEnabled();
       const finishLaterButton = findButton("Finish later");
       await finishLaterButton.or(findButton("Drag")).waitFor();
       if (await finishLaterButton.isVisible()) await finishLaterButton.click();
@@ -22,10 +21,30 @@ export const createAppPage = (page) => {
     openTab: (name) => page.getByRole("tab", { name }).click(),
     chooseOption: (name) => page.getByRole("radio", { name, exact: true }).click(),
     fillField: (name, text) => page.getByRole("textbox", { name, exact: true }).fill(text),
+    /** Resolves to the path of the file that the button downloads. */
+    downloadFile: async (buttonName) => {
+      const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        pressButton(buttonName),
+      ]);
+      return download.path();
+    },
+    /** `file` is a path or { name, mimeType, buffer }. */
+    chooseFile: async (buttonName, file) => {
+      const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        pressButton(buttonName),
+      ]);
+      await chooser.setFiles(file);
+    },
+    setClockSpeed: (speed) =>
+      page.evaluate((value) => globalThis.slipline.clock.setSpeed(value), speed),
     runScenario: async (label) => {
       await pressButton("Scenarios");
       await pressButton(label);
-      await expect(findButton("Scenarios")).toContainText(`${label} ✓`);
+      await findButton("Scenarios")
+        .filter({ hasText: `${label} ✓` })
+        .waitFor();
     },
   };
 };

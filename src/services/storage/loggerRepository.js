@@ -1,7 +1,7 @@
 import { createRecord, getRecord, updateRecord } from "./records";
 import { LOGGERS } from "./tables";
 
-export const getLogger = (reader, loggerId) => getRecord(reader, LOGGERS, loggerId);
+const getLogger = (reader, loggerId) => getRecord(reader, LOGGERS, loggerId);
 
 /** Creates the logger or changes the given fields, and returns the stored record. */
 export const saveLogger = async (transaction, fields) => {
