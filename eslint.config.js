@@ -62,6 +62,13 @@ module.exports = defineConfig([
     files: ["src/**", "index.js", "modules/**", "test/fakes/**"],
     rules: {
       "no-console": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportDeclaration[source.value='date-fns']",
+          message: "Import from date-fns/<function>: Metro bundles the whole index.",
+        },
+      ],
       "no-restricted-globals": [
         "error",
         ...["Buffer", "crypto"].map((name) => ({ name, message: HERMES_MESSAGE })),

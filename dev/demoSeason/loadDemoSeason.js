@@ -1,5 +1,7 @@
 import { randomLcg } from "d3-random";
-import { setHours, startOfDay, subDays } from "date-fns";
+import { setHours } from "date-fns/setHours";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 import { createDriver, updateDriver } from "../../src/services/storage/driverRepository";
 import { createRecord, selectRecords } from "../../src/services/storage/records";
 import { saveRunAnalysis } from "../../src/services/storage/runRepository";

@@ -50,7 +50,7 @@ export const RUN_QUALITIES = {
 
 export const QUALITY_REASONS = {
   noLaunch: "The car never launched.",
-  launchNotRecorded: "The car was already moving when the recording began.",
+  launchNotRecorded: "The logger has no data for the launch.",
   finishNotReached: "The pass ended before 132 ft.",
   tooFewSamples: "The logger recorded too little data.",
   sampleGap: "The logger lost the satellites for a moment during the run.",

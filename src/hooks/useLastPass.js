@@ -1,4 +1,4 @@
-import { startOfDay } from "date-fns";
+import { startOfDay } from "date-fns/startOfDay";
 import { getLastPass } from "../services/storage/lastPass";
 import { useDatabaseQuery } from "./useDatabase";
 

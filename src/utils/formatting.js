@@ -1,4 +1,8 @@
-import { differenceInMinutes, format, isSameDay, isSameYear, subDays } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
+import { isSameYear } from "date-fns/isSameYear";
+import { subDays } from "date-fns/subDays";
 
 export const MISSING_VALUE = "—";
 const MINUS_SIGN = "−";

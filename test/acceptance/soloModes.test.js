@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import * as appText from "../../src/components/AppText";
 import * as chartGeometry from "../../src/components/charts/chartGeometry";
 import * as routeGeometry from "../../src/components/charts/routeGeometry";
+import { RUN_MODES } from "../../src/constants/runs";
 import { createFakeRouteMap } from "../fakes/fakeRouteMap";
 import { insertRun } from "../fixtures/records";
 import { buildPassSamples, buildSpeedRunSamples } from "../fixtures/samples";
@@ -18,13 +19,13 @@ import {
   waitUntil,
 } from "./renderApp";
 
-const startRun = async (modeLabel) => {
-  await pressButton(modeLabel);
+const startRun = async (mode) => {
+  await pressButton(RUN_MODES[mode].description);
   await pressButton("Start");
 };
 
-const recordPass = async (modeLabel, raceBox, samples) => {
-  await startRun(modeLabel);
+const recordPass = async (mode, raceBox, samples) => {
+  await startRun(mode);
   await findText("Armed — launch when ready");
   raceBox.car.driveSamples(samples);
   await findText("Peak G");
@@ -54,7 +55,7 @@ test("check 3: with 5 satellites the satellite check fails and Start is disabled
 test("check 4: a 25 Hz log that reaches 40.3 m gives three splits and no reaction", async () => {
   const { raceBox } = await renderAppReadyToRace();
 
-  await recordPass("Drag", raceBox, buildPassSamples({ brakeAtM: 40.3 }));
+  await recordPass("drag", raceBox, buildPassSamples({ brakeAtM: 40.3 }));
 
   // The model's exact times are 0.385, 1.429 and 2.153 s.
   expect(screen.getByLabelText(/^6 ft\. Time, s: 0\.38\d/)).toBeOnTheScreen();
@@ -74,7 +75,7 @@ test("check 5: a launch 120 ms before green shows RED and −0.120", async () =>
     if (lamps.ambers[0]) greenAt ??= Date.now() + 1500 - latencyMs;
   });
 
-  await startRun("Race");
+  await startRun("race");
   raceBox.car.planSamples(buildPassSamples({ launchAt: (await waitUntil(() => greenAt)) - 120 }));
 
   expect(await findText("RED")).toBeOnTheScreen();
@@ -84,7 +85,7 @@ test("check 5: a launch 120 ms before green shows RED and −0.120", async () =>
 test("check 6: a Test & Tune run has no tree and no reaction field", async () => {
   const { raceBox } = await renderAppReadyToRace();
 
-  await recordPass("Test & Tune", raceBox, buildPassSamples());
+  await recordPass("testTune", raceBox, buildPassSamples());
 
   expect(screen.getByLabelText(/^132 ft\. Time/)).toBeOnTheScreen();
   expect(screen.queryByText(/reaction|tree/i)).not.toBeOnTheScreen();
@@ -94,7 +95,7 @@ test("check 7: a 30 s Speed Run shows its figures, chart and route map", async (
   const { raceBox } = await renderAppReadyToRace({
     adapters: { routeMap: createFakeRouteMap({ isOnline: true }) },
   });
-  await startRun("Speed Run");
+  await startRun("speedRun");
   await findText(/^Max so far/);
 
   raceBox.car.driveSamples(buildSpeedRunSamples({ durationMs: 30_000 }));
@@ -113,7 +114,7 @@ test("check 7: a 30 s Speed Run shows its figures, chart and route map", async (
 test("a pass is spoken from arming to its result", async () => {
   const { raceBox, services } = await renderAppReadyToRace();
 
-  await recordPass("Drag", raceBox, buildPassSamples());
+  await recordPass("drag", raceBox, buildPassSamples());
 
   expect(services.feedback.spokenTexts).toEqual([
     "Armed. Launch when ready.",
@@ -125,7 +126,7 @@ test("a pass is spoken from arming to its result", async () => {
 test("a live sample re-renders only the live readouts", async () => {
   const renderText = jest.spyOn(appText, "AppText");
   await renderAppReadyToRace();
-  await startRun("Speed Run");
+  await startRun("speedRun");
   await advanceTime(6000);
 
   renderText.mockClear();

@@ -1,4 +1,5 @@
-import { format, isSameDay } from "date-fns";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { COMPARISON_MARKERS, MAX_COMPARED_RUN_COUNT } from "../../constants/comparison";

@@ -1,4 +1,5 @@
-import { format, subDays } from "date-fns";
+import { format } from "date-fns/format";
+import { subDays } from "date-fns/subDays";
 import { FormField } from "../../components/FormField";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Row";

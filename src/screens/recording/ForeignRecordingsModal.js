@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDistanceStrict } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { useState } from "react";
 import { AlertText } from "../../components/AlertText";
 import { AppText } from "../../components/AppText";

@@ -7,7 +7,7 @@ import { RecordingView } from "./RecordingView";
 
 /** Outcomes without a timeslip. */
 export const OUTCOME_TOASTS = {
-  discarded: { tone: "info", text: "Cancelled. There was no pass to save." },
+  discarded: { tone: "info", text: "The run ended without a pass, so nothing was saved." },
   saveFailed: {
     tone: "error",
     text: "Not saved yet. Free some storage: the pass is still on the logger.",

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";

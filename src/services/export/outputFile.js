@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 const FLUSH_THRESHOLD_LENGTH = 256 * 1024;
 

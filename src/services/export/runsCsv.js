@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { RUN_MODES, TREE_TYPES } from "../../constants/runs";
 import { MARKS } from "../../constants/timing";
 import { formatShortResult } from "../headToHead/raceResult";

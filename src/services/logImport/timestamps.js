@@ -1,4 +1,4 @@
-import { parse } from "date-fns";
+import { parse } from "date-fns/parse";
 
 const MINUTE_MS = 60_000;
 const MIN_YEAR = 2000;

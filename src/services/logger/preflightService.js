@@ -13,15 +13,15 @@ export const createPreflightService = ({ loggerService, clock }) => {
     cancelUpdate?.();
     const { logger } = loggerService.getState();
     const latestSample = logger && loggerService.liveFeed.getLatestSample(MAX_LIVE_GAP_MS);
-    preflight.updateState(
-      latestSample
-        ? evaluatePreflight({
-            logger,
-            latestSample,
-            fixedSamples: loggerService.liveFeed.listFixedSamples(),
-          })
-        : PREFLIGHT_WITHOUT_DATA,
-    );
+    const result = latestSample
+      ? evaluatePreflight({
+          logger,
+          latestSample,
+          fixedSamples: loggerService.liveFeed.listFixedSamples(),
+        })
+      : PREFLIGHT_WITHOUT_DATA;
+    if (JSON.stringify(result) !== JSON.stringify(preflight.getState()))
+      preflight.updateState(result);
     if (logger) cancelUpdate = clock.scheduleTimeout(updatePreflight, UPDATE_INTERVAL_MS);
   };
 

@@ -3,7 +3,7 @@ import { updateRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 import { createLiveSampleWriter } from "./liveSampleWriter";
 import { createMissedPassCheck } from "./missedPassCheck";
-import { updateOwnRecordingState } from "./ownRecordings";
+import { updateArmedAt, updateOwnRecordingState } from "./ownRecordings";
 import { createPassTracker } from "./passTracker";
 import { collectRun, DOWNLOAD_RETRY_DURATION_MS } from "./runCollection";
 import { createSpeedRunTracker } from "./speedRunTracker";
@@ -135,6 +135,8 @@ export const createActiveRun = (dependencies) => {
     if (isActive) checkMissedEvents();
     else tree?.stopTree("backgrounded");
   };
+
+  writeInBackground((transaction) => updateArmedAt(transaction, run));
 
   return {
     tree,

@@ -11,6 +11,11 @@ export const insertOwnRecording = (transaction, run) =>
     [run.loggerId, run.armedAt, run.id],
   );
 
+export const updateArmedAt = async (transaction, { id, armedAt }) => {
+  await transaction.run("UPDATE runs SET armedAt = ? WHERE id = ?", [armedAt, id]);
+  await transaction.run("UPDATE ownRecordings SET armedAt = ? WHERE runId = ?", [armedAt, id]);
+};
+
 export const updateOwnRecordingState = (transaction, runId, state) =>
   transaction.run("UPDATE ownRecordings SET state = ? WHERE runId = ?", [state, runId]);
 

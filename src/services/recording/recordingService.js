@@ -37,10 +37,12 @@ export const createRecordingService = (dependencies) => {
       throw new CodedError("preflightFailed", "Recording requires all preflight checks to pass");
   };
 
+  const getLoggerTime = () => loggerService.liveFeed.convertToLoggerTime(clock.getMonotonicMs());
+
   const startRun = async ({ mode, driverId, vehicleId, treeType, h2hSessionId }) => {
     const loggerId = loggerService.getUsableLoggerId();
     await loggerMemoryService.prepareForRun();
-    const run = await database.write((transaction) =>
+    const storedRun = await database.write((transaction) =>
       createArmedRun(transaction, {
         mode,
         driverId,
@@ -48,9 +50,11 @@ export const createRecordingService = (dependencies) => {
         h2hSessionId,
         loggerId,
         treeType: RUN_MODES[mode].hasTree ? treeType : null,
-        armedAt: loggerService.liveFeed.convertToLoggerTime(clock.getMonotonicMs()),
+        armedAt: getLoggerTime(),
       }),
     );
+    // A slow commit or a suspended app can delay the start beyond what findRecording accepts.
+    const run = { ...storedRun, armedAt: getLoggerTime() };
     activeRun = createActiveRun({ ...dependencies, run, machine, readings });
     machine.sendEvent("arm", { run, isLinkUp: usableLoggerId === loggerId });
     await loggerLink.startRecording();

@@ -1,4 +1,5 @@
-import { endOfDay, startOfDay } from "date-fns";
+import { endOfDay } from "date-fns/endOfDay";
+import { startOfDay } from "date-fns/startOfDay";
 import { IS_GOOD_PASS, IS_GOOD_SPEED_RUN, listBestRunIds } from "./personalBests";
 import { getRecord, parseRow, selectRecords } from "./records";
 import { IS_FINISHED_RUN } from "./runRepository";

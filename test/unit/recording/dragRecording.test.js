@@ -1,4 +1,5 @@
 import { deleteRuns, listSamples } from "../../../src/services/storage/runRepository";
+import { waitForDelay } from "../../../src/utils/async";
 import { createRecordingHarness } from "../../fixtures/recordingHarness";
 import {
   buildBurnoutLeg,
@@ -140,4 +141,21 @@ test("a failed commit leaves the pass on the logger", async () => {
 
   expect(harness.getRecordingState().outcome).toBe("saveFailed");
   expect(harness.raceBox.memory.getRecordCount()).toBeGreaterThan(200);
+});
+
+test("a run finds its recording although its first commit took 15 s", async () => {
+  const harness = await createRecordingHarness();
+  const { database } = harness.services;
+  const { write } = database;
+  jest.spyOn(database, "write").mockImplementationOnce(async (task) => {
+    const result = await write(task);
+    await waitForDelay(harness.clock, 15_000);
+    return result;
+  });
+  await harness.armRun();
+
+  harness.raceBox.car.driveSamples(buildPassSamples());
+  await harness.waitForState("idle");
+
+  expect(harness.getRecordingState().outcome).toBe("saved");
 });
