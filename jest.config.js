@@ -17,7 +17,14 @@ const UNTRANSPILED_PACKAGES = [
   "internmap",
 ];
 
+// Sucrase is many times faster than Babel. Only React Native and Expo need their Babel preset.
+const SUCRASE_PATTERN =
+  "^(?!.*node_modules/(@?react-native|expo[^/]*|jest-expo)/).*\\.(mjs|[jt]sx?)$";
+
 const sharedOptions = {
+  transform: { [SUCRASE_PATTERN]: ["@sucrase/jest-plugin", { jsxRuntime: "automatic" }] },
+  // Looking these up through the sandbox's global object dominates numeric code.
+  sandboxInjectedGlobals: ["Array", "DataView", "JSON", "Math", "Number", "Object", "Uint8Array"],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
     "node_modules/react-native-(reanimated|worklets)/plugin/",
@@ -29,7 +36,6 @@ const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/acceptance/**/*.test.js", "<rootDir>/test/unit/adapters/*.test.js"],
-  transform: { "\\.mjs$": "babel-jest" },
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/acceptance/setup.js"],
@@ -44,12 +50,6 @@ module.exports = {
       displayName: "unit",
       testMatch: ["<rootDir>/test/unit/**/*.test.js"],
       testPathIgnorePatterns: ["/test/unit/adapters/"],
-      transform: {
-        "\\.m?js$": [
-          "babel-jest",
-          { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
-        ],
-      },
     },
     createPlatformProject("ios"),
     createPlatformProject("android"),
