@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { test } from "./captureTest";
+import { loadDemoSeason, test } from "./captureTest";
 
 const VERSION_1_BACKUP = readFileSync("test/fixtures/version1/backup.json", "utf8");
 
@@ -18,33 +18,20 @@ const REFUSED_FILES = [
   ],
 ];
 
-const loadSeason = (app) =>
-  app.runScenario(
-    test.info().project.name === "small" ? "Load demo season with long names" : "Load demo season",
-  );
-
-const chooseFile = async ({ app, page }, buttonName, text) => {
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    app.pressButton(buttonName),
-  ]);
-  await chooser.setFiles({
+const chooseFile = (app, buttonName, text) =>
+  app.chooseFile(buttonName, {
     name: "backup.json",
     mimeType: "application/json",
     buffer: Buffer.from(text),
   });
-};
-
-const setClockSpeed = (page, speed) =>
-  page.evaluate((value) => globalThis.slipline.clock.setSpeed(value), speed);
 
 /** A task waits on the clock at each progress report, so a paused clock holds its screen. */
-const captureProgress = async ({ app, page, capture }, buttonName, name) => {
-  await setClockSpeed(page, 0);
+const captureProgress = async ({ app, capture }, buttonName, name) => {
+  await app.setClockSpeed(0);
   await app.pressButton(buttonName);
   await app.waitForText("Keep Slipline open until this finishes.");
   await capture(name);
-  await setClockSpeed(page, 1);
+  await app.setClockSpeed(1);
 };
 
 const simulateFullStorage = (page) =>
@@ -56,7 +43,7 @@ const simulateFullStorage = (page) =>
     });
   });
 
-test("restoring on a fresh install", async ({ app, page, capture }) => {
+test("restoring on a fresh install", async ({ app, capture }) => {
   await app.openTab("Driver");
   await app.pressButton("Export runs");
   await app.waitForText("No runs to export");
@@ -67,37 +54,37 @@ test("restoring on a fresh install", async ({ app, page, capture }) => {
   await capture("backup-empty");
 
   for (const [name, text, title] of REFUSED_FILES) {
-    await chooseFile({ app, page }, /^Choose (backup|another) file$/, text);
+    await chooseFile(app, /^Choose (backup|another) file$/, text);
     await app.waitForText(title);
     await capture(`restore-${name}`);
   }
 
-  await chooseFile({ app, page }, "Choose another file", VERSION_1_BACKUP);
+  await chooseFile(app, "Choose another file", VERSION_1_BACKUP);
   await app.waitForText("Ready to merge");
   await capture("restore-preview");
-  await captureProgress({ app, page, capture }, "Restore backup", "restore-progress");
+  await captureProgress({ app, capture }, "Restore backup", "restore-progress");
   await app.waitForText("Backup restored");
   await capture("restore-done");
   await app.pressButton("Back");
-  await chooseFile({ app, page }, "Choose backup file", VERSION_1_BACKUP);
+  await chooseFile(app, "Choose backup file", VERSION_1_BACKUP);
   await app.waitForText("Nothing to restore");
   await capture("restore-unchanged");
 });
 
 test("backing up and exporting a season", async ({ app, page, capture }) => {
-  await loadSeason(app);
+  await loadDemoSeason(app);
   await app.openTab("Driver");
   await app.pressButton("Export runs");
   await app.waitForText("In each row");
   await capture("export");
-  await captureProgress({ app, page, capture }, "Export CSV", "export-progress");
+  await captureProgress({ app, capture }, "Export CSV", "export-progress");
   await app.waitForText("In each row");
   await app.pressButton("Back");
 
   await app.pressButton(/^Backup & Restore/);
   await app.waitForText("No backup yet");
   await capture("backup-none");
-  await captureProgress({ app, page, capture }, "Create backup", "backup-progress");
+  await captureProgress({ app, capture }, "Create backup", "backup-progress");
   await app.waitForText("Backup created");
   await capture("backup-created");
 
@@ -122,7 +109,7 @@ test("sharing each kind of image", async ({ app, page, capture }) => {
     await app.pressButton(/^(Cancel|Done)$/);
   };
 
-  await loadSeason(app);
+  await loadDemoSeason(app);
   await app.openTab("History");
   await captureShare("comparison", /Race|Drag|Head|Won/, 4);
   await captureShare("pass", /\ss, .*Personal best/);

@@ -52,3 +52,8 @@ export const test = appTest.extend({
     });
   },
 });
+
+export const loadDemoSeason = (app) =>
+  app.runScenario(
+    `Load demo season${test.info().project.name === "small" ? " with long names" : ""}`,
+  );

@@ -1,9 +1,4 @@
-import { test } from "./captureTest";
-
-const loadDemoSeason = (app, { project }) =>
-  app.runScenario(
-    project.name === "small" ? "Load demo season with long names" : "Load demo season",
-  );
+import { loadDemoSeason, test } from "./captureTest";
 
 test("a first vehicle", async ({ app, capture, names }) => {
   await app.openTab("Garage");
@@ -33,9 +28,9 @@ test("a first vehicle", async ({ app, capture, names }) => {
   await capture("vehicle-delete", { maxPageCount: 1 });
 });
 
-test("a season's vehicles", async ({ app, capture, page }, testInfo) => {
+test("a season's vehicles", async ({ app, capture, page }) => {
   const vehicleCards = page.getByRole("button", { name: /Best ET/ });
-  await loadDemoSeason(app, testInfo);
+  await loadDemoSeason(app);
   await app.openTab("Garage");
   await app.waitForText("Selected");
   await capture("garage");
@@ -91,8 +86,8 @@ test("a first driver and the settings", async ({ app, capture, names }) => {
   }
 });
 
-test("a season's drivers", async ({ app, capture }, testInfo) => {
-  await loadDemoSeason(app, testInfo);
+test("a season's drivers", async ({ app, capture }) => {
+  await loadDemoSeason(app);
   await app.openTab("Driver");
   await app.waitForText("Active");
   await capture("driver-tab");

@@ -1,9 +1,6 @@
 import { completeFirstRunGates } from "../../test/e2e/racerSteps";
 import { test } from "./captureTest";
 
-const setClockSpeed = (page, speed) =>
-  page.evaluate((value) => globalThis.slipline.clock.setSpeed(value), speed);
-
 /** Runs the simulation until this phone's tree lights the lamp, then pauses it. */
 const pauseAtLamp = (page, lampName) =>
   page.evaluate(
@@ -21,19 +18,19 @@ const pauseAtLamp = (page, lampName) =>
     lampName,
   );
 
-test.beforeEach(async ({ app, page, names }) => {
-  await setClockSpeed(page, 4);
+test.beforeEach(async ({ app, names }) => {
+  await app.setClockSpeed(4);
   await completeFirstRunGates(app, names);
   await app.waitForText("Ready to run");
   await app.pressButton("Back");
   await app.pressButton("Head-to-Head");
 });
 
-test("the Head-to-Head lobby's problems", async ({ app, page, capture }) => {
+test("the Head-to-Head lobby's problems", async ({ app, capture }) => {
   const captureAtText = async (text, name) => {
-    await setClockSpeed(page, 12);
+    await app.setClockSpeed(12);
     await app.waitForText(text);
-    await setClockSpeed(page, 2);
+    await app.setClockSpeed(2);
     await capture(name);
   };
   const inviteHost = async (scenario) => {
@@ -68,33 +65,33 @@ test("a hosted Head-to-Head race and its rematch", async ({ app, page, capture }
   await capture("h2h-lobby");
   await app.pressButton("Host");
   await app.waitForText("Sam #7 wants to race");
-  await setClockSpeed(page, 1);
+  await app.setClockSpeed(1);
   await capture("h2h-invitation");
   await app.pressButton("Accept");
   await capture("h2h-paired");
   await app.pressButton("Start");
   await pauseAtLamp(page, "green");
   await capture("h2h-tree-green");
-  await setClockSpeed(page, 6);
+  await app.setClockSpeed(6);
   await app.waitForText("Saved on both phones");
   await capture("h2h-slip");
 
   await app.runScenario("Opponent goes red");
-  await setClockSpeed(page, 0);
+  await app.setClockSpeed(0);
   await app.pressButton("Run again");
   await capture("h2h-rematch");
   await pauseAtLamp(page, "lastAmber");
   await capture("h2h-tree-opponent-red");
-  await setClockSpeed(page, 6);
+  await app.setClockSpeed(6);
   await app.waitForText("Sam went red");
   await capture("h2h-slip-red-light");
 });
 
-test("a joined Head-to-Head race that is never acknowledged", async ({ app, page, capture }) => {
+test("a joined Head-to-Head race that is never acknowledged", async ({ app, capture }) => {
   const captureWhilePaused = async (text, name) => {
-    await setClockSpeed(page, 5);
+    await app.setClockSpeed(5);
     await app.waitForText(text);
-    await setClockSpeed(page, 0);
+    await app.setClockSpeed(0);
     await capture(name);
   };
 

@@ -1,12 +1,12 @@
 import { expect } from "@playwright/test";
-import { test as captureTest } from "./captureTest";
+import { loadDemoSeason, test as captureTest } from "./captureTest";
 
 const LONG_PRESS_MS = 900;
 
 /** Adds `history`, which opens History on the demo season. */
 const test = captureTest.extend({
-  history: async ({ app, page }, provideFixture, { project }) => {
-    await app.runScenario(`Load demo season${project.name === "small" ? " with long names" : ""}`);
+  history: async ({ app, page }, provideFixture) => {
+    await loadDemoSeason(app);
     await app.openTab("History");
     await app.waitForText("Today");
 

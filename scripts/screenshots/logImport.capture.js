@@ -15,16 +15,12 @@ const SESSION_CSV = formatRaceBoxCsv(
   ),
 );
 
-const chooseFile = async ({ app, page }, buttonName, text) => {
-  const chooser = page.waitForEvent("filechooser");
-  await app.pressButton(buttonName);
-  const file = {
+const chooseFile = (app, buttonName, text) =>
+  app.chooseFile(buttonName, {
     name: "RaceBox Track Session on 15-08-2026.csv",
     mimeType: "text/csv",
     buffer: Buffer.from(text),
-  };
-  await (await chooser).setFiles(file);
-};
+  });
 
 const openImport = async (app) => {
   await app.openTab("Driver");
@@ -55,7 +51,7 @@ test("import a file", async ({ app, page, capture, names }) => {
   await capture("import-start");
 
   await withBlockedDatabase(page, async () => {
-    await chooseFile({ app, page }, "Choose a file", SESSION_CSV);
+    await chooseFile(app, "Choose a file", SESSION_CSV);
     await app.waitForText("Timing the log");
     await capture("import-timing");
   });
@@ -75,7 +71,7 @@ test("import a file", async ({ app, page, capture, names }) => {
   await app.waitForText("2 passes imported");
   await capture("import-done");
 
-  await chooseFile({ app, page }, "Import another log", SESSION_CSV);
+  await chooseFile(app, "Import another log", SESSION_CSV);
   await app.waitForText("4 passes found");
   await capture("import-already-saved");
   await app.chooseOption("Speed Run");
@@ -89,7 +85,7 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
   await subscribeFromImport(app);
 
   await chooseFile(
-    { app, page },
+    app,
     "Choose a file",
     formatRaceBoxCsv(samples, { formatTime: () => "8/15/2026 14:52" }),
   );
@@ -97,7 +93,7 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
   await capture("import-refused");
 
   await chooseFile(
-    { app, page },
+    app,
     "Choose another file",
     formatRaceBoxCsv(samples.slice(0, 100)).replace("Speed", "KPH"),
   );
@@ -108,7 +104,7 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
     formatTime: TIME_FORMATTERS.elapsed,
     formatCoordinate: () => "",
   });
-  await chooseFile({ app, page }, "Choose another file", undatedCsv);
+  await chooseFile(app, "Choose another file", undatedCsv);
   await app.chooseOption("km/h");
   await app.fillField("Date", "1/2/2026");
   await app.findText("When was this recorded?").click();
@@ -126,18 +122,16 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
 });
 
 test("import from the logger", async ({ app, page, capture, names }) => {
-  const setClockSpeed = (speed) =>
-    page.evaluate((value) => globalThis.slipline.services.clock.setSpeed(value), speed);
   await app.runScenario("Holds other recordings");
   await app.runScenario("Drops mid-download");
   await completeFirstRunGates(app, names);
   await app.pressButton("Start");
   await app.waitForText("Import them");
 
-  await setClockSpeed(0);
+  await app.setClockSpeed(0);
   await app.pressButton("Import them");
   await capture("import-logger-reading");
-  await setClockSpeed(1);
+  await app.setClockSpeed(1);
   await app.waitForText("The download stopped");
   await capture("import-logger-failed");
 

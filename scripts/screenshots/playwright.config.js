@@ -5,6 +5,7 @@ export default defineConfig({
   ...e2eConfig,
   testDir: ".",
   testMatch: "*.capture.js",
+  timeout: 300_000,
   fullyParallel: true,
   projects: [
     { name: "dark" },

@@ -16,8 +16,8 @@ const pauseWhen = (page, condition) =>
     checkCondition();
   })`);
 
-const openSlip = async (app, page) => {
-  await page.evaluate(`slipline.clock.setSpeed(${SIMULATION_SPEED})`);
+const openSlip = async (app) => {
+  await app.setClockSpeed(SIMULATION_SPEED);
   await app.waitForText("Peak G");
 };
 
@@ -43,7 +43,7 @@ test("a Drag pass", async ({ app, page, capture }) => {
     await pauseWhen(page, condition);
     await capture(`recording-${name}`);
   }
-  await openSlip(app, page);
+  await openSlip(app);
   await capture("slip-drag");
   await app.pressButton("Notes");
   await app.fillField("Surface, prep, weather, how it felt", "Cool asphalt, light prep.");
@@ -101,18 +101,18 @@ test("a Race", async ({ app, page, capture }) => {
   await capture("tree-amber");
   await pauseWhen(page, "state.lamps.green");
   await capture("tree-green");
-  await openSlip(app, page);
+  await openSlip(app);
   await app.runScenario("Red light");
   await app.pressButton("Run again");
   await pauseWhen(page, "state.lamps.red");
   await capture("tree-red");
-  await openSlip(app, page);
+  await openSlip(app);
   await capture("slip-red-light", { maxPageCount: 1 });
 });
 
-test("Test & Tune", async ({ app, page, capture }) => {
+test("Test & Tune", async ({ app, capture }) => {
   await app.pressButton("Start");
-  await openSlip(app, page);
+  await openSlip(app);
   await app.pressButton("Back");
   await app.pressButton("Test & Tune");
   await app.pressButton(/setup$/i);
@@ -121,7 +121,7 @@ test("Test & Tune", async ({ app, page, capture }) => {
   await app.findButton("Save setup").waitFor({ state: "detached" });
   await capture("preflight-test-tune");
   await app.pressButton("Start");
-  await openSlip(app, page);
+  await openSlip(app);
   await capture("slip-test-tune", { maxPageCount: 2 });
 });
 
@@ -134,6 +134,6 @@ test("a Speed Run", async ({ app, page, capture }) => {
   await pauseWhen(page, "!state.isLinkUp");
   await capture("speed-run-out-of-range");
   await app.pressButton("Stop");
-  await openSlip(app, page);
+  await openSlip(app);
   await capture("slip-speed-run");
 });
