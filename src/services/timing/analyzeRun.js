@@ -1,10 +1,12 @@
-import { bisector, extent, max } from "d3-array";
+import { bisector, extent, max, pairs, sum } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
 import { MARKS, STORED_MARGIN_MS } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
+import { computeSmoothedAccelerationG } from "./acceleration";
+import { computeIntervalDistanceM } from "./distance";
 import { findMovements, selectTimedMovement } from "./movements";
 import { gradeQuality } from "./quality";
-import { buildLogTrace, buildPassTrace, hasReachedFinish, interpolatePoint } from "./trace";
+import { buildPassTrace, hasReachedFinish, interpolatePoint } from "./trace";
 import {
   convertIntervalToRateHz,
   measureSampleIntervalMs,
@@ -25,21 +27,35 @@ const measureSplits = (trace) =>
     };
   });
 
-const measureStats = (trace) => {
-  const [minAltitudeM, maxAltitudeM] = extent(trace, (point) => point.altM);
+/** `points` are samples or trace points. */
+const measureStats = (points, { getAccelerationG, distanceM }) => {
+  const [minAltitudeM, maxAltitudeM] = extent(points, (point) => point.altM);
   return {
-    maxSpeedKmh: (max(trace, (point) => point.speedMs) ?? 0) * KMH_PER_MPS,
-    peakAccelG: Math.max(max(trace, (point) => point.accelG) ?? 0, 0),
+    maxSpeedKmh: (max(points, (point) => point.speedMs) ?? 0) * KMH_PER_MPS,
+    peakAccelG: Math.max(max(points, getAccelerationG) ?? 0, 0),
     elevationChangeM: minAltitudeM === undefined ? null : maxAltitudeM - minAltitudeM,
-    distanceM: trace.at(-1)?.distanceM ?? 0,
+    distanceM,
   };
 };
 
-// A segment is the part of a recording that a run consists of: its trace, the samples that are
-// graded (timedSamples), the samples that are stored, and what makes it incomplete.
+const measurePassStats = (trace) =>
+  measureStats(trace, {
+    getAccelerationG: (point) => point.accelG,
+    distanceM: trace.at(-1)?.distanceM ?? 0,
+  });
+
+/** Builds no trace, whose points would dominate the time of a long log. */
+const measureLogStats = (samples) =>
+  measureStats(samples, {
+    getAccelerationG: (_, index) => computeSmoothedAccelerationG(samples, index),
+    distanceM: sum(pairs(samples, computeIntervalDistanceM)),
+  });
+
+// A segment is the part of a recording that a run consists of: its time origin, the trace of a pass,
+// the samples that are graded (timedSamples) and stored, and what makes it incomplete.
 
 const selectSpeedRunSegment = (samples, movement) => ({
-  trace: buildLogTrace(samples),
+  timingStartAt: samples[0]?.tMs,
   timedSamples: samples,
   storedSamples: samples,
   incompleteReasons: movement ? [] : ["noLaunch"],
@@ -53,6 +69,7 @@ const selectPassSegment = (samples, movement, launchAt) => {
   const endAt = trace.at(-1).tMs;
   return {
     trace,
+    timingStartAt: trace[0].tMs,
     timedSamples: samples.slice(
       movement.isLaunchRecorded ? movement.launchIndex - 1 : movement.launchIndex,
       timeBisector.left(samples, endAt) + 1,
@@ -88,7 +105,13 @@ export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }
   const hasReaction = hasTree && greenAt !== null && launchMovement?.isLaunchRecorded;
   const reactionMs = hasReaction ? launchAt - Math.round(greenAt) : null;
 
-  const { trace, timedSamples, storedSamples, incompleteReasons } = hasSplits
+  const {
+    trace,
+    timingStartAt = null,
+    timedSamples,
+    storedSamples,
+    incompleteReasons,
+  } = hasSplits
     ? selectPassSegment(validSamples, movement, launchAt)
     : selectSpeedRunSegment(validSamples, movement);
   if (validSamples.length < MIN_SAMPLE_COUNT) incompleteReasons.push("tooFewSamples");
@@ -101,8 +124,8 @@ export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }
     ...gradeQuality({ timedSamples, intervalMs, incompleteReasons }),
     sampleRateHz: convertIntervalToRateHz(intervalMs),
     splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
-    stats: measureStats(trace),
-    timingStartAt: trace[0]?.tMs ?? null,
+    stats: hasSplits ? measurePassStats(trace) : measureLogStats(timedSamples),
+    timingStartAt,
     hasPass: movement?.isPass ?? false,
     samples: storedSamples,
   };

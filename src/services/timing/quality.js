@@ -1,4 +1,4 @@
-import { max, mean, pairs, sum } from "d3-array";
+import { max, mean } from "d3-array";
 import { MAX_HORIZONTAL_ACCURACY_M } from "../../constants/timing";
 import { computeHaversineDistanceM, computeIntervalDistanceM, hasPosition } from "./distance";
 import { isMoving } from "./movements";
@@ -18,11 +18,14 @@ const hasPoorAccuracy = (samples) =>
 
 /** Compares moving intervals only: at rest, both sums are noise. */
 const hasDistanceMismatch = (samples) => {
-  const intervals = pairs(samples).filter(
-    (interval) => interval.every(hasPosition) && interval.some(isMoving),
-  );
-  const speedDistanceM = sum(intervals, (interval) => computeIntervalDistanceM(...interval));
-  const positionDistanceM = sum(intervals, (interval) => computeHaversineDistanceM(...interval));
+  let speedDistanceM = 0;
+  let positionDistanceM = 0;
+  for (let index = 1; index < samples.length; index += 1) {
+    const interval = [samples[index - 1], samples[index]];
+    if (!interval.every(hasPosition) || !interval.some(isMoving)) continue;
+    speedDistanceM += computeIntervalDistanceM(...interval);
+    positionDistanceM += computeHaversineDistanceM(...interval);
+  }
   return (
     Math.abs(positionDistanceM - speedDistanceM) > MAX_DISTANCE_MISMATCH_RATIO * speedDistanceM
   );
