@@ -8,7 +8,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-const BACKGROUND_OPACITY = Platform.OS === "android" ? 0.97 : 0.8;
+const BACKGROUND_OPACITY = Platform.OS === "android" ? 0.97 : 0.9;
 
 const useBottomOffset = () => Math.max(useSafeAreaInsets().bottom + SPACING.xs, FLOATING_BAR.inset);
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { SPACING } from "../constants/theme";
 import { useScreenReaderAnnouncement } from "../hooks/useScreenReaderAnnouncement";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
@@ -9,7 +10,7 @@ import { Row } from "./Row";
 export const Notice = ({ icon = "information", color = "blue", title, message, children }) => {
   useScreenReaderAnnouncement(color === "red" && title);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row style={styles.row}>
         <IconTile icon={icon} color={color} />
         <View style={styles.text}>
@@ -27,6 +28,7 @@ export const Notice = ({ icon = "information", color = "blue", title, message, c
 };
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
   row: { alignItems: "flex-start" },
   text: { flex: 1, minWidth: 0, alignSelf: "center" },
 });

@@ -5,10 +5,16 @@ export const useLinking = () => {
   const { linking } = useServices();
   const showToast = useToast();
 
-  const handleError = () => showToast({ tone: "error", text: "This phone could not open that." });
+  const openOrReport = async (openTarget) => {
+    try {
+      await openTarget();
+    } catch {
+      showToast({ tone: "error", text: "This phone could not open that." });
+    }
+  };
 
   return {
-    openSettings: () => linking.openSettings().catch(handleError),
-    openUrl: (url) => linking.openURL(url).catch(handleError),
+    openSettings: () => openOrReport(() => linking.openSettings()),
+    openUrl: (url) => openOrReport(() => linking.openURL(url)),
   };
 };

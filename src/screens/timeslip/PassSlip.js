@@ -1,3 +1,4 @@
+import { AppText } from "../../components/AppText";
 import { MetricTiles } from "../../components/MetricTiles";
 import { SectionHeader } from "../../components/SectionHeader";
 import { RUN_MODES } from "../../constants/runs";
@@ -32,6 +33,10 @@ export const PassSlip = ({ timeslip }) => {
       {run.session && (
         <>
           <DualSlip session={run.session} />
+          <AppText variant="caption" color="secondaryText" align="center">
+            Green to finish is timed more finely than reaction, so it can be a few hundredths less
+            than reaction plus ET.
+          </AppText>
           <SectionHeader title="Your pass" />
         </>
       )}
