@@ -1,4 +1,4 @@
-import { bisector, extent, max, pairs, sum } from "d3-array";
+import { bisector, extent, max, sum } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
 import { MARKS, STORED_MARGIN_MS } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
@@ -48,7 +48,9 @@ const measurePassStats = (trace) =>
 const measureLogStats = (samples) =>
   measureStats(samples, {
     getAccelerationG: (_, index) => computeSmoothedAccelerationG(samples, index),
-    distanceM: sum(pairs(samples, computeIntervalDistanceM)),
+    distanceM: sum(samples, (sample, index) =>
+      index > 0 ? computeIntervalDistanceM(samples[index - 1], sample) : 0,
+    ),
   });
 
 // A segment is the part of a recording that a run consists of: its time origin, the trace of a pass,

@@ -1,16 +1,19 @@
-import { max, mean } from "d3-array";
+import { mean } from "d3-array";
 import { MAX_HORIZONTAL_ACCURACY_M } from "../../constants/timing";
 import { computeHaversineDistanceM, computeIntervalDistanceM, hasPosition } from "./distance";
 import { isMoving } from "./movements";
-import { listIntervalsMs } from "./validSamples";
 
 const MAX_GAP_INTERVAL_COUNT = 2;
 /** Timestamps are whole milliseconds, so two intervals can measure slightly more than double. */
 const TIMESTAMP_TOLERANCE_MS = 2;
 const MAX_DISTANCE_MISMATCH_RATIO = 0.1;
 
-const hasSampleGap = (samples, intervalMs) =>
-  max(listIntervalsMs(samples)) > MAX_GAP_INTERVAL_COUNT * intervalMs + TIMESTAMP_TOLERANCE_MS;
+const hasSampleGap = (samples, intervalMs) => {
+  const maxGapMs = MAX_GAP_INTERVAL_COUNT * intervalMs + TIMESTAMP_TOLERANCE_MS;
+  return samples.some(
+    (sample, index) => index > 0 && sample.tMs - samples[index - 1].tMs > maxGapMs,
+  );
+};
 
 /** False for a log without accuracy values, whose mean is undefined. */
 const hasPoorAccuracy = (samples) =>

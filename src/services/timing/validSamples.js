@@ -1,4 +1,4 @@
-import { median, pairs } from "d3-array";
+import { quantileSorted } from "d3-array";
 import { computeAccelerationG } from "./acceleration";
 
 /** A real RC launch reaches 9 G between two samples. */
@@ -40,11 +40,14 @@ export const selectValidSamples = (samples) => {
   return validSamples;
 };
 
-export const listIntervalsMs = (samples) =>
-  pairs(samples, (first, second) => second.tMs - first.tMs);
-
 /** Returns the median interval, or null for fewer than two samples. */
-export const measureSampleIntervalMs = (samples) => median(listIntervalsMs(samples)) ?? null;
+export const measureSampleIntervalMs = (samples) => {
+  if (samples.length < 2) return null;
+  const intervalsMs = new Float64Array(samples.length - 1).map(
+    (_, index) => samples[index + 1].tMs - samples[index].tMs,
+  );
+  return quantileSorted(intervalsMs.sort(), 0.5);
+};
 
 export const convertIntervalToRateHz = (intervalMs) =>
   intervalMs ? Math.round(1000 / intervalMs) : 0;
