@@ -42,6 +42,7 @@ test("Logger Setup", async ({ app, capture }) => {
   await app.pressButton("Unlock");
   await capture("logger-checklist");
   await app.pressButton("Apply these settings for me");
+  await app.waitForText("Logger reports: Airborne");
   await capture("logger-ready");
   await app.pressButton("Continue to calibration");
   await capture("logger-calibration");

@@ -79,6 +79,7 @@ test("a hosted Head-to-Head race and its rematch", async ({ app, page, capture }
   await app.runScenario("Opponent goes red");
   await app.setClockSpeed(0);
   await app.pressButton("Run again");
+  await app.findButton("Stop hosting").waitFor();
   await capture("h2h-rematch");
   await pauseAtLamp(page, "lastAmber");
   await capture("h2h-tree-opponent-red");

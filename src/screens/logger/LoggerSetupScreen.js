@@ -23,11 +23,13 @@ export const LoggerSetupScreen = ({ navigation, route }) => {
     <Screen
       title="Logger Setup"
       footer={
-        <Button
-          label="Continue to calibration"
-          isDisabled={!isLoggerSetUp(loggerState)}
-          onPress={handleContinue}
-        />
+        loggerState.logger && (
+          <Button
+            label="Continue to calibration"
+            isDisabled={!isLoggerSetUp(loggerState)}
+            onPress={handleContinue}
+          />
+        )
       }
       onBack={navigation.goBack}
     >

@@ -56,6 +56,13 @@ export const NearbyLoggers = () => {
           </AppText>
         </Row>
       </SectionHeader>
+      {connection.isError && connection.variables !== connectedLogger?.id && (
+        <Notice
+          icon="bluetooth-off"
+          color="red"
+          {...(connection.error.code === "unsupportedModel" ? UNSUPPORTED_NOTICE : REFUSED_NOTICE)}
+        />
+      )}
       {loggers.length === 0 ? (
         <Notice {...(isNothingFound ? NOTHING_FOUND_NOTICE : SEARCHING_NOTICE)} />
       ) : (
@@ -70,13 +77,6 @@ export const NearbyLoggers = () => {
             />
           ))}
         </ListCard>
-      )}
-      {connection.isError && connection.variables !== connectedLogger?.id && (
-        <Notice
-          icon="bluetooth-off"
-          color="red"
-          {...(connection.error.code === "unsupportedModel" ? UNSUPPORTED_NOTICE : REFUSED_NOTICE)}
-        />
       )}
     </>
   );

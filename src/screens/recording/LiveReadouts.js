@@ -13,7 +13,7 @@ const SPEED_RUN_FULL_SCALE_MPS = 70;
 
 const Readout = ({ label, value, unit }) => (
   <View>
-    <FittedNumber value={value} unit={unit} size={60} />
+    <FittedNumber value={value} unit={unit} size={56} />
     <AppText color="secondaryText" align="center">
       {label}
     </AppText>

@@ -39,7 +39,7 @@ export const RecordingView = ({ state, onCancel }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52 },
+  header: { minHeight: 44 },
   entry: { flex: 1 },
-  progress: { flexGrow: 1, justifyContent: "center", gap: SPACING.lg },
+  progress: { flexGrow: 1, justifyContent: "center", gap: SPACING.sm },
 });

@@ -12,7 +12,7 @@ const RetryStatus = ({ retryDeadlineMs }) => {
     <RunStatus
       {...OUT_OF_RANGE}
       fraction={(secondsLeft * 1000) / DOWNLOAD_RETRY_DURATION_MS}
-      message={`The run is safe on the logger. Waiting ${secondsLeft}\u00A0s more; after that it completes at the next connection.`}
+      message={`The run is safe on the logger. Waiting ${secondsLeft}\u00A0s more.`}
     />
   );
 };

@@ -16,10 +16,10 @@ export const RunStatus = ({ icon, figure, color = "blue", fraction = 1, title, m
       )}
     </FittedRing>
     <View style={styles.text}>
-      <AppText role="heading" variant="largeTitle" align="center">
+      <AppText role="heading" variant="largeTitle" maxScale={1.1} align="center">
         {title}
       </AppText>
-      <AppText color="secondaryText" align="center">
+      <AppText color="secondaryText" maxScale={1.2} align="center">
         {message}
       </AppText>
     </View>

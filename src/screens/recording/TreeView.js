@@ -61,7 +61,7 @@ export const TreeView = ({
       </View>
       <AppText
         role="heading"
-        variant="largeTitle"
+        variant="title"
         maxScale={1}
         align="center"
         numberOfLines={1}

@@ -4,7 +4,8 @@ import { SetupSummary } from "../../components/SetupSummary";
 import { TREE_TYPES } from "../../constants/runs";
 import { joinDetails } from "../../utils/formatting";
 
-export const SetupCard = ({ run }) => (
+/** Repeats the header's runDescription, which long names truncate there. */
+export const SetupCard = ({ run, runDescription }) => (
   <Card>
     <AppText role="heading" variant="heading">
       Setup used
@@ -12,7 +13,7 @@ export const SetupCard = ({ run }) => (
     <SetupSummary setup={run.setup} />
     <AppText variant="caption" color="secondaryText">
       {joinDetails(
-        run.vehicle.name,
+        runDescription,
         run.treeType && `${TREE_TYPES[run.treeType].label} tree`,
         run.sampleRateHz && `${run.sampleRateHz} Hz`,
         run.importKey && "Imported",

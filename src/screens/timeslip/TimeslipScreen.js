@@ -32,6 +32,11 @@ export const TimeslipScreen = ({ navigation, route }) => {
     return <RecordFallbackScreen title="Run" query={query} onBack={navigation.goBack} />;
 
   const { run } = query.data;
+  const runDescription = joinDetails(
+    formatDriverName(run.driver),
+    run.vehicle.name,
+    formatDateTime(run.startedAt, nowMs),
+  );
   const actions = [
     { icon: "note-edit-outline", label: "Notes", onPress: () => setModalName("notes") },
     { icon: "compare-horizontal", label: "Add to compare", onPress: () => addToCompare(run.id) },
@@ -50,11 +55,7 @@ export const TimeslipScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={RUN_MODES[run.mode].label}
-      subtitle={joinDetails(
-        formatDriverName(run.driver),
-        run.vehicle.name,
-        formatDateTime(run.startedAt, nowMs),
-      )}
+      subtitle={runDescription}
       action={
         <IconButton
           icon="trash-can-outline"
@@ -71,7 +72,7 @@ export const TimeslipScreen = ({ navigation, route }) => {
       ) : (
         <SpeedRunSlip timeslip={query.data} />
       )}
-      <SetupCard run={run} />
+      <SetupCard run={run} runDescription={runDescription} />
       {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
       {modalName === "notes" && <NotesModal run={run} onClose={handleCloseModal} />}
       <ConfirmModal

@@ -105,16 +105,10 @@ export const TutorialScreen = ({ navigation }) => {
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.page, pageStyle]}>
-          <Illustration />
-          <AppText
-            role="heading"
-            variant="title"
-            align="center"
-
-            style={styles.title}
-          >
+          <AppText role="heading" variant="title" align="center">
             {title}
           </AppText>
+          <Illustration />
           {paragraphs.map((paragraph) => (
             <AppText key={paragraph} color="secondaryText" align="center">
               {paragraph}
@@ -128,7 +122,6 @@ export const TutorialScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACING.md },
-  title: { marginTop: SPACING.sm },
   centered: { alignItems: "center", justifyContent: "center" },
   dot: { width: 10, height: 10, borderRadius: RADII.pill },
 });
