@@ -34,10 +34,12 @@ export const useRunGates = () => {
   const openRun = async (runRequest) =>
     navigation.navigate(await findNextRouteName(services, runRequest), { runRequest });
 
-  const replaceWithRun = async (runRequest) =>
-    navigation.dispatch(
-      StackActions.replace(await findNextRouteName(services, runRequest), { runRequest }),
-    );
+  const replaceWithRun = async (runRequest) => {
+    const routeName = await findNextRouteName(services, runRequest);
+    // After Back or a double tap, the action would replace another screen.
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.replace(routeName, { runRequest }));
+  };
 
   /** Leaves a screen whose job is done: to the next gate, or back if it was opened on its own. */
   const leaveGate = () =>
