@@ -1,11 +1,10 @@
-import { bisector, extent, max, sum } from "d3-array";
+import { bisector } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
 import { MARKS, STORED_MARGIN_MS } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
-import { computeSmoothedAccelerationG } from "./acceleration";
-import { computeIntervalDistanceM } from "./distance";
 import { findMovements, selectTimedMovement } from "./movements";
 import { gradeQuality } from "./quality";
+import { measureStats } from "./stats";
 import { buildPassTrace, hasReachedFinish, interpolatePoint } from "./trace";
 import {
   convertIntervalToRateHz,
@@ -25,32 +24,6 @@ const measureSplits = (trace) =>
       elapsedMs: Math.round(point.elapsedMs),
       speedKmh: point.speedMs * KMH_PER_MPS,
     };
-  });
-
-/** `points` are samples or trace points. */
-const measureStats = (points, { getAccelerationG, distanceM }) => {
-  const [minAltitudeM, maxAltitudeM] = extent(points, (point) => point.altM);
-  return {
-    maxSpeedKmh: (max(points, (point) => point.speedMs) ?? 0) * KMH_PER_MPS,
-    peakAccelG: Math.max(max(points, getAccelerationG) ?? 0, 0),
-    elevationChangeM: minAltitudeM === undefined ? null : maxAltitudeM - minAltitudeM,
-    distanceM,
-  };
-};
-
-const measurePassStats = (trace) =>
-  measureStats(trace, {
-    getAccelerationG: (point) => point.accelG,
-    distanceM: trace.at(-1)?.distanceM ?? 0,
-  });
-
-/** Builds no trace, whose points would dominate the time of a long log. */
-const measureLogStats = (samples) =>
-  measureStats(samples, {
-    getAccelerationG: (_, index) => computeSmoothedAccelerationG(samples, index),
-    distanceM: sum(samples, (sample, index) =>
-      index > 0 ? computeIntervalDistanceM(samples[index - 1], sample) : 0,
-    ),
   });
 
 // A segment is the part of a recording that a run consists of: its time origin, the trace of a pass,
@@ -126,7 +99,7 @@ export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }
     ...gradeQuality({ timedSamples, intervalMs, incompleteReasons }),
     sampleRateHz: convertIntervalToRateHz(intervalMs),
     splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
-    stats: hasSplits ? measurePassStats(trace) : measureLogStats(timedSamples),
+    stats: measureStats(hasSplits ? trace : timedSamples),
     timingStartAt,
     hasPass: movement?.isPass ?? false,
     samples: storedSamples,

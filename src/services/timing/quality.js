@@ -1,4 +1,3 @@
-import { mean } from "d3-array";
 import { MAX_HORIZONTAL_ACCURACY_M } from "../../constants/timing";
 import { computeHaversineDistanceM, computeIntervalDistanceM, hasPosition } from "./distance";
 import { isMoving } from "./movements";
@@ -8,39 +7,47 @@ const MAX_GAP_INTERVAL_COUNT = 2;
 const TIMESTAMP_TOLERANCE_MS = 2;
 const MAX_DISTANCE_MISMATCH_RATIO = 0.1;
 
-const hasSampleGap = (samples, intervalMs) => {
-  const maxGapMs = MAX_GAP_INTERVAL_COUNT * intervalMs + TIMESTAMP_TOLERANCE_MS;
-  return samples.some(
-    (sample, index) => index > 0 && sample.tMs - samples[index - 1].tMs > maxGapMs,
-  );
+const measureQuality = (samples) => {
+  const totals = {
+    maxGapMs: 0,
+    accuracySumM: 0,
+    accuracyCount: 0,
+    speedDistanceM: 0,
+    positionDistanceM: 0,
+  };
+  samples.forEach((sample, index) => {
+    if (Number.isFinite(sample.hAccM)) {
+      totals.accuracySumM += sample.hAccM;
+      totals.accuracyCount += 1;
+    }
+    if (index === 0) return;
+
+    const interval = [samples[index - 1], sample];
+    totals.maxGapMs = Math.max(totals.maxGapMs, sample.tMs - interval[0].tMs);
+    // At rest, both distances are noise.
+    if (interval.every(hasPosition) && interval.some(isMoving)) {
+      totals.speedDistanceM += computeIntervalDistanceM(...interval);
+      totals.positionDistanceM += computeHaversineDistanceM(...interval);
+    }
+  });
+  return totals;
 };
 
-/** False for a log without accuracy values, whose mean is undefined. */
-const hasPoorAccuracy = (samples) =>
-  mean(samples, (sample) => sample.hAccM) > MAX_HORIZONTAL_ACCURACY_M;
-
-/** Compares moving intervals only: at rest, both sums are noise. */
-const hasDistanceMismatch = (samples) => {
-  let speedDistanceM = 0;
-  let positionDistanceM = 0;
-  for (let index = 1; index < samples.length; index += 1) {
-    const interval = [samples[index - 1], samples[index]];
-    if (!interval.every(hasPosition) || !interval.some(isMoving)) continue;
-    speedDistanceM += computeIntervalDistanceM(...interval);
-    positionDistanceM += computeHaversineDistanceM(...interval);
-  }
-  return (
-    Math.abs(positionDistanceM - speedDistanceM) > MAX_DISTANCE_MISMATCH_RATIO * speedDistanceM
-  );
+/** A log without accuracy values or positions has totals of zero, which pass their checks. */
+const listDegradedReasons = (samples, intervalMs) => {
+  const { maxGapMs, accuracySumM, accuracyCount, speedDistanceM, positionDistanceM } =
+    measureQuality(samples);
+  const mismatchM = Math.abs(positionDistanceM - speedDistanceM);
+  return [
+    maxGapMs > MAX_GAP_INTERVAL_COUNT * intervalMs + TIMESTAMP_TOLERANCE_MS && "sampleGap",
+    accuracySumM > MAX_HORIZONTAL_ACCURACY_M * accuracyCount && "poorAccuracy",
+    mismatchM > MAX_DISTANCE_MISMATCH_RATIO * speedDistanceM && "distanceMismatch",
+  ].filter(Boolean);
 };
 
 /** Returns the grade and its reasons, which are keys of QUALITY_REASONS. */
 export const gradeQuality = ({ timedSamples, intervalMs, incompleteReasons }) => {
-  const degradedReasons = [
-    hasSampleGap(timedSamples, intervalMs) && "sampleGap",
-    hasPoorAccuracy(timedSamples) && "poorAccuracy",
-    hasDistanceMismatch(timedSamples) && "distanceMismatch",
-  ].filter(Boolean);
+  const degradedReasons = listDegradedReasons(timedSamples, intervalMs);
   const qualityReasons = [...incompleteReasons, ...degradedReasons];
 
   if (incompleteReasons.length > 0) return { quality: "incomplete", qualityReasons };
