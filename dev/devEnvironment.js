@@ -54,7 +54,12 @@ export const createDevEnvironment = () => {
         [loggerLink, opponent.network].forEach((radio) => radio.setAccessError(null)),
     },
     loggerLink,
-    openDatabaseConnection: async () => (connection = await openDatabaseConnection()),
+    openDatabaseConnection: async () => {
+      connection = await openDatabaseConnection();
+      // In a browser, SQLite needs this to use a write-ahead log as it does on a phone.
+      await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+      return connection;
+    },
     peerLink: opponent.peerLink,
     routeMap: createFakeRouteMap(),
     secureStorage: createFakeSecureStorage(AsyncStorage),

@@ -5,7 +5,8 @@ import { useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
 import { describeRecordingChange, describeRunResult } from "../services/recording/announcements";
 import { isPersonalBest } from "../services/storage/personalBests";
-import { getRunDetails } from "../services/storage/runRepository";
+import { getRecord } from "../services/storage/records";
+import { RUNS } from "../services/storage/tables";
 import { selectPreferences } from "../store/preferencesSlice";
 
 /** Returns announce({ text, haptic }). With the voice off, a screen reader still receives the text. */
@@ -34,7 +35,7 @@ export const useRunAnnouncements = () => {
     if (isRecovered) showToast({ text: "An earlier run was recovered from the logger." });
 
     const result = await database.read(async (reader) => {
-      const run = await getRunDetails(reader, runId);
+      const run = await getRecord(reader, RUNS, runId);
       return { run, isPersonalBest: await isPersonalBest(reader, run) };
     });
     announce(describeRunResult({ ...result, units }));

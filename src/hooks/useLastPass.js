@@ -1,10 +1,15 @@
+import { useIsFocused } from "@react-navigation/native";
 import { startOfDay } from "date-fns/startOfDay";
 import { getLastPass } from "../services/storage/lastPass";
 import { useDatabaseQuery } from "./useDatabase";
 
 export const useLastPass = (vehicleId, nowMs) => {
+  // While hidden, its queries would queue ahead of a new run's timeslip.
+  const isFocused = useIsFocused();
   const dayStartAt = startOfDay(nowMs).getTime();
-  return useDatabaseQuery(["lastPass", vehicleId, dayStartAt], (reader) =>
-    getLastPass(reader, { vehicleId, dayStartAt }),
+  return useDatabaseQuery(
+    ["lastPass", vehicleId, dayStartAt],
+    (reader) => getLastPass(reader, { vehicleId, dayStartAt }),
+    { enabled: isFocused },
   );
 };

@@ -1,4 +1,5 @@
 import { AppText } from "../../components/AppText";
+import { DeferredContent } from "../../components/DeferredContent";
 import { MetricTiles } from "../../components/MetricTiles";
 import { SectionHeader } from "../../components/SectionHeader";
 import { RUN_MODES } from "../../constants/runs";
@@ -46,8 +47,10 @@ export const PassSlip = ({ timeslip }) => {
         <TuneResultCard run={run} previousPass={previousPass} />
       )}
       <MetricTiles metrics={listMetrics(run, units)} />
-      {trace.length > 1 && <PassChartCard trace={trace} />}
-      {launchMotion && <LaunchCard launchMotion={launchMotion} />}
+      <DeferredContent>
+        {trace.length > 1 && <PassChartCard trace={trace} />}
+        {launchMotion && <LaunchCard launchMotion={launchMotion} />}
+      </DeferredContent>
     </>
   );
 };

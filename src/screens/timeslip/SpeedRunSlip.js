@@ -2,6 +2,7 @@ import { greatest } from "d3-array";
 import { useMemo, useState } from "react";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { DeferredContent } from "../../components/DeferredContent";
 import { FittedNumber } from "../../components/FittedNumber";
 import { MetricTiles } from "../../components/MetricTiles";
 import { useAppearance } from "../../contexts/AppearanceContext";
@@ -74,13 +75,15 @@ export const SpeedRunSlip = ({ timeslip }) => {
       </Card>
       <DataNotice run={run} />
       <MetricTiles metrics={listMetrics(run.stats, units)} />
-      {trace.length > 1 && (
-        <ChartAndRoute
-          key={run.status}
-          trace={trace}
-          fastestLabel={describeSpeed(run.stats.maxSpeedKmh)}
-        />
-      )}
+      <DeferredContent>
+        {trace.length > 1 && (
+          <ChartAndRoute
+            key={run.status}
+            trace={trace}
+            fastestLabel={describeSpeed(run.stats.maxSpeedKmh)}
+          />
+        )}
+      </DeferredContent>
     </>
   );
 };

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ConfirmModal } from "../../components/ConfirmModal";
+import { DeferredContent } from "../../components/DeferredContent";
 import { FloatingBar } from "../../components/FloatingBar";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
@@ -72,8 +73,10 @@ export const TimeslipScreen = ({ navigation, route }) => {
       ) : (
         <SpeedRunSlip timeslip={query.data} />
       )}
-      <SetupCard run={run} runDescription={runDescription} />
-      {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
+      <DeferredContent>
+        <SetupCard run={run} runDescription={runDescription} />
+        {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
+      </DeferredContent>
       {modalName === "notes" && <NotesModal run={run} onClose={handleCloseModal} />}
       <ConfirmModal
         isVisible={modalName === "delete"}

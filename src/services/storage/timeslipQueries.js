@@ -3,7 +3,7 @@ import { measureLaunchMotion } from "../timing/launchMotion";
 import { buildRunTrace } from "../timing/trace";
 import { getBestRun, isPersonalBest } from "./personalBests";
 import { selectFirstRecord } from "./records";
-import { getRunDetails, listSamples } from "./runRepository";
+import { getRunDetails, listSamples, listSplits } from "./runRepository";
 import { RUNS } from "./tables";
 
 const getPreviousPass = (reader, { vehicleId, startedAt }) =>
@@ -19,17 +19,23 @@ export const getTimeslip = async (reader, runId) => {
   const run = await getRunDetails(reader, runId);
   if (run === null) return null;
 
-  const samples = await listSamples(reader, runId);
-  const previousBest = await getBestRun(reader, { ...run, startedBefore: run.startedAt });
-  const previousPass = run.mode === "testTune" ? await getPreviousPass(reader, run) : null;
+  const [samples, previousBest, previousPass, isBest] = await Promise.all([
+    listSamples(reader, runId),
+    getBestRun(reader, { ...run, startedBefore: run.startedAt }),
+    run.mode === "testTune" ? getPreviousPass(reader, run) : null,
+    isPersonalBest(reader, run),
+  ]);
   return {
     run,
     trace: buildRunTrace(run.mode, samples),
     launchMotion: RUN_MODES[run.mode].hasSplits
       ? measureLaunchMotion(samples, run.timingStartAt)
       : null,
-    isPersonalBest: await isPersonalBest(reader, run),
-    previousBest: previousBest && (await getRunDetails(reader, previousBest.id)),
+    isPersonalBest: isBest,
+    previousBest: previousBest && {
+      ...previousBest,
+      splits: await listSplits(reader, previousBest.id),
+    },
     previousPass: previousPass && (await getRunDetails(reader, previousPass.id)),
   };
 };
