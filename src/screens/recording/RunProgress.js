@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useLoggerMemory } from "../../hooks/useLogger";
 import { useSecondsUntil } from "../../hooks/useNow";
 import { DOWNLOAD_RETRY_DURATION_MS } from "../../services/recording/runCollection";
@@ -18,13 +19,18 @@ const RetryStatus = ({ retryDeadlineMs }) => {
 };
 
 const DownloadStatus = () => {
-  const progress = useLoggerMemory((memory) =>
-    memory.activity === "downloading" ? memory.progress : 0,
+  const [progress, setProgress] = useState(0);
+  const liveProgress = useLoggerMemory((memory) =>
+    memory.activity === "downloading" ? memory.progress : null,
   );
+  // The last value stays on screen while the run is being saved.
+  if (liveProgress !== null && liveProgress !== progress) setProgress(liveProgress);
+
   return (
     <RunStatus
       figure={{ value: String(Math.round(progress * 100)), unit: "%" }}
       fraction={progress}
+      isInstant
       title="Downloading"
       message="Keep the car close and switched on."
     />

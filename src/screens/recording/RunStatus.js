@@ -6,9 +6,17 @@ import { SPACING } from "../../constants/theme";
 import { FittedRing } from "./FittedRing";
 
 /** One status that reads at arm's length: a ring around an icon or a figure, and a large title. */
-export const RunStatus = ({ icon, figure, color = "blue", fraction = 1, title, message }) => (
+export const RunStatus = ({
+  icon,
+  figure,
+  color = "blue",
+  fraction = 1,
+  isInstant,
+  title,
+  message,
+}) => (
   <>
-    <FittedRing maxSize={240} fraction={fraction} color={color}>
+    <FittedRing maxSize={240} fraction={fraction} color={color} isInstant={isInstant}>
       {figure ? (
         <FittedNumber {...figure} size={64} />
       ) : (
