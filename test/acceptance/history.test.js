@@ -5,8 +5,6 @@ import { insertGarage, insertRun } from "../fixtures/records";
 import { buildPassSamples } from "../fixtures/samples";
 import { findText, openTab, pressButton, pressControl, renderApp, runTask } from "./renderApp";
 
-const testOnAndroid = Platform.OS === "android" ? test : test.skip;
-
 /** Opens History on Drag passes at 11:59, 11:58 and so on. The newest takes 2.15 s, the rest longer. */
 const renderHistory = async (runCount) => {
   const { database, clock } = (await renderApp()).services;
@@ -80,14 +78,16 @@ test("deleting the selection asks first, then empties History", async () => {
   expect(screen.getByLabelText(/^Garage/)).toBeOnTheScreen();
 });
 
-testOnAndroid("Android back ends the selection and stays on History", async () => {
-  await renderHistory(1);
-  await pressButton("Select");
+if (Platform.OS === "android") {
+  test("Android back ends the selection and stays on History", async () => {
+    await renderHistory(1);
+    await pressButton("Select");
 
-  await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
-  expect(screen.getByLabelText(/^History/)).toBeSelected();
-});
+    expect(screen.getByLabelText(/^History/)).toBeSelected();
+  });
+}
 
 test("Add to compare on a slip offers the personal best as the second run", async () => {
   await renderHistory(2);
