@@ -4,6 +4,8 @@ import { test } from "./appPage";
 import { completeFirstRunGates } from "./racerSteps";
 
 const CLOCK_SPEED = 30;
+/** The opponent waits 15 simulated seconds for a commit that takes real time. */
+const HEAD_TO_HEAD_CLOCK_SPEED = 3;
 
 const waitForSlip = (app) => app.findButton("Run again").waitFor();
 
@@ -89,10 +91,12 @@ test("a race day of twenty passes survives a reload, a reset and a restore", asy
   });
 
   await test.step("a Head-to-Head race and its rematch", async () => {
+    await app.setClockSpeed(HEAD_TO_HEAD_CLOCK_SPEED);
     for (const name of ["Back", "Head-to-Head", "Join", "Race Sam #7", "Start"])
       await app.pressButton(name);
     await repeatRun(app, 1);
     await expect(app.findText("Saved on both phones")).toBeVisible();
+    await app.setClockSpeed(CLOCK_SPEED);
   });
 
   await test.step("a Speed Run, shared as an image", async () => {
