@@ -1,9 +1,8 @@
 import { Platform } from "react-native";
 import { BleErrorCode, State } from "react-native-ble-plx";
 import { CodedError } from "../utils/CodedError";
-import { requestAndroidPermissions } from "./androidPermissions";
+import { ANDROID_12_API_LEVEL, requestAndroidPermissions } from "./androidPermissions";
 
-const ANDROID_12_API_LEVEL = 31;
 const TRANSIENT_STATES = [State.Unknown, State.Resetting];
 
 const ERROR_CODES_BY_STATE = {

@@ -1,6 +1,7 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { Platform } from "react-native";
 import { BleErrorCode, ConnectionPriority, fullUUID, ScanMode } from "react-native-ble-plx";
+import { ignoreError } from "../utils/async";
 import { convertBleError, requestBleAccess } from "./bleAccess";
 
 const UART_SERVICE = "6e400001-b5a3-f393-e0a9-e50e24dcca9e";
@@ -61,9 +62,7 @@ export const createBleTransport = (createManager) => {
     subscriptions.forEach((subscription) => subscription.remove());
     subscriptions = [];
     // The call rejects when the device is already disconnected, which is the required result.
-    await getManager()
-      .cancelDeviceConnection(deviceId)
-      .catch(() => {});
+    await getManager().cancelDeviceConnection(deviceId).catch(ignoreError);
   };
 
   const readText = async (deviceId, characteristic) =>

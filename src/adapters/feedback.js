@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Speech from "expo-speech";
+import { ignoreError } from "../utils/async";
 
 const HAPTIC_TYPES = {
   success: NotificationFeedbackType.Success,
@@ -9,8 +10,6 @@ const HAPTIC_TYPES = {
 };
 
 /** These calls reject on Android when its activity is gone, and no run depends on them. */
-const ignoreError = () => {};
-
 export const feedback = {
   /** Replaces any speech in progress, because an outdated status would mislead. */
   speakText: (text) => {

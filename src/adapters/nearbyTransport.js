@@ -1,10 +1,12 @@
 import { Platform } from "react-native";
 import { CodedError } from "../utils/CodedError";
 import { createEmitter } from "../utils/emitter";
-import { requestAndroidPermissions } from "./androidPermissions";
+import {
+  ANDROID_12_API_LEVEL,
+  ANDROID_13_API_LEVEL,
+  requestAndroidPermissions,
+} from "./androidPermissions";
 
-const ANDROID_12_API_LEVEL = 31;
-const ANDROID_13_API_LEVEL = 33;
 /** MCPeerID raises an exception for a longer UTF-8 name. */
 const MAX_NAME_BYTE_COUNT = 63;
 

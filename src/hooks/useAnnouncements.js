@@ -31,7 +31,7 @@ export const useRunAnnouncements = () => {
   const showToast = useToast();
 
   const handleRunSaved = useEffectEvent(async (runId) => {
-    const isRecovered = recordingService.getState().name !== "downloading";
+    const isRecovered = !recordingService.isInState("downloading");
     if (isRecovered) showToast({ text: "An earlier run was recovered from the logger." });
 
     const result = await database.read(async (reader) => {

@@ -1,3 +1,6 @@
+/** The rejection handler of a promise whose failure needs no response. */
+export const ignoreError = () => {};
+
 export const waitForDelay = (clock, delayMs) =>
   new Promise((resolve) => {
     clock.scheduleTimeout(resolve, delayMs);
@@ -9,7 +12,7 @@ export const createTaskQueue = () => {
   return (task) => {
     const result = lastTask.then(() => task());
     // The caller receives the rejection through `result`; the queue only needs to continue.
-    lastTask = result.catch(() => {});
+    lastTask = result.catch(ignoreError);
     return result;
   };
 };

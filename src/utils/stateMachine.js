@@ -14,5 +14,7 @@ export const createStateMachine = ({ transitions, initialState }) => {
     return true;
   };
 
-  return { ...observable, sendEvent };
+  const isInState = (...names) => names.includes(observable.getState().name);
+
+  return { ...observable, sendEvent, isInState };
 };

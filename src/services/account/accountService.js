@@ -1,9 +1,8 @@
 import { endSession, expireSession, selectAccount, startSession } from "../../store/accountSlice";
+import { ignoreError } from "../../utils/async";
 import { createAccountApi } from "./accountApi";
 
 const TOKEN_KEY = "slipline.sessionToken";
-
-const ignoreError = () => {};
 
 /** Sign-in and the session. Only a 401 ends a session without the racer asking for it. */
 export const createAccountService = ({

@@ -1,8 +1,8 @@
 import { selectPreferences, updatePreferences } from "../../store/preferencesSlice";
 import { formatDriverName } from "../../utils/formatting";
 import { createStateMachine } from "../../utils/stateMachine";
+import { createTimer } from "../../utils/timer";
 import { buildRacer } from "./runSummary";
-import { createTimer } from "./timer";
 
 const NOBODY_FOUND_DELAY_MS = 15_000;
 const SEARCH_TIMEOUT_MS = 300_000;
@@ -63,7 +63,7 @@ export const createLobby = ({ peerLink, store, clock, createId, onPaired }) => {
   });
   const timer = createTimer(clock);
 
-  const isInState = (...names) => names.includes(machine.getState().name);
+  const { isInState } = machine;
   const getOptions = () => machine.getState().options;
   const getDeviceId = () => selectPreferences(store.getState()).deviceId;
   const buildIdentity = () => ({ deviceId: getDeviceId(), racer: buildRacer(getOptions()) });

@@ -1,8 +1,8 @@
-import { createTaskQueue, waitForDelay } from "../../utils/async";
+import { createTaskQueue, ignoreError, waitForDelay } from "../../utils/async";
 import { createEmitter } from "../../utils/emitter";
+import { createTimer } from "../../utils/timer";
 import { createClockSync } from "./clockSync";
 import { decodeMessage, encodeMessage } from "./peerMessages";
-import { createTimer } from "./timer";
 
 const HEARTBEAT_INTERVAL_MS = 2000;
 const SILENCE_TIMEOUT_MS = 15_000;
@@ -26,11 +26,12 @@ export const createPeerLink = ({ transport, clock }) => {
   let peer = null;
 
   /** A failed stop leaves nothing to undo, and the next start reports a broken transport. */
-  const enqueueStop = (task) => enqueueTask(task).catch(() => {});
+  const enqueueStop = (task) => enqueueTask(task).catch(ignoreError);
 
   /** A resolved sendText does not prove delivery either, so timeouts detect every failure. */
   const send = (message) => {
-    if (peer?.isConnected) transport.sendText(peer.peerId, encodeMessage(message)).catch(() => {});
+    if (peer?.isConnected)
+      transport.sendText(peer.peerId, encodeMessage(message)).catch(ignoreError);
   };
 
   const releasePeer = () => {
@@ -116,7 +117,7 @@ export const createPeerLink = ({ transport, clock }) => {
 
   /** Rejects the invitation instead when the link already has a peer. */
   const accept = (peerId) => {
-    if (peer) transport.rejectConnection(peerId).catch(() => {});
+    if (peer) transport.rejectConnection(peerId).catch(ignoreError);
     else connectPeer(peerId, transport.acceptConnection);
   };
 

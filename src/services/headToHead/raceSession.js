@@ -1,4 +1,5 @@
 import { createStateMachine } from "../../utils/stateMachine";
+import { createTimer } from "../../utils/timer";
 import { createSession, saveAbortedSession, updateSession } from "./sessionRepository";
 import {
   hasSessionEnded,
@@ -9,7 +10,6 @@ import {
 } from "./sessionStates";
 import { createSharedTree } from "./sharedTree";
 import { createSummaryExchange } from "./summaryExchange";
-import { createTimer } from "./timer";
 
 /** `racing` and `saving` allow for a car's 60 s of download retries and a slow download. */
 const TIMEOUTS_MS = {
@@ -40,7 +40,6 @@ export const createRaceSession = (dependencies) => {
   let isClosing = false;
 
   const hasEnded = () => hasSessionEnded(machine.getState());
-  const isRecordingInState = (...names) => names.includes(recordingService.getState().name);
 
   const sendMessage = (message) => {
     if (!hasEnded()) peerLink.send({ ...message, sessionId });
@@ -56,7 +55,7 @@ export const createRaceSession = (dependencies) => {
       });
 
   const saveFinalRecord = (transaction) =>
-    machine.getState().name === "complete"
+    machine.isInState("complete")
       ? updateSession(transaction, sessionId, { state: "complete", peerSaved: true })
       : saveAbortedSession(transaction, sessionId);
 
@@ -64,7 +63,7 @@ export const createRaceSession = (dependencies) => {
   const closeAfterRun = async () => {
     if (!hasEnded() || isClosing || machine.getState().isArming) return;
     if (isRunActive(machine.getState())) {
-      if (isRecordingInState("arming", "staging", "staged")) recordingService.cancelRun();
+      if (recordingService.isInState("arming", "staging", "staged")) recordingService.cancelRun();
       return;
     }
     isClosing = true;

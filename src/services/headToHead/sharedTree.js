@@ -1,5 +1,5 @@
+import { createTimer } from "../../utils/timer";
 import { getCountdownDurationMs } from "../recording/treeSchedule";
-import { createTimer } from "./timer";
 
 const TREE_ACK_TIMEOUT_MS = 800;
 /** Exceeds TREE_ACK_TIMEOUT_MS, so that a guest learns of a timeout before its first amber. */
@@ -24,7 +24,7 @@ export const createSharedTree = (dependencies) => {
   let attempt = null;
   let failureCount = 0;
 
-  const isInState = (...names) => names.includes(machine.getState().name);
+  const { isInState } = machine;
 
   const cancelAttempt = () => {
     attempt = null;
@@ -33,7 +33,7 @@ export const createSharedTree = (dependencies) => {
 
   const returnToStaging = (treeStopReason) => {
     cancelAttempt();
-    if (["staging", "staged", "countdown"].includes(recordingService.getState().name)) {
+    if (recordingService.isInState("staging", "staged", "countdown")) {
       recordingService.stopTree(treeStopReason);
       machine.sendEvent("unstage");
     } else {

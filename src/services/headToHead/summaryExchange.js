@@ -1,5 +1,5 @@
+import { createTimer } from "../../utils/timer";
 import { readRunSummary, updateSession } from "./sessionRepository";
-import { createTimer } from "./timer";
 
 const RESEND_INTERVAL_MS = 1000;
 
@@ -12,8 +12,6 @@ export const createSummaryExchange = (dependencies) => {
   let peerRunSummary = null;
   let isLocalSaved = false;
   let isPeerSaved = false;
-
-  const isSaving = () => machine.getState().name === "saving";
 
   const sendSummary = () => {
     sendMessage({ type: "runSummary", summary: localRunSummary });
@@ -34,7 +32,7 @@ export const createSummaryExchange = (dependencies) => {
   };
 
   const handleLocalSummary = (summary) => {
-    if (!isSaving()) return;
+    if (!machine.isInState("saving")) return;
     localRunSummary = summary;
     sendSummary();
     if (peerRunSummary) commitSummaries();
@@ -43,7 +41,7 @@ export const createSummaryExchange = (dependencies) => {
   /** The first summary is final. A repeat means that the peer still awaits the acknowledgement. */
   const handlePeerSummary = ({ summary }) => {
     if (isLocalSaved) sendMessage({ type: "saveAck" });
-    if (peerRunSummary || !(isSaving() || machine.getState().name === "racing")) return;
+    if (peerRunSummary || !machine.isInState("racing", "saving")) return;
     peerRunSummary = summary;
     machine.updateState({ hasPeerSummary: true });
     if (localRunSummary) commitSummaries();

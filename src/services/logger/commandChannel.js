@@ -1,5 +1,6 @@
 import { createTaskQueue } from "../../utils/async";
 import { CodedError } from "../../utils/CodedError";
+import { createTimer } from "../../utils/timer";
 import { MESSAGE_IDS } from "./messages";
 import { encodePacket } from "./packetFraming";
 
@@ -11,6 +12,7 @@ const RESPONSE_TIMEOUT_MS = 3000;
  */
 export const createCommandChannel = ({ writeBytes, clock }) => {
   const enqueueTask = createTaskQueue();
+  const responseTimer = createTimer(clock);
   let pendingCommand = null;
   let isClosed = false;
 
@@ -18,24 +20,21 @@ export const createCommandChannel = ({ writeBytes, clock }) => {
     new Promise((resolve, reject) => {
       const failCommand = (code, cause) =>
         reject(new CodedError(code, `messageId=0x${messageId.toString(16)}: ${cause}`));
-      const command = { messageId, onData, resolve, failCommand };
-      command.restartTimeout = () => {
-        command.cancelTimeout?.();
-        command.cancelTimeout = clock.scheduleTimeout(
+      const restartTimeout = () =>
+        responseTimer.startTimeout(
           () => failCommand("loggerTimeout", `no response within timeoutMs=${idleTimeoutMs}`),
           idleTimeoutMs,
         );
-      };
 
-      pendingCommand = command;
-      command.restartTimeout();
+      pendingCommand = { messageId, onData, resolve, failCommand, restartTimeout };
+      restartTimeout();
       if (isClosed) failCommand("loggerDisconnected", "connection is closed");
       else
         writeBytes(encodePacket(messageId, payload)).catch(() =>
           failCommand("loggerDisconnected", "write failed"),
         );
     }).finally(() => {
-      pendingCommand.cancelTimeout();
+      responseTimer.cancelTimeout();
       pendingCommand = null;
     });
 

@@ -1,3 +1,4 @@
+import { createTimer } from "../../utils/timer";
 import { createCommandChannel } from "./commandChannel";
 import { decodeSample, MESSAGE_IDS, SAMPLE_PAYLOAD_LENGTH } from "./messages";
 import { createPacketFramer } from "./packetFraming";
@@ -25,12 +26,12 @@ export const createLoggerConnection = ({
   });
   let isClosed = false;
   let lastArrivalMs = clock.getMonotonicMs();
-  let cancelSilenceCheck = null;
+  const silenceTimer = createTimer(clock);
 
   const closeConnection = async () => {
     if (isClosed) return;
     isClosed = true;
-    cancelSilenceCheck?.();
+    silenceTimer.cancelTimeout();
     channel.closeChannel();
     onClose();
     await transport.disconnect(loggerId);
@@ -40,11 +41,7 @@ export const createLoggerConnection = ({
   const checkSilence = () => {
     const silenceMs = channel.isStreaming() ? 0 : clock.getMonotonicMs() - lastArrivalMs;
     if (silenceMs >= SILENCE_TIMEOUT_MS) closeConnection();
-    else
-      cancelSilenceCheck = clock.scheduleTimeout(
-        checkSilence,
-        Math.ceil(SILENCE_TIMEOUT_MS - silenceMs),
-      );
+    else silenceTimer.startTimeout(checkSilence, Math.ceil(SILENCE_TIMEOUT_MS - silenceMs));
   };
 
   const handleBytes = (bytes) => {

@@ -1,3 +1,5 @@
+import { createTimer } from "../../utils/timer";
+
 const UPDATE_INTERVAL_MS = 700;
 const EXPIRY_MS = 6000;
 const NOTHING_FOUND_DELAY_MS = 8000;
@@ -10,13 +12,13 @@ export const startLoggerScan = ({ loggerLink, clock }, onUpdate) => {
   const loggersById = new Map();
   let isStopped = false;
   let stopRadio = null;
-  let cancelUpdate = null;
+  const updateTimer = createTimer(clock);
 
   const stopScan = () => {
     if (isStopped) return;
     isStopped = true;
     stopRadio?.();
-    cancelUpdate?.();
+    updateTimer.cancelTimeout();
   };
 
   const handleError = (error) => {
@@ -33,7 +35,7 @@ export const startLoggerScan = ({ loggerLink, clock }, onUpdate) => {
       loggers,
       isNothingFound: loggers.length === 0 && nowMs - startedAtMs >= NOTHING_FOUND_DELAY_MS,
     });
-    cancelUpdate = clock.scheduleTimeout(() => publishLoggers(startedAtMs), UPDATE_INTERVAL_MS);
+    updateTimer.startTimeout(() => publishLoggers(startedAtMs), UPDATE_INTERVAL_MS);
   };
 
   const startRadio = () => {

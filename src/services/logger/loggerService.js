@@ -1,6 +1,7 @@
 import { selectPreferences, updatePreferences } from "../../store/preferencesSlice";
-import { createTaskQueue } from "../../utils/async";
+import { createTaskQueue, ignoreError } from "../../utils/async";
 import { createObservable } from "../../utils/observable";
+import { createTimer } from "../../utils/timer";
 import { saveLogger } from "../storage/loggerRepository";
 import { createLiveFeed } from "./liveFeed";
 import { createSecurityCodes } from "./securityCodes";
@@ -24,7 +25,7 @@ export const createLoggerService = ({
   const liveFeed = createLiveFeed(clock);
   const securityCodes = createSecurityCodes({ loggerLink, secureStorage });
   const enqueueConnection = createTaskQueue();
-  let cancelReconnect = null;
+  const reconnectTimer = createTimer(clock);
 
   const saveLoggerFields = (fields) =>
     database.write((transaction) => saveLogger(transaction, fields));
@@ -55,7 +56,7 @@ export const createLoggerService = ({
       const { rememberedLoggerId } = selectPreferences(store.getState());
       if (rememberedLoggerId === null || state.getState().logger !== null) return;
       // Failure is the normal result while the car is out of range or switched off.
-      await openLogger(rememberedLoggerId).catch(() => {});
+      await openLogger(rememberedLoggerId).catch(ignoreError);
     });
 
   const connectLogger = async (loggerId) => {
@@ -98,8 +99,7 @@ export const createLoggerService = ({
   loggerLink.onSample(liveFeed.addSample);
   loggerLink.onDisconnect(() => {
     if (state.getState().logger !== null) state.updateState(DISCONNECTED_STATE);
-    cancelReconnect?.();
-    cancelReconnect = clock.scheduleTimeout(reconnectLogger, RECONNECT_DELAY_MS);
+    reconnectTimer.startTimeout(reconnectLogger, RECONNECT_DELAY_MS);
   });
 
   return {

@@ -24,7 +24,7 @@ const isHeaderAt = (bytes, index) =>
   bytes[index + 2] === RACEBOX_CLASS &&
   readUint16(bytes, index + 4) <= MAX_PAYLOAD_LENGTH;
 
-export const concatenateBytes = (first, second) => {
+const concatenateBytes = (first, second) => {
   const bytes = new Uint8Array(first.length + second.length);
   bytes.set(first);
   bytes.set(second, first.length);

@@ -1,5 +1,6 @@
 import { MAX_LIVE_GAP_MS } from "../../constants/timing";
 import { createObservable } from "../../utils/observable";
+import { createTimer } from "../../utils/timer";
 import { evaluatePreflight, PREFLIGHT_WITHOUT_DATA } from "./preflight";
 
 const UPDATE_INTERVAL_MS = 200;
@@ -7,10 +8,10 @@ const UPDATE_INTERVAL_MS = 200;
 /** An observable of the five preflight checks, evaluated while a logger is connected. */
 export const createPreflightService = ({ loggerService, clock }) => {
   const preflight = createObservable(PREFLIGHT_WITHOUT_DATA);
-  let cancelUpdate = null;
+  const updateTimer = createTimer(clock);
 
   const updatePreflight = () => {
-    cancelUpdate?.();
+    updateTimer.cancelTimeout();
     const { logger } = loggerService.getState();
     const latestSample = logger && loggerService.liveFeed.getLatestSample(MAX_LIVE_GAP_MS);
     const result = latestSample
@@ -22,7 +23,7 @@ export const createPreflightService = ({ loggerService, clock }) => {
       : PREFLIGHT_WITHOUT_DATA;
     if (JSON.stringify(result) !== JSON.stringify(preflight.getState()))
       preflight.updateState(result);
-    if (logger) cancelUpdate = clock.scheduleTimeout(updatePreflight, UPDATE_INTERVAL_MS);
+    if (logger) updateTimer.startTimeout(updatePreflight, UPDATE_INTERVAL_MS);
   };
 
   loggerService.subscribe(updatePreflight);

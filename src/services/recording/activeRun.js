@@ -1,4 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
+import { createTimer } from "../../utils/timer";
 import { updateRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 import { createLiveSampleWriter } from "./liveSampleWriter";
@@ -26,10 +27,10 @@ export const createActiveRun = (dependencies) => {
     clock,
   } = dependencies;
   const { hasTree, hasSplits } = RUN_MODES[run.mode];
-  let cancelArming = null;
-  let cancelRetryTimeout = null;
+  const armingTimer = createTimer(clock);
+  const retryTimer = createTimer(clock);
 
-  const isInState = (...names) => names.includes(machine.getState().name);
+  const { isInState } = machine;
 
   /** The onboard recording holds the pass, so a failed write here must not interrupt the run. */
   const writeInBackground = (task) =>
@@ -54,7 +55,7 @@ export const createActiveRun = (dependencies) => {
   const startRetryPeriod = () => {
     if (machine.getState().retryDeadlineMs !== null) return;
     machine.updateState({ retryDeadlineMs: clock.getMonotonicMs() + DOWNLOAD_RETRY_DURATION_MS });
-    cancelRetryTimeout = clock.scheduleTimeout(() => finishRun(), DOWNLOAD_RETRY_DURATION_MS);
+    retryTimer.startTimeout(() => finishRun(), DOWNLOAD_RETRY_DURATION_MS);
   };
 
   /** Without `isStopRequested`, the run is discarded if its recording holds no pass. */
@@ -62,9 +63,10 @@ export const createActiveRun = (dependencies) => {
     const wasArmed = !isInState("arming");
     if (!machine.sendEvent("finish")) return;
     startRetryPeriod();
-    [cancelArming, cancelRetryTimeout, tree?.cancelTimers, missedPassCheck.cancelCheck].forEach(
-      (cancel) => cancel?.(),
-    );
+    armingTimer.cancelTimeout();
+    retryTimer.cancelTimeout();
+    tree?.cancelNextStep();
+    missedPassCheck.cancelCheck();
     sampleWriter.flushSamples();
     saveRunFields({ status: "processing" });
     if (isStopRequested && wasArmed) saveRecordingState("stopRequested");
@@ -72,13 +74,13 @@ export const createActiveRun = (dependencies) => {
   };
 
   const awaitLaunch = () => {
-    cancelRetryTimeout?.();
+    retryTimer.cancelTimeout();
     machine.sendEvent(tree && !tree.hasRun() ? "unstage" : "ready", { retryDeadlineMs: null });
   };
 
   const handleRecordingStarted = () => {
     if (!isInState("arming")) return;
-    cancelArming = clock.scheduleTimeout(() => {
+    armingTimer.startTimeout(() => {
       saveRecordingState("armed");
       awaitLaunch();
       if (!hasSplits) machine.sendEvent("launch");

@@ -66,7 +66,7 @@ export const createRecordingService = (dependencies) => {
    * next connection or arming.
    */
   const recoverRuns = () => {
-    if (usableLoggerId === null || machine.getState().name !== "idle") return;
+    if (usableLoggerId === null || !machine.isInState("idle")) return;
     loggerMemoryService.collectRuns().catch((error) => {
       if (error.code === "loggerTimeout") recoverRuns();
     });
@@ -114,6 +114,7 @@ export const createRecordingService = (dependencies) => {
   return {
     getState: machine.getState,
     subscribe: machine.subscribe,
+    isInState: machine.isInState,
     readings,
     armRun,
     stopRun: () => activeRun?.finishRun({ isStopRequested: true }),

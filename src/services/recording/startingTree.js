@@ -1,3 +1,4 @@
+import { createTimer } from "../../utils/timer";
 import { UNLIT_LAMPS } from "./recordingStates";
 import { computeAmberStep, getCountdownDurationMs } from "./treeSchedule";
 
@@ -23,14 +24,12 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
   let treeStartAt = null;
   /** { greenMonotonicMs, greenAt } while a green is scheduled or has been shown. */
   let schedule = null;
-  let cancelStep = null;
+  const stepTimer = createTimer(clock);
 
-  const isInState = (...names) => names.includes(machine.getState().name);
-
-  const cancelTimers = () => cancelStep?.();
+  const { isInState } = machine;
 
   const scheduleStep = (step, leadMs) => {
-    cancelStep = clock.scheduleTimeout(
+    stepTimer.startTimeout(
       step,
       Math.ceil(schedule.greenMonotonicMs - leadMs - clock.getMonotonicMs()),
     );
@@ -38,7 +37,7 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
 
   const stopTree = (treeStopReason) => {
     if (!isInState("staged", "countdown")) return;
-    cancelTimers();
+    stepTimer.cancelTimeout();
     schedule = null;
     machine.sendEvent("unstage", { lamps: UNLIT_LAMPS, treeStopReason });
   };
@@ -74,7 +73,6 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
   /** Returns false unless the car is staged. `greenAt` defaults to greenMonotonicMs in logger time. */
   const scheduleGreen = ({ greenMonotonicMs, greenAt = null }) => {
     if (!isInState("staged")) return false;
-    cancelTimers();
     schedule = { greenMonotonicMs, greenAt };
     scheduleStep(startCountdown, getCountdownDurationMs(run.treeType));
     return true;
@@ -102,7 +100,7 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
   };
 
   const showRedLight = () => {
-    cancelTimers();
+    stepTimer.cancelTimeout();
     const lamps = { ...STAGED_LAMPS, red: true };
     if (isInState("countdown")) endCountdown(lamps);
     else if (!machine.getState().lamps.red) machine.updateState({ lamps });
@@ -133,7 +131,7 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
     scheduleGreen,
     stopTree,
     confirmGreenFrame,
-    cancelTimers,
+    cancelNextStep: stepTimer.cancelTimeout,
     hasRun: () => schedule !== null,
   };
 };
