@@ -1,4 +1,5 @@
 import { MARKS } from "../constants/timing";
+import { formatDecimal } from "./formatting";
 import { KMH_PER_MPS } from "./units";
 
 /** The x-axis ticks of a chart against distanceM. */
@@ -33,4 +34,4 @@ export const listChannelOptions = (channelKeys) =>
   channelKeys.map((value) => ({ value, label: CHART_CHANNELS[value].label }));
 
 export const formatChannelValue = (channel, value, units) =>
-  `${value.toFixed(channel.decimalCount).replace("-", "−")}\u00A0${channel.getUnit(units)}`;
+  `${formatDecimal(value, channel.decimalCount)}\u00A0${channel.getUnit(units)}`;

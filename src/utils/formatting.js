@@ -7,12 +7,20 @@ import { subDays } from "date-fns/subDays";
 export const MISSING_VALUE = "—";
 const MINUS_SIGN = "−";
 
-/** Formats 2104 as "2.104", -120 as "−0.120" and null as MISSING_VALUE. */
-export const formatSeconds = (durationMs) => {
-  if (durationMs == null) return MISSING_VALUE;
-  const roundedMs = Math.round(durationMs);
-  return (roundedMs < 0 ? MINUS_SIGN : "") + (Math.abs(roundedMs) / 1000).toFixed(3);
+/** Uses the typographic minus sign, and none for a value that rounds to zero. */
+export const formatDecimal = (value, decimalCount) => {
+  const digits = Math.abs(value).toFixed(decimalCount);
+  return value < 0 && Number(digits) > 0 ? MINUS_SIGN + digits : digits;
 };
+
+/** Formats 2104 as "2.104", -120 as "−0.120" and null as MISSING_VALUE. */
+export const formatSeconds = (durationMs) =>
+  durationMs == null ? MISSING_VALUE : formatDecimal(Math.round(durationMs) / 1000, 3);
+
+/** Formats 2104 as "2.104 s", which never wraps. */
+export const formatDuration = (durationMs) => `${formatSeconds(durationMs)}\u00A0s`;
+
+export const formatAccelG = (accelG) => formatDecimal(accelG, 2);
 
 export const formatSignedSeconds = (durationMs) =>
   (Math.round(durationMs) > 0 ? "+" : "") + formatSeconds(durationMs);

@@ -5,13 +5,18 @@ export const METRES_PER_FOOT = 0.3048;
 const createUnitSystem = ({ speedLabel, kmhPerUnit, lengthLabel, metresPerUnit }) => {
   const convertSpeed = (speedKmh) => speedKmh / kmhPerUnit;
   const convertLength = (lengthM) => lengthM / metresPerUnit;
+  const formatSpeed = (speedKmh, decimalCount = 1) => convertSpeed(speedKmh).toFixed(decimalCount);
+  const formatLength = (lengthM) => Math.round(convertLength(lengthM)).toLocaleString("en-US");
+
   return {
     speedLabel,
     lengthLabel,
     convertSpeed,
     convertLength,
-    formatSpeed: (speedKmh, decimalCount = 1) => convertSpeed(speedKmh).toFixed(decimalCount),
-    formatLength: (lengthM) => Math.round(convertLength(lengthM)).toLocaleString("en-US"),
+    formatSpeed,
+    formatLength,
+    formatSpeedWithUnit: (speedKmh) => `${formatSpeed(speedKmh)}\u00A0${speedLabel}`,
+    formatLengthWithUnit: (lengthM) => `${formatLength(lengthM)}\u00A0${lengthLabel}`,
   };
 };
 

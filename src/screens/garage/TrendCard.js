@@ -7,7 +7,7 @@ import { Row } from "../../components/Row";
 import { SettingsRow } from "../../components/SettingsRow";
 import { SPACING } from "../../constants/theme";
 import { useNow } from "../../hooks/useNow";
-import { formatDateTime, formatPassCount, formatSeconds } from "../../utils/formatting";
+import { formatDateTime, formatDuration, formatPassCount } from "../../utils/formatting";
 import { buildTrendChart } from "./trendChart";
 
 /** Charts two or more passes. Touching the chart selects one, whose timeslip can then be opened. */
@@ -39,7 +39,7 @@ export const TrendCard = ({ passes, bestRunId, onOpenRun }) => {
         <SettingsRow
           icon="receipt-text-outline"
           color="blue"
-          label={`${formatSeconds(selectedPass.finishElapsedMs)} s`}
+          label={formatDuration(selectedPass.finishElapsedMs)}
           value={formatDateTime(selectedPass.startedAt, nowMs)}
           onPress={() => onOpenRun(selectedPass.id)}
         />

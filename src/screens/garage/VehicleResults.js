@@ -20,6 +20,14 @@ const listPassMetrics = ({ bestPass, bestTrapSpeedKmh, consistencyMs }, units) =
   },
 ];
 
+const listSpeedRunMetrics = ({ bestSpeedRun }, units) => [
+  {
+    label: `Top speed, ${units.speedLabel}`,
+    value: units.formatSpeed(bestSpeedRun.resultSpeedKmh),
+    color: "green",
+  },
+];
+
 /** Personal bests, consistency and the ET trend of a getVehiclePage result. */
 export const VehicleResults = ({ page }) => {
   const navigation = useNavigation();
@@ -46,10 +54,7 @@ export const VehicleResults = ({ page }) => {
     );
   }
 
-  const topSpeed = bestSpeedRun && units.formatSpeed(bestSpeedRun.resultSpeedKmh);
-  const metrics = bestPass
-    ? listPassMetrics(page, units)
-    : [{ label: `Top speed, ${units.speedLabel}`, value: topSpeed, color: "green" }];
+  const metrics = bestPass ? listPassMetrics(page, units) : listSpeedRunMetrics(page, units);
 
   return (
     <>
@@ -72,7 +77,7 @@ export const VehicleResults = ({ page }) => {
             icon={RUN_MODES.speedRun.icon}
             color={RUN_MODES.speedRun.color}
             label="Fastest Speed Run"
-            value={`${topSpeed} ${units.speedLabel}`}
+            value={units.formatSpeedWithUnit(bestSpeedRun.resultSpeedKmh)}
             onPress={() => handleOpenRun(bestSpeedRun.id)}
           />
         )}

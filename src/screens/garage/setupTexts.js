@@ -1,6 +1,7 @@
 import { MIN_GOOD_PASS_COUNT } from "../../services/comparison/setupStatistics";
 import {
   formatCount,
+  formatDuration,
   formatPassCount,
   formatSeconds,
   formatSignedSeconds,
@@ -16,9 +17,9 @@ export const describeSetupResults = (entry, units) => {
   const hasExcludedPasses = bestSpeedRunKmh === null && goodPassCount < passCount;
   return joinDetails(
     formatPassCount(passCount) + (hasExcludedPasses ? ` (${goodPassCount} good)` : ""),
-    goodPassCount > 0 && `best\u00A0${formatSeconds(bestElapsedMs)}\u00A0s`,
-    goodPassCount > 1 && `avg\u00A0${formatSeconds(meanElapsedMs)}\u00A0s`,
-    bestSpeedRunKmh && `top\u00A0${units.formatSpeed(bestSpeedRunKmh)}\u00A0${units.speedLabel}`,
+    goodPassCount > 0 && `best\u00A0${formatDuration(bestElapsedMs)}`,
+    goodPassCount > 1 && `avg\u00A0${formatDuration(meanElapsedMs)}`,
+    bestSpeedRunKmh && `top\u00A0${units.formatSpeedWithUnit(bestSpeedRunKmh)}`,
   );
 };
 

@@ -7,7 +7,7 @@ import { SPACING } from "../../constants/theme";
 import { MARKS } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { hasRedLight } from "../../services/headToHead/raceResult";
-import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
+import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
 
 /** A red light makes the measures that `startsAtGreen` smaller without making them better. */
 const listMeasures = (units) => [
@@ -27,7 +27,7 @@ const listMeasures = (units) => [
     label: "Peak G",
     isHigherBetter: true,
     getValue: (summary) => summary.peakAccelG,
-    formatValue: (accelG) => accelG.toFixed(2),
+    formatValue: formatAccelG,
   },
 ];
 

@@ -3,12 +3,12 @@ import { AppText } from "../../components/AppText";
 import { SectionHeader } from "../../components/SectionHeader";
 import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { formatDay, formatPassCount, formatSeconds, joinDetails } from "../../utils/formatting";
+import { formatDay, formatDuration, formatPassCount, joinDetails } from "../../utils/formatting";
 
 const describeBest = ({ bestElapsedMs, bestSpeedKmh }, units) => {
-  if (bestElapsedMs !== null) return `best ${formatSeconds(bestElapsedMs)}\u00A0s`;
+  if (bestElapsedMs !== null) return `best ${formatDuration(bestElapsedMs)}`;
   if (bestSpeedKmh === null) return null;
-  return `best ${units.formatSpeed(bestSpeedKmh)}\u00A0${units.speedLabel}`;
+  return `best ${units.formatSpeedWithUnit(bestSpeedKmh)}`;
 };
 
 export const DayHeader = ({ day, nowMs }) => {

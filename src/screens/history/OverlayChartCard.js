@@ -58,7 +58,7 @@ const CursorReadout = ({ view, distanceM, values }) => {
   return (
     <>
       <AppText variant="detail" color="secondaryText" isNumeric>
-        At {units.formatLength(distanceM)} {units.lengthLabel}
+        At {units.formatLengthWithUnit(distanceM)}
         {view.key === "timeGap" && `, time behind ${getLetter(view.referenceRunIndex)}`}
       </AppText>
       <Row gap={0} style={styles.readouts}>

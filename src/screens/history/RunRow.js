@@ -22,9 +22,7 @@ const describeMode = ({ mode, session }) =>
   session ? formatShortResult(session) : RUN_MODES[mode].label;
 
 const formatTrapSpeed = (run, units) =>
-  !isSpeedRun(run) &&
-  run.resultSpeedKmh !== null &&
-  `${units.formatSpeed(run.resultSpeedKmh)}\u00A0${units.speedLabel}`;
+  !isSpeedRun(run) && run.resultSpeedKmh !== null && units.formatSpeedWithUnit(run.resultSpeedKmh);
 
 const buildAccessibleName = (run, units) =>
   [

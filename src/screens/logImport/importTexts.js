@@ -1,6 +1,13 @@
 import { MAX_LOG_ROW_COUNT, MAX_LOG_SIZE_MB } from "../../constants/logImport";
 import { RUN_QUALITIES } from "../../constants/runs";
-import { formatCount, formatPassCount, formatSeconds, joinDetails } from "../../utils/formatting";
+import {
+  formatAccelG,
+  formatCount,
+  formatDuration,
+  formatPassCount,
+  formatSeconds,
+  joinDetails,
+} from "../../utils/formatting";
 
 export const IMPORT_TITLE = "Import a log";
 
@@ -73,21 +80,21 @@ export const describeLogUnits = ({ speedUnit, conversion: { altitudeUnit } }) =>
 
 /** Returns a candidate's main `figure`, the `caption` below it, and one line of `details`. */
 export const describeCandidateResult = ({ mode, analysis: { splits, stats } }, units) => {
-  const distanceText = `${units.formatLength(stats.distanceM)}\u00A0${units.lengthLabel}`;
+  const distanceText = units.formatLengthWithUnit(stats.distanceM);
   if (mode === "speedRun") {
     return {
       figure: units.formatSpeed(stats.maxSpeedKmh),
       caption: units.speedLabel,
-      details: joinDetails(distanceText, `${stats.peakAccelG.toFixed(2)}\u00A0G`),
+      details: joinDetails(distanceText, `${formatAccelG(stats.peakAccelG)}\u00A0G`),
     };
   }
 
   const [firstSplit, finishSplit] = [splits[0], splits.at(-1)];
   return {
     figure: formatSeconds(finishSplit?.elapsedMs),
-    caption: `${units.formatSpeed(finishSplit?.speedKmh ?? stats.maxSpeedKmh)} ${units.speedLabel}`,
+    caption: units.formatSpeedWithUnit(finishSplit?.speedKmh ?? stats.maxSpeedKmh),
     details: firstSplit
-      ? `${firstSplit.distanceFt}\u00A0ft in ${formatSeconds(firstSplit.elapsedMs)}\u00A0s`
+      ? `${firstSplit.distanceFt}\u00A0ft in ${formatDuration(firstSplit.elapsedMs)}`
       : `Ended at ${distanceText}`,
   };
 };

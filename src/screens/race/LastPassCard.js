@@ -10,14 +10,20 @@ import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useLastPass } from "../../hooks/useLastPass";
 import { useNow } from "../../hooks/useNow";
-import { formatAge, formatPassCount, formatSeconds, joinDetails } from "../../utils/formatting";
+import {
+  formatAge,
+  formatDuration,
+  formatPassCount,
+  formatSeconds,
+  joinDetails,
+} from "../../utils/formatting";
 
 const describeDay = ({ passCount, meanElapsedMs }) =>
   passCount === 0
     ? "No saved passes today"
     : joinDetails(
         `${formatPassCount(passCount)} today`,
-        meanElapsedMs && `average ${formatSeconds(meanElapsedMs)}\u00A0s`,
+        meanElapsedMs && `average ${formatDuration(meanElapsedMs)}`,
       );
 
 export const LastPassCard = ({ vehicle, onOpenRun }) => {

@@ -1,7 +1,5 @@
-import { formatSeconds } from "../../utils/formatting";
+import { formatAccelG, formatSeconds } from "../../utils/formatting";
 import { isSpeedRun } from "../../utils/runs";
-
-const formatSpeedText = (speedKmh, units) => `${units.formatSpeed(speedKmh)} ${units.speedLabel}`;
 
 /** The ET, or the maximum speed of a run without splits. */
 export const buildMainFigure = ({ splits, stats }, units) => {
@@ -13,7 +11,7 @@ export const buildMainFigure = ({ splits, stats }, units) => {
       unit: units.speedLabel,
     };
   return {
-    label: `${finish.distanceFt} ft at ${formatSpeedText(finish.speedKmh, units)}`,
+    label: `${finish.distanceFt} ft at ${units.formatSpeedWithUnit(finish.speedKmh)}`,
     value: formatSeconds(finish.elapsedMs),
     unit: "s",
   };
@@ -24,7 +22,7 @@ export const listSplitFigures = ({ splits }, units) =>
     label: `${distanceFt} ft`,
     value: formatSeconds(elapsedMs),
     unit: "s",
-    detail: formatSpeedText(speedKmh, units),
+    detail: units.formatSpeedWithUnit(speedKmh),
   }));
 
 export const listStatFigures = (run, units) => {
@@ -41,7 +39,7 @@ export const listStatFigures = (run, units) => {
       unit: "s",
       color: run.redLight ? "red" : "text",
     },
-    { label: "Peak G", value: peakAccelG.toFixed(2) },
+    { label: "Peak G", value: formatAccelG(peakAccelG) },
     run.splits.length === 0 && buildLengthFigure("Distance", distanceM),
     isSpeedRun(run) &&
       elevationChangeM !== null &&

@@ -4,9 +4,10 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { LineChart } from "../../components/charts/LineChart";
 import { Row } from "../../components/Row";
+import { formatAccelG } from "../../utils/formatting";
 
 const describePoint = ({ forwardG, elapsedMs }) =>
-  `${forwardG.toFixed(2)}\u00A0G at ${(elapsedMs / 1000).toFixed(2)}\u00A0s`;
+  `${formatAccelG(forwardG)}\u00A0G at ${(elapsedMs / 1000).toFixed(2)}\u00A0s`;
 
 export const LaunchCard = ({ launchMotion: { points, peak } }) => {
   const [cursorSeconds, setCursorSeconds] = useState(null);

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { interpolatePoint } from "../../services/timing/trace";
 import { MARK_TICKS } from "../../utils/chartChannels";
-import { formatSeconds } from "../../utils/formatting";
+import { formatDuration, joinDetails } from "../../utils/formatting";
 import { TraceChartCard } from "./TraceChartCard";
 
 const DISTANCE_AXIS = {
@@ -9,7 +9,7 @@ const DISTANCE_AXIS = {
   xTicks: MARK_TICKS,
   getX: (point) => point.distanceM,
   describePoint: (point, units) =>
-    `${units.formatLength(point.distanceM)} ${units.lengthLabel} · ${formatSeconds(point.elapsedMs)} s`,
+    joinDetails(units.formatLengthWithUnit(point.distanceM), formatDuration(point.elapsedMs)),
 };
 
 export const PassChartCard = ({ trace }) => {

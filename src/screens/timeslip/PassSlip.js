@@ -4,7 +4,7 @@ import { MetricTiles } from "../../components/MetricTiles";
 import { SectionHeader } from "../../components/SectionHeader";
 import { RUN_MODES } from "../../constants/runs";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { formatSeconds } from "../../utils/formatting";
+import { formatAccelG, formatSeconds } from "../../utils/formatting";
 import { formatGearing } from "../../utils/setups";
 import { DualSlip } from "../headToHead/DualSlip";
 import { DataNotice } from "./DataNotice";
@@ -19,7 +19,7 @@ const listMetrics = ({ mode, reactionMs, redLight, finishElapsedMs, stats, setup
     RUN_MODES[mode].hasTree
       ? { label: "Reaction, s", value: formatSeconds(reactionMs), color: redLight ? "red" : "text" }
       : { label: `Top ${units.speedLabel}`, value: units.formatSpeed(stats.maxSpeedKmh) },
-    { label: "Peak G", value: stats.peakAccelG.toFixed(2) },
+    { label: "Peak G", value: formatAccelG(stats.peakAccelG) },
     finishElapsedMs === null
       ? { label: `Distance, ${units.lengthLabel}`, value: units.formatLength(stats.distanceM) }
       : gearing && { label: "Gearing", value: gearing },

@@ -7,7 +7,7 @@ import { FittedNumber } from "../../components/FittedNumber";
 import { MetricTiles } from "../../components/MetricTiles";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { interpolatePoint } from "../../services/timing/trace";
-import { joinDetails, MISSING_VALUE } from "../../utils/formatting";
+import { formatAccelG, joinDetails, MISSING_VALUE } from "../../utils/formatting";
 import { DataNotice } from "./DataNotice";
 import { RouteCard } from "./RouteCard";
 import { RunBadges } from "./RunBadges";
@@ -21,7 +21,7 @@ const TIME_AXIS = {
 };
 
 const listMetrics = ({ peakAccelG, elevationChangeM, distanceM }, units) => [
-  { label: "Peak G", value: peakAccelG.toFixed(2) },
+  { label: "Peak G", value: formatAccelG(peakAccelG) },
   {
     label: `Elevation, ${units.lengthLabel}`,
     value: elevationChangeM === null ? MISSING_VALUE : units.formatLength(elevationChangeM),
@@ -55,7 +55,6 @@ const ChartAndRoute = ({ trace, fastestLabel }) => {
 export const SpeedRunSlip = ({ timeslip }) => {
   const { units } = useAppearance();
   const { run, trace, previousBest } = timeslip;
-  const describeSpeed = (speedKmh) => `${units.formatSpeed(speedKmh)}\u00A0${units.speedLabel}`;
 
   return (
     <>
@@ -69,7 +68,7 @@ export const SpeedRunSlip = ({ timeslip }) => {
         <AppText variant="detail" color="secondaryText" align="center">
           {joinDetails(
             "Max speed",
-            previousBest && `last best ${describeSpeed(previousBest.resultSpeedKmh)}`,
+            previousBest && `last best ${units.formatSpeedWithUnit(previousBest.resultSpeedKmh)}`,
           )}
         </AppText>
       </Card>
@@ -80,7 +79,7 @@ export const SpeedRunSlip = ({ timeslip }) => {
           <ChartAndRoute
             key={run.status}
             trace={trace}
-            fastestLabel={describeSpeed(run.stats.maxSpeedKmh)}
+            fastestLabel={units.formatSpeedWithUnit(run.stats.maxSpeedKmh)}
           />
         )}
       </DeferredContent>

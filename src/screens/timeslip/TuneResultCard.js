@@ -3,14 +3,14 @@ import { Card } from "../../components/Card";
 import { DataTable } from "../../components/DataTable";
 import { Notice } from "../../components/Notice";
 import { SetupChangeList } from "../../components/SetupChangeList";
-import { formatSeconds } from "../../utils/formatting";
+import { formatDuration, formatSeconds } from "../../utils/formatting";
 import { listSetupChanges } from "../../utils/setups";
 import { buildDifferenceCell } from "./splitCells";
 
 const describeDifference = (differenceMs) =>
   differenceMs === 0
     ? "Same ET as the last pass"
-    : `${formatSeconds(Math.abs(differenceMs))}\u00A0s ${differenceMs < 0 ? "quicker" : "slower"} than the last pass`;
+    : `${formatDuration(Math.abs(differenceMs))} ${differenceMs < 0 ? "quicker" : "slower"} than the last pass`;
 
 /** What changed since the vehicle's previous complete pass, and the gain or loss at each mark. */
 export const TuneResultCard = ({ run, previousPass }) => {

@@ -1,6 +1,6 @@
 import { max, min } from "d3-array";
 import { MARKS } from "../../constants/timing";
-import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
+import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
 import { isSpeedRun } from "../../utils/runs";
 import { getSegmentDurationMs, isCompletePass, SEGMENTS } from "./segments";
 
@@ -62,7 +62,7 @@ export const buildResultRows = (runs, units) => {
     {
       label: "Peak G",
       getValue: (run) => run.stats?.peakAccelG,
-      formatValue: (accelG) => accelG.toFixed(2),
+      formatValue: formatAccelG,
       selectBest: max,
     },
     areSplitsMissing && defineLengthRow("Distance", (run) => run.stats?.distanceM),

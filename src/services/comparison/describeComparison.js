@@ -1,6 +1,6 @@
 import { maxIndex, sort } from "d3-array";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
-import { formatSeconds } from "../../utils/formatting";
+import { formatDuration } from "../../utils/formatting";
 import { isSpeedRun } from "../../utils/runs";
 import { getSegmentDurationMs, isCompletePass, SEGMENTS } from "./segments";
 
@@ -10,8 +10,6 @@ const SEGMENT_PHRASES = [
   { name: "mid-track", range: "between 6 and 66\u00A0ft" },
   { name: "at the top end", range: "between 66 and 132\u00A0ft" },
 ];
-
-const formatDuration = (durationMs) => `${formatSeconds(durationMs)}\u00A0s`;
 
 const describeGain = ({ gainMs, leadMs, letter, range }) => {
   const [gain, lead] = [gainMs, leadMs].map(formatDuration);

@@ -1,4 +1,4 @@
-import { formatSeconds } from "../../utils/formatting";
+import { formatDuration, formatSeconds } from "../../utils/formatting";
 
 export const LANES = ["left", "right"];
 
@@ -65,9 +65,9 @@ export const describeRaceResult = (result) => {
   const { lanes, reason, winner, marginMs } = result;
   const loserName = lanes.find((lane) => lane !== winner).racer?.name;
   const detailsByReason = {
-    firstToFinish: `First by ${formatSeconds(marginMs)}\u00A0s`,
-    holeshot: `Holeshot · first by ${formatSeconds(marginMs)}\u00A0s`,
-    tooClose: `Less than ${formatSeconds(MIN_MARGIN_MS)}\u00A0s apart at the line`,
+    firstToFinish: `First by ${formatDuration(marginMs)}`,
+    holeshot: `Holeshot · first by ${formatDuration(marginMs)}`,
+    tooClose: `Less than ${formatDuration(MIN_MARGIN_MS)} apart at the line`,
     redLight: `${loserName} went red`,
     earlierRedLight: `Both went red · ${loserName} left first`,
     equalRedLights: "Both went red at the same moment",

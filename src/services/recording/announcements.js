@@ -1,3 +1,5 @@
+import { formatSeconds } from "../../utils/formatting";
+
 // An announcement is { text, haptic }: what the racer hears and feels without looking at the phone.
 
 const SPOKEN_SPEED_UNITS = { mph: "miles an hour", "km/h": "kilometers an hour" };
@@ -7,8 +9,6 @@ const OUTCOME_ANNOUNCEMENTS = {
   failed: { text: "Not downloaded yet. The run is safe on the logger.", haptic: "warning" },
   saveFailed: { text: "Not saved. Check the phone.", haptic: "error" },
 };
-
-const formatSpokenSeconds = (durationMs) => (durationMs / 1000).toFixed(3);
 
 /** Returns the announcement for a change of the recording state, or null. The tree itself is silent. */
 export const describeRecordingChange = (previousState, state) => {
@@ -48,10 +48,10 @@ export const describeRunResult = ({ run, isPersonalBest, units }) => {
   const sentences = [
     run.redLight && "Red light",
     !isComplete && "Run incomplete",
-    run.finishElapsedMs !== null && `${formatSpokenSeconds(run.finishElapsedMs)} seconds`,
+    run.finishElapsedMs !== null && `${formatSeconds(run.finishElapsedMs)} seconds`,
     isComplete &&
       `${units.formatSpeed(run.resultSpeedKmh)} ${SPOKEN_SPEED_UNITS[units.speedLabel]}`,
-    run.reactionMs !== null && !run.redLight && `Reaction ${formatSpokenSeconds(run.reactionMs)}`,
+    run.reactionMs !== null && !run.redLight && `Reaction ${formatSeconds(run.reactionMs)}`,
     run.quality === "degraded" && "The data was degraded",
     isPersonalBest && "Personal best",
   ];
