@@ -2,30 +2,35 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAppearance } from "../contexts/AppearanceContext";
 import { useRunAnnouncements } from "../hooks/useAnnouncements";
-import { ACCOUNT_ROUTES } from "./routes/accountRoutes";
-import { DATA_ROUTES } from "./routes/dataRoutes";
-import { GARAGE_ROUTES } from "./routes/garageRoutes";
-import { HEAD_TO_HEAD_ROUTES } from "./routes/headToHeadRoutes";
-import { HISTORY_ROUTES } from "./routes/historyRoutes";
-import { IMPORT_ROUTES } from "./routes/importRoutes";
-import { RACE_ROUTES } from "./routes/raceRoutes";
-import { SUBSCRIPTION_ROUTES } from "./routes/subscriptionRoutes";
+import { AboutScreen } from "../screens/about/AboutScreen";
+import { AccountScreen } from "../screens/account/AccountScreen";
+import { SignInCodeScreen } from "../screens/account/SignInCodeScreen";
+import { BackupScreen } from "../screens/backup/BackupScreen";
+import { ExportScreen } from "../screens/backup/ExportScreen";
+import { DriverEditorScreen } from "../screens/driver/DriverEditorScreen";
+import { DriverProfileScreen } from "../screens/driver/DriverProfileScreen";
+import { VehicleEditorScreen } from "../screens/garage/VehicleEditorScreen";
+import { HeadToHeadScreen } from "../screens/headToHead/HeadToHeadScreen";
+import { ComparePickerScreen } from "../screens/history/ComparePickerScreen";
+import { CompareScreen } from "../screens/history/CompareScreen";
+import { CalibrationScreen } from "../screens/logger/CalibrationScreen";
+import { LoggerSetupScreen } from "../screens/logger/LoggerSetupScreen";
+import { ImportLogScreen } from "../screens/logImport/ImportLogScreen";
+import { PreflightScreen } from "../screens/recording/PreflightScreen";
+import { RecordingScreen } from "../screens/recording/RecordingScreen";
+import { ShareScreen } from "../screens/share/ShareScreen";
+import { PaywallScreen } from "../screens/subscription/PaywallScreen";
+import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
+import { TimeslipScreen } from "../screens/timeslip/TimeslipScreen";
+import { TutorialScreen } from "../screens/tutorial/TutorialScreen";
 import { STACK_OPTIONS } from "./stackOptions";
 import { TabNavigator } from "./TabNavigator";
 import { useInitialNavigationState } from "./useInitialNavigationState";
 
 const Stack = createNativeStackNavigator();
 
-const ROUTES = [
-  ...RACE_ROUTES,
-  ...HEAD_TO_HEAD_ROUTES,
-  ...HISTORY_ROUTES,
-  ...GARAGE_ROUTES,
-  ...DATA_ROUTES,
-  ...IMPORT_ROUTES,
-  ...SUBSCRIPTION_ROUTES,
-  ...ACCOUNT_ROUTES,
-];
+const NO_SWIPE_OPTIONS = { gestureEnabled: false };
+const FULL_SCREEN_OPTIONS = { ...NO_SWIPE_OPTIONS, animation: "fade" };
 
 export const RootNavigator = () => {
   const { colors, scheme } = useAppearance();
@@ -39,9 +44,27 @@ export const RootNavigator = () => {
     <NavigationContainer theme={theme} initialState={initialState}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {ROUTES.map((route) => (
-          <Stack.Screen key={route.name} {...route} />
-        ))}
+        <Stack.Screen name="Tutorial" component={TutorialScreen} options={FULL_SCREEN_OPTIONS} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="LoggerSetup" component={LoggerSetupScreen} />
+        <Stack.Screen name="Calibration" component={CalibrationScreen} />
+        <Stack.Screen name="Preflight" component={PreflightScreen} />
+        <Stack.Screen name="Recording" component={RecordingScreen} options={FULL_SCREEN_OPTIONS} />
+        <Stack.Screen name="HeadToHead" component={HeadToHeadScreen} options={NO_SWIPE_OPTIONS} />
+        <Stack.Screen name="Timeslip" component={TimeslipScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
+        <Stack.Screen name="DriverEditor" component={DriverEditorScreen} />
+        <Stack.Screen name="DriverProfile" component={DriverProfileScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="ImportLog" component={ImportLogScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,3 +1,0 @@
-import { ImportLogScreen } from "../../screens/logImport/ImportLogScreen";
-
-export const IMPORT_ROUTES = [{ name: "ImportLog", component: ImportLogScreen }];
