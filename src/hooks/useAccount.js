@@ -29,8 +29,7 @@ export const useResendCountdown = () => {
   const computeDeadline = () => clock.getMonotonicMs() + RESEND_DELAY_MS;
   const [deadlineMs, setDeadlineMs] = useState(computeDeadline);
   return {
-    // Just after a restart, useSecondsUntil has a clock reading that is up to 1 s old.
-    remainingSeconds: Math.min(useSecondsUntil(deadlineMs), RESEND_DELAY_MS / 1000),
+    remainingSeconds: useSecondsUntil(deadlineMs),
     restartCountdown: () => setDeadlineMs(computeDeadline()),
   };
 };

@@ -1,18 +1,19 @@
-import { useEffect, useState } from "react";
+import { useEffect, useReducer } from "react";
 import { useServices } from "../contexts/ServicesContext";
 
+/** Returns readTime(), and renders again every intervalMs. */
 const useClockReading = (readTime, intervalMs) => {
-  const [timeMs, setTimeMs] = useState(readTime);
+  const [, requestRender] = useReducer((renderCount) => renderCount + 1, 0);
 
   useEffect(() => {
-    const intervalId = setInterval(() => setTimeMs(readTime()), intervalMs);
+    const intervalId = setInterval(requestRender, intervalMs);
     return () => clearInterval(intervalId);
-  }, [intervalMs, readTime]);
+  }, [intervalMs]);
 
-  return timeMs;
+  return readTime();
 };
 
-/** Returns the epoch time in ms, refreshed every 30 s. */
+/** Returns the epoch time in ms, and renders again every 30 s. */
 export const useNow = () => useClockReading(useServices().clock.getEpochMs, 30_000);
 
 /** Returns the whole seconds left until a deadline on the monotonic clock. */

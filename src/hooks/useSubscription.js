@@ -22,12 +22,10 @@ const STATUS_SUMMARIES = {
 
 /** Returns the cached entitlement and its status. Never calls the store. */
 export const useEntitlement = () => {
-  const { clock, entitlementService } = useServices();
+  const { entitlementService } = useServices();
   const entitlement = useSelector(selectEntitlement);
   const { hasCheckFailed } = useObservable(entitlementService);
-  // useNow only schedules re-renders: its value can precede a new checkedAt ("clockSetBack").
-  useNow();
-  const nowMs = clock.getEpochMs();
+  const nowMs = useNow();
 
   return {
     ...entitlement,
