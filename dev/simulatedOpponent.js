@@ -17,14 +17,14 @@ export const createSimulatedOpponent = ({ clock }) => {
   let phonePromise = null;
 
   const followLobby = ({ lobby }) => {
-    const respond = () => {
+    const answerLobby = () => {
       const { name, hosts } = lobby.getState();
       const { answer = "accept" } = behavior;
       if (name === "discovering" && hosts.length > 0) lobby.inviteHost(hosts[0]);
       if (answer === "accept") lobby.acceptGuest();
       if (answer === "decline") lobby.declineGuest();
     };
-    lobby.subscribe(() => clock.scheduleTimeout(respond, RESPONSE_DELAY_MS));
+    lobby.subscribe(() => clock.scheduleTimeout(answerLobby, RESPONSE_DELAY_MS));
   };
 
   const armWhenPaired = ({ headToHeadService, simulatedDriver }) => {

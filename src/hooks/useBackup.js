@@ -2,7 +2,7 @@ import { useServices } from "../contexts/ServicesContext";
 import { createBackup, getBackupSummary } from "../services/backup/createBackup";
 import { previewRestore, restoreBackup } from "../services/backup/restoreBackup";
 import { useDatabaseQuery } from "./useDatabase";
-import { useFileTask, useSharedFileTask } from "./useFileTask";
+import { useFilePicker, useFileTask, useSharedFileTask } from "./useFileTask";
 import { usePreferences } from "./usePreferences";
 
 export const useBackupSummary = () => useDatabaseQuery(["backupSummary"], getBackupSummary);
@@ -18,7 +18,6 @@ export const useCreateBackup = () => {
 
 /** The steps of a restore. `validation.result` is the preview that `merge` takes as its input. */
 export const useRestore = () => {
-  const picker = useFileTask(({ services }) => services.files.pickFile());
   const validation = useFileTask(({ services, input: file, reportProgress }) =>
     previewRestore(services, file, reportProgress),
   );
@@ -26,14 +25,20 @@ export const useRestore = () => {
     restoreBackup(services, preview, reportProgress),
   );
 
-  const resetRestore = () => [picker, validation, merge].forEach((task) => task.resetTask());
+  const picker = useFilePicker(validation.startTask);
+
+  const resetRestore = () => {
+    picker.resetPicker();
+    validation.resetTask();
+    merge.resetTask();
+  };
   const chooseFile = () => {
     resetRestore();
-    picker.startTask(undefined, { onSuccess: (file) => file && validation.startTask(file) });
+    picker.pickFile();
   };
 
   return {
-    isPicking: picker.isRunning,
+    isPicking: picker.isPicking,
     validation,
     merge,
     error: picker.error ?? validation.error ?? merge.error,

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { NOT_SAVED_MESSAGE } from "../constants/messages";
 import { DATABASE_QUERY_KEY, useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
 
@@ -20,10 +21,7 @@ export const useDatabaseMutation = (write) => {
     mutationFn: (input) => database.write((transaction) => write(transaction, input)),
     onError: (error) => {
       crashReporter.recordFailure("save", error);
-      showToast({
-        tone: "error",
-        text: "Not saved. Check the phone's free storage and try again.",
-      });
+      showToast({ tone: "error", text: NOT_SAVED_MESSAGE });
     },
   });
 };

@@ -71,3 +71,15 @@ export const useSharedFileTask = (createFile, { onShared } = {}) => {
     cancelTask: creation.cancelTask,
   };
 };
+
+/** Opens the file picker, and calls onPicked(file) unless it is cancelled. */
+export const useFilePicker = (onPicked) => {
+  const picking = useFileTask(({ services }) => services.files.pickFile());
+
+  return {
+    isPicking: picking.isRunning,
+    error: picking.error,
+    pickFile: () => picking.startTask(undefined, { onSuccess: (file) => file && onPicked(file) }),
+    resetPicker: picking.resetTask,
+  };
+};

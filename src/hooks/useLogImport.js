@@ -3,26 +3,19 @@ import { listImportCandidates } from "../services/logImport/importCandidates";
 import { importRuns } from "../services/logImport/importRuns";
 import { readLoggerLog } from "../services/logImport/loggerLog";
 import { readLogFile } from "../services/logImport/parseLogFile";
-import { useFileTask } from "./useFileTask";
+import { useFilePicker, useFileTask } from "./useFileTask";
 
 /** `reading` is the file task whose result is { id, name, log }. A cancelled picker changes nothing. */
 export const useLogFile = () => {
-  const picking = useFileTask(({ services }) => services.files.pickFile());
   const reading = useFileTask(async ({ services, input: file, reportProgress }) => ({
     id: services.createId(),
     name: file.name,
     log: await readLogFile(file, reportProgress),
   }));
 
-  const pickLogFile = () =>
-    picking.startTask(undefined, { onSuccess: (file) => file && reading.startTask(file) });
+  const { isPicking, error, pickFile } = useFilePicker(reading.startTask);
 
-  return {
-    reading,
-    isPicking: picking.isRunning,
-    error: picking.error ?? reading.error,
-    pickLogFile,
-  };
+  return { reading, isPicking, error: error ?? reading.error, pickLogFile: pickFile };
 };
 
 /** A file task that downloads the logger's recordings on mount. Its result is a log. */

@@ -1,14 +1,18 @@
 import { RUN_MODES, RUN_QUALITIES } from "../constants/runs";
 import { formatSeconds, MISSING_VALUE } from "./formatting";
 
-const FAILED_WARNING = { label: "Failed", color: "red" };
+const FAILED_GRADE = { label: "Failed", icon: "close-circle", color: "red" };
 
 export const isSpeedRun = (run) => !RUN_MODES[run.mode].hasSplits;
 
-/** Returns { label, color } for a failed, incomplete or degraded run, and null for a good one. */
-export const getRunWarning = ({ status, quality }) => {
-  if (status === "failed") return FAILED_WARNING;
-  return quality === "good" ? null : RUN_QUALITIES[quality];
+/** Returns the { label, icon, color } of a run's or a run summary's data quality. */
+export const getRunGrade = ({ status, quality }) =>
+  status === "failed" ? FAILED_GRADE : RUN_QUALITIES[quality];
+
+/** Returns the grade of a failed, incomplete or degraded run, and null for a good one. */
+export const getRunWarning = (run) => {
+  const grade = getRunGrade(run);
+  return grade === RUN_QUALITIES.good ? null : grade;
 };
 
 /** Returns { value, unit }: a pass's ET, or a Speed Run's top speed. */

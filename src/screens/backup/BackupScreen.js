@@ -6,6 +6,7 @@ import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SectionHeader } from "../../components/SectionHeader";
 import { useBackupSummary, useCreateBackup, useRestore } from "../../hooks/useBackup";
+import { useOpenTab } from "../../hooks/useOpenTab";
 import { BackupCard } from "./BackupCard";
 import { FileErrorNotice } from "./FileErrorNotice";
 import { RestoreDoneScreen, RestoreErrorScreen } from "./RestoreResultScreens";
@@ -21,10 +22,11 @@ export const BackupScreen = ({ navigation }) => {
   const summaryQuery = useBackupSummary();
   const backup = useCreateBackup();
   const restore = useRestore();
+  const openTab = useOpenTab();
   const { validation, merge } = restore;
 
   const handleMerge = () => merge.startTask(validation.result);
-  const handleOpenHistory = () => navigation.navigate("Tabs", { screen: "History" }, { pop: true });
+  const handleOpenHistory = () => openTab("History");
 
   if (backup.isCreating)
     return (

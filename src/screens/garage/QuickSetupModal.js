@@ -5,6 +5,7 @@ import { AlertText } from "../../components/AlertText";
 import { Button } from "../../components/Button";
 import { SheetModal } from "../../components/SheetModal";
 import { TextButton } from "../../components/TextButton";
+import { NOT_SAVED_MESSAGE } from "../../constants/messages";
 import { useSaveVehicle } from "../../hooks/useVehicles";
 import { buildDefaultValues } from "../../utils/formFields";
 import { SetupFields } from "./SetupFields";
@@ -33,9 +34,7 @@ export const QuickSetupModal = ({ vehicle, onClose }) => {
       {(update.isError || (wasCloseBlocked && isDirty)) && (
         <>
           <AlertText color="text" weight="semibold" align="center">
-            {update.isError
-              ? "Not saved. Check the phone's free storage."
-              : "Your changes aren't saved yet."}
+            {update.isError ? NOT_SAVED_MESSAGE : "Your changes aren't saved yet."}
           </AlertText>
           <TextButton label="Discard changes" color="red" onPress={onClose} />
         </>

@@ -3,13 +3,13 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Pill } from "../../components/Pill";
-import { RUN_QUALITIES } from "../../constants/runs";
 import { SPACING } from "../../constants/theme";
 import {
   computeRaceResult,
   describeRaceResult,
   hasRedLight,
 } from "../../services/headToHead/raceResult";
+import { getRunGrade } from "../../utils/runs";
 import { LaneCards } from "./LaneCards";
 import { LaneTable } from "./LaneTable";
 
@@ -37,15 +37,11 @@ const ResultCard = ({ result }) => {
 /** The pills have no icons, so that they fit half of a small phone's width. */
 const renderBadges = ({ summary }) => {
   if (!summary) return <Pill label="not received" color="orange" />;
-  const { label, color } = RUN_QUALITIES[summary.quality];
+  const { label, color } = getRunGrade(summary);
   return (
     <>
       {hasRedLight(summary) && <Pill label="RED" color="red" />}
-      {summary.status === "failed" ? (
-        <Pill label="Failed" color="red" />
-      ) : (
-        <Pill label={label} color={color} />
-      )}
+      <Pill label={label} color={color} />
     </>
   );
 };

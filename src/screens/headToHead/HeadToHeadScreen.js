@@ -6,8 +6,9 @@ import { useHeadToHeadActions, useRaceSession, useRematch } from "../../hooks/us
 import { useKeepAwake } from "../../hooks/useRecording";
 import { buildResultAnnouncement } from "../../services/headToHead/raceResult";
 import { hasTimeslip, isRunActive } from "../../services/headToHead/sessionStates";
-import { OUTCOME_TOASTS } from "../recording/RecordingScreen";
-import { AbortedView, describeAbort } from "./AbortedView";
+import { OUTCOME_TOASTS } from "../recording/outcomeToasts";
+import { AbortedView } from "./AbortedView";
+import { describeAbort } from "./abortTexts";
 import { LobbyView } from "./LobbyView";
 import { PairedView } from "./PairedView";
 import { RaceView } from "./RaceView";

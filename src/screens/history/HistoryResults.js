@@ -3,16 +3,15 @@ import { ScrollView } from "react-native";
 import { Button } from "../../components/Button";
 import { MessageState } from "../../components/MessageState";
 import { QueryState } from "../../components/QueryState";
+import { useOpenTab } from "../../hooks/useOpenTab";
 import { RunList } from "./RunList";
 
 const EmptyHistory = () => {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   return (
     <MessageState icon="history" title="No runs yet — record your first pass.">
-      <Button
-        label="Go to Race"
-        onPress={() => navigation.navigate("Tabs", { screen: "Race" }, { pop: true })}
-      />
+      <Button label="Go to Race" onPress={() => openTab("Race")} />
       <Button
         label="Import a log"
         variant="secondary"

@@ -1,9 +1,12 @@
 import { Button } from "../../components/Button";
 import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
+import { useOpenTab } from "../../hooks/useOpenTab";
 import { describeImportResult, IMPORT_TITLE } from "./importTexts";
 
 export const ImportResultScreen = ({ navigation, mode, runIds, isPicking, onPickFile }) => {
+  const openTab = useOpenTab();
+
   const footer = (
     <>
       {runIds.length === 1 ? (
@@ -12,10 +15,7 @@ export const ImportResultScreen = ({ navigation, mode, runIds, isPicking, onPick
           onPress={() => navigation.navigate("Timeslip", { runId: runIds[0] })}
         />
       ) : (
-        <Button
-          label="Open History"
-          onPress={() => navigation.navigate("Tabs", { screen: "History" }, { pop: true })}
-        />
+        <Button label="Open History" onPress={() => openTab("History")} />
       )}
       <Button
         label="Import another log"

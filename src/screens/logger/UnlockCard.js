@@ -4,6 +4,7 @@ import * as yup from "yup";
 import { Button } from "../../components/Button";
 import { FormField } from "../../components/FormField";
 import { Notice } from "../../components/Notice";
+import { NO_ANSWER_MESSAGE } from "../../constants/messages";
 import { useUnlockMemory } from "../../hooks/useLogger";
 
 const MAX_UINT32 = 0xffffffff;
@@ -27,10 +28,7 @@ export const UnlockCard = () => {
 
   const handleError = ({ code }) =>
     setError("securityCode", {
-      message:
-        code === "loggerRefused"
-          ? "The logger didn't accept that code."
-          : "The logger stopped answering. Move closer.",
+      message: code === "loggerRefused" ? "The logger didn't accept that code." : NO_ANSWER_MESSAGE,
     });
 
   const handleUnlock = handleSubmit(({ securityCode }) =>

@@ -58,7 +58,7 @@ export const LastPassCard = ({ vehicle, onOpenRun }) => {
         <AppText variant="detail" color="secondaryText">
           {joinDetails("Last pass", formatAge(run.startedAt, nowMs))}
         </AppText>
-        {isPersonalBest ? <PersonalBestPill /> : <QualityPill {...run} />}
+        {isPersonalBest ? <PersonalBestPill /> : <QualityPill run={run} />}
       </Row>
       <Row>
         <FittedNumber

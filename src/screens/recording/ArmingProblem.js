@@ -1,7 +1,7 @@
 import { AlertText } from "../../components/AlertText";
+import { NO_ANSWER_MESSAGE } from "../../constants/messages";
 import { ForeignRecordingsModal } from "./ForeignRecordingsModal";
 
-const NO_ANSWER_MESSAGE = "The logger stopped answering. Move closer and start again.";
 const STORAGE_MESSAGE =
   "The run could not be stored. Free some space on this phone and start again.";
 

@@ -6,6 +6,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { ProgressBar } from "../../components/ProgressBar";
 import { SheetModal } from "../../components/SheetModal";
+import { NO_ANSWER_MESSAGE } from "../../constants/messages";
 import { useLoggerMemory } from "../../hooks/useLogger";
 import { useForeignRecordings } from "../../hooks/useRecording";
 
@@ -35,9 +36,7 @@ export const ForeignRecordingsModal = ({ storedCount, canKeep, onResolved, onClo
           Recordings that you have not imported, here or in another app, are lost for good.
         </AppText>
         {erasure.isPending && <ProgressBar label="Erasing" fraction={progress} />}
-        {erasure.isError && (
-          <AlertText>The logger stopped answering. Move closer and try again.</AlertText>
-        )}
+        {erasure.isError && <AlertText>{NO_ANSWER_MESSAGE}</AlertText>}
         <Button
           label="Erase the logger"
           variant="destructive"

@@ -2,17 +2,10 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useToast } from "../../contexts/ToastContext";
 import { useKeepAwake, useRecordingActions, useRecordingState } from "../../hooks/useRecording";
-import { isTreeVisible, RaceTree } from "./RaceTree";
+import { OUTCOME_TOASTS } from "./outcomeToasts";
+import { RaceTree } from "./RaceTree";
 import { RecordingView } from "./RecordingView";
-
-/** Outcomes without a timeslip. */
-export const OUTCOME_TOASTS = {
-  discarded: { tone: "info", text: "The run ended without a pass, so nothing was saved." },
-  saveFailed: {
-    tone: "error",
-    text: "Not saved yet. Free some storage: the pass is still on the logger.",
-  },
-};
+import { isTreeVisible } from "./treeStatus";
 
 export const RecordingScreen = ({ navigation }) => {
   const state = useRecordingState();

@@ -1,11 +1,12 @@
 import { useState } from "react";
+import { OUT_OF_RANGE_MESSAGE } from "../../constants/messages";
 import { useLoggerMemory } from "../../hooks/useLogger";
 import { useSecondsUntil } from "../../hooks/useNow";
 import { DOWNLOAD_RETRY_DURATION_MS } from "../../services/recording/runCollection";
 import { LiveReadouts } from "./LiveReadouts";
 import { RunStatus } from "./RunStatus";
 
-const OUT_OF_RANGE = { icon: "car-connected", title: "Out of range. Bring the car back." };
+const OUT_OF_RANGE = { icon: "car-connected", title: OUT_OF_RANGE_MESSAGE };
 
 const RetryStatus = ({ retryDeadlineMs }) => {
   const secondsLeft = useSecondsUntil(retryDeadlineMs);

@@ -10,13 +10,6 @@ import { StartingTree } from "../../components/StartingTree";
 import { SPACING } from "../../constants/theme";
 import { AppearanceProvider } from "../../contexts/AppearanceContext";
 
-export const TREE_STOP_MESSAGES = {
-  backgrounded:
-    "The tree stopped because Slipline left the screen. It restarts once the car is staged.",
-  linkLost: "The tree stopped because the logger went out of range. Stand closer to the car.",
-  carMoved: "The car moved before the tree started. Hold it still to stage again.",
-};
-
 /** The full-screen tree, always on black. `message` floats over it, so that the lamps never move. */
 export const TreeView = ({
   leftLamps,

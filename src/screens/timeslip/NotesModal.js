@@ -3,6 +3,7 @@ import { Button } from "../../components/Button";
 import { SheetModal } from "../../components/SheetModal";
 import { TextButton } from "../../components/TextButton";
 import { TextField } from "../../components/TextField";
+import { NOT_SAVED_MESSAGE } from "../../constants/messages";
 import { MAX_NOTES_LENGTH } from "../../constants/runs";
 import { useUpdateRunNotes } from "../../hooks/useRuns";
 
@@ -31,7 +32,7 @@ export const NotesModal = ({ run, onClose }) => {
         value={text}
         error={
           (isTooLong && `Use ${MAX_NOTES_LENGTH} characters or fewer.`) ||
-          (update.isError && "Not saved. Check the phone's free storage.")
+          (update.isError && NOT_SAVED_MESSAGE)
         }
         onChangeText={setText}
       />

@@ -7,6 +7,6 @@ export const RunBadges = ({ timeslip: { run, isPersonalBest } }) => (
   <Row isSpread gap={SPACING.xs}>
     {run.redLight && <Pill icon="traffic-light" label="RED" color="red" />}
     {isPersonalBest && <PersonalBestPill />}
-    <QualityPill {...run} />
+    <QualityPill run={run} />
   </Row>
 );

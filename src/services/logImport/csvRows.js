@@ -1,7 +1,6 @@
 import Papa from "papaparse";
 
 const CHUNK_LENGTH = 128 * 1024;
-const BYTE_ORDER_MARK = "\uFEFF";
 
 /**
  * Parses CSV text one chunk at a time, and yields { rows, fraction } for each. A row is
@@ -11,7 +10,7 @@ export function* readRowBatches(text, delimiter) {
   // The "\r" of a CRLF stays in the last cell as whitespace, so mixed line ends also work.
   const newline = text.includes("\n") ? "\n" : "\r";
   const lastLineOffset = text.lastIndexOf(newline) + 1;
-  let offset = text.startsWith(BYTE_ORDER_MARK) ? 1 : 0;
+  let offset = text.startsWith(Papa.BYTE_ORDER_MARK) ? 1 : 0;
   let rowNumber = 0;
 
   while (offset < text.length) {

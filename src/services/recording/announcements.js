@@ -1,3 +1,4 @@
+import { OUT_OF_RANGE_MESSAGE } from "../../constants/messages";
 import { formatSeconds } from "../../utils/formatting";
 
 // An announcement is { text, haptic }: what the racer hears and feels without looking at the phone.
@@ -20,7 +21,7 @@ export const describeRecordingChange = (previousState, state) => {
       text:
         run.mode === "speedRun" && name === "recording"
           ? "Out of range. Still recording."
-          : "Out of range. Bring the car back.",
+          : OUT_OF_RANGE_MESSAGE,
     };
   }
 

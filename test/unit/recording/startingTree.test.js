@@ -4,7 +4,7 @@ import { buildCreepLeg, buildPassSamples, buildRestLeg, sampleLegs } from "../..
 /** The smallest notification latency cannot be measured, so it remains in every reaction. */
 const LATENCY_MS = 15;
 
-const createRaceHarness = async ({ treeType = "sportsman", stateName, ...options }) => {
+const createTreeHarness = async ({ treeType = "sportsman", stateName, ...options }) => {
   const harness = await createRecordingHarness({
     radioOptions: { minLatencyMs: LATENCY_MS, maxLatencyMs: LATENCY_MS },
     ...options,
@@ -46,7 +46,7 @@ test.each([
   ],
   ["instant", [["---G", 0]]],
 ])("the %s tree lights its lamps on time", async (treeType, expectedChanges) => {
-  const { lampChanges } = await createRaceHarness({ treeType, stateName: "armed" });
+  const { lampChanges } = await createTreeHarness({ treeType, stateName: "armed" });
 
   expect(lampChanges.map(({ lamps, atMs }) => [lamps, atMs - lampChanges.at(-1).atMs])).toEqual(
     expectedChanges,
@@ -54,7 +54,7 @@ test.each([
 });
 
 test("late timers do not accumulate from lamp to lamp", async () => {
-  const { services, lampChanges, waitForState } = await createRaceHarness({
+  const { services, lampChanges, waitForState } = await createTreeHarness({
     stateName: "countdown",
   });
   const { scheduleTimeout } = services.clock;
@@ -66,7 +66,7 @@ test("late timers do not accumulate from lamp to lamp", async () => {
 });
 
 test("the reaction is right with the phone's clock seven minutes wrong", async () => {
-  const harness = await createRaceHarness({ stateName: "countdown", skewMs: 420_000 });
+  const harness = await createTreeHarness({ stateName: "countdown", skewMs: 420_000 });
 
   const run = await launchCar(harness, harness.lampChanges[0].atMs + 1500 + 142);
 
@@ -78,7 +78,7 @@ test("the reaction is right with the phone's clock seven minutes wrong", async (
 });
 
 test("the reaction counts from the frame that drew green", async () => {
-  const harness = await createRaceHarness({ stateName: "armed" });
+  const harness = await createTreeHarness({ stateName: "armed" });
   await harness.clock.advanceTime(30);
   harness.services.recordingService.confirmGreenFrame();
 
@@ -88,7 +88,7 @@ test("the reaction counts from the frame that drew green", async () => {
 });
 
 test("leaving on the first amber lights red and never green", async () => {
-  const harness = await createRaceHarness({ stateName: "countdown" });
+  const harness = await createTreeHarness({ stateName: "countdown" });
 
   const run = await launchCar(harness, harness.lampChanges[0].atMs + 300);
 
@@ -97,7 +97,7 @@ test("leaving on the first amber lights red and never green", async () => {
 });
 
 test("a pass before the tree is saved without a reaction", async () => {
-  const harness = await createRaceHarness({ stateName: "staging" });
+  const harness = await createTreeHarness({ stateName: "staging" });
 
   const run = await launchCar(harness, harness.clock.getEpochMs() + 500);
 
@@ -110,7 +110,7 @@ test.each([
   ["linkLost", "staged", ({ raceBox }) => raceBox.setPowered(false)],
   ["carMoved", "staged", ({ raceBox }) => raceBox.car.driveSamples(sampleLegs([buildCreepLeg()]))],
 ])("%s in state %s returns to staging", async (treeStopReason, stateName, interrupt) => {
-  const harness = await createRaceHarness({ stateName });
+  const harness = await createTreeHarness({ stateName });
 
   interrupt(harness);
   await harness.clock.advanceTime(1800);
@@ -119,7 +119,7 @@ test.each([
 });
 
 test("a link lost during the ambers does not stop the tree", async () => {
-  const harness = await createRaceHarness({ stateName: "countdown" });
+  const harness = await createTreeHarness({ stateName: "countdown" });
 
   harness.services.loggerLink.setAccessError("bluetoothOff");
   await harness.clock.advanceTime(1600);
