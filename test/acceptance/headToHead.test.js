@@ -3,7 +3,8 @@ import { randomLcg } from "d3-random";
 import { systemClock } from "../../src/adapters/systemClock";
 import { buildRematchOptions } from "../../src/services/headToHead/lobby";
 import { createFakePeerLinkPair } from "../fakes/fakePeerLink";
-import { createRacer, UNLIMITED_RANGE } from "../fixtures/raceHarness";
+import { createRacer } from "../fixtures/raceHarness";
+import { UNLIMITED_RANGE } from "../fixtures/recordingHarness";
 import { buildPassSamples } from "../fixtures/samples";
 import {
   findText,

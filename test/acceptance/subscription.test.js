@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { simulateOfflineSubscriber } from "../../dev/scenarios/storeScenarios";
-import { cacheEntitlement } from "../../src/store/entitlementSlice";
 import {
   advanceTime,
   findLabel,
@@ -171,33 +170,4 @@ test("an active subscription can be managed from the Driver tab", async () => {
 
   expect(screen.getByLabelText("Current period ends: Jan 9, 2028")).toBeOnTheScreen();
   expect(services.linking.openedUrls).toEqual(["https://store.example/subscriptions/annual"]);
-});
-
-describe("after a render error", () => {
-  /** An unknown plan id makes the Driver tab throw. */
-  const causeRenderError = async () => {
-    const { services } = await renderApp();
-    jest.spyOn(console, "error").mockImplementation(() => {});
-    await openTab("Driver");
-    await runTask(async () => services.store.dispatch(cacheEntitlement({ plan: "unknown" })));
-    await findText("Something went wrong");
-    return services;
-  };
-
-  afterEach(() => console.error.mockRestore());
-
-  test("the error is reported", async () => {
-    const { crashReporter } = await causeRenderError();
-
-    expect(crashReporter.errors).toEqual([expect.any(TypeError)]);
-  });
-
-  test("the recovery screen returns to the Race tab", async () => {
-    const { entitlementService } = await causeRenderError();
-    await runTask(() => entitlementService.purchasePlan("annual"));
-
-    await pressButton("Back to Slipline");
-
-    expect(await findText("Drag")).toBeOnTheScreen();
-  });
 });

@@ -1,10 +1,8 @@
 import { isLoggerSetUp } from "../../../src/services/logger/setupChecklist";
 import { createRecordingHarness } from "../../fixtures/recordingHarness";
 
-const swapBattery = async ({ raceBox, clock }) => {
-  raceBox.setPowered(false);
-  await clock.advanceTime(5000);
-  raceBox.setPowered(true);
+const swapBatteryAndReconnect = async ({ swapBattery, clock }) => {
+  await swapBattery(5000);
   await clock.advanceTime(3000);
 };
 
@@ -13,7 +11,7 @@ const getLoggerState = (harness) => harness.services.loggerService.getState();
 const createLockedHarness = async () => {
   const harness = await createRecordingHarness();
   harness.raceBox.faults.securityCode = 123456;
-  await swapBattery(harness);
+  await swapBatteryAndReconnect(harness);
   return {
     ...harness,
     unlockMemory: (code) =>
@@ -39,7 +37,7 @@ test("a setting changed by another app reopens the checklist", async () => {
   const harness = await createRecordingHarness();
   harness.raceBox.state.gnssConfig = [4, 0, 20];
 
-  await swapBattery(harness);
+  await swapBatteryAndReconnect(harness);
 
   expect(isLoggerSetUp(getLoggerState(harness))).toBe(false);
 });
@@ -47,7 +45,7 @@ test("a setting changed by another app reopens the checklist", async () => {
 test("the logger reconnects after a battery swap", async () => {
   const harness = await createRecordingHarness();
 
-  await swapBattery(harness);
+  await swapBatteryAndReconnect(harness);
 
   expect(harness.services.preflightService.getState().hasData).toBe(true);
 });
@@ -72,7 +70,7 @@ test("an accepted security code unlocks later connections", async () => {
   const harness = await createLockedHarness();
   await harness.unlockMemory(123456);
 
-  await swapBattery(harness);
+  await swapBatteryAndReconnect(harness);
 
   expect(isLoggerSetUp(getLoggerState(harness))).toBe(true);
 });

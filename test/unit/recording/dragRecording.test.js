@@ -1,6 +1,6 @@
 import { deleteRuns, listSamples } from "../../../src/services/storage/runRepository";
 import { waitForDelay } from "../../../src/utils/async";
-import { createRecordingHarness } from "../../fixtures/recordingHarness";
+import { createRecordingHarness, UNLIMITED_RANGE } from "../../fixtures/recordingHarness";
 import {
   buildBurnoutLeg,
   buildCarryLeg,
@@ -9,8 +9,6 @@ import {
   buildRestLeg,
   sampleLegs,
 } from "../../fixtures/samples";
-
-const WITHOUT_RANGE_LIMIT = { raceBoxOptions: { rangeM: Infinity } };
 
 const createArmedHarness = async (options) => {
   const harness = await createRecordingHarness(options);
@@ -27,7 +25,7 @@ const driveAndStrandCar = async (harness) => {
 };
 
 test("a pass in range stops 2 s after 132 ft", async () => {
-  const harness = await createArmedHarness(WITHOUT_RANGE_LIMIT);
+  const harness = await createArmedHarness({ raceBoxOptions: UNLIMITED_RANGE });
   const launchAt = harness.clock.getEpochMs() + 1000;
 
   harness.raceBox.car.planSamples(buildPassSamples({ launchAt }));
@@ -37,7 +35,7 @@ test("a pass in range stops 2 s after 132 ft", async () => {
 });
 
 test("a pass that ends short is saved as incomplete", async () => {
-  const harness = await createArmedHarness(WITHOUT_RANGE_LIMIT);
+  const harness = await createArmedHarness({ raceBoxOptions: UNLIMITED_RANGE });
 
   harness.raceBox.car.driveSamples(buildPassSamples({ brakeAtM: 6 }));
   await harness.waitForState("idle");

@@ -1,6 +1,6 @@
 import { MESSAGE_IDS } from "../../../src/services/logger/messages";
 import { RECORDING_STATES } from "../../fakes/raceBox/simulatedMemory";
-import { createRecordingHarness } from "../../fixtures/recordingHarness";
+import { createRecordingHarness, UNLIMITED_RANGE } from "../../fixtures/recordingHarness";
 import { buildPassSamples, buildRestLeg, sampleLegs } from "../../fixtures/samples";
 
 const passSamples = buildPassSamples({ restMs: 3000 });
@@ -114,17 +114,15 @@ test.each(["the armed state", "the loss of range"])(
 test("a pass survives a battery swap before its download", async () => {
   const harness = await createRecordingHarness();
 
-  await recordInterruptedPass(harness, STEPS["the end of the pass"], async () => {
-    harness.raceBox.setPowered(false);
-    await harness.clock.advanceTime(20_000);
-    harness.raceBox.setPowered(true);
-  });
+  await recordInterruptedPass(harness, STEPS["the end of the pass"], () =>
+    harness.swapBattery(20_000),
+  );
 
   expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
 });
 
 test("a failed run completes on the same connection after its downloads stall", async () => {
-  const harness = await createRecordingHarness({ raceBoxOptions: { rangeM: Infinity } });
+  const harness = await createRecordingHarness({ raceBoxOptions: UNLIMITED_RANGE });
   const { raceBox, clock } = harness;
   const stallNextDownload = async () => {
     await clock.waitUntil(() => raceBox.memory.getOperation() === "download", 5000);

@@ -1,4 +1,4 @@
-import { createRecordingHarness } from "../../fixtures/recordingHarness";
+import { createRecordingHarness, UNLIMITED_RANGE } from "../../fixtures/recordingHarness";
 import { buildSpeedRunSamples } from "../../fixtures/samples";
 
 const startSpeedRun = async (samples, options) => {
@@ -30,7 +30,7 @@ test("Stop while out of range saves the whole run when the car returns", async (
 test("a speed spike does not raise the live maximum", async () => {
   const samples = buildSpeedRunSamples();
   const harness = await startSpeedRun(samples.with(100, { ...samples[100], speedMs: 99 }), {
-    raceBoxOptions: { rangeM: Infinity },
+    raceBoxOptions: UNLIMITED_RANGE,
   });
 
   await harness.clock.advanceTime(20_000);

@@ -7,18 +7,12 @@ const createArmedHarness = async (mode) => {
   return harness;
 };
 
-const swapBattery = async ({ raceBox, clock }) => {
-  raceBox.setPowered(false);
-  await clock.advanceTime(3000);
-  raceBox.setPowered(true);
-};
-
 test.each(["drag", "race", "speedRun"])(
   "a battery swap before the launch ends a run in mode %s",
   async (mode) => {
     const harness = await createArmedHarness(mode);
 
-    await swapBattery(harness);
+    await harness.swapBattery(3000);
     await harness.clock.advanceTime(3000);
 
     expect(harness.getRecordingState().outcome).toBe("discarded");
@@ -28,7 +22,7 @@ test.each(["drag", "race", "speedRun"])(
 test("a run ends when the logger has started another recording without a link", async () => {
   const harness = await createArmedHarness("drag");
 
-  await swapBattery(harness);
+  await harness.swapBattery(3000);
   harness.raceBox.pressRecordButton();
   await harness.clock.advanceTime(5000);
 
@@ -49,7 +43,7 @@ test("a Speed Run is saved up to a loss of power", async () => {
   harness.raceBox.car.driveSamples(buildPassSamples({ restMs: 400, brakeAtM: 5 }));
   await harness.clock.advanceTime(3000);
 
-  await swapBattery(harness);
+  await harness.swapBattery(3000);
   await harness.clock.advanceTime(3000);
 
   expect(await harness.listRuns()).toMatchObject([{ status: "saved", quality: "good" }]);
