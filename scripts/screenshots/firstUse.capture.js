@@ -47,3 +47,14 @@ test("Logger Setup", async ({ app, capture }) => {
   await app.pressButton("Continue to calibration");
   await capture("logger-calibration");
 });
+
+test("a database from a newer release", async ({ app, capture, page }) => {
+  await page.evaluate(() =>
+    globalThis.slipline.services.database.write((transaction) =>
+      transaction.run("PRAGMA user_version = 99"),
+    ),
+  );
+  await page.reload();
+  await app.waitForText("Slipline couldn't open your runs");
+  await capture("startup-error");
+});

@@ -1,4 +1,5 @@
 import { loadDemoSeason, test } from "./captureTest";
+import { runWithBlockedDatabase } from "./simulation";
 
 test("a first vehicle", async ({ app, capture, names }) => {
   await app.openTab("Garage");
@@ -37,6 +38,10 @@ test("a season's vehicles", async ({ app, capture, page }) => {
   await vehicleCards.nth(1).click();
   await app.waitForText("Fastest Speed Run");
   await capture("vehicle-speed-runs");
+  await app.pressButton("Edit vehicle");
+  await app.waitForText("Save vehicle");
+  await capture("vehicle-editor");
+  await app.pressButton("Back");
   await app.pressButton("Back");
   await vehicleCards.first().click();
   await app.waitForText("Setup history");
@@ -51,6 +56,16 @@ test("a season's vehicles", async ({ app, capture, page }) => {
   await app.pressButton("Save setup");
   await app.pressButton(/^Use again/);
   await capture("setup-use-again", { maxPageCount: 1 });
+});
+
+test("slow queries", async ({ app, capture, page }) => {
+  await runWithBlockedDatabase(page, async () => {
+    for (const tabName of ["History", "Garage", "Driver"]) {
+      await app.openTab(tabName);
+      await app.waitForText("Loading…");
+      await capture(`${tabName.toLowerCase()}-loading`, { maxPageCount: 1 });
+    }
+  });
 });
 
 test("a failed query", async ({ app, capture, page }) => {
@@ -93,6 +108,9 @@ test("a season's drivers", async ({ app, capture }) => {
   await capture("driver-tab");
   await app.pressButton(/best light/);
   await capture("driver-profile");
+  await app.pressButton("Edit driver");
+  await capture("driver-editor");
+  await app.pressButton("Back");
   await app.pressButton("Delete driver");
   await capture("driver-delete", { maxPageCount: 1 });
 });

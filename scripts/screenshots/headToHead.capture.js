@@ -1,22 +1,9 @@
 import { completeFirstRunGates } from "../../test/e2e/racerSteps";
 import { test } from "./captureTest";
+import { pauseWhen } from "./simulation";
 
-/** Runs the simulation until this phone's tree lights the lamp, then pauses it. */
-const pauseAtLamp = (page, lampName) =>
-  page.evaluate(
-    (name) =>
-      new Promise((resolve) => {
-        const { clock, services } = globalThis.slipline;
-        const unsubscribe = services.recordingService.subscribe(({ lamps }) => {
-          if (!(name === "lastAmber" ? lamps.ambers[2] : lamps[name])) return;
-          clock.setSpeed(0);
-          unsubscribe();
-          resolve();
-        });
-        clock.setSpeed(2);
-      }),
-    lampName,
-  );
+/** At a higher speed, the phones time out on work that takes real time. */
+const TREE_CLOCK_SPEED = 2;
 
 test.beforeEach(async ({ app, names }) => {
   await app.setClockSpeed(4);
@@ -70,7 +57,7 @@ test("a hosted Head-to-Head race and its rematch", async ({ app, page, capture }
   await app.pressButton("Accept");
   await capture("h2h-paired");
   await app.pressButton("Start");
-  await pauseAtLamp(page, "green");
+  await pauseWhen(page, "state.lamps.green", TREE_CLOCK_SPEED);
   await capture("h2h-tree-green");
   await app.setClockSpeed(6);
   await app.waitForText("Saved on both phones");
@@ -81,7 +68,7 @@ test("a hosted Head-to-Head race and its rematch", async ({ app, page, capture }
   await app.pressButton("Run again");
   await app.findButton("Stop hosting").waitFor();
   await capture("h2h-rematch");
-  await pauseAtLamp(page, "lastAmber");
+  await pauseWhen(page, "state.lamps.ambers[2]", TREE_CLOCK_SPEED);
   await capture("h2h-tree-opponent-red");
   await app.setClockSpeed(6);
   await app.waitForText("Sam went red");

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { loadDemoSeason, test as captureTest } from "./captureTest";
+import { runWithBlockedDatabase } from "./simulation";
 
 const LONG_PRESS_MS = 900;
 
@@ -54,6 +55,20 @@ test("History when the database fails", async ({ app, capture, history, page }) 
   await history.applyFilter("All modes", "Drag");
   await app.waitForText("This didn't load");
   await capture("history-error");
+});
+
+test("a slip that loads slowly and is then deleted", async ({ app, capture, history, page }) => {
+  await runWithBlockedDatabase(page, async () => {
+    await history.findRow(/, Race, /).click();
+    await capture("slip-loading");
+  });
+  await page.evaluate(() =>
+    globalThis.slipline.services.database.write((transaction) =>
+      transaction.run("DELETE FROM runs"),
+    ),
+  );
+  await app.waitForText("Run deleted");
+  await capture("slip-deleted");
 });
 
 test("selecting runs", async ({ app, capture, history, page }) => {

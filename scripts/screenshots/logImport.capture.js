@@ -7,6 +7,7 @@ import {
 } from "../../test/fixtures/logFiles";
 import { buildPassSamples } from "../../test/fixtures/samples";
 import { test } from "./captureTest";
+import { runWithBlockedDatabase } from "./simulation";
 
 const PASS_INTERVAL_MS = 240_000;
 const SESSION_CSV = formatRaceBoxCsv(
@@ -32,17 +33,6 @@ const subscribeFromImport = async (app) => {
   await app.pressButton("Subscribe");
 };
 
-/** Blocks the database queue while `task` runs, so that a progress state stays on screen. */
-const withBlockedDatabase = async (page, task) => {
-  await page.evaluate(() => {
-    globalThis.slipline.services.database.read(
-      () => new Promise((resolve) => (globalThis.unblockDatabase = resolve)),
-    );
-  });
-  await task();
-  await page.evaluate(() => globalThis.unblockDatabase());
-};
-
 test("import a file", async ({ app, page, capture, names }) => {
   await openImport(app);
   await capture("import-locked");
@@ -50,7 +40,7 @@ test("import a file", async ({ app, page, capture, names }) => {
   await app.waitForText("Bring your old passes");
   await capture("import-start");
 
-  await withBlockedDatabase(page, async () => {
+  await runWithBlockedDatabase(page, async () => {
     await chooseFile(app, "Choose a file", SESSION_CSV);
     await app.waitForText("Timing the log");
     await capture("import-timing");
@@ -64,7 +54,7 @@ test("import a file", async ({ app, page, capture, names }) => {
   await app.chooseOption("Meters");
   await capture("import-preview");
 
-  await withBlockedDatabase(page, async () => {
+  await runWithBlockedDatabase(page, async () => {
     await app.pressButton("Import 2 passes");
     await capture("import-saving");
   });
@@ -77,6 +67,12 @@ test("import a file", async ({ app, page, capture, names }) => {
   await app.chooseOption("Speed Run");
   await app.waitForText("3 Speed Runs found");
   await capture("import-speed-run");
+
+  await app.pressButton("Back");
+  await app.openTab("Garage");
+  await app.pressButton(/Best ET/);
+  await app.waitForText("Imported, setup unknown");
+  await capture("vehicle-imported");
 });
 
 test("import an incomplete or invalid file", async ({ app, page, capture }) => {

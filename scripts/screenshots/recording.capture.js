@@ -1,20 +1,6 @@
 import { completeFirstRunGates } from "../../test/e2e/racerSteps";
 import { test } from "./captureTest";
-
-const SIMULATION_SPEED = 8;
-
-/** Runs the simulation until `condition`, an expression over `state`, `readings` and `memory`, holds. */
-const pauseWhen = (page, condition) =>
-  page.evaluate(`new Promise((resolve) => {
-    const { clock, services: { recordingService, loggerMemoryService } } = slipline;
-    const checkCondition = () => {
-      const [state, readings, memory] = [recordingService, recordingService.readings, loggerMemoryService].map((source) => source.getState());
-      if (${condition}) resolve(clock.setSpeed(0));
-      else clock.scheduleTimeout(checkCondition, 20);
-    };
-    clock.setSpeed(${SIMULATION_SPEED});
-    checkCondition();
-  })`);
+import { pauseWhen, SIMULATION_SPEED } from "./simulation";
 
 const openSlip = async (app) => {
   await app.setClockSpeed(SIMULATION_SPEED);

@@ -35,6 +35,14 @@ test("a lapsed entitlement", async ({ app, capture }) => {
   await app.waitForText("Go online to record again");
   await capture("paywall-offline-too-long");
   await app.pressButton("Close");
+
+  await app.runScenario("Store is slow");
+  await app.setClockSpeed(0);
+  await app.pressButton("Drag");
+  await app.waitForText("Checking your subscription…");
+  await capture("paywall-checking");
+  await app.pressButton("Close");
+  await app.setClockSpeed(1);
   await app.runScenario("Offline with the clock set back");
   await app.pressButton("Drag");
   await app.waitForText("This phone's clock went back");
