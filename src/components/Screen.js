@@ -9,6 +9,7 @@ import { ScreenHeader } from "./ScreenHeader";
  * The frame of every screen: safe areas, header, scrolling content, and a `footer` that stays above
  * the keyboard. `hasFloatingBar` keeps content clear of the tab bar or of an action bar in `overlay`.
  * With `isScrollable` false, the children (such as a list) get the whole area without padding.
+ * The content scrolls back to its top whenever `contentKey` changes.
  */
 export const Screen = ({
   title,
@@ -19,6 +20,7 @@ export const Screen = ({
   overlay,
   hasFloatingBar = false,
   isScrollable = true,
+  contentKey,
   children,
 }) => {
   const { colors } = useAppearance();
@@ -39,6 +41,7 @@ export const Screen = ({
       )}
       {isScrollable ? (
         <ScrollView
+          key={contentKey}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

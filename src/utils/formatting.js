@@ -55,8 +55,8 @@ export const formatDay = (epochMs, nowMs) => {
 export const formatAge = (epochMs, nowMs) => {
   const minuteCount = differenceInMinutes(nowMs, epochMs);
   if (minuteCount < 1) return "just now";
-  if (minuteCount < 60) return `${minuteCount} min ago`;
+  if (minuteCount < 60) return `${minuteCount}\u00A0min ago`;
   return minuteCount < 24 * 60
-    ? `${Math.floor(minuteCount / 60)} h ago`
+    ? `${Math.floor(minuteCount / 60)}\u00A0h ago`
     : formatDate(epochMs, nowMs);
 };

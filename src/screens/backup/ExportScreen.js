@@ -10,6 +10,7 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useExportRuns, useExportSummary } from "../../hooks/useExport";
 import { useNow } from "../../hooks/useNow";
+import { useOpenTab } from "../../hooks/useOpenTab";
 import { formatCount, formatDate } from "../../utils/formatting";
 import { FileErrorNotice } from "./FileErrorNotice";
 import { TaskProgressScreen } from "./TaskProgressScreen";
@@ -38,6 +39,7 @@ const listColumnGroups = ({ speedLabel, lengthLabel }) => [
 const ExportSummary = ({ summary: { runCount, firstStartedAt, lastStartedAt }, isSelection }) => {
   const { units } = useAppearance();
   const nowMs = useNow();
+  const openTab = useOpenTab();
 
   if (runCount === 0) {
     return (
@@ -45,7 +47,9 @@ const ExportSummary = ({ summary: { runCount, firstStartedAt, lastStartedAt }, i
         icon="table-off"
         title="No runs to export"
         message="Record a pass, then come back for a spreadsheet of your runs."
-      />
+      >
+        <Button label="Go to Race" onPress={() => openTab("Race")} />
+      </MessageState>
     );
   }
 

@@ -33,9 +33,27 @@ export const SetupFields = ({ control }) => (
     <GearField control={control} name="pinion" label="Pinion" />
     <GearField control={control} name="spur" label="Spur" />
     <LiveGearRatio control={control} />
-    <FormField control={control} name="tire" label="Tires" autoCorrect={false} />
-    <FormField control={control} name="battery" label="Battery" autoCorrect={false} />
-    <FormField control={control} name="motor" label="Motor" autoCorrect={false} />
+    <FormField
+      control={control}
+      name="tire"
+      label="Tires"
+      placeholder="e.g. Soft belted"
+      autoCorrect={false}
+    />
+    <FormField
+      control={control}
+      name="battery"
+      label="Battery"
+      placeholder="e.g. 2S 6000 mAh"
+      autoCorrect={false}
+    />
+    <FormField
+      control={control}
+      name="motor"
+      label="Motor"
+      placeholder="e.g. 3.5T"
+      autoCorrect={false}
+    />
     <FormField
       control={control}
       name="weightGrams"

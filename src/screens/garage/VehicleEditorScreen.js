@@ -37,7 +37,13 @@ const VehicleForm = ({ vehicle, onBack }) => {
       onBack={onBack}
     >
       <FormField control={control} name="name" label="Name" autoCapitalize="words" />
-      <FormField control={control} name="class" label="Class" autoCapitalize="words" />
+      <FormField
+        control={control}
+        name="class"
+        label="Class"
+        placeholder="Optional, e.g. Outlaw"
+        autoCapitalize="words"
+      />
       <SectionHeader title="Setup" />
       <AppText variant="detail" color="secondaryText">
         {vehicle

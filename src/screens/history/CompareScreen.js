@@ -114,13 +114,12 @@ export const CompareScreen = ({ navigation }) => {
 
   return (
     <Screen
-      // Different runs start again at the top, where the table is.
-      key={runIds.join()}
       title="Compare"
       subtitle={isComparable && describeRuns(runs)}
       action={
         isComparable && <IconButton icon="export-variant" label="Share" onPress={handleShare} />
       }
+      contentKey={runIds.join()}
       onBack={navigation.goBack}
     >
       <QueryState query={query}>{renderContent}</QueryState>

@@ -65,5 +65,5 @@ export const CandidateRow = ({ candidate, number, timeOffsetMs, nowMs, isSelecte
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, marginTop: SPACING.sm },
-  result: { alignItems: "flex-end" },
+  result: { alignItems: "flex-end", marginLeft: "auto" },
 });

@@ -1,5 +1,6 @@
 import { AppText } from "../../components/AppText";
 import { ListCard } from "../../components/ListCard";
+import { MessageState } from "../../components/MessageState";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Row";
 import { SectionHeader } from "../../components/SectionHeader";
@@ -10,12 +11,12 @@ import { useLoggerScan } from "../../hooks/useLoggerScan";
 import { LoggerRow } from "./LoggerRow";
 import { ScanProblem } from "./ScanProblem";
 
-const SEARCHING_NOTICE = {
+const SEARCHING_MESSAGE = {
   icon: "bluetooth",
   title: "Switch your logger on",
   message: "Slipline works with the RaceBox Micro and Mini S, sold separately.",
 };
-const NOTHING_FOUND_NOTICE = {
+const NOTHING_FOUND_MESSAGE = {
   icon: "magnify-close",
   color: "orange",
   title: "No logger found yet",
@@ -64,7 +65,7 @@ export const NearbyLoggers = () => {
         />
       )}
       {loggers.length === 0 ? (
-        <Notice {...(isNothingFound ? NOTHING_FOUND_NOTICE : SEARCHING_NOTICE)} />
+        <MessageState {...(isNothingFound ? NOTHING_FOUND_MESSAGE : SEARCHING_MESSAGE)} />
       ) : (
         <ListCard>
           {loggers.map((logger) => (

@@ -38,7 +38,13 @@ const CheckRow = ({ check, hasData }) => {
       title={title}
       subtitle={subtitle}
       trailing={
-        <AppText variant="label" weight="bold" color={isFailing ? "red" : "text"} isNumeric>
+        <AppText
+          variant="label"
+          weight="bold"
+          color={isFailing ? "red" : "text"}
+          maxScale={1.15}
+          isNumeric
+        >
           {value}
         </AppText>
       }

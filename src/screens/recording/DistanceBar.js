@@ -3,6 +3,7 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Row } from "../../components/Row";
+import { SPACING } from "../../constants/theme";
 import { FINISH_MARK, MARKS } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
 
@@ -11,7 +12,7 @@ const LABEL_ALIGNMENTS = ["left", "center", "right"];
 export const DistanceBar = ({ distanceM, color }) => {
   const { colors } = useAppearance();
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.track}>
         <ProgressBar
           label="Distance"
@@ -51,6 +52,7 @@ export const DistanceBar = ({ distanceM, color }) => {
 };
 
 const styles = StyleSheet.create({
+  card: { marginTop: SPACING.sm },
   track: { paddingVertical: 5 },
   tick: { position: "absolute", top: 0, bottom: 0, width: 3, marginLeft: -2, borderRadius: 2 },
   label: { flex: 1 },

@@ -55,10 +55,11 @@ export const TreeView = ({
       <AppText
         role="heading"
         variant="title"
-        maxScale={1}
+        maxScale={1.15}
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={styles.status}
       >
         {status}
       </AppText>
@@ -69,5 +70,6 @@ export const TreeView = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   lanes: { paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
+  status: { paddingVertical: SPACING.xs },
   message: { position: "absolute", left: SPACING.lg, right: SPACING.lg, bottom: SPACING.lg },
 });

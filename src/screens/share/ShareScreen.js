@@ -1,9 +1,8 @@
 import { useRef } from "react";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
-import { MessageState } from "../../components/MessageState";
 import { Notice } from "../../components/Notice";
-import { QueryState } from "../../components/QueryState";
+import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { useExportSamples, useShareContent, useShareImage } from "../../hooks/useShare";
 import { FileErrorNotice } from "../backup/FileErrorNotice";
@@ -17,21 +16,8 @@ export const ShareScreen = ({ navigation, route }) => {
   const imageShare = useShareImage(viewRef);
   const samplesExport = useExportSamples();
 
-  if (!query.data) {
-    return (
-      <Screen title="Share" onBack={navigation.goBack}>
-        <QueryState query={query}>
-          {() => (
-            <MessageState
-              icon="image-off-outline"
-              title="Nothing to share"
-              message="The run was deleted. Go back and choose another."
-            />
-          )}
-        </QueryState>
-      </Screen>
-    );
-  }
+  if (!query.data)
+    return <RecordFallbackScreen title="Run" query={query} onBack={navigation.goBack} />;
 
   const { runs, timeslip } = query.data;
   // Android rejects a second share while one is open.

@@ -15,7 +15,7 @@ export const SetupCard = ({ run, runDescription }) => (
       {joinDetails(
         runDescription,
         run.treeType && `${TREE_TYPES[run.treeType].label} tree`,
-        run.sampleRateHz && `${run.sampleRateHz} Hz`,
+        run.sampleRateHz && `${run.sampleRateHz}\u00A0Hz`,
         run.importKey && "Imported",
       )}
     </AppText>

@@ -102,6 +102,7 @@ export const TutorialScreen = ({ navigation }) => {
       title="Slipline"
       action={<TextButton label="Finish later" onPress={navigation.goBack} />}
       footer={footer}
+      contentKey={pageIndex}
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.page, pageStyle]}>
