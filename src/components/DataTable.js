@@ -44,6 +44,7 @@ export const DataTable = ({ headers, rows }) => (
               key={headers[index]}
               {...cell}
               size={17}
+              minLength={5}
               align="right"
               style={styles.cell}
             />

@@ -7,7 +7,7 @@ import { Row } from "./Row";
 import { Touchable } from "./Touchable";
 
 /** With less room for the text than this, `trailing` moves below it. */
-const MIN_TEXT_WIDTH = 115;
+const MIN_TEXT_WIDTH = 105;
 
 /** `leading` and `trailing` are elements; `children` follow the subtitle. */
 export const ListRow = ({

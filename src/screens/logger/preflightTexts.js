@@ -35,7 +35,8 @@ const CHECK_TEXTS = {
     requirement: `${MAX_HORIZONTAL_ACCURACY_M} m or better`,
     hint: "Give the logger a minute under open sky.",
     status: "Waiting for a sharper fix",
-    formatValue: (accuracyM) => `${accuracyM.toFixed(1)} m`,
+    // Rounded up, so that a failing value never reads as the limit.
+    formatValue: (accuracyM) => `${(Math.ceil(accuracyM * 10) / 10).toFixed(1)} m`,
   },
   sampleRate: {
     title: "Sample rate",
@@ -50,7 +51,8 @@ const CHECK_TEXTS = {
     requirement: `Car still for ${ZERO_DURATION_MS / 1000} seconds`,
     hint: "Set it down and let go.",
     status: "Hold the car still",
-    formatValue: (durationMs) => `${(durationMs / 1000).toFixed(1)} s`,
+    // Rounded down, for the same reason.
+    formatValue: (durationMs) => `${(Math.floor(durationMs / 100) / 10).toFixed(1)} s`,
   },
 };
 

@@ -1,3 +1,4 @@
+import { getCheckTexts } from "../../../src/screens/logger/preflightTexts";
 import { createLiveFeed } from "../../../src/services/logger/liveFeed";
 import { evaluatePreflight } from "../../../src/services/logger/preflight";
 import { buildRestLeg, sampleLegs } from "../../fixtures/samples";
@@ -43,6 +44,14 @@ test.each([
   ["zero", { durationMs: 2900 }],
 ])("only the %s check fails with %j", (checkId, options) => {
   expect(listFailingChecks(options)).toEqual([checkId]);
+});
+
+test.each([
+  ["accuracy", 1.5, "1.5 m"],
+  ["accuracy", 1.51, "1.6 m"],
+  ["zero", 2960, "2.9 s"],
+])("the %s check shows %d as %s", (id, value, expectedText) => {
+  expect(getCheckTexts({ id, value }).formatValue(value)).toBe(expectedText);
 });
 
 test("samples that share an arrival time set the clock by the newest of them", () => {
