@@ -11,6 +11,7 @@ import {
   advanceTime,
   findLabel,
   findText,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -121,6 +122,20 @@ test("a pass is spoken from arming to its result", async () => {
     "Out of range. Bring the car back.",
     expect.stringMatching(/^2\.15\d seconds\. 68\.\d miles an hour\. Personal best\.$/),
   ]);
+});
+
+test("with the voice switched off, arming is not spoken", async () => {
+  const { services } = await renderAppReadyToRace();
+  await openTab("Driver");
+  await pressButton(/^Sound and voice/);
+  await pressControl("switch", "Voice");
+  await pressButton("Close");
+  await openTab("Race");
+
+  await startRun("drag");
+  await findText("Armed — launch when ready");
+
+  expect(services.feedback.spokenTexts).toEqual([]);
 });
 
 test("a live sample re-renders only the live readouts", async () => {

@@ -1,4 +1,4 @@
-import { StyleSheet, Switch } from "react-native";
+import { StyleSheet, Switch, View } from "react-native";
 import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
 import { SheetModal } from "../../components/SheetModal";
@@ -27,17 +27,22 @@ export const SoundModal = (props) => {
         {SWITCHES.map(({ key, label, description }) => (
           <ListRow
             key={key}
+            role="switch"
+            aria-label={label}
+            accessibilityHint={description}
+            aria-checked={preferences[key]}
             title={label}
             subtitle={description}
             trailing={
-              <Switch
-                accessibilityLabel={label}
-                value={preferences[key]}
-                trackColor={{ false: colors.inputBorder, true: colors.green }}
-                thumbColor={colors.onFilled}
-                onValueChange={(isEnabled) => setPreferences({ [key]: isEnabled })}
-              />
+              <View aria-hidden style={styles.indicator}>
+                <Switch
+                  value={preferences[key]}
+                  trackColor={{ false: colors.inputBorder, true: colors.green }}
+                  thumbColor={colors.onFilled}
+                />
+              </View>
             }
+            onPress={() => setPreferences({ [key]: !preferences[key] })}
           />
         ))}
       </ListCard>
@@ -45,4 +50,8 @@ export const SoundModal = (props) => {
   );
 };
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: 0 },
+  // The row is the control, because a switch alone is smaller than the minimum touch size.
+  indicator: { pointerEvents: "none" },
+});

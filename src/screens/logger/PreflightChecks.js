@@ -38,13 +38,7 @@ const CheckRow = ({ check, hasData }) => {
       title={title}
       subtitle={subtitle}
       trailing={
-        <AppText
-          variant="label"
-          weight="bold"
-          color={isFailing ? "red" : "text"}
-          maxScale={1.15}
-          isNumeric
-        >
+        <AppText variant="label" weight="bold" color={isFailing ? "red" : "text"} isNumeric>
           {value}
         </AppText>
       }
