@@ -22,6 +22,8 @@ export const describeTreeStatus = ({ lamps, isLinkUp }, { isAwaitingOpponent = f
 
 /** Returns the message over the tree, or null. During the countdown it would cover the lamps. */
 export const describeTreeProblem = ({ name, isLinkUp, treeStopReason }) => {
-  if (name === "staging" && treeStopReason) return STOP_MESSAGES[treeStopReason];
-  return isLinkUp || name === "countdown" ? null : OUT_OF_RANGE_MESSAGE;
+  if (name === "countdown") return null;
+  const stopReason = name === "staging" ? treeStopReason : null;
+  if (!isLinkUp && stopReason !== "linkLost") return OUT_OF_RANGE_MESSAGE;
+  return STOP_MESSAGES[stopReason] ?? null;
 };
