@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { loadDemoSeason, test } from "./captureTest";
+import { runWithBlockedDatabase } from "./simulation";
 
 const VERSION_1_BACKUP = readFileSync("test/fixtures/version1/backup.json", "utf8");
 
@@ -127,4 +128,20 @@ test("sharing each kind of image", async ({ app, page, capture }) => {
   await app.pressButton("Share image");
   await app.waitForText("This phone's storage is full");
   await capture("share-storage-full", { maxPageCount: 1 });
+});
+
+test("a share image that loads slowly", async ({ app, page, capture }) => {
+  await loadDemoSeason(app);
+  await app.openTab("History");
+  await app.pressButton("Select");
+  await page
+    .getByRole("checkbox", { name: /, Race, / })
+    .first()
+    .click();
+  await runWithBlockedDatabase(page, async () => {
+    await app.pressButton("Share");
+    await page.getByRole("heading", { name: "Share", exact: true }).waitFor();
+    await capture("share-loading");
+  });
+  await app.waitForText("Share image");
 });

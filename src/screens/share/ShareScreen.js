@@ -16,8 +16,16 @@ export const ShareScreen = ({ navigation, route }) => {
   const imageShare = useShareImage(viewRef);
   const samplesExport = useExportSamples();
 
-  if (!query.data)
-    return <RecordFallbackScreen title="Run" query={query} onBack={navigation.goBack} />;
+  if (!query.data) {
+    return (
+      <RecordFallbackScreen
+        title="Share"
+        recordName="Run"
+        query={query}
+        onBack={navigation.goBack}
+      />
+    );
+  }
 
   const { runs, timeslip } = query.data;
   // Android rejects a second share while one is open.
