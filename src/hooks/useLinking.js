@@ -5,7 +5,7 @@ export const useLinking = () => {
   const { linking } = useServices();
   const showToast = useToast();
 
-  const openOrReport = async (openTarget) => {
+  const openExternalTarget = async (openTarget) => {
     try {
       await openTarget();
     } catch {
@@ -14,7 +14,7 @@ export const useLinking = () => {
   };
 
   return {
-    openSettings: () => openOrReport(() => linking.openSettings()),
-    openUrl: (url) => openOrReport(() => linking.openURL(url)),
+    openSettings: () => openExternalTarget(() => linking.openSettings()),
+    openUrl: (url) => openExternalTarget(() => linking.openURL(url)),
   };
 };
