@@ -60,6 +60,17 @@ test("a degraded run never holds the personal best", async () => {
   ).toMatchObject({ id: goodRunId });
 });
 
+test("the earlier of two equal runs holds the personal best", async () => {
+  const { database } = await openTestDatabase();
+  const garage = await insertGarage(database);
+  await insertRun(database, { ...garage, startedAt: 2000 });
+  const earlierRunId = await insertRun(database, { ...garage, startedAt: 1000 });
+
+  const bestRun = await database.read((reader) => getBestRun(reader, { ...garage, mode: "drag" }));
+
+  expect(bestRun.id).toBe(earlierRunId);
+});
+
 test("a database from a newer release is refused", async () => {
   const { connection, clock } = await openTestDatabase();
   await connection.execAsync("PRAGMA user_version = 99");
