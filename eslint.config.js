@@ -1,8 +1,13 @@
+const { readdirSync } = require("node:fs");
 const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const globals = require("globals");
 
 const HERMES_MESSAGE = "Hermes does not implement this.";
+
+const SCREEN_DIRECTORIES = readdirSync("src/screens", { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
 
 const IMPORT_ZONES = [
   {
@@ -28,19 +33,36 @@ const IMPORT_ZONES = [
   },
   {
     target: "./src/components",
-    from: ["./src/screens", "./src/store", "./src/contexts/ServicesContext.js"],
+    from: ["./src/screens", "./src/store"],
     message: "Components take props.",
   },
   {
-    target: "./src/components",
+    target: ["./src/components/!(connected)/**", "./src/components/*.js"],
+    from: "./src/components/connected",
+    message: "Components take props.",
+  },
+  {
+    target: ["./src/components/!(connected)/**", "./src/components/*.js"],
     from: "./src/hooks",
     except: ["./useLayoutSize.js", "./useScreenReaderAnnouncement.js"],
     message: "Components take props.",
   },
   {
-    target: "./src/screens",
+    target: ["./src/screens", "./src/components"],
     from: ["./src/contexts/ServicesContext.js", "./src/services/storage"],
     message: "Screens reach I/O through hooks.",
+  },
+  ...SCREEN_DIRECTORIES.map((directory) => ({
+    target: `./src/screens/${directory}`,
+    from: "./src/screens",
+    except: [`./${directory}`],
+    message: "What several screen directories use belongs in src/components.",
+  })),
+  {
+    target: "./src/services/storage",
+    from: "./src/services",
+    except: ["./storage", "./runs", "./setups"],
+    message: "Repositories do not depend on features.",
   },
 ];
 

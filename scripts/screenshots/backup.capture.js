@@ -5,7 +5,7 @@ import { runWithBlockedDatabase } from "./simulation";
 const VERSION_1_BACKUP = readFileSync("test/fixtures/version1/backup.json", "utf8");
 
 const REFUSED_FILES = [
-  ["foreign", "Time,Speed", "This isn't a Slipline backup"],
+  ["not-backup", "Time,Speed", "This isn't a Slipline backup"],
   ["truncated", VERSION_1_BACKUP.slice(0, 9000), "This backup is cut short"],
   [
     "newer",

@@ -1,4 +1,4 @@
-import { completeFirstRunGates } from "../../test/e2e/racerSteps";
+import { completeFirstRunPrerequisites } from "../../test/e2e/racerSteps";
 import { test } from "./captureTest";
 import { pauseWhen } from "./simulation";
 
@@ -7,7 +7,7 @@ const TREE_CLOCK_SPEED = 2;
 
 test.beforeEach(async ({ app, names }) => {
   await app.setClockSpeed(4);
-  await completeFirstRunGates(app, names);
+  await completeFirstRunPrerequisites(app, names);
   await app.waitForText("Ready to run");
   await app.pressButton("Back");
   await app.pressButton("Head-to-Head");

@@ -1,4 +1,4 @@
-import { completeFirstRunGates } from "../../test/e2e/racerSteps";
+import { completeFirstRunPrerequisites } from "../../test/e2e/racerSteps";
 import {
   buildSessionSamples,
   formatRaceBoxCsv,
@@ -120,7 +120,7 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
 test("import from the logger", async ({ app, page, capture, names }) => {
   await app.runScenario("Holds other recordings");
   await app.runScenario("Drops mid-download");
-  await completeFirstRunGates(app, names);
+  await completeFirstRunPrerequisites(app, names);
   await app.pressButton("Start");
   await app.waitForText("Import them");
 

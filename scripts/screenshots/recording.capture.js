@@ -1,4 +1,4 @@
-import { completeFirstRunGates } from "../../test/e2e/racerSteps";
+import { completeFirstRunPrerequisites } from "../../test/e2e/racerSteps";
 import { test } from "./captureTest";
 import { pauseWhen, SIMULATION_SPEED } from "./simulation";
 
@@ -9,7 +9,7 @@ const openSlip = async (app) => {
 
 test.beforeEach(async ({ app, names, capture: _ }) => {
   await app.runScenario("Fast-forward");
-  await completeFirstRunGates(app, names);
+  await completeFirstRunPrerequisites(app, names);
   await app.waitForText("Ready to run");
   await app.runScenario("Real time");
 });

@@ -1,6 +1,6 @@
 import * as Sentry from "@sentry/react-native";
 import { Platform } from "react-native";
-import { removeForeignFrames, scrubEvent } from "../services/crashReports/eventScrubbing";
+import { removeNonBundleFrames, scrubEvent } from "../services/crashReports/eventScrubbing";
 
 /** Installs the global error handlers and returns the crashReporter. Silent without a sentryDsn. */
 export const startCrashReporter = ({ sentryDsn, applicationId, appVersion }) => {
@@ -18,7 +18,7 @@ export const startCrashReporter = ({ sentryDsn, applicationId, appVersion }) => 
       Sentry.reactNativeErrorHandlersIntegration(),
       Sentry.dedupeIntegration(),
       // Must precede the rewrite, which gives every frame the bundle's filename.
-      { name: "RemoveForeignFrames", processEvent: removeForeignFrames },
+      { name: "RemoveNonBundleFrames", processEvent: removeNonBundleFrames },
       Sentry.createReactNativeRewriteFrames(),
     ],
     initialScope: { contexts: { os: { name: Platform.OS, version: String(Platform.Version) } } },

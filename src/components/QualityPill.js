@@ -1,4 +1,4 @@
-import { getRunGrade } from "../utils/runs";
+import { getRunGrade } from "../services/runs/runResults";
 import { Pill } from "./Pill";
 
 export const QualityPill = ({ run }) => <Pill {...getRunGrade(run)} />;

@@ -1,6 +1,7 @@
 import { useServices } from "../contexts/ServicesContext";
-import { createBackup, getBackupSummary } from "../services/backup/createBackup";
+import { createBackup } from "../services/backup/createBackup";
 import { previewRestore, restoreBackup } from "../services/backup/restoreBackup";
+import { getBackupSummary } from "../services/storage/backupRepository";
 import { useDatabaseQuery } from "./useDatabase";
 import { useFilePicker, useFileTask, useSharedFileTask } from "./useFileTask";
 import { usePreferences } from "./usePreferences";
@@ -38,7 +39,7 @@ export const useRestore = () => {
   };
 
   return {
-    isPicking: picker.isPicking,
+    isPickerOpen: picker.isPickerOpen,
     validation,
     merge,
     error: picker.error ?? validation.error ?? merge.error,

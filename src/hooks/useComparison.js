@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useDispatch, useSelector } from "react-redux";
-import { listComparedRuns, listComparisonSuggestions } from "../services/storage/comparisonQueries";
+import { ROUTES } from "../constants/routes";
+import {
+  listComparedRuns,
+  listComparisonSuggestions,
+} from "../services/comparison/comparisonQueries";
 import { addComparedRun, selectComparedRunIds, setComparedRunIds } from "../store/comparisonSlice";
 import { useDatabaseQuery } from "./useDatabase";
 
@@ -10,7 +14,7 @@ const useCompareAction = (createAction) => {
   const dispatch = useDispatch();
   return (payload) => {
     dispatch(createAction(payload));
-    navigation.navigate("Compare", undefined, { pop: true });
+    navigation.navigate(ROUTES.compare, undefined, { pop: true });
   };
 };
 

@@ -1,5 +1,6 @@
 import { useAppearance } from "../contexts/AppearanceContext";
-import { createRunsCsv, getExportSummary } from "../services/export/exportService";
+import { createRunsCsv } from "../services/export/exportService";
+import { getExportSummary } from "../services/storage/exportRepository";
 import { useDatabaseQuery } from "./useDatabase";
 import { useSharedFileTask } from "./useFileTask";
 

@@ -74,12 +74,13 @@ export const useSharedFileTask = (createFile, { onShared } = {}) => {
 
 /** Opens the file picker, and calls onPicked(file) unless it is cancelled. */
 export const useFilePicker = (onPicked) => {
-  const picking = useFileTask(({ services }) => services.files.pickFile());
+  const pickerTask = useFileTask(({ services }) => services.files.pickFile());
 
   return {
-    isPicking: picking.isRunning,
-    error: picking.error,
-    pickFile: () => picking.startTask(undefined, { onSuccess: (file) => file && onPicked(file) }),
-    resetPicker: picking.resetTask,
+    isPickerOpen: pickerTask.isRunning,
+    error: pickerTask.error,
+    pickFile: () =>
+      pickerTask.startTask(undefined, { onSuccess: (file) => file && onPicked(file) }),
+    resetPicker: pickerTask.resetTask,
   };
 };

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { buildRematchOptions } from "../services/headToHead/lobby";
-import { getRematchSession } from "../services/headToHead/sessionRepository";
+import { getRematchSession } from "../services/storage/sessionRepository";
 import { useDatabaseQuery } from "./useDatabase";
 import { useObservable } from "./useObservable";
 import { useRaceEntry } from "./useRaceEntry";

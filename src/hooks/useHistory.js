@@ -2,11 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { DATABASE_QUERY_KEY, useServices } from "../contexts/ServicesContext";
-import {
-  FIRST_PAGE_CURSOR,
-  getFilterChoices,
-  getHistoryPage,
-} from "../services/storage/historyQueries";
+import { FIRST_PAGE_CURSOR, getHistoryPage } from "../services/history/historyQueries";
+import { getFilterChoices } from "../services/storage/historyRepository";
 import { useDatabaseQuery } from "./useDatabase";
 
 const mergePages = ({ pages }) => ({

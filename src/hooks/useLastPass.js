@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { startOfDay } from "date-fns/startOfDay";
-import { getLastPass } from "../services/storage/lastPass";
+import { getLastPass } from "../services/history/lastPass";
 import { useDatabaseQuery } from "./useDatabase";
 
 export const useLastPass = (vehicleId, nowMs) => {

@@ -13,9 +13,9 @@ export const useLogFile = () => {
     log: await readLogFile(file, reportProgress),
   }));
 
-  const { isPicking, error, pickFile } = useFilePicker(reading.startTask);
+  const { isPickerOpen, error, pickFile } = useFilePicker(reading.startTask);
 
-  return { reading, isPicking, error: error ?? reading.error, pickLogFile: pickFile };
+  return { reading, isPickerOpen, error: error ?? reading.error, pickLogFile: pickFile };
 };
 
 /** A file task that downloads the logger's recordings on mount. Its result is a log. */

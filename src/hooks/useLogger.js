@@ -21,8 +21,8 @@ export const useUnlockMemory = () =>
 export const useConfirmChecklistItems = () =>
   useMutation({ mutationFn: useServices().loggerService.confirmChecklistItems });
 
-export const useCollectRuns = () =>
-  useMutation({ mutationFn: useServices().loggerMemoryService.collectRuns });
+export const useDownloadPendingRuns = () =>
+  useMutation({ mutationFn: useServices().loggerMemoryService.downloadPendingRuns });
 
 /** Whether the logger is configured and idle, and every preflight check passes. */
 export const useIsReadyToArm = () => {

@@ -6,10 +6,10 @@ import { startLoggerScan } from "../services/logger/loggerScan";
 export const useLoggerScan = () => {
   const services = useServices();
   const [scanNumber, restartScan] = useReducer((number) => number + 1, 0);
-  const [{ loggers = [], isNothingFound = false, errorCode = null }, setScan] = useState({});
+  const [{ loggers = [], isSearchEmpty = false, errorCode = null }, setScan] = useState({});
 
   useEffect(() => startLoggerScan(services, setScan), [services, scanNumber]);
   useEffect(() => services.loggerLink.onAccessChange(restartScan), [services]);
 
-  return { loggers, isNothingFound, errorCode, restartScan };
+  return { loggers, isSearchEmpty, errorCode, restartScan };
 };

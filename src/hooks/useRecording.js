@@ -33,10 +33,10 @@ export const useArmRun = () => {
   return useMutation({ mutationFn: armRun });
 };
 
-export const useForeignRecordings = () => {
+export const useExternalRecordings = () => {
   const { loggerMemoryService } = useServices();
-  const erasure = useMutation({ mutationFn: loggerMemoryService.eraseForeignRecordings });
-  return { erasure, keepRecordings: loggerMemoryService.keepForeignRecordings };
+  const eraseMutation = useMutation({ mutationFn: loggerMemoryService.eraseExternalRecordings });
+  return { eraseMutation, keepRecordings: loggerMemoryService.keepExternalRecordings };
 };
 
 /** Reports the first frame after the commit that lit the green lamp. */

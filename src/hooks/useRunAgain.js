@@ -1,11 +1,11 @@
 import { useActivateDriver } from "./useDrivers";
 import { usePreferences } from "./usePreferences";
-import { useRunGates } from "./useRunGates";
+import { useRunPrerequisites } from "./useRunPrerequisites";
 
 /** Returns runAgain(run), which arms the same mode for the same driver and vehicle. */
 export const useRunAgain = () => {
   const { setPreferences } = usePreferences();
-  const { replaceWithRun } = useRunGates();
+  const { replaceWithRun } = useRunPrerequisites();
   const activation = useActivateDriver();
 
   return ({ mode, driver, vehicle, h2hSessionId }) => {

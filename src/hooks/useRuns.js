@@ -1,5 +1,5 @@
 import { deleteRuns, updateRunNotes } from "../services/storage/runRepository";
-import { getTimeslip } from "../services/storage/timeslipQueries";
+import { getTimeslip } from "../services/timeslip/timeslipQueries";
 import { useDatabaseMutation, useDatabaseQuery } from "./useDatabase";
 
 /** Not cached after unmounting, because a long Speed Run's trace takes megabytes. */

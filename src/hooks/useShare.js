@@ -1,7 +1,7 @@
+import { listComparedRuns } from "../services/comparison/comparisonQueries";
 import { createSamplesCsv } from "../services/export/exportService";
 import { buildFileName } from "../services/export/outputFile";
-import { listComparedRuns } from "../services/storage/comparisonQueries";
-import { getTimeslip } from "../services/storage/timeslipQueries";
+import { getTimeslip } from "../services/timeslip/timeslipQueries";
 import { useDatabaseQuery } from "./useDatabase";
 import { useFileTask, useSharedFileTask } from "./useFileTask";
 

@@ -4,7 +4,7 @@ import {
   getVehiclePage,
   listGarageVehicles,
   SETUP_PAGE_SIZE,
-} from "../services/storage/garageQueries";
+} from "../services/garage/garageQueries";
 import {
   createVehicle,
   deleteVehicle,

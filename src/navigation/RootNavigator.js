@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { ROUTES } from "../constants/routes";
 import { useAppearance } from "../contexts/AppearanceContext";
 import { useRunAnnouncements } from "../hooks/useAnnouncements";
 import { AboutScreen } from "../screens/about/AboutScreen";
@@ -43,28 +44,40 @@ export const RootNavigator = () => {
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Tutorial" component={TutorialScreen} options={FULL_SCREEN_OPTIONS} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="LoggerSetup" component={LoggerSetupScreen} />
-        <Stack.Screen name="Calibration" component={CalibrationScreen} />
-        <Stack.Screen name="Preflight" component={PreflightScreen} />
-        <Stack.Screen name="Recording" component={RecordingScreen} options={FULL_SCREEN_OPTIONS} />
-        <Stack.Screen name="HeadToHead" component={HeadToHeadScreen} options={NO_SWIPE_OPTIONS} />
-        <Stack.Screen name="Timeslip" component={TimeslipScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
-        <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
-        <Stack.Screen name="Share" component={ShareScreen} />
-        <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
-        <Stack.Screen name="DriverEditor" component={DriverEditorScreen} />
-        <Stack.Screen name="DriverProfile" component={DriverProfileScreen} />
-        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-        <Stack.Screen name="Account" component={AccountScreen} />
-        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="ImportLog" component={ImportLogScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
+        <Stack.Screen
+          name={ROUTES.tutorial}
+          component={TutorialScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
+        <Stack.Screen name={ROUTES.paywall} component={PaywallScreen} />
+        <Stack.Screen name={ROUTES.loggerSetup} component={LoggerSetupScreen} />
+        <Stack.Screen name={ROUTES.calibration} component={CalibrationScreen} />
+        <Stack.Screen name={ROUTES.preflight} component={PreflightScreen} />
+        <Stack.Screen
+          name={ROUTES.recording}
+          component={RecordingScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name={ROUTES.headToHead}
+          component={HeadToHeadScreen}
+          options={NO_SWIPE_OPTIONS}
+        />
+        <Stack.Screen name={ROUTES.timeslip} component={TimeslipScreen} />
+        <Stack.Screen name={ROUTES.compare} component={CompareScreen} />
+        <Stack.Screen name={ROUTES.comparePicker} component={ComparePickerScreen} />
+        <Stack.Screen name={ROUTES.share} component={ShareScreen} />
+        <Stack.Screen name={ROUTES.vehicleEditor} component={VehicleEditorScreen} />
+        <Stack.Screen name={ROUTES.driverEditor} component={DriverEditorScreen} />
+        <Stack.Screen name={ROUTES.driverProfile} component={DriverProfileScreen} />
+        <Stack.Screen name={ROUTES.subscription} component={SubscriptionScreen} />
+        <Stack.Screen name={ROUTES.account} component={AccountScreen} />
+        <Stack.Screen name={ROUTES.signInCode} component={SignInCodeScreen} />
+        <Stack.Screen name={ROUTES.export} component={ExportScreen} />
+        <Stack.Screen name={ROUTES.backup} component={BackupScreen} />
+        <Stack.Screen name={ROUTES.importLog} component={ImportLogScreen} />
+        <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

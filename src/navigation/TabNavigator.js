@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { FloatingBar } from "../components/FloatingBar";
 import { TAB_ROLE } from "../components/Touchable";
+import { ROUTES } from "../constants/routes";
 import { DriverScreen } from "../screens/driver/DriverScreen";
 import { HistoryScreen } from "../screens/history/HistoryScreen";
 import { RaceScreen } from "../screens/race/RaceScreen";
@@ -9,10 +10,10 @@ import { GarageNavigator } from "./GarageNavigator";
 const Tab = createBottomTabNavigator();
 
 const TAB_ICONS = {
-  Race: "flag-checkered",
-  History: "history",
-  Garage: "garage-variant",
-  Driver: "racing-helmet",
+  [ROUTES.race]: "flag-checkered",
+  [ROUTES.history]: "history",
+  [ROUTES.garage]: "garage-variant",
+  [ROUTES.driver]: "racing-helmet",
 };
 
 /** A screen that shows its own action bar hides this one with the option `isTabBarHidden`. */
@@ -41,9 +42,9 @@ const TabBar = ({ state, descriptors, navigation }) => {
 
 export const TabNavigator = () => (
   <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-    <Tab.Screen name="Race" component={RaceScreen} />
-    <Tab.Screen name="History" component={HistoryScreen} />
-    <Tab.Screen name="Garage" component={GarageNavigator} />
-    <Tab.Screen name="Driver" component={DriverScreen} />
+    <Tab.Screen name={ROUTES.race} component={RaceScreen} />
+    <Tab.Screen name={ROUTES.history} component={HistoryScreen} />
+    <Tab.Screen name={ROUTES.garage} component={GarageNavigator} />
+    <Tab.Screen name={ROUTES.driver} component={DriverScreen} />
   </Tab.Navigator>
 );

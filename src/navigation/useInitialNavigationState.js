@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { ROUTES } from "../constants/routes";
 import { useServices } from "../contexts/ServicesContext";
 import { selectPreferences } from "../store/preferencesSlice";
 
@@ -8,9 +9,10 @@ export const useInitialNavigationState = () => {
 
   const [initialState] = useState(() => {
     const { run, name } = recordingService.getState();
-    const routes = [{ name: "Tabs" }];
-    if (!selectPreferences(store.getState()).hasSeenTutorial) routes.push({ name: "Tutorial" });
-    if (name !== "idle" && run !== null) routes.push({ name: "Recording" });
+    const routes = [{ name: ROUTES.tabs }];
+    if (!selectPreferences(store.getState()).hasSeenTutorial)
+      routes.push({ name: ROUTES.tutorial });
+    if (name !== "idle" && run !== null) routes.push({ name: ROUTES.recording });
     return { routes };
   });
 

@@ -13,7 +13,7 @@ import {
 } from "./renderApp";
 
 const PAYWALL_TITLE = "Record every pass";
-/** On a fresh install, the gate after the Paywall. */
+/** On a fresh install, the prerequisite after the Paywall. */
 const NEXT_GATE_TEXT = "Save driver";
 
 const openPaywall = async (faults) => {

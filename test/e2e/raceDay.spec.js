@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
 import { test } from "./appPage";
-import { completeFirstRunGates } from "./racerSteps";
+import { completeFirstRunPrerequisites } from "./racerSteps";
 
 const CLOCK_SPEED = 30;
 /** The opponent waits 15 simulated seconds for a commit that takes real time. */
@@ -49,7 +49,7 @@ test("a race day of twenty passes survives a reload, a reset and a restore", asy
   await app.setClockSpeed(CLOCK_SPEED);
 
   await test.step("four Drag passes from a fresh install", async () => {
-    await completeFirstRunGates(app);
+    await completeFirstRunPrerequisites(app);
     await app.pressButton("Start");
     await repeatRun(app, 3);
   });

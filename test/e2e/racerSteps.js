@@ -1,5 +1,5 @@
 /** From a fresh install's Race tab to Preflight for a Drag pass. */
-export const completeFirstRunGates = async (
+export const completeFirstRunPrerequisites = async (
   app,
   { driverName = "Alex", vehicleName = "Blue Nova" } = {},
 ) => {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { BrandMark } from "../../components/BrandMark";
+import { LegalLinks } from "../../components/connected/LegalLinks";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { SPACING } from "../../constants/theme";
 import { useBuildConfig } from "../../hooks/useBuildConfig";
-import { LegalLinks } from "./LegalLinks";
 
 export const AboutScreen = ({ navigation }) => {
   const { appVersion } = useBuildConfig();

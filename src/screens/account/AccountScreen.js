@@ -1,5 +1,6 @@
 import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
+import { ROUTES } from "../../constants/routes";
 import { useAccount, useIsSignInAvailable } from "../../hooks/useAccount";
 import { SignedInView } from "./SignedInView";
 import { SignInView } from "./SignInView";
@@ -8,7 +9,7 @@ export const AccountScreen = ({ navigation }) => {
   const { status, email } = useAccount();
   const isSignInAvailable = useIsSignInAvailable();
 
-  const handleCodeSent = (params) => navigation.navigate("SignInCode", params);
+  const handleCodeSent = (params) => navigation.navigate(ROUTES.signInCode, params);
 
   if (!isSignInAvailable) {
     return (

@@ -1,17 +1,18 @@
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
+import { FileErrorNotice } from "../../components/files/FileErrorNotice";
+import { TaskProgressScreen } from "../../components/files/TaskProgressScreen";
 import { MetricTiles } from "../../components/MetricTiles";
 import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SectionHeader } from "../../components/SectionHeader";
+import { ROUTES } from "../../constants/routes";
 import { useBackupSummary, useCreateBackup, useRestore } from "../../hooks/useBackup";
 import { useOpenTab } from "../../hooks/useOpenTab";
 import { BackupCard } from "./BackupCard";
-import { FileErrorNotice } from "./FileErrorNotice";
-import { RestoreDoneScreen, RestoreErrorScreen } from "./RestoreResultScreens";
 import { RestorePreviewScreen } from "./RestorePreviewScreen";
-import { TaskProgressScreen } from "./TaskProgressScreen";
+import { RestoreDoneScreen, RestoreErrorScreen } from "./RestoreResultScreens";
 
 const listMetrics = ({ runCount, vehicleCount, driverCount }) =>
   Object.entries({ Runs: runCount, Vehicles: vehicleCount, Drivers: driverCount }).map(
@@ -26,7 +27,7 @@ export const BackupScreen = ({ navigation }) => {
   const { validation, merge } = restore;
 
   const handleMerge = () => merge.startTask(validation.result);
-  const handleOpenHistory = () => openTab("History");
+  const handleOpenHistory = () => openTab(ROUTES.history);
 
   if (backup.isCreating)
     return (
@@ -102,7 +103,7 @@ export const BackupScreen = ({ navigation }) => {
                 label="Choose backup file"
                 icon="folder-open-outline"
                 variant="secondary"
-                isBusy={restore.isPicking}
+                isBusy={restore.isPickerOpen}
                 onPress={restore.chooseFile}
               />
             </Notice>

@@ -1,4 +1,6 @@
 import { Button } from "../../components/Button";
+import { FileErrorNotice } from "../../components/files/FileErrorNotice";
+import { TaskProgressScreen } from "../../components/files/TaskProgressScreen";
 import { Icon } from "../../components/Icon";
 import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
@@ -7,13 +9,12 @@ import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SectionHeader } from "../../components/SectionHeader";
+import { ROUTES } from "../../constants/routes";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useExportRuns, useExportSummary } from "../../hooks/useExport";
 import { useNow } from "../../hooks/useNow";
 import { useOpenTab } from "../../hooks/useOpenTab";
 import { formatCount, formatDate } from "../../utils/formatting";
-import { FileErrorNotice } from "./FileErrorNotice";
-import { TaskProgressScreen } from "./TaskProgressScreen";
 
 const TITLE = "Export runs";
 
@@ -48,7 +49,7 @@ const ExportSummary = ({ summary: { runCount, firstStartedAt, lastStartedAt }, i
         title="No runs to export"
         message="Record a pass, then come back for a spreadsheet of your runs."
       >
-        <Button label="Go to Race" onPress={() => openTab("Race")} />
+        <Button label="Go to Race" onPress={() => openTab(ROUTES.race)} />
       </MessageState>
     );
   }

@@ -1,8 +1,8 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { Button } from "../../components/Button";
+import { describeFileError } from "../../components/files/fileErrorTexts";
 import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
-import { describeFileError } from "./fileErrorTexts";
 import { RestoreCountsCard } from "./RestoreCountsCard";
 
 export const RestoreDoneScreen = ({ counts, onOpenHistory, onClose }) => (

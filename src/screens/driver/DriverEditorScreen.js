@@ -7,7 +7,7 @@ import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { useDrivers, useSaveDriver } from "../../hooks/useDrivers";
 import { useEditorForm } from "../../hooks/useEditorForm";
-import { useRunGates } from "../../hooks/useRunGates";
+import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { createTextSchema, NAME_SCHEMA } from "../../utils/formFields";
 
 const MAX_RACING_NUMBER_LENGTH = 6;
@@ -21,12 +21,12 @@ const DRIVER_SCHEMA = yup.object({
 });
 
 const DriverForm = ({ driver, shouldActivate, onBack }) => {
-  const { leaveGate } = useRunGates();
+  const { completePrerequisite } = useRunPrerequisites();
   const { control, discardPrompt, isSaving, submitForm } = useEditorForm({
     schema: DRIVER_SCHEMA,
     record: driver,
     mutation: useSaveDriver({ shouldActivate }),
-    onSaved: leaveGate,
+    onSaved: completePrerequisite,
   });
 
   return (

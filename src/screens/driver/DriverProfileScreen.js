@@ -9,6 +9,7 @@ import { Pill } from "../../components/Pill";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
+import { ROUTES } from "../../constants/routes";
 import { SPACING } from "../../constants/theme";
 import { useActivateDriver, useDeleteDriver, useDriverProfile } from "../../hooks/useDrivers";
 import { DriverBadge } from "./DriverBadge";
@@ -21,7 +22,7 @@ export const DriverProfileScreen = ({ navigation, route }) => {
   const deletion = useDeleteDriver();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  const handleEdit = () => navigation.navigate("DriverEditor", { driverId });
+  const handleEdit = () => navigation.navigate(ROUTES.driverEditor, { driverId });
   const handleDelete = () => deletion.mutate(driverId, { onSuccess: () => navigation.goBack() });
 
   const driver = query.data;

@@ -3,6 +3,7 @@ import { ListCard } from "../../components/ListCard";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SettingsRow } from "../../components/SettingsRow";
+import { ROUTES } from "../../constants/routes";
 import { useAccount } from "../../hooks/useAccount";
 import { useDriverSummaries } from "../../hooks/useDrivers";
 import { useNow } from "../../hooks/useNow";
@@ -24,8 +25,8 @@ export const DriverScreen = ({ navigation }) => {
   const { lastBackupAt } = usePreferences();
   const nowMs = useNow();
 
-  const handleAdd = () => navigation.navigate("DriverEditor");
-  const handleOpen = (driverId) => navigation.navigate("DriverProfile", { driverId });
+  const handleAdd = () => navigation.navigate(ROUTES.driverEditor);
+  const handleOpen = (driverId) => navigation.navigate(ROUTES.driverProfile, { driverId });
 
   return (
     <Screen
@@ -42,13 +43,13 @@ export const DriverScreen = ({ navigation }) => {
           color="orange"
           label="Subscription"
           value={subscriptionSummary}
-          onPress={() => navigation.navigate("Subscription")}
+          onPress={() => navigation.navigate(ROUTES.subscription)}
         />
         <SettingsRow
           icon="account-circle-outline"
           color="blue"
           {...describeAccount(account)}
-          onPress={() => navigation.navigate("Account")}
+          onPress={() => navigation.navigate(ROUTES.account)}
         />
       </ListCard>
       <ListCard>
@@ -56,20 +57,20 @@ export const DriverScreen = ({ navigation }) => {
           icon="file-delimited-outline"
           color="green"
           label="Export runs"
-          onPress={() => navigation.navigate("Export")}
+          onPress={() => navigation.navigate(ROUTES.export)}
         />
         <SettingsRow
           icon="backup-restore"
           color="green"
           label="Backup & Restore"
           value={lastBackupAt === null ? "No backup" : formatDate(lastBackupAt, nowMs)}
-          onPress={() => navigation.navigate("Backup")}
+          onPress={() => navigation.navigate(ROUTES.backup)}
         />
         <SettingsRow
           icon="file-import-outline"
           color="green"
           label="Import a log"
-          onPress={() => navigation.navigate("ImportLog", { source: "file" })}
+          onPress={() => navigation.navigate(ROUTES.importLog, { source: "file" })}
         />
       </ListCard>
       <SettingsCard />

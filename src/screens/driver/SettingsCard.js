@@ -3,12 +3,13 @@ import { useState } from "react";
 import { ListCard } from "../../components/ListCard";
 import { OptionsModal } from "../../components/OptionsModal";
 import { SettingsRow } from "../../components/SettingsRow";
+import { TUTORIAL_PAGES } from "../../components/tutorial/tutorialPages";
+import { ROUTES } from "../../constants/routes";
 import { TEXT_SCALES } from "../../constants/theme";
 import { useLoggerState } from "../../hooks/useLogger";
 import { usePreferences } from "../../hooks/usePreferences";
 import { joinDetails } from "../../utils/formatting";
 import { UNIT_SYSTEMS } from "../../utils/units";
-import { TUTORIAL_PAGES } from "../tutorial/tutorialPages";
 import { SoundModal } from "./SoundModal";
 
 const describeUnits = ({ speedLabel, lengthLabel }) => joinDetails(speedLabel, lengthLabel);
@@ -42,7 +43,7 @@ export const SettingsCard = () => {
           color="blue"
           label="Logger"
           value={logger?.model ?? "Not connected"}
-          onPress={() => navigation.navigate("LoggerSetup")}
+          onPress={() => navigation.navigate(ROUTES.loggerSetup)}
         />
         <SettingsRow
           icon="ruler"
@@ -70,13 +71,13 @@ export const SettingsCard = () => {
           color="orange"
           label="Tutorial"
           value={describeTutorial(preferences)}
-          onPress={() => navigation.navigate("Tutorial")}
+          onPress={() => navigation.navigate(ROUTES.tutorial)}
         />
         <SettingsRow
           icon="information-outline"
           color="secondaryText"
           label="About"
-          onPress={() => navigation.navigate("About")}
+          onPress={() => navigation.navigate(ROUTES.about)}
         />
       </ListCard>
       <OptionsModal

@@ -3,6 +3,7 @@ import { IconButton } from "../../components/IconButton";
 import { MessageState } from "../../components/MessageState";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
+import { ROUTES } from "../../constants/routes";
 import { useRaceEntry } from "../../hooks/useRaceEntry";
 import { useGarageVehicles } from "../../hooks/useVehicles";
 import { VehicleCard } from "./VehicleCard";
@@ -21,7 +22,7 @@ export const GarageScreen = ({ navigation }) => {
   const query = useGarageVehicles();
   const { vehicle: selectedVehicle } = useRaceEntry();
 
-  const handleAdd = () => navigation.navigate("VehicleEditor");
+  const handleAdd = () => navigation.navigate(ROUTES.vehicleEditor);
 
   return (
     <Screen
@@ -39,7 +40,7 @@ export const GarageScreen = ({ navigation }) => {
                 key={vehicle.id}
                 vehicle={vehicle}
                 isSelected={vehicle.id === selectedVehicle?.id}
-                onPress={() => navigation.navigate("Vehicle", { vehicleId: vehicle.id })}
+                onPress={() => navigation.navigate(ROUTES.vehicle, { vehicleId: vehicle.id })}
               />
             ))
           )

@@ -1,8 +1,8 @@
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
-import { SetupChangeList } from "../../components/SetupChangeList";
+import { SetupChangeList } from "../../components/setup/SetupChangeList";
 import { SheetModal } from "../../components/SheetModal";
-import { listSetupChanges } from "../../utils/setups";
+import { listSetupChanges } from "../../services/setups/setupValues";
 
 /** Lists what to change on the vehicle to return to `setup`, and asks before making it current. */
 export const ReuseSetupModal = ({ vehicle, setup, onConfirm, onClose }) => {

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { Button } from "../../components/Button";
+import { QuickSetupModal } from "../../components/connected/setup/QuickSetupModal";
 import { SectionHeader } from "../../components/SectionHeader";
 import { TextButton } from "../../components/TextButton";
 import { useToast } from "../../contexts/ToastContext";
 import { useNow } from "../../hooks/useNow";
 import { useReuseSetup } from "../../hooks/useVehicles";
-import { QuickSetupModal } from "./QuickSetupModal";
 import { ReuseSetupModal } from "./ReuseSetupModal";
 import { SetupHistoryCard } from "./SetupHistoryCard";
 

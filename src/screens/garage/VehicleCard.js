@@ -10,8 +10,8 @@ import { Separator } from "../../components/Separator";
 import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useNow } from "../../hooks/useNow";
+import { formatGearing } from "../../services/setups/setupValues";
 import { formatAge, formatSeconds, joinDetails, MISSING_VALUE } from "../../utils/formatting";
-import { formatGearing } from "../../utils/setups";
 
 const listFigures = ({ bestPass, bestSpeedRun, bestTrapSpeedKmh, setup }, units) => {
   const speedKmh = bestSpeedRun?.resultSpeedKmh ?? bestTrapSpeedKmh;

@@ -5,15 +5,15 @@ import { FormField } from "../../components/FormField";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { SectionHeader } from "../../components/SectionHeader";
+import { SetupFields } from "../../components/setup/SetupFields";
 import { useEditorForm } from "../../hooks/useEditorForm";
 import { usePreferences } from "../../hooks/usePreferences";
-import { useRunGates } from "../../hooks/useRunGates";
+import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { useSaveVehicle, useVehicle } from "../../hooks/useVehicles";
-import { SetupFields } from "./SetupFields";
-import { VEHICLE_SCHEMA } from "./vehicleSchema";
+import { VEHICLE_SCHEMA } from "../../services/setups/vehicleSchema";
 
 const VehicleForm = ({ vehicle, onBack }) => {
-  const { leaveGate } = useRunGates();
+  const { completePrerequisite } = useRunPrerequisites();
   const { setPreferences } = usePreferences();
   const { control, discardPrompt, isSaving, submitForm } = useEditorForm({
     schema: VEHICLE_SCHEMA,
@@ -26,7 +26,7 @@ const VehicleForm = ({ vehicle, onBack }) => {
     mutation: useSaveVehicle(),
     onSaved: (savedVehicle) => {
       if (!vehicle) setPreferences({ selectedVehicleId: savedVehicle.id });
-      leaveGate();
+      completePrerequisite();
     },
   });
 

@@ -4,6 +4,7 @@ import { ListCard } from "../../components/ListCard";
 import { MetricTiles } from "../../components/MetricTiles";
 import { Notice } from "../../components/Notice";
 import { SettingsRow } from "../../components/SettingsRow";
+import { ROUTES } from "../../constants/routes";
 import { RUN_MODES } from "../../constants/runs";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useNow } from "../../hooks/useNow";
@@ -36,10 +37,10 @@ export const VehicleResults = ({ page }) => {
   const nowMs = useNow();
   const { vehicle, bestPass, bestSpeedRun, recentPasses } = page;
 
-  const handleOpenRun = (runId) => navigation.navigate("Timeslip", { runId });
+  const handleOpenRun = (runId) => navigation.navigate(ROUTES.timeslip, { runId });
   const handleRace = () => {
     setPreferences({ selectedVehicleId: vehicle.id });
-    navigation.navigate("Race");
+    navigation.navigate(ROUTES.race);
   };
 
   if (!bestPass && !bestSpeedRun) {

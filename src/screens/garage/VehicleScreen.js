@@ -4,9 +4,10 @@ import { IconButton } from "../../components/IconButton";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
+import { ROUTES } from "../../constants/routes";
 import { useDeleteVehicle, useVehiclePage } from "../../hooks/useVehicles";
+import { formatSetupValue } from "../../services/setups/setupValues";
 import { joinDetails } from "../../utils/formatting";
-import { formatSetupValue } from "../../utils/setups";
 import { SetupHistory } from "./SetupHistory";
 import { VehicleResults } from "./VehicleResults";
 
@@ -16,7 +17,7 @@ export const VehicleScreen = ({ navigation, route }) => {
   const deletion = useDeleteVehicle();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  const handleEdit = () => navigation.navigate("VehicleEditor", { vehicleId });
+  const handleEdit = () => navigation.navigate(ROUTES.vehicleEditor, { vehicleId });
   const handleDelete = () => deletion.mutate(vehicleId, { onSuccess: () => navigation.goBack() });
 
   if (!query.data)

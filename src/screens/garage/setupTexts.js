@@ -1,4 +1,4 @@
-import { MIN_GOOD_PASS_COUNT } from "../../services/comparison/setupStatistics";
+import { MIN_GOOD_PASS_COUNT } from "../../services/garage/setupStatistics";
 import {
   formatCount,
   formatDuration,

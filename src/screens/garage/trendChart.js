@@ -1,6 +1,6 @@
 import { pairs } from "d3-array";
+import { listSetupChanges } from "../../services/setups/setupValues";
 import { formatCount, formatSeconds } from "../../utils/formatting";
-import { listSetupChanges } from "../../utils/setups";
 
 /** One tick midway between each two passes whose setups differ, named after the first changed field. */
 const listSetupTicks = (passes) =>

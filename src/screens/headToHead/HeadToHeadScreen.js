@@ -1,12 +1,13 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
+import { OUTCOME_TOASTS } from "../../components/recording/outcomeToasts";
+import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
 import { useAnnouncer } from "../../hooks/useAnnouncements";
 import { useHeadToHeadActions, useRaceSession, useRematch } from "../../hooks/useHeadToHead";
 import { useKeepAwake } from "../../hooks/useRecording";
 import { buildResultAnnouncement } from "../../services/headToHead/raceResult";
 import { hasTimeslip, isRunActive } from "../../services/headToHead/sessionStates";
-import { OUTCOME_TOASTS } from "../recording/outcomeToasts";
 import { AbortedView } from "./AbortedView";
 import { describeAbort } from "./abortTexts";
 import { LobbyView } from "./LobbyView";
@@ -31,7 +32,7 @@ const useSessionEnd = (session, navigation) => {
     if (hasTimeslip(session)) {
       if (record?.state === "complete") announce(buildResultAnnouncement(record));
       if (isInterrupted) showToast({ tone: "info", text: describeAbort(session).title });
-      navigation.replace("Timeslip", { runId });
+      navigation.replace(ROUTES.timeslip, { runId });
     } else if (!isInterrupted || runOutcome === "saveFailed") {
       if (runOutcome) showToast(OUTCOME_TOASTS[runOutcome]);
       navigation.goBack();

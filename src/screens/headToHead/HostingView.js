@@ -2,13 +2,13 @@ import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { TreeTypeRow } from "../../components/connected/recording/TreeTypeRow";
 import { MessageState } from "../../components/MessageState";
 import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { SPACING } from "../../constants/theme";
 import { useHeadToHeadActions, useLobby } from "../../hooks/useHeadToHead";
 import { formatDriverName } from "../../utils/formatting";
-import { TreeTypeRow } from "../recording/TreeTypeRow";
 import { LobbyScreenFrame } from "./LobbyScreenFrame";
 import { SearchStatus } from "./SearchStatus";
 

@@ -1,10 +1,10 @@
+import { PreflightChecks } from "../../components/connected/recording/PreflightChecks";
+import { StartControls } from "../../components/connected/recording/StartControls";
 import { Pill } from "../../components/Pill";
+import { LaneCards } from "../../components/timeslip/LaneCards";
 import { TREE_TYPES } from "../../constants/runs";
 import { useArmHeadToHeadRun } from "../../hooks/useHeadToHead";
 import { getLocalLane } from "../../services/headToHead/raceResult";
-import { PreflightChecks } from "../logger/PreflightChecks";
-import { StartControls } from "../recording/StartControls";
-import { LaneCards } from "./LaneCards";
 import { LobbyScreenFrame } from "./LobbyScreenFrame";
 import { listPairingLanes } from "./pairingLanes";
 

@@ -1,8 +1,12 @@
+import { RecordingView } from "../../components/connected/recording/RecordingView";
+import {
+  describeTreeProblem,
+  describeTreeStatus,
+  isTreeVisible,
+} from "../../components/recording/treeStatus";
+import { TreeView } from "../../components/recording/TreeView";
 import { useRecordingState } from "../../hooks/useRecording";
 import { UNLIT_LAMPS } from "../../services/recording/recordingStates";
-import { RecordingView } from "../recording/RecordingView";
-import { describeTreeProblem, describeTreeStatus, isTreeVisible } from "../recording/treeStatus";
-import { TreeView } from "../recording/TreeView";
 import { listPairingLanes } from "./pairingLanes";
 
 /** The opponent reports its stage and red lamps; its ambers and green follow the shared schedule. */

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { ConfirmModal } from "../../components/ConfirmModal";
+import { RunStatus } from "../../components/recording/RunStatus";
 import { Screen } from "../../components/Screen";
 import { SPACING } from "../../constants/theme";
 import { useTimeslip } from "../../hooks/useRuns";
 import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import { formatSeconds } from "../../utils/formatting";
-import { RunStatus } from "../recording/RunStatus";
 
 const describeProgress = ({ hasPeerSummary, pairing: { opponent } }) =>
   hasPeerSummary

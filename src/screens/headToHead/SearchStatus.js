@@ -7,13 +7,13 @@ import { useLinking } from "../../hooks/useLinking";
 
 /** Says what the opponent must do, and after a while what else to check. */
 export const SearchStatus = () => {
-  const { options, isNobodyFound } = useLobby();
+  const { options, isSearchEmpty } = useLobby();
   const { openSettings } = useLinking();
   const instruction = options.rematch
     ? `Ask ${options.rematch.name} to tap Run again.`
     : `Ask your opponent to open Head-to-Head and tap ${options.isHost ? "Join" : "Host"}.`;
 
-  if (!isNobodyFound) {
+  if (!isSearchEmpty) {
     return (
       <MessageState
         icon="cellphone-wireless"

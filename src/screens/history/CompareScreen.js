@@ -10,6 +10,7 @@ import { Screen } from "../../components/Screen";
 import { SectionHeader } from "../../components/SectionHeader";
 import { TextButton } from "../../components/TextButton";
 import { MAX_COMPARED_RUN_COUNT, MIN_COMPARED_RUN_COUNT } from "../../constants/comparison";
+import { ROUTES } from "../../constants/routes";
 import { useComparedRuns, useCompareRuns } from "../../hooks/useComparison";
 import { formatCount, joinDetails } from "../../utils/formatting";
 import { ComparedRunList } from "./ComparedRunList";
@@ -30,7 +31,7 @@ const describeRuns = (runs) => {
 
 const PickerButton = ({ runs, ...props }) => {
   const navigation = useNavigation();
-  const handlePress = () => navigation.navigate("ComparePicker", { runIds: listRunIds(runs) });
+  const handlePress = () => navigation.navigate(ROUTES.comparePicker, { runIds: listRunIds(runs) });
   return <Button label="Choose from History" icon="history" onPress={handlePress} {...props} />;
 };
 
@@ -110,7 +111,7 @@ export const CompareScreen = ({ navigation }) => {
   const isComparable =
     runs.length >= MIN_COMPARED_RUN_COUNT && runs.length <= MAX_COMPARED_RUN_COUNT;
 
-  const handleShare = () => navigation.navigate("Share", { runIds });
+  const handleShare = () => navigation.navigate(ROUTES.share, { runIds });
 
   return (
     <Screen

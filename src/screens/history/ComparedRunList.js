@@ -13,8 +13,8 @@ import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useCompareRuns } from "../../hooks/useComparison";
 import { useNow } from "../../hooks/useNow";
+import { formatRunResult, getRunWarning } from "../../services/runs/runResults";
 import { formatDateTime, joinDetails } from "../../utils/formatting";
-import { formatRunResult, getRunWarning } from "../../utils/runs";
 
 const MarkerTile = ({ runIndex }) =>
   COMPARISON_MARKERS[runIndex] ? (

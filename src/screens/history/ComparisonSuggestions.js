@@ -4,8 +4,8 @@ import { ListRow } from "../../components/ListRow";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useAddToCompare, useComparisonSuggestions } from "../../hooks/useComparison";
 import { useNow } from "../../hooks/useNow";
+import { formatRunResult } from "../../services/runs/runResults";
 import { formatDateTime, joinDetails } from "../../utils/formatting";
-import { formatRunResult } from "../../utils/runs";
 
 const SUGGESTION_KINDS = {
   personalBest: { title: "Personal best", icon: "trophy", color: "green" },

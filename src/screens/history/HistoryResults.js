@@ -3,6 +3,7 @@ import { ScrollView } from "react-native";
 import { Button } from "../../components/Button";
 import { MessageState } from "../../components/MessageState";
 import { QueryState } from "../../components/QueryState";
+import { ROUTES } from "../../constants/routes";
 import { useOpenTab } from "../../hooks/useOpenTab";
 import { RunList } from "./RunList";
 
@@ -11,11 +12,11 @@ const EmptyHistory = () => {
   const openTab = useOpenTab();
   return (
     <MessageState icon="history" title="No runs yet — record your first pass.">
-      <Button label="Go to Race" onPress={() => openTab("Race")} />
+      <Button label="Go to Race" onPress={() => openTab(ROUTES.race)} />
       <Button
         label="Import a log"
         variant="secondary"
-        onPress={() => navigation.navigate("ImportLog", { source: "file" })}
+        onPress={() => navigation.navigate(ROUTES.importLog, { source: "file" })}
       />
     </MessageState>
   );

@@ -2,6 +2,7 @@ import { useCallback } from "react";
 import { useFloatingBarClearance } from "../../components/FloatingBar";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
+import { ROUTES } from "../../constants/routes";
 import { useHistory } from "../../hooks/useHistory";
 import { useRunSelection } from "../../hooks/useRunSelection";
 import { HistoryFilters } from "./HistoryFilters";
@@ -15,7 +16,7 @@ export const HistoryScreen = ({ navigation }) => {
   const barClearance = useFloatingBarClearance();
 
   const handleOpenRun = useCallback(
-    (runId) => navigation.navigate("Timeslip", { runId }),
+    (runId) => navigation.navigate(ROUTES.timeslip, { runId }),
     [navigation],
   );
 

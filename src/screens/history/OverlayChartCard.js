@@ -12,9 +12,9 @@ import { SPACING } from "../../constants/theme";
 import { MARKS } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { buildOverlayViews } from "../../services/comparison/overlayViews";
-import { MARK_TICKS } from "../../utils/chartChannels";
+import { MARK_TICKS } from "../../services/runs/chartChannels";
+import { isSpeedRun } from "../../services/runs/runResults";
 import { MISSING_VALUE } from "../../utils/formatting";
-import { isSpeedRun } from "../../utils/runs";
 
 const READOUT_WIDTH = 106;
 const READOUT_MAX_SCALE = 1.15;

@@ -11,8 +11,13 @@ import { RUN_MODES } from "../../constants/runs";
 import { RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { formatShortResult } from "../../services/headToHead/raceResult";
+import {
+  formatRunResult,
+  getRunResult,
+  getRunWarning,
+  isSpeedRun,
+} from "../../services/runs/runResults";
 import { formatTimeOfDay, joinDetails } from "../../utils/formatting";
-import { formatRunResult, getRunResult, getRunWarning, isSpeedRun } from "../../utils/runs";
 
 const MAX_TEXT_SCALE = 1.5;
 /** In a narrower window, after dividing by the text scale, the vehicle name gets its own line. */

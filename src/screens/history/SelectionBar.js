@@ -3,6 +3,7 @@ import { useState } from "react";
 import { ConfirmModal } from "../../components/ConfirmModal";
 import { FloatingBar } from "../../components/FloatingBar";
 import { MAX_COMPARED_RUN_COUNT, MIN_COMPARED_RUN_COUNT } from "../../constants/comparison";
+import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
 import { useCompareRuns } from "../../hooks/useComparison";
 import { useDeleteRuns } from "../../hooks/useRuns";
@@ -39,13 +40,13 @@ export const SelectionBar = ({ runIds, onDeleted }) => {
       icon: "export-variant",
       label: "Share",
       isDisabled: isEmpty || isOverLimit,
-      onPress: () => navigation.navigate("Share", { runIds }),
+      onPress: () => navigation.navigate(ROUTES.share, { runIds }),
     },
     {
       icon: "file-delimited-outline",
       label: "Export",
       isDisabled: isEmpty,
-      onPress: () => navigation.navigate("Export", { runIds }),
+      onPress: () => navigation.navigate(ROUTES.export, { runIds }),
     },
     {
       icon: "trash-can-outline",

@@ -24,14 +24,14 @@ const FORMATS = [
 ];
 
 /** Lists the supported formats, or explains why the last file was refused. */
-export const ChooseLogScreen = ({ navigation, error, isPicking, onPickFile }) => (
+export const ChooseLogScreen = ({ navigation, error, isPickerOpen, onPickFile }) => (
   <Screen
     title={IMPORT_TITLE}
     footer={
       <Button
         label={error ? "Choose another file" : "Choose a file"}
         icon="folder-open-outline"
-        isBusy={isPicking}
+        isBusy={isPickerOpen}
         onPress={onPickFile}
       />
     }

@@ -1,14 +1,14 @@
 import { useState } from "react";
+import { TaskProgressScreen } from "../../components/files/TaskProgressScreen";
 import { IconButton } from "../../components/IconButton";
 import { useLogFile } from "../../hooks/useLogImport";
-import { TaskProgressScreen } from "../backup/TaskProgressScreen";
 import { ChooseLogScreen } from "./ChooseLogScreen";
 import { ImportPreviewScreen } from "./ImportPreviewScreen";
 import { ImportResultScreen } from "./ImportResultScreen";
 import { IMPORT_TITLE } from "./importTexts";
 
 export const FileImportScreen = ({ navigation }) => {
-  const { reading, isPicking, error, pickLogFile } = useLogFile();
+  const { reading, isPickerOpen, error, pickLogFile } = useLogFile();
   const [importResult, setImportResult] = useState(null);
 
   const handleImported = (result) => {
@@ -35,7 +35,7 @@ export const FileImportScreen = ({ navigation }) => {
           <IconButton
             icon="folder-open-outline"
             label="Choose another file"
-            isDisabled={isPicking}
+            isDisabled={isPickerOpen}
             onPress={pickLogFile}
           />
         }
@@ -45,7 +45,7 @@ export const FileImportScreen = ({ navigation }) => {
     );
   }
 
-  const screenProps = { navigation, isPicking, onPickFile: pickLogFile };
+  const screenProps = { navigation, isPickerOpen, onPickFile: pickLogFile };
   return importResult && !error ? (
     <ImportResultScreen {...importResult} {...screenProps} />
   ) : (

@@ -4,6 +4,7 @@ import { Button } from "../../components/Button";
 import { ListCard } from "../../components/ListCard";
 import { OptionsModal } from "../../components/OptionsModal";
 import { SettingsRow } from "../../components/SettingsRow";
+import { ROUTES } from "../../constants/routes";
 import { formatDriverName } from "../../utils/formatting";
 
 const ChoiceRow = ({ label, icon, addLabel, editorRouteName, choice, formatName }) => {
@@ -45,7 +46,7 @@ export const ImportEntryCard = ({ driverChoice, vehicleChoice }) => (
       label="Driver"
       icon="racing-helmet"
       addLabel="Add driver"
-      editorRouteName="DriverEditor"
+      editorRouteName={ROUTES.driverEditor}
       choice={driverChoice}
       formatName={formatDriverName}
     />
@@ -53,7 +54,7 @@ export const ImportEntryCard = ({ driverChoice, vehicleChoice }) => (
       label="Vehicle"
       icon="car-sports"
       addLabel="Add vehicle"
-      editorRouteName="VehicleEditor"
+      editorRouteName={ROUTES.vehicleEditor}
       choice={vehicleChoice}
       formatName={(vehicle) => vehicle.name}
     />

@@ -1,6 +1,7 @@
 import { Button } from "../../components/Button";
 import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
+import { ROUTES } from "../../constants/routes";
 import { useIsEntitled } from "../../hooks/useSubscription";
 import { FileImportScreen } from "./FileImportScreen";
 import { IMPORT_TITLE } from "./importTexts";
@@ -14,7 +15,9 @@ export const ImportLogScreen = ({ navigation, route }) => {
     return (
       <Screen
         title={IMPORT_TITLE}
-        footer={<Button label="See the plans" onPress={() => navigation.navigate("Paywall")} />}
+        footer={
+          <Button label="See the plans" onPress={() => navigation.navigate(ROUTES.paywall)} />
+        }
         onBack={navigation.goBack}
       >
         <MessageState

@@ -1,10 +1,11 @@
 import { Button } from "../../components/Button";
 import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
+import { ROUTES } from "../../constants/routes";
 import { useOpenTab } from "../../hooks/useOpenTab";
 import { describeImportResult, IMPORT_TITLE } from "./importTexts";
 
-export const ImportResultScreen = ({ navigation, mode, runIds, isPicking, onPickFile }) => {
+export const ImportResultScreen = ({ navigation, mode, runIds, isPickerOpen, onPickFile }) => {
   const openTab = useOpenTab();
 
   const footer = (
@@ -12,15 +13,15 @@ export const ImportResultScreen = ({ navigation, mode, runIds, isPicking, onPick
       {runIds.length === 1 ? (
         <Button
           label="Open the timeslip"
-          onPress={() => navigation.navigate("Timeslip", { runId: runIds[0] })}
+          onPress={() => navigation.navigate(ROUTES.timeslip, { runId: runIds[0] })}
         />
       ) : (
-        <Button label="Open History" onPress={() => openTab("History")} />
+        <Button label="Open History" onPress={() => openTab(ROUTES.history)} />
       )}
       <Button
         label="Import another log"
         variant="secondary"
-        isBusy={isPicking}
+        isBusy={isPickerOpen}
         onPress={onPickFile}
       />
     </>

@@ -1,7 +1,7 @@
 import { Button } from "../../components/Button";
+import { PreflightChecks } from "../../components/connected/recording/PreflightChecks";
 import { Screen } from "../../components/Screen";
 import { useKeepAwake } from "../../hooks/useRecording";
-import { PreflightChecks } from "./PreflightChecks";
 
 export const CalibrationScreen = ({ navigation }) => {
   useKeepAwake();

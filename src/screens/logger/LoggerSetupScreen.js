@@ -1,8 +1,9 @@
 import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
+import { ROUTES } from "../../constants/routes";
 import { useForgetLogger, useLoggerState } from "../../hooks/useLogger";
-import { useRunGates } from "../../hooks/useRunGates";
+import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { isLoggerSetUp } from "../../services/logger/setupChecklist";
 import { NearbyLoggers } from "./NearbyLoggers";
 import { SetupChecklist } from "./SetupChecklist";
@@ -10,13 +11,13 @@ import { UnlockCard } from "./UnlockCard";
 
 export const LoggerSetupScreen = ({ navigation, route }) => {
   const loggerState = useLoggerState();
-  const forgetting = useForgetLogger();
-  const { leaveGate } = useRunGates();
+  const forgetMutation = useForgetLogger();
+  const { completePrerequisite } = useRunPrerequisites();
 
   const handleContinue = () => {
     const isPreflightNext = route.params?.runRequest || route.params?.isFromPreflight;
-    if (isPreflightNext) leaveGate();
-    else navigation.replace("Calibration");
+    if (isPreflightNext) completePrerequisite();
+    else navigation.replace(ROUTES.calibration);
   };
 
   return (
@@ -37,7 +38,7 @@ export const LoggerSetupScreen = ({ navigation, route }) => {
       {loggerState.logger && (
         <>
           {loggerState.isLocked ? <UnlockCard /> : <SetupChecklist loggerState={loggerState} />}
-          <TextButton label="Disconnect" onPress={forgetting.mutate} />
+          <TextButton label="Disconnect" onPress={forgetMutation.mutate} />
         </>
       )}
     </Screen>

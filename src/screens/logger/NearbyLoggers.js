@@ -16,7 +16,7 @@ const SEARCHING_MESSAGE = {
   title: "Switch your logger on",
   message: "Slipline works with the RaceBox Micro and Mini S, sold separately.",
 };
-const NOTHING_FOUND_MESSAGE = {
+const EMPTY_SEARCH_MESSAGE = {
   icon: "magnify-close",
   color: "orange",
   title: "No logger found yet",
@@ -35,7 +35,7 @@ const UNSUPPORTED_NOTICE = {
 
 export const NearbyLoggers = () => {
   const connectedLogger = useLoggerState(({ logger }) => logger);
-  const { loggers: scannedLoggers, isNothingFound, errorCode, restartScan } = useLoggerScan();
+  const { loggers: scannedLoggers, isSearchEmpty, errorCode, restartScan } = useLoggerScan();
   const connection = useConnectLogger();
 
   if (errorCode && !connectedLogger)
@@ -65,7 +65,7 @@ export const NearbyLoggers = () => {
         />
       )}
       {loggers.length === 0 ? (
-        <MessageState {...(isNothingFound ? NOTHING_FOUND_MESSAGE : SEARCHING_MESSAGE)} />
+        <MessageState {...(isSearchEmpty ? EMPTY_SEARCH_MESSAGE : SEARCHING_MESSAGE)} />
       ) : (
         <ListCard>
           {loggers.map((logger) => (

@@ -4,12 +4,13 @@ import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { OptionsModal } from "../../components/OptionsModal";
 import { Row } from "../../components/Row";
+import { ROUTES } from "../../constants/routes";
 import { SPACING } from "../../constants/theme";
 import { useActivateDriver } from "../../hooks/useDrivers";
 import { usePreferences } from "../../hooks/usePreferences";
 import { useRaceEntry } from "../../hooks/useRaceEntry";
+import { formatGearing } from "../../services/setups/setupValues";
 import { formatDriverName, joinDetails } from "../../utils/formatting";
-import { formatGearing } from "../../utils/setups";
 
 const EntryChip = ({ title, icon, addLabel, options, value, onChange, onAdd }) => {
   const [isChoosing, setIsChoosing] = useState(false);
@@ -69,7 +70,7 @@ export const RaceEntryChips = () => {
         options={drivers.map((option) => ({ value: option.id, label: formatDriverName(option) }))}
         value={driver?.id}
         onChange={activation.mutate}
-        onAdd={() => navigation.navigate("DriverEditor", { shouldActivate: true })}
+        onAdd={() => navigation.navigate(ROUTES.driverEditor, { shouldActivate: true })}
       />
       <EntryChip
         title="Vehicle"
@@ -83,7 +84,7 @@ export const RaceEntryChips = () => {
         }))}
         value={vehicle?.id}
         onChange={(selectedVehicleId) => setPreferences({ selectedVehicleId })}
-        onAdd={() => navigation.navigate("VehicleEditor")}
+        onAdd={() => navigation.navigate(ROUTES.vehicleEditor)}
       />
     </Row>
   );

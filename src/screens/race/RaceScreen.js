@@ -1,9 +1,10 @@
 import { Button } from "../../components/Button";
+import { EntitlementNotice } from "../../components/connected/EntitlementNotice";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { ROUTES } from "../../constants/routes";
 import { useRaceEntry } from "../../hooks/useRaceEntry";
-import { useRunGates } from "../../hooks/useRunGates";
-import { EntitlementNotice } from "../subscription/EntitlementNotice";
+import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { LastPassCard } from "./LastPassCard";
 import { LoggerPill } from "./LoggerPill";
 import { ModeCards } from "./ModeCards";
@@ -11,13 +12,13 @@ import { RaceEntryChips } from "./RaceEntryChips";
 
 export const RaceScreen = ({ navigation }) => {
   const { isLoaded, driver, vehicle } = useRaceEntry();
-  const { openRun } = useRunGates();
+  const { openRun } = useRunPrerequisites();
 
   return (
     <Screen
       title="Race"
       hasFloatingBar
-      action={<LoggerPill onPress={() => navigation.navigate("LoggerSetup")} />}
+      action={<LoggerPill onPress={() => navigation.navigate(ROUTES.loggerSetup)} />}
     >
       <RaceEntryChips />
       <EntitlementNotice />
@@ -29,7 +30,7 @@ export const RaceScreen = ({ navigation }) => {
         >
           <Button
             label="Add your first driver"
-            onPress={() => navigation.navigate("DriverEditor")}
+            onPress={() => navigation.navigate(ROUTES.driverEditor)}
           />
         </Notice>
       )}
@@ -41,14 +42,14 @@ export const RaceScreen = ({ navigation }) => {
         >
           <Button
             label="Add your first vehicle"
-            onPress={() => navigation.navigate("VehicleEditor")}
+            onPress={() => navigation.navigate(ROUTES.vehicleEditor)}
           />
         </Notice>
       )}
       {driver && vehicle && (
         <LastPassCard
           vehicle={vehicle}
-          onOpenRun={(runId) => navigation.navigate("Timeslip", { runId })}
+          onOpenRun={(runId) => navigation.navigate(ROUTES.timeslip, { runId })}
         />
       )}
       <ModeCards onSelect={(mode) => openRun({ mode })} />

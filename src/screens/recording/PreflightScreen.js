@@ -1,15 +1,16 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
+import { PreflightChecks } from "../../components/connected/recording/PreflightChecks";
+import { StartControls } from "../../components/connected/recording/StartControls";
+import { TreeTypeRow } from "../../components/connected/recording/TreeTypeRow";
+import { QuickSetupCard } from "../../components/connected/setup/QuickSetupCard";
 import { Screen } from "../../components/Screen";
+import { ROUTES } from "../../constants/routes";
 import { RUN_MODES } from "../../constants/runs";
 import { useToast } from "../../contexts/ToastContext";
 import { useRaceEntry } from "../../hooks/useRaceEntry";
 import { useArmRun, useKeepAwake } from "../../hooks/useRecording";
 import { joinDetails } from "../../utils/formatting";
-import { QuickSetupCard } from "../garage/QuickSetupCard";
-import { PreflightChecks } from "../logger/PreflightChecks";
-import { StartControls } from "./StartControls";
-import { TreeTypeRow } from "./TreeTypeRow";
 
 export const PreflightScreen = ({ navigation, route }) => {
   const { mode, isRepeat } = route.params.runRequest;
@@ -24,7 +25,7 @@ export const PreflightScreen = ({ navigation, route }) => {
   );
 
   useEffect(() => {
-    if (arming.isSuccess) navigation.replace("Recording");
+    if (arming.isSuccess) navigation.replace(ROUTES.recording);
   }, [arming.isSuccess, navigation]);
 
   return (

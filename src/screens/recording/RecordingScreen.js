@@ -1,11 +1,12 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
+import { RecordingView } from "../../components/connected/recording/RecordingView";
+import { OUTCOME_TOASTS } from "../../components/recording/outcomeToasts";
+import { isTreeVisible } from "../../components/recording/treeStatus";
+import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
 import { useKeepAwake, useRecordingActions, useRecordingState } from "../../hooks/useRecording";
-import { OUTCOME_TOASTS } from "./outcomeToasts";
 import { RaceTree } from "./RaceTree";
-import { RecordingView } from "./RecordingView";
-import { isTreeVisible } from "./treeStatus";
 
 export const RecordingScreen = ({ navigation }) => {
   const state = useRecordingState();
@@ -22,7 +23,7 @@ export const RecordingScreen = ({ navigation }) => {
       showToast(OUTCOME_TOASTS[outcome]);
       navigation.goBack();
     } else if (outcome !== null) {
-      navigation.replace("Timeslip", { runId: run.id });
+      navigation.replace(ROUTES.timeslip, { runId: run.id });
     }
   }, [navigation, outcome, run.id, showToast]);
 

@@ -9,8 +9,8 @@ import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { SPACING } from "../../constants/theme";
 import { AppearanceProvider, useAppearance } from "../../contexts/AppearanceContext";
 import { describeComparison } from "../../services/comparison/describeComparison";
+import { isSpeedRun } from "../../services/runs/runResults";
 import { formatDriverName, joinDetails } from "../../utils/formatting";
-import { isSpeedRun } from "../../utils/runs";
 import { ShareFrame } from "./ShareFrame";
 import { SpeedChart } from "./SpeedChart";
 

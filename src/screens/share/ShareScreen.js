@@ -1,11 +1,11 @@
 import { useRef } from "react";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
+import { FileErrorNotice } from "../../components/files/FileErrorNotice";
 import { Notice } from "../../components/Notice";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { useExportSamples, useShareContent, useShareImage } from "../../hooks/useShare";
-import { FileErrorNotice } from "../backup/FileErrorNotice";
 import { ComparisonImage } from "./ComparisonImage";
 import { ImagePreview } from "./ImagePreview";
 import { SlipImage } from "./SlipImage";

@@ -5,7 +5,7 @@ import { AppText } from "../../components/AppText";
 import { buildChartGeometry } from "../../components/charts/chartGeometry";
 import { ChartPlot } from "../../components/charts/ChartPlot";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { CHART_CHANNELS, formatChannelValue, MARK_TICKS } from "../../utils/chartChannels";
+import { CHART_CHANNELS, formatChannelValue, MARK_TICKS } from "../../services/runs/chartChannels";
 import { CONTENT_WIDTH } from "./ShareFrame";
 
 const TIME_AXIS = { name: "time", xUnit: "s", getX: (point) => point.elapsedMs / 1000 };

@@ -1,5 +1,5 @@
+import { isSpeedRun } from "../../services/runs/runResults";
 import { formatAccelG, formatSeconds } from "../../utils/formatting";
-import { isSpeedRun } from "../../utils/runs";
 
 /** The ET, or the maximum speed of a run without splits. */
 export const buildMainFigure = ({ splits, stats }, units) => {

@@ -1,14 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
+import { CheckNowButton } from "../../components/connected/CheckNowButton";
 import { IconButton } from "../../components/IconButton";
 import { LoadingState } from "../../components/LoadingState";
 import { MessageState } from "../../components/MessageState";
 import { Screen } from "../../components/Screen";
 import { SPACING } from "../../constants/theme";
-import { useRunGates } from "../../hooks/useRunGates";
+import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { useEntitlement, useRefreshEntitlement } from "../../hooks/useSubscription";
-import { CheckNowButton } from "./CheckNowButton";
 import { PaywallOffer } from "./PaywallOffer";
 import { STATUS_TEXTS } from "./subscriptionTexts";
 
@@ -28,9 +28,9 @@ const PaywallContent = ({ status, isChecking }) => {
 export const PaywallScreen = ({ navigation }) => {
   const { status } = useEntitlement();
   const { mutate: refreshEntitlement, isSuccess: hasChecked } = useRefreshEntitlement();
-  const { leaveGate } = useRunGates();
+  const { completePrerequisite } = useRunPrerequisites();
   const isFocused = useIsFocused();
-  const handleEntitled = useEffectEvent(() => leaveGate());
+  const handleEntitled = useEffectEvent(() => completePrerequisite());
 
   useEffect(() => {
     refreshEntitlement();

@@ -1,17 +1,18 @@
 import { Button } from "../../components/Button";
+import { CheckNowButton } from "../../components/connected/CheckNowButton";
+import { EntitlementNotice } from "../../components/connected/EntitlementNotice";
+import { LegalLinks } from "../../components/connected/LegalLinks";
 import { ListCard } from "../../components/ListCard";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { SettingsRow } from "../../components/SettingsRow";
+import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
 import {
   useEntitlement,
   useRestorePurchases,
   useSubscriptionLinks,
 } from "../../hooks/useSubscription";
-import { CheckNowButton } from "./CheckNowButton";
-import { LegalLinks } from "../about/LegalLinks";
-import { EntitlementNotice } from "./EntitlementNotice";
 import { StoreErrorNotice } from "./StoreErrorNotice";
 import { SubscriptionDetails } from "./SubscriptionDetails";
 import { STATUS_TEXTS } from "./subscriptionTexts";
@@ -28,7 +29,7 @@ export const SubscriptionScreen = ({ navigation }) => {
 
   const handleOpenPlans = () => {
     restore.reset();
-    navigation.navigate("Paywall");
+    navigation.navigate(ROUTES.paywall);
   };
 
   return (

@@ -2,7 +2,7 @@ import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { QUALITY_REASONS } from "../../constants/runs";
 import { useToast } from "../../contexts/ToastContext";
-import { useCollectRuns, useLoggerState } from "../../hooks/useLogger";
+import { useDownloadPendingRuns, useLoggerState } from "../../hooks/useLogger";
 
 const QUALITY_TITLES = {
   degraded: "Treat these numbers with care",
@@ -11,11 +11,11 @@ const QUALITY_TITLES = {
 
 const PendingDownloadNotice = ({ run }) => {
   const isLoggerConnected = useLoggerState(({ logger }) => logger?.id === run.loggerId);
-  const collection = useCollectRuns();
+  const download = useDownloadPendingRuns();
   const showToast = useToast();
 
   const handleDownload = () =>
-    collection.mutate(undefined, {
+    download.mutate(undefined, {
       onError: () =>
         showToast({ tone: "error", text: "The download stopped. Move closer and try again." }),
     });
@@ -31,7 +31,7 @@ const PendingDownloadNotice = ({ run }) => {
         <Button
           label="Download now"
           variant="secondary"
-          isBusy={collection.isPending}
+          isBusy={download.isPending}
           onPress={handleDownload}
         />
       )}

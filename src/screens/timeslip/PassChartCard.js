@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { MARK_TICKS } from "../../services/runs/chartChannels";
 import { interpolatePoint } from "../../services/timing/trace";
-import { MARK_TICKS } from "../../utils/chartChannels";
 import { formatDuration, joinDetails } from "../../utils/formatting";
 import { TraceChartCard } from "./TraceChartCard";
 

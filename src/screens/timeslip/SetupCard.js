@@ -1,6 +1,6 @@
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
-import { SetupSummary } from "../../components/SetupSummary";
+import { SetupSummary } from "../../components/setup/SetupSummary";
 import { TREE_TYPES } from "../../constants/runs";
 import { joinDetails } from "../../utils/formatting";
 

@@ -5,12 +5,12 @@ import { Card } from "../../components/Card";
 import { DeferredContent } from "../../components/DeferredContent";
 import { FittedNumber } from "../../components/FittedNumber";
 import { MetricTiles } from "../../components/MetricTiles";
+import { RunBadges } from "../../components/timeslip/RunBadges";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { interpolatePoint } from "../../services/timing/trace";
 import { formatAccelG, joinDetails, MISSING_VALUE } from "../../utils/formatting";
 import { DataNotice } from "./DataNotice";
 import { RouteCard } from "./RouteCard";
-import { RunBadges } from "./RunBadges";
 import { TraceChartCard } from "./TraceChartCard";
 
 const TIME_AXIS = {

@@ -1,10 +1,10 @@
 import { Card } from "../../components/Card";
 import { DataTable } from "../../components/DataTable";
 import { FittedNumber } from "../../components/FittedNumber";
+import { RunBadges } from "../../components/timeslip/RunBadges";
 import { MARKS } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
-import { RunBadges } from "./RunBadges";
 import { buildDifferenceCell } from "./splitCells";
 
 export const SplitsCard = ({ timeslip }) => {

@@ -6,6 +6,7 @@ import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
+import { ROUTES } from "../../constants/routes";
 import { RUN_MODES } from "../../constants/runs";
 import { useAddToCompare } from "../../hooks/useComparison";
 import { useNow } from "../../hooks/useNow";
@@ -44,7 +45,7 @@ export const TimeslipScreen = ({ navigation, route }) => {
     {
       icon: "export-variant",
       label: "Share",
-      onPress: () => navigation.navigate("Share", { runIds: [run.id] }),
+      onPress: () => navigation.navigate(ROUTES.share, { runIds: [run.id] }),
     },
     {
       icon: "restart",

@@ -7,7 +7,11 @@ import { LineChart } from "../../components/charts/LineChart";
 import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { CHART_CHANNELS, formatChannelValue, listChannelOptions } from "../../utils/chartChannels";
+import {
+  CHART_CHANNELS,
+  formatChannelValue,
+  listChannelOptions,
+} from "../../services/runs/chartChannels";
 
 /** Charts one channel of a trace at a time. `axis` is { name, getX, describePoint, xTicks or xUnit }. */
 export const TraceChartCard = ({

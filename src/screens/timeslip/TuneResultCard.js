@@ -2,9 +2,9 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { DataTable } from "../../components/DataTable";
 import { Notice } from "../../components/Notice";
-import { SetupChangeList } from "../../components/SetupChangeList";
+import { SetupChangeList } from "../../components/setup/SetupChangeList";
+import { listSetupChanges } from "../../services/setups/setupValues";
 import { formatDuration, formatSeconds } from "../../utils/formatting";
-import { listSetupChanges } from "../../utils/setups";
 import { buildDifferenceCell } from "./splitCells";
 
 const describeDifference = (differenceMs) =>

@@ -13,11 +13,11 @@ import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { TAB_ROLE, Touchable } from "../../components/Touchable";
+import { TUTORIAL_PAGES } from "../../components/tutorial/tutorialPages";
 import { EASE_MOTION, RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { usePreferences } from "../../hooks/usePreferences";
 import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
-import { TUTORIAL_PAGES } from "./tutorialPages";
 
 const SWIPE_DISTANCE = 50;
 const ENTRY_OFFSET = 120;

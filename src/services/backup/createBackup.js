@@ -1,31 +1,15 @@
 import { sum } from "d3-array";
 import { buildFileName, writeOutputFile } from "../export/outputFile";
+import { listBackupIds } from "../storage/backupRepository";
 import { getRecord } from "../storage/records";
-import { getRunStats, IS_FINISHED_RUN, listSamples, listSplits } from "../storage/runRepository";
+import { getRunStats, listSamples, listSplits } from "../storage/runRepository";
 import { BACKUP_FORMAT, COLLECTION_NAMES, COLLECTIONS, mapCollections } from "./backupFormat";
 import { convertSamplesToColumns } from "./sampleColumns";
 
-const FILTER_CLAUSES = {
-  runs: `WHERE ${IS_FINISHED_RUN}`,
-  h2hSessions: `WHERE id IN (SELECT h2hSessionId FROM runs WHERE ${IS_FINISHED_RUN})`,
-};
-
-/** Returns { runCount, vehicleCount, driverCount } of the records that the racer can see. */
-export const getBackupSummary = (reader) =>
-  reader.getFirst(
-    `SELECT (SELECT COUNT(*) FROM runs WHERE ${IS_FINISHED_RUN}) AS runCount,
-            (SELECT COUNT(*) FROM vehicles WHERE deletedAt IS NULL) AS vehicleCount,
-            (SELECT COUNT(*) FROM drivers WHERE deletedAt IS NULL) AS driverCount`,
-  );
-
 const listIdsByCollection = async (reader) => {
   const idsByCollection = {};
-  for (const [name, { table }] of Object.entries(COLLECTIONS)) {
-    const rows = await reader.getAll(
-      `SELECT id FROM ${table.name} ${FILTER_CLAUSES[name] ?? ""} ORDER BY rowid`,
-    );
-    idsByCollection[name] = rows.map((row) => row.id);
-  }
+  for (const [name, { table }] of Object.entries(COLLECTIONS))
+    idsByCollection[name] = await listBackupIds(reader, table);
   return idsByCollection;
 };
 

@@ -1,6 +1,7 @@
 import { sum } from "d3-array";
-import { activateDriver, getActiveDriver } from "../storage/driverRepository";
-import { selectFirstRecord, updateRecord, upsertRecord } from "../storage/records";
+import { deferForeignKeys, listMergeFields } from "../storage/backupRepository";
+import { activateDriver, getActiveDriver, listAllDrivers } from "../storage/driverRepository";
+import { updateRecord, upsertRecord } from "../storage/records";
 import { deriveResultColumns, replaceRunData } from "../storage/runRepository";
 import { DRIVERS, RUNS } from "../storage/tables";
 import { COLLECTIONS, mapCollections } from "./backupFormat";
@@ -12,8 +13,7 @@ import { validateBackup } from "./validateBackup";
 const loadLocalIndex = async (reader) => {
   const localIndex = {};
   for (const [name, { table }] of Object.entries(COLLECTIONS)) {
-    const columns = table === RUNS ? "id, updatedAt, status" : "id, updatedAt";
-    const rows = await reader.getAll(`SELECT ${columns} FROM ${table.name}`);
+    const rows = await listMergeFields(reader, table);
     localIndex[name] = new Map(rows.map((row) => [row.id, row]));
   }
   return localIndex;
@@ -58,13 +58,16 @@ const writeRun = async (transaction, run) => {
 
 /** Prefers the phone's active driver, then the backup's, then the oldest. */
 const ensureOneActiveDriver = async (transaction, localDriverId) => {
-  const driver = await selectFirstRecord(
-    transaction,
-    DRIVERS,
-    "ORDER BY deletedAt IS NULL DESC, id IS ? DESC, isActive DESC, createdAt",
-    [localDriverId],
-  );
-  if (driver === null) return;
+  const drivers = await listAllDrivers(transaction);
+  if (drivers.length === 0) return;
+
+  const undeletedDrivers = drivers.filter(({ deletedAt }) => deletedAt === null);
+  const candidates = undeletedDrivers.length > 0 ? undeletedDrivers : drivers;
+  const driver =
+    candidates.find(({ id }) => id === localDriverId) ??
+    candidates.find(({ isActive }) => isActive) ??
+    candidates[0];
+
   // Two phones can each have deleted the other's active driver, which leaves none.
   if (driver.deletedAt !== null)
     await updateRecord(transaction, DRIVERS, driver.id, { deletedAt: null });
@@ -74,8 +77,8 @@ const ensureOneActiveDriver = async (transaction, localDriverId) => {
 /** Merges the file of a previewRestore result in one transaction. */
 export const restoreBackup = ({ database }, { file }, reportProgress) =>
   database.write(async (transaction) => {
-    // A run can precede its vehicle in the file. SQLite resets this when the transaction ends.
-    await transaction.run("PRAGMA defer_foreign_keys = ON");
+    // A run can precede its vehicle in the file.
+    await deferForeignKeys(transaction);
     const localIndex = await loadLocalIndex(transaction);
     const localDriver = await getActiveDriver(transaction);
 

@@ -1,7 +1,7 @@
 import { max, min } from "d3-array";
 import { MARKS } from "../../constants/timing";
 import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
-import { isSpeedRun } from "../../utils/runs";
+import { isSpeedRun } from "../runs/runResults";
 import { getSegmentDurationMs, isCompletePass, SEGMENTS } from "./segments";
 
 // A row is { label, cells: [{ text, isBest, isRedLight }] }, with one cell for each run.

@@ -1,5 +1,5 @@
 import { greatest } from "d3-array";
-import { isSpeedRun } from "../../utils/runs";
+import { isSpeedRun } from "../runs/runResults";
 import { findMovements } from "../timing/movements";
 import { buildLogTrace, buildPassTrace, buildRunTrace } from "../timing/trace";
 

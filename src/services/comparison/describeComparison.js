@@ -1,7 +1,7 @@
 import { maxIndex, sort } from "d3-array";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { formatDuration } from "../../utils/formatting";
-import { isSpeedRun } from "../../utils/runs";
+import { isSpeedRun } from "../runs/runResults";
 import { getSegmentDurationMs, isCompletePass, SEGMENTS } from "./segments";
 
 /** One entry for each of SEGMENTS. */

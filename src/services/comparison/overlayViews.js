@@ -1,7 +1,7 @@
 import { least, range } from "d3-array";
 import { FINISH_MARK } from "../../constants/timing";
-import { CHART_CHANNELS, formatChannelValue } from "../../utils/chartChannels";
 import { formatSignedSeconds } from "../../utils/formatting";
+import { CHART_CHANNELS, formatChannelValue } from "../runs/chartChannels";
 import { hasReachedFinish, interpolatePoint } from "../timing/trace";
 import { isCompletePass } from "./segments";
 

@@ -1,5 +1,5 @@
 import { groups, range } from "d3-array";
-import { formatSetupValue, SETUP_FIELDS } from "../../utils/setups";
+import { formatSetupValue, SETUP_FIELDS } from "../setups/setupValues";
 
 const COMPARED_FIELDS = [
   { label: "Vehicle", getText: (run) => run.vehicle.name },

@@ -38,7 +38,7 @@ const scrubBreadcrumb = ({ category, timestamp, data }) => ({
  * Removes stack frames outside the app's bundle. Sentry parses each line of a multiline error
  * message as a frame, so "alex@example.com" would be reported as the function "alex".
  */
-export const removeForeignFrames = (event) => {
+export const removeNonBundleFrames = (event) => {
   for (const { stacktrace } of event.exception?.values ?? []) {
     if (stacktrace?.frames) {
       stacktrace.frames = stacktrace.frames.filter(({ filename }) =>

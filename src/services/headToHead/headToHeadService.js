@@ -3,7 +3,7 @@ import { getRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 import { createLobby } from "./lobby";
 import { createRaceSession } from "./raceSession";
-import { abortOpenSessions, saveAbortedSession } from "./sessionRepository";
+import { abortOpenSessions, saveAbortedSession } from "./sessionRecords";
 
 /** Owns the lobby and the race that it leads to. State: { session }, which is null until paired. */
 export const createHeadToHeadService = (dependencies) => {

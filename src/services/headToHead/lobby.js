@@ -4,7 +4,7 @@ import { createStateMachine } from "../../utils/stateMachine";
 import { createTimer } from "../../utils/timer";
 import { buildRacer } from "./runSummary";
 
-const NOBODY_FOUND_DELAY_MS = 15_000;
+const EMPTY_SEARCH_DELAY_MS = 15_000;
 const SEARCH_TIMEOUT_MS = 300_000;
 const DECISION_TIMEOUT_MS = 30_000;
 /** Covers connecting and the host's DECISION_TIMEOUT_MS. */
@@ -29,7 +29,7 @@ const INITIAL_LOBBY_STATE = {
   options: null,
   /** { peerId, devicePrefix, name } for each host in range. */
   hosts: [],
-  isNobodyFound: false,
+  isSearchEmpty: false,
   invitedHost: null,
   /** The joinRequest message that the host is deciding on. */
   joinRequest: null,
@@ -75,9 +75,9 @@ export const createLobby = ({ peerLink, store, clock, createId, onPaired }) => {
   };
   const failLobby = (errorCode) => exitLobby("fail", errorCode);
 
-  const handleNobodyFound = () => {
-    machine.updateState({ isNobodyFound: true });
-    timer.startTimeout(() => failLobby("searchTimeout"), SEARCH_TIMEOUT_MS - NOBODY_FOUND_DELAY_MS);
+  const handleEmptySearch = () => {
+    machine.updateState({ isSearchEmpty: true });
+    timer.startTimeout(() => failLobby("searchTimeout"), SEARCH_TIMEOUT_MS - EMPTY_SEARCH_DELAY_MS);
   };
 
   /**
@@ -88,7 +88,7 @@ export const createLobby = ({ peerLink, store, clock, createId, onPaired }) => {
     if (!machine.sendEvent(options.isHost ? "host" : "join", { ...INITIAL_LOBBY_STATE, options }))
       return;
     if (getDeviceId() === null) store.dispatch(updatePreferences({ deviceId: createId() }));
-    timer.startTimeout(handleNobodyFound, NOBODY_FOUND_DELAY_MS);
+    timer.startTimeout(handleEmptySearch, EMPTY_SEARCH_DELAY_MS);
 
     const name = getDeviceId().slice(0, DEVICE_PREFIX_LENGTH) + formatDriverName(options.driver);
     const search = options.isHost ? peerLink.advertise(name) : peerLink.discover(name);

@@ -98,9 +98,9 @@ export const buildResultAnnouncement = (session) => {
   const headline = winner?.isLocal ? "You win" : describeRaceResult(result).headline;
   const margin = winner && marginMs !== null ? ` by ${formatSeconds(marginMs)}` : "";
   const elapsedMs = session.localRunSummary.splits.at(-1)?.elapsedMs;
-  const ownResult = elapsedMs ? ` You ran ${formatSeconds(elapsedMs)}.` : "";
+  const localResult = elapsedMs ? ` You ran ${formatSeconds(elapsedMs)}.` : "";
   return {
-    text: `${headline}${margin}.${ownResult}`,
+    text: `${headline}${margin}.${localResult}`,
     haptic: winner?.isLocal ? "success" : "warning",
   };
 };

@@ -1,6 +1,7 @@
 import { createStateMachine } from "../../utils/stateMachine";
 import { createTimer } from "../../utils/timer";
-import { createSession, saveAbortedSession, updateSession } from "./sessionRepository";
+import { createSession, updateSession } from "../storage/sessionRepository";
+import { saveAbortedSession } from "./sessionRecords";
 import {
   hasSessionEnded,
   hasTimeslip,

@@ -1,5 +1,6 @@
 import { createTimer } from "../../utils/timer";
-import { readRunSummary, updateSession } from "./sessionRepository";
+import { updateSession } from "../storage/sessionRepository";
+import { readRunSummary } from "./sessionRecords";
 
 const RESEND_INTERVAL_MS = 1000;
 

@@ -1,4 +1,4 @@
-import { isUnknownSetup } from "../../utils/setups";
+import { isUnknownSetup } from "../setups/setupValues";
 import { createRecord, getRecord, selectFirstRecord, updateRecord } from "../storage/records";
 import { SETUP_SNAPSHOTS, VEHICLES } from "../storage/tables";
 

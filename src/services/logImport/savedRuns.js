@@ -1,5 +1,6 @@
 import { RUN_MODES } from "../../constants/runs";
-import { getRunStats, IS_FINISHED_RUN, listSplits } from "../storage/runRepository";
+import { listRunsLaunchedBetween, listRunsWithImportKey } from "../storage/runLookupRepository";
+import { getRunStats, listSplits } from "../storage/runRepository";
 
 /** A preamble dates a log to the whole second. */
 const TIME_TOLERANCE_MS = 1000;
@@ -17,10 +18,10 @@ export const buildImportKey = (analysis, originAt) =>
 const isNear = (first, second, tolerance) => Math.abs(first - second) <= tolerance;
 
 const listSimultaneousRuns = async (reader, { launchAt, timingStartAt }) => {
-  const runs = await reader.getAll(
-    `SELECT id, mode, launchAt, timingStartAt FROM runs INDEXED BY runsByLaunch
-     WHERE launchAt BETWEEN ? AND ? AND ${IS_FINISHED_RUN}`,
-    [launchAt - MAX_CREEP_LEAD_MS, launchAt + TIME_TOLERANCE_MS],
+  const runs = await listRunsLaunchedBetween(
+    reader,
+    launchAt - MAX_CREEP_LEAD_MS,
+    launchAt + TIME_TOLERANCE_MS,
   );
   return runs.filter(
     (run) =>
@@ -28,14 +29,6 @@ const listSimultaneousRuns = async (reader, { launchAt, timingStartAt }) => {
       isNear(run.timingStartAt, timingStartAt, TIME_TOLERANCE_MS),
   );
 };
-
-/** Every samples export has its launch 2 s in, so the top speed narrows the search. */
-const listRunsWithKey = (reader, importKey, { maxSpeedKmh }) =>
-  reader.getAll(
-    `SELECT id, mode FROM runs JOIN runStats ON runId = id
-     WHERE importKey = ? AND ABS(maxSpeedKmh - ?) <= ?`,
-    [importKey, maxSpeedKmh, SPEED_TOLERANCE_KMH],
-  );
 
 const hasSameResult = async (reader, runId, analysis) => {
   const splits = await listSplits(reader, runId);
@@ -60,7 +53,12 @@ const hasSameResult = async (reader, runId, analysis) => {
 export const findSavedStatus = async (reader, { mode, importKey, analysis }) => {
   const isSameKind = (run) => RUN_MODES[run.mode].hasSplits === RUN_MODES[mode].hasSplits;
   const simultaneousRuns = await listSimultaneousRuns(reader, analysis);
-  const runsWithKey = await listRunsWithKey(reader, importKey, analysis.stats);
+  // Every samples export has its launch 2 s in, so the top speed narrows the search.
+  const runsWithKey = await listRunsWithImportKey(reader, {
+    importKey,
+    maxSpeedKmh: analysis.stats.maxSpeedKmh,
+    toleranceKmh: SPEED_TOLERANCE_KMH,
+  });
 
   for (const run of [...simultaneousRuns, ...runsWithKey].filter(isSameKind)) {
     if (await hasSameResult(reader, run.id, analysis)) return "saved";

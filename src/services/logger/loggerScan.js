@@ -2,10 +2,10 @@ import { createTimer } from "../../utils/timer";
 
 const UPDATE_INTERVAL_MS = 700;
 const EXPIRY_MS = 6000;
-const NOTHING_FOUND_DELAY_MS = 8000;
+const EMPTY_SEARCH_DELAY_MS = 8000;
 
 /**
- * Scans until the returned function is called. onUpdate receives { loggers, isNothingFound } at a
+ * Scans until the returned function is called. onUpdate receives { loggers, isSearchEmpty } at a
  * fixed interval, because advertisements arrive many times a second, or once { errorCode }.
  */
 export const startLoggerScan = ({ loggerLink, clock }, onUpdate) => {
@@ -33,7 +33,7 @@ export const startLoggerScan = ({ loggerLink, clock }, onUpdate) => {
     );
     onUpdate({
       loggers,
-      isNothingFound: loggers.length === 0 && nowMs - startedAtMs >= NOTHING_FOUND_DELAY_MS,
+      isSearchEmpty: loggers.length === 0 && nowMs - startedAtMs >= EMPTY_SEARCH_DELAY_MS,
     });
     updateTimer.startTimeout(() => publishLoggers(startedAtMs), UPDATE_INTERVAL_MS);
   };

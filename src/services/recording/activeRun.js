@@ -1,12 +1,12 @@
 import { RUN_MODES } from "../../constants/runs";
 import { createTimer } from "../../utils/timer";
+import { updateAppRecordingState, updateArmedAt } from "../storage/appRecordingRepository";
 import { updateRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 import { createLiveSampleWriter } from "./liveSampleWriter";
 import { createMissedPassCheck } from "./missedPassCheck";
-import { updateArmedAt, updateOwnRecordingState } from "./ownRecordings";
 import { createPassTracker } from "./passTracker";
-import { collectRun, DOWNLOAD_RETRY_DURATION_MS } from "./runCollection";
+import { DOWNLOAD_RETRY_DURATION_MS, downloadRun } from "./runDownload";
 import { createSpeedRunTracker } from "./speedRunTracker";
 import { createStartingTree } from "./startingTree";
 
@@ -40,7 +40,7 @@ export const createActiveRun = (dependencies) => {
   const saveRunFields = (fields) =>
     writeInBackground((transaction) => updateRecord(transaction, RUNS, run.id, fields));
   const saveRecordingState = (state) =>
-    writeInBackground((transaction) => updateOwnRecordingState(transaction, run.id, state));
+    writeInBackground((transaction) => updateAppRecordingState(transaction, run.id, state));
 
   const tracker = hasSplits ? createPassTracker() : createSpeedRunTracker();
   const sampleWriter = createLiveSampleWriter({ runId: run.id, writeInBackground });
@@ -70,7 +70,7 @@ export const createActiveRun = (dependencies) => {
     sampleWriter.flushSamples();
     saveRunFields({ status: "processing" });
     if (isStopRequested && wasArmed) saveRecordingState("stopRequested");
-    machine.sendEvent("complete", { outcome: await collectRun(dependencies) });
+    machine.sendEvent("complete", { outcome: await downloadRun(dependencies) });
   };
 
   const awaitLaunch = () => {

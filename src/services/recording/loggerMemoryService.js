@@ -2,8 +2,9 @@ import { createTaskQueue } from "../../utils/async";
 import { CodedError } from "../../utils/CodedError";
 import { createEmitter } from "../../utils/emitter";
 import { createObservable } from "../../utils/observable";
-import { deleteOwnRecordings, findRecording, listOwnRecordings } from "./ownRecordings";
-import { settleRun } from "./runLifecycle";
+import { deleteAppRecordings, listAppRecordings } from "../storage/appRecordingRepository";
+import { findRecording } from "./recordingLookup";
+import { finalizeRun } from "./runLifecycle";
 
 /** Ten minutes at 25 Hz. With less room, the memory could fill during a run. */
 const MIN_FREE_RECORD_COUNT = 15_000;
@@ -59,48 +60,48 @@ export const createLoggerMemoryService = ({
   };
 
   const forgetOwnRecordings = (loggerId) =>
-    database.write((transaction) => deleteOwnRecordings(transaction, loggerId), { isSilent: true });
+    database.write((transaction) => deleteAppRecordings(transaction, loggerId), { isSilent: true });
 
-  const commitRun = async (ownRecording, samples) => {
+  const commitRun = async (appRecording, samples) => {
     try {
       const isSaved = await database.write((transaction) =>
-        settleRun(transaction, ownRecording, samples),
+        finalizeRun(transaction, appRecording, samples),
       );
-      if (isSaved) savedRuns.emit(ownRecording.runId);
+      if (isSaved) savedRuns.emit(appRecording.runId);
     } catch (error) {
       crashReporter.recordFailure("save", error);
-      throw new CodedError("saveFailed", `Could not commit runId=${ownRecording.runId}`);
+      throw new CodedError("saveFailed", `Could not commit runId=${appRecording.runId}`);
     }
   };
 
   /** Commits every own recording, calls onCommitted, then erases unless something else is stored. */
-  const collectOwnRecordings = async (loggerId, onCommitted) => {
-    const ownRecordings = await database.read((reader) => listOwnRecordings(reader, loggerId));
+  const commitAppRecordings = async (loggerId, onCommitted) => {
+    const ownRecordings = await database.read((reader) => listAppRecordings(reader, loggerId));
     if (ownRecordings.length === 0) return;
 
     await stopRecording();
     const { storedCount } = await loggerLink.readRecordingStatus();
-    const foreignRecordings = new Set(await downloadRecordings());
-    for (const ownRecording of ownRecordings) {
-      const samples = findRecording([...foreignRecordings], ownRecording.armedAt);
-      await commitRun(ownRecording, samples);
-      foreignRecordings.delete(samples);
+    const externalRecordings = new Set(await downloadRecordings());
+    for (const appRecording of ownRecordings) {
+      const samples = findRecording([...externalRecordings], appRecording.armedAt);
+      await commitRun(appRecording, samples);
+      externalRecordings.delete(samples);
     }
     onCommitted?.();
 
     assertLoggerUsable(loggerId);
     // The logger's own button can have started another recording since the download.
     const isUnchanged = (await loggerLink.readRecordingStatus()).storedCount === storedCount;
-    if (storedCount > 0 && foreignRecordings.size === 0 && isUnchanged) {
+    if (storedCount > 0 && externalRecordings.size === 0 && isUnchanged) {
       await trackActivity("erasing", loggerLink.eraseMemory);
     }
     await forgetOwnRecordings(loggerId);
   };
 
   /** Resolves at the commit, so that the timeslip does not wait for the erase. */
-  const collectRuns = () =>
+  const downloadPendingRuns = () =>
     new Promise((resolve, reject) => {
-      enqueueLoggerTask((loggerId) => collectOwnRecordings(loggerId, resolve)).then(
+      enqueueLoggerTask((loggerId) => commitAppRecordings(loggerId, resolve)).then(
         resolve,
         (error) => {
           crashReporter.recordFailure("download", error);
@@ -109,15 +110,15 @@ export const createLoggerMemoryService = ({
       );
     });
 
-  /** Completes earlier runs. Rejects with "foreignRecordings" when the racer must decide first. */
+  /** Completes earlier runs. Rejects with "externalRecordings" when the racer must decide first. */
   const prepareForRun = () =>
     enqueueLoggerTask(async (loggerId) => {
-      await collectOwnRecordings(loggerId);
+      await commitAppRecordings(loggerId);
       const { isRecording, storedCount, capacity } = await loggerLink.readRecordingStatus();
       const canKeep = capacity - storedCount >= MIN_FREE_RECORD_COUNT;
       if ((isRecording || storedCount > 0) && !(canKeep && keptLoggerIds.has(loggerId))) {
         throw new CodedError(
-          "foreignRecordings",
+          "externalRecordings",
           `Logger holds storedCount=${storedCount} foreign records`,
           { storedCount, canKeep },
         );
@@ -126,9 +127,9 @@ export const createLoggerMemoryService = ({
     });
 
   /** The racer's explicit choice. Own recordings are committed first. */
-  const eraseForeignRecordings = () =>
+  const eraseExternalRecordings = () =>
     enqueueLoggerTask(async (loggerId) => {
-      await collectOwnRecordings(loggerId);
+      await commitAppRecordings(loggerId);
       await stopRecording();
       await trackActivity("erasing", loggerLink.eraseMemory);
       keptLoggerIds.delete(loggerId);
@@ -138,10 +139,10 @@ export const createLoggerMemoryService = ({
     getState: state.getState,
     subscribe: state.subscribe,
     onRunSaved: savedRuns.subscribe,
-    collectRuns,
+    downloadPendingRuns,
     prepareForRun,
-    eraseForeignRecordings,
-    keepForeignRecordings: () => keptLoggerIds.add(loggerService.getUsableLoggerId()),
+    eraseExternalRecordings,
+    keepExternalRecordings: () => keptLoggerIds.add(loggerService.getUsableLoggerId()),
     /** Resolves to every recording, each an array of samples. Onboard recording is left as it is. */
     readRecordings: () => enqueueLoggerTask(downloadRecordings),
   };

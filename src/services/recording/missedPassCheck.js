@@ -3,7 +3,7 @@ import { waitForDelay } from "../../utils/async";
 import { findMovements } from "../timing/movements";
 import { buildPassTrace, hasReachedFinish } from "../timing/trace";
 import { selectValidSamples } from "../timing/validSamples";
-import { findRecording } from "./ownRecordings";
+import { findRecording } from "./recordingLookup";
 
 const RETRY_INTERVAL_MS = 1000;
 

@@ -28,7 +28,7 @@ export const createRecordingService = (dependencies) => {
   let activeRun = null;
   let usableLoggerId = null;
 
-  const assertGatesOpen = () => {
+  const assertPrerequisites = () => {
     if (!entitlementService.isEntitled())
       throw new CodedError("notEntitled", "Recording requires an active entitlement");
     if (!isLoggerSetUp(loggerService.getState()))
@@ -67,14 +67,14 @@ export const createRecordingService = (dependencies) => {
    */
   const recoverRuns = () => {
     if (usableLoggerId === null || !machine.isInState("idle")) return;
-    loggerMemoryService.collectRuns().catch((error) => {
+    loggerMemoryService.downloadPendingRuns().catch((error) => {
       if (error.code === "loggerTimeout") recoverRuns();
     });
   };
 
   /** Resolves once the logger is recording. Rejects with a CodedError, leaving the machine idle. */
   const armRun = async (options) => {
-    assertGatesOpen();
+    assertPrerequisites();
     if (!machine.sendEvent("prepare", IDLE_RECORDING_STATE)) {
       throw new CodedError("runInProgress", `Cannot arm in state=${machine.getState().name}`);
     }

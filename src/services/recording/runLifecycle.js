@@ -1,12 +1,17 @@
 import { greatest, max } from "d3-array";
 import { MAX_LIVE_GAP_MS } from "../../constants/timing";
+import { insertAppRecording } from "../storage/appRecordingRepository";
 import { saveLogger } from "../storage/loggerRepository";
-import { createRecord, getRecord, selectRecords } from "../storage/records";
-import { deleteRuns, listSamples, saveRunAnalysis } from "../storage/runRepository";
+import { createRecord, getRecord } from "../storage/records";
+import {
+  deleteRuns,
+  listSamples,
+  listUnfinishedRuns,
+  saveRunAnalysis,
+} from "../storage/runRepository";
 import { RUNS } from "../storage/tables";
 import { getCurrentSetup } from "../storage/vehicleRepository";
 import { analyzeRun } from "../timing/analyzeRun";
-import { insertOwnRecording } from "./ownRecordings";
 
 /** Writes the run with status `recording`, before the logger is told to record. */
 export const createArmedRun = async (transaction, fields) => {
@@ -17,7 +22,7 @@ export const createArmedRun = async (transaction, fields) => {
     status: "recording",
     startedAt: transaction.timestamp,
   });
-  await insertOwnRecording(transaction, run);
+  await insertAppRecording(transaction, run);
   await saveLogger(transaction, { id: run.loggerId, lastCalibratedAt: transaction.timestamp });
   return run;
 };
@@ -45,11 +50,7 @@ export const failRun = async (transaction, runId, failureReason) => {
 
 /** Fails the runs that were under way when the app was killed; they complete on the next connection. */
 export const failInterruptedRuns = async (transaction) => {
-  const runs = await selectRecords(
-    transaction,
-    RUNS,
-    "WHERE status <> 'saved' AND status <> 'failed'",
-  );
+  const runs = await listUnfinishedRuns(transaction);
   for (const run of runs) await failRun(transaction, run.id, "downloadFailed");
 };
 
@@ -57,7 +58,7 @@ export const failInterruptedRuns = async (transaction) => {
  * Saves, fails or discards the run of one ownRecordings row. `samples` is its downloaded recording,
  * or undefined when the logger does not hold it. Resolves to whether the run was saved now.
  */
-export const settleRun = async (transaction, { runId, state }, samples) => {
+export const finalizeRun = async (transaction, { runId, state }, samples) => {
   const run = await getRecord(transaction, RUNS, runId);
   if (!isAwaitingDownload(run)) return false;
 

@@ -6,6 +6,10 @@ import { DRIVERS } from "./tables";
 export const listDrivers = (reader) =>
   selectRecords(reader, DRIVERS, "WHERE deletedAt IS NULL ORDER BY createdAt, rowid");
 
+/** Includes deleted drivers. */
+export const listAllDrivers = (reader) =>
+  selectRecords(reader, DRIVERS, "ORDER BY createdAt, rowid");
+
 export const getActiveDriver = (reader) => selectFirstRecord(reader, DRIVERS, "WHERE isActive = 1");
 
 const FROM_DRIVER_RUNS =

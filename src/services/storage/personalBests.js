@@ -1,5 +1,4 @@
-import { flatGroup } from "d3-array";
-import { isSpeedRun } from "../../utils/runs";
+import { isSpeedRun } from "../runs/runResults";
 import { selectFirstRecord } from "./records";
 import { RUNS } from "./tables";
 
@@ -36,9 +35,18 @@ export const isPersonalBest = async (reader, { id, vehicleId, mode }) =>
 
 /** Returns the id of each personal best for which one of `runs` competes. */
 export const listBestRunIds = async (reader, runs) => {
-  const rankings = flatGroup(runs, (run) => run.vehicleId, isSpeedRun);
+  const runsByRanking = new Map(runs.map((run) => [`${run.vehicleId}:${isSpeedRun(run)}`, run]));
   const bestRuns = await Promise.all(
-    rankings.map(([vehicleId, , [{ mode }]]) => getBestRun(reader, { vehicleId, mode })),
+    [...runsByRanking.values()].map((run) => getBestRun(reader, run)),
   );
   return bestRuns.filter(Boolean).map((run) => run.id);
+};
+
+export const getBestTrapSpeedKmh = async (reader, vehicleId) => {
+  const { speedKmh } = await reader.getFirst(
+    `SELECT MAX(resultSpeedKmh) AS speedKmh FROM runs INDEXED BY bestTrapSpeeds
+     WHERE ${IS_GOOD_PASS} AND vehicleId = ?`,
+    [vehicleId],
+  );
+  return speedKmh;
 };

@@ -1,5 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
-import { createRecord, getRecord, insertRecords, updateRecord } from "./records";
+import { createRecord, getRecord, insertRecords, selectRecords, updateRecord } from "./records";
 import {
   DRIVERS,
   H2H_SESSIONS,
@@ -14,6 +14,9 @@ import {
 
 /** SQL condition for the runs that a racer sees; the others are still being recorded. */
 export const IS_FINISHED_RUN = "runs.status IN ('saved', 'failed')";
+
+export const listUnfinishedRuns = (reader) =>
+  selectRecords(reader, RUNS, "WHERE status <> 'saved' AND status <> 'failed'");
 
 export const listSplits = (reader, runId) =>
   reader.getAll(

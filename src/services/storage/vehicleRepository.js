@@ -1,4 +1,4 @@
-import { listSetupChanges, SETUP_FIELDS } from "../../utils/setups";
+import { listSetupChanges, SETUP_FIELDS } from "../setups/setupValues";
 import { createRecord, getRecord, selectFirstRecord, selectRecords, updateRecord } from "./records";
 import { deleteRunOwner } from "./runOwners";
 import { SETUP_SNAPSHOTS, VEHICLES } from "./tables";
@@ -6,6 +6,12 @@ import { SETUP_SNAPSHOTS, VEHICLES } from "./tables";
 export const getCurrentSetup = (reader, vehicleId) =>
   selectFirstRecord(reader, SETUP_SNAPSHOTS, "WHERE vehicleId = ? ORDER BY createdAt DESC", [
     vehicleId,
+  ]);
+
+export const listNewestSetups = (reader, vehicleId, limit) =>
+  selectRecords(reader, SETUP_SNAPSHOTS, "WHERE vehicleId = ? ORDER BY createdAt DESC LIMIT ?", [
+    vehicleId,
+    limit,
   ]);
 
 const attachSetup = async (reader, vehicle) => ({

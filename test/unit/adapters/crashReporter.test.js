@@ -34,7 +34,7 @@ const addReleaseStack = (error) =>
     stack: [
       `${error.name}: ${error.message}`,
       "    at saveRun (address at /var/containers/Application/1F2E/Slipline.app/main.jsbundle:1:500)",
-      "    at collectRun (address at index.android.bundle:1:900)",
+      "    at downloadRun (address at index.android.bundle:1:900)",
     ].join("\n"),
   });
 
@@ -66,7 +66,7 @@ test("reports an error's type, code and stack", async () => {
     {
       type: "CodedError",
       value: "saveFailed",
-      stacktrace: { frames: [{ function: "collectRun" }, { function: "saveRun" }] },
+      stacktrace: { frames: [{ function: "downloadRun" }, { function: "saveRun" }] },
     },
   ]);
 });

@@ -1,8 +1,8 @@
 import fc from "fast-check";
-import { describeFileError } from "../../../src/screens/backup/fileErrorTexts";
+import { describeFileError } from "../../../src/components/files/fileErrorTexts";
 import { previewRestore } from "../../../src/services/backup/restoreBackup";
 import { createRunsCsv } from "../../../src/services/export/exportService";
-import { getTimeslip } from "../../../src/services/storage/timeslipQueries";
+import { getTimeslip } from "../../../src/services/timeslip/timeslipQueries";
 import { UNIT_SYSTEMS } from "../../../src/utils/units";
 import {
   createBackupHarness,

@@ -1,7 +1,7 @@
 import {
   compareSetupTimes,
   computeConsistencyMs,
-} from "../../../src/services/comparison/setupStatistics";
+} from "../../../src/services/garage/setupStatistics";
 import { simulateVerdicts } from "../../fixtures/verdictSimulation";
 
 describe("compareSetupTimes", () => {

@@ -1,8 +1,8 @@
 import { range } from "d3-array";
 import { describeVerdict } from "../../../src/screens/garage/setupTexts";
 import { buildTrendChart } from "../../../src/screens/garage/trendChart";
+import { getVehiclePage, listGarageVehicles } from "../../../src/services/garage/garageQueries";
 import { resolveSetupId } from "../../../src/services/logImport/historicalSetup";
-import { getVehiclePage, listGarageVehicles } from "../../../src/services/storage/garageQueries";
 import { createGarageHarness } from "../../fixtures/garageHarness";
 
 let garage;

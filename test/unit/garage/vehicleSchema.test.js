@@ -1,4 +1,4 @@
-import { VEHICLE_SCHEMA } from "../../../src/screens/garage/vehicleSchema";
+import { VEHICLE_SCHEMA } from "../../../src/services/setups/vehicleSchema";
 
 const parseField = (key, text) =>
   VEHICLE_SCHEMA.validateSync({ name: "Blue Nova", [key]: text })[key];

@@ -90,7 +90,7 @@ test("a search reports nobody nearby after 15 s and ends after five minutes", as
 
   guest.findOpponent({ isHost: false });
   await clock.advanceTime(15_000);
-  expect(guest.lobby.getState()).toMatchObject({ name: "discovering", isNobodyFound: true });
+  expect(guest.lobby.getState()).toMatchObject({ name: "discovering", isSearchEmpty: true });
 
   await clock.advanceTime(285_000);
   expect(guest.lobby.getState()).toMatchObject({ name: "failed", errorCode: "searchTimeout" });

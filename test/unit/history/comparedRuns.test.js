@@ -1,8 +1,8 @@
-import { buildOverlayViews } from "../../../src/services/comparison/overlayViews";
 import {
   listComparedRuns,
   listComparisonSuggestions,
-} from "../../../src/services/storage/comparisonQueries";
+} from "../../../src/services/comparison/comparisonQueries";
+import { buildOverlayViews } from "../../../src/services/comparison/overlayViews";
 import { UNIT_SYSTEMS } from "../../../src/utils/units";
 import { insertGarage, insertRun, openTestDatabase } from "../../fixtures/records";
 import {

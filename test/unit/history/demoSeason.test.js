@@ -1,6 +1,6 @@
 import { applyLongNames, loadDemoSeason } from "../../../dev/demoSeason/loadDemoSeason";
+import { getVehiclePage } from "../../../src/services/garage/garageQueries";
 import { formatShortResult } from "../../../src/services/headToHead/raceResult";
-import { getVehiclePage } from "../../../src/services/storage/garageQueries";
 import { listAllRuns, openTestDatabase } from "../../fixtures/records";
 
 const NOW_MS = new Date("2027-01-09T00:05").getTime();

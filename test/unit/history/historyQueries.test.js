@@ -1,4 +1,5 @@
-import { getFilterChoices, getHistoryPage } from "../../../src/services/storage/historyQueries";
+import { getHistoryPage } from "../../../src/services/history/historyQueries";
+import { getFilterChoices } from "../../../src/services/storage/historyRepository";
 import { insertManyRuns } from "../../fixtures/manyRuns";
 import { insertGarage, insertRun, openTestDatabase } from "../../fixtures/records";
 import { buildPassSamples, buildSpeedRunSamples } from "../../fixtures/samples";

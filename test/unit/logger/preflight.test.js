@@ -1,4 +1,4 @@
-import { getCheckTexts } from "../../../src/screens/logger/preflightTexts";
+import { getCheckTexts } from "../../../src/components/recording/preflightTexts";
 import { createLiveFeed } from "../../../src/services/logger/liveFeed";
 import { evaluatePreflight } from "../../../src/services/logger/preflight";
 import { buildRestLeg, sampleLegs } from "../../fixtures/samples";

@@ -40,13 +40,13 @@ const INTERRUPTIONS = {
 };
 
 /** Returns an array that receives, for each erase command, a promise of the runs stored at that time. */
-const watchErasures = (harness) => {
-  const runsAtErasures = [];
+const watchEraseCommands = (harness) => {
+  const runsAtEraseCommands = [];
   harness.raceBox.onCommand(({ messageId }) => {
     if (messageId === MESSAGE_IDS.erase)
-      runsAtErasures.push(harness.connection.getAllAsync("SELECT * FROM runs", []));
+      runsAtEraseCommands.push(harness.connection.getAllAsync("SELECT * FROM runs", []));
   });
-  return runsAtErasures;
+  return runsAtEraseCommands;
 };
 
 const recordInterruptedPass = async (harness, isStepReached, interrupt) => {
@@ -60,7 +60,7 @@ const recordInterruptedPass = async (harness, isStepReached, interrupt) => {
   await harness.clock.advanceTime(15_000);
 };
 
-const createHarnessWithForeignRecording = async (samples = buildPassSamples({ peakG: 1.5 })) => {
+const createHarnessWithExternalRecording = async (samples = buildPassSamples({ peakG: 1.5 })) => {
   const harness = await createRecordingHarness();
   harness.raceBox.memory.storeRecording(samples);
   return harness;
@@ -71,26 +71,26 @@ describe.each(Object.entries(INTERRUPTIONS))("when %s", (_, interrupt) => {
     "at %s, the pass is saved once, before the erase",
     async (_, isStepReached) => {
       const harness = await createRecordingHarness();
-      const runsAtErasures = watchErasures(harness);
+      const runsAtEraseCommands = watchEraseCommands(harness);
 
       await recordInterruptedPass(harness, isStepReached, interrupt);
 
       expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
-      expect(await Promise.all(runsAtErasures)).toMatchObject([[SAVED_PASS]]);
+      expect(await Promise.all(runsAtEraseCommands)).toMatchObject([[SAVED_PASS]]);
     },
   );
 
   test.each(Object.entries(STEPS_BEFORE_ERASE))(
     "at %s, the pass is saved once and a kept recording survives",
     async (_, isStepReached) => {
-      const harness = await createHarnessWithForeignRecording();
-      harness.services.loggerMemoryService.keepForeignRecordings();
-      const runsAtErasures = watchErasures(harness);
+      const harness = await createHarnessWithExternalRecording();
+      harness.services.loggerMemoryService.keepExternalRecordings();
+      const runsAtEraseCommands = watchEraseCommands(harness);
 
       await recordInterruptedPass(harness, isStepReached, interrupt);
 
       expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
-      expect(runsAtErasures).toEqual([]);
+      expect(runsAtEraseCommands).toEqual([]);
     },
   );
 });
@@ -99,7 +99,7 @@ test.each(["the armed state", "the loss of range"])(
   "Cancel without a link at %s saves the pass once",
   async (step) => {
     const harness = await createRecordingHarness();
-    const runsAtErasures = watchErasures(harness);
+    const runsAtEraseCommands = watchEraseCommands(harness);
 
     await recordInterruptedPass(harness, STEPS[step], async () => {
       await INTERRUPTIONS["the link drops"](harness);
@@ -107,7 +107,7 @@ test.each(["the armed state", "the loss of range"])(
     });
 
     expect(await harness.listRuns()).toMatchObject([SAVED_PASS]);
-    expect(await Promise.all(runsAtErasures)).toMatchObject([[SAVED_PASS]]);
+    expect(await Promise.all(runsAtEraseCommands)).toMatchObject([[SAVED_PASS]]);
   },
 );
 
@@ -165,19 +165,19 @@ test("an interrupted run is completed before the next one is armed", async () =>
 
 describe("a recording that this phone did not start", () => {
   test("blocks arming until the racer decides", async () => {
-    const harness = await createHarnessWithForeignRecording();
+    const harness = await createHarnessWithExternalRecording();
 
     await expect(harness.armRun()).rejects.toMatchObject({
-      code: "foreignRecordings",
+      code: "externalRecordings",
       details: { canKeep: true },
     });
   });
 
   test("can be erased by the racer", async () => {
-    const harness = await createHarnessWithForeignRecording();
+    const harness = await createHarnessWithExternalRecording();
 
     await harness.clock.waitForResult(
-      harness.services.loggerMemoryService.eraseForeignRecordings(),
+      harness.services.loggerMemoryService.eraseExternalRecordings(),
     );
 
     expect(harness.raceBox.memory.getRecordCount()).toBe(0);
@@ -187,7 +187,7 @@ describe("a recording that this phone did not start", () => {
     const harness = await createRecordingHarness();
     harness.raceBox.memory.storeSample(passSamples[0]);
     harness.raceBox.memory.storeStateChange(RECORDING_STATES.paused);
-    harness.services.loggerMemoryService.keepForeignRecordings();
+    harness.services.loggerMemoryService.keepExternalRecordings();
     await harness.armRun();
 
     harness.raceBox.car.driveSamples(passSamples);
@@ -197,10 +197,10 @@ describe("a recording that this phone did not start", () => {
   });
 
   test("that takes over 60 s to download does not fail the run", async () => {
-    const harness = await createHarnessWithForeignRecording(
+    const harness = await createHarnessWithExternalRecording(
       sampleLegs([buildRestLeg(42_000)], { intervalMs: 1 }),
     );
-    harness.services.loggerMemoryService.keepForeignRecordings();
+    harness.services.loggerMemoryService.keepExternalRecordings();
     await harness.armRun();
 
     harness.raceBox.car.driveSamples(passSamples);

@@ -73,7 +73,7 @@ test("recordings that leave no room for a run cannot be kept", async () => {
   const { memory } = harness.raceBox;
   while (memory.getRecordCount() < MEMORY_CAPACITY - 1000)
     memory.storeStateChange(RECORDING_STATES.stopped);
-  harness.services.loggerMemoryService.keepForeignRecordings();
+  harness.services.loggerMemoryService.keepExternalRecordings();
 
   await expect(harness.armRun()).rejects.toMatchObject({ details: { canKeep: false } });
 });

@@ -1,4 +1,4 @@
-import { describeTreeProblem } from "../../../src/screens/recording/treeStatus";
+import { describeTreeProblem } from "../../../src/components/recording/treeStatus";
 
 test("a dropped link takes priority over an earlier stop reason", () => {
   const state = { name: "staging", isLinkUp: false, treeStopReason: "carMoved" };

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { RUN_MODES } from "../../../constants/runs";
+import { SPACING } from "../../../constants/theme";
+import { useRaceEntry } from "../../../hooks/useRaceEntry";
+import { joinDetails } from "../../../utils/formatting";
+import { AppText } from "../../AppText";
+import { Pill } from "../../Pill";
+import { Row } from "../../Row";
+import { Screen } from "../../Screen";
+import { RunControls } from "./RunControls";
+import { RunProgress } from "./RunProgress";
+
+/** Armed, Recording, Out of range and Downloading. `state` is the recording service's. */
+export const RecordingView = ({ state, onCancel }) => {
+  const { vehicle } = useRaceEntry();
+  return (
+    <Screen footer={<RunControls state={state} onCancel={onCancel} />}>
+      <Row style={styles.header}>
+        {state.name === "downloading" ? (
+          <Pill icon="download" label="Saving" />
+        ) : (
+          <Pill icon="record-circle" label="Recording" color="red" />
+        )}
+        <AppText
+          variant="detail"
+          color="secondaryText"
+          align="right"
+          numberOfLines={1}
+          style={styles.entry}
+        >
+          {joinDetails(RUN_MODES[state.run.mode].label, vehicle?.name)}
+        </AppText>
+      </Row>
+      <View style={styles.progress}>
+        <RunProgress state={state} />
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { minHeight: 44 },
+  entry: { flex: 1 },
+  progress: { flexGrow: 1, justifyContent: "center", gap: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/theme";
+import {
+  computeRaceResult,
+  describeRaceResult,
+  hasRedLight,
+} from "../../services/headToHead/raceResult";
+import { getRunGrade } from "../../services/runs/runResults";
+import { AppText } from "../AppText";
+import { Card } from "../Card";
+import { Icon } from "../Icon";
+import { Pill } from "../Pill";
+import { LaneCards } from "./LaneCards";
+import { LaneTable } from "./LaneTable";
+
+const ResultCard = ({ result }) => {
+  const { headline, detail } = describeRaceResult(result);
+  return (
+    <Card style={styles.result}>
+      <View style={styles.centered}>
+        {result.winner ? (
+          <Icon name="trophy" color="green" size={40} />
+        ) : (
+          <Icon name="flag-checkered" color="secondaryText" size={40} />
+        )}
+      </View>
+      <AppText role="heading" variant="title" align="center" maxScale={1.1}>
+        {headline}
+      </AppText>
+      <AppText variant="detail" color="secondaryText" align="center">
+        {detail}
+      </AppText>
+    </Card>
+  );
+};
+
+/** The pills have no icons, so that they fit half of a small phone's width. */
+const renderBadges = ({ summary }) => {
+  if (!summary) return <Pill label="not received" color="orange" />;
+  const { label, color } = getRunGrade(summary);
+  return (
+    <>
+      {hasRedLight(summary) && <Pill label="RED" color="red" />}
+      <Pill label={label} color={color} />
+    </>
+  );
+};
+
+/** The cards of a dual timeslip. `session` is an h2hSessions record. */
+export const DualSlip = ({ session }) => {
+  const result = computeRaceResult(session);
+  return (
+    <>
+      <ResultCard result={result} />
+      <LaneCards lanes={result.lanes} winner={result.winner} renderBadges={renderBadges} />
+      <LaneTable lanes={result.lanes} />
+      <View style={styles.centered}>
+        {session.state === "complete" ? (
+          <Pill icon="check-all" label="Saved on both phones" color="green" />
+        ) : (
+          <Pill icon="check" label="Race aborted · your run is saved" color="orange" />
+        )}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  result: { gap: SPACING.xs },
+  centered: { alignItems: "center" },
+});

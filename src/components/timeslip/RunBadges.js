@@ -1,0 +1,12 @@
+import { SPACING } from "../../constants/theme";
+import { Pill } from "../Pill";
+import { PersonalBestPill, QualityPill } from "../QualityPill";
+import { Row } from "../Row";
+
+export const RunBadges = ({ timeslip: { run, isPersonalBest } }) => (
+  <Row isSpread gap={SPACING.xs}>
+    {run.redLight && <Pill icon="traffic-light" label="RED" color="red" />}
+    {isPersonalBest && <PersonalBestPill />}
+    <QualityPill run={run} />
+  </Row>
+);

@@ -1,0 +1,50 @@
+import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
+import { ROUTES } from "../constants/routes";
+import { useServices } from "../contexts/ServicesContext";
+import { isLoggerSetUp } from "../services/logger/setupChecklist";
+import { getActiveDriver } from "../services/storage/driverRepository";
+import { listVehicles } from "../services/storage/vehicleRepository";
+import { selectPreferences } from "../store/preferencesSlice";
+
+/** A repeated run waits in preflight for a remembered logger, as after a battery swap. */
+const isLoggerAvailable = ({ loggerService, store }, isRepeat) => {
+  const loggerState = loggerService.getState();
+  const isReconnecting =
+    loggerState.logger === null && selectPreferences(store.getState()).rememberedLoggerId !== null;
+  return isLoggerSetUp(loggerState) || (isRepeat && isReconnecting);
+};
+
+const findNextRouteName = async (services, { mode, isRepeat }) => {
+  const { entitlementService, database } = services;
+  if (!entitlementService.isEntitled()) return ROUTES.paywall;
+  if ((await database.read(getActiveDriver)) === null) return ROUTES.driverEditor;
+  if ((await database.read(listVehicles)).length === 0) return ROUTES.vehicleEditor;
+  if (!isLoggerAvailable(services, isRepeat)) return ROUTES.loggerSetup;
+  return mode === "h2h" ? ROUTES.headToHead : ROUTES.preflight;
+};
+
+/**
+ * Navigates to the first unmet prerequisite of a run: entitlement, driver, vehicle, logger, preflight.
+ * Each screen receives the route parameter `runRequest`: { mode, isRepeat }.
+ */
+export const useRunPrerequisites = () => {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { params } = useRoute();
+
+  const openRun = async (runRequest) =>
+    navigation.navigate(await findNextRouteName(services, runRequest), { runRequest });
+
+  const replaceWithRun = async (runRequest) => {
+    const routeName = await findNextRouteName(services, runRequest);
+    // After Back or a double tap, the action would replace another screen.
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.replace(routeName, { runRequest }));
+  };
+
+  /** Opens the next prerequisite's screen, or goes back when the route has no runRequest. */
+  const completePrerequisite = () =>
+    params?.runRequest ? replaceWithRun(params.runRequest) : navigation.goBack();
+
+  return { openRun, replaceWithRun, completePrerequisite };
+};

@@ -1,0 +1,38 @@
+import { MISSING_VALUE } from "../../utils/formatting";
+
+/** The fields of a setup snapshot, in display order. */
+export const SETUP_FIELDS = [
+  { key: "pinion", label: "Pinion" },
+  { key: "spur", label: "Spur" },
+  { key: "tire", label: "Tires" },
+  { key: "battery", label: "Battery" },
+  { key: "motor", label: "Motor" },
+  { key: "weightGrams", label: "Weight" },
+  { key: "notes", label: "Notes" },
+];
+
+export const formatSetupValue = (setup, key, missingText = MISSING_VALUE) => {
+  const value = setup[key];
+  if (value == null) return missingText;
+  return key === "weightGrams" ? `${value.toLocaleString("en-US")} g` : String(value);
+};
+
+/** Returns { key, label, previousText, currentText } for each field that differs. */
+export const listSetupChanges = (previousSetup, currentSetup) =>
+  SETUP_FIELDS.filter(
+    ({ key }) => (previousSetup[key] ?? null) !== (currentSetup[key] ?? null),
+  ).map((field) => ({
+    ...field,
+    previousText: formatSetupValue(previousSetup, field.key, "not set"),
+    currentText: formatSetupValue(currentSetup, field.key, "not set"),
+  }));
+
+/** Returns "23/84", or null when either gear is unknown. */
+export const formatGearing = ({ pinion, spur }) => (pinion && spur ? `${pinion}/${spur}` : null);
+
+/** Returns spur ÷ pinion as "3.65", or null when either gear is unknown. */
+export const formatGearRatio = ({ pinion, spur }) =>
+  pinion && spur ? (spur / pinion).toFixed(2) : null;
+
+/** The empty snapshot of imported runs that predate the vehicle. It may cover several real setups. */
+export const isUnknownSetup = (setup, vehicle) => setup.createdAt < vehicle.createdAt;

@@ -1,0 +1,30 @@
+import { IS_FINISHED_RUN } from "./runRepository";
+
+/** Selects the finished runs among runIds, or all finished runs without runIds. */
+const buildRunFilter = (runIds) =>
+  runIds
+    ? {
+        condition: `${IS_FINISHED_RUN} AND id IN (SELECT value FROM json_each(?))`,
+        parameters: [JSON.stringify(runIds)],
+      }
+    : { condition: IS_FINISHED_RUN, parameters: [] };
+
+/** Returns { runCount, firstStartedAt, lastStartedAt } of the runs that listExportedRunIds lists. */
+export const getExportSummary = (reader, runIds) => {
+  const { condition, parameters } = buildRunFilter(runIds);
+  return reader.getFirst(
+    `SELECT COUNT(*) AS runCount, MIN(startedAt) AS firstStartedAt, MAX(startedAt) AS lastStartedAt
+     FROM runs WHERE ${condition}`,
+    parameters,
+  );
+};
+
+/** Lists the ids, oldest run first. */
+export const listExportedRunIds = async (reader, runIds) => {
+  const { condition, parameters } = buildRunFilter(runIds);
+  const rows = await reader.getAll(
+    `SELECT id FROM runs WHERE ${condition} ORDER BY startedAt, id`,
+    parameters,
+  );
+  return rows.map((row) => row.id);
+};

@@ -1,0 +1,91 @@
+import { endOfDay } from "date-fns/endOfDay";
+import { isSpeedRun } from "../runs/runResults";
+import { IS_GOOD_PASS, IS_GOOD_SPEED_RUN } from "./personalBests";
+import { parseRow, selectFirstRecord, selectRecords } from "./records";
+import { IS_FINISHED_RUN } from "./runRepository";
+import { DRIVERS, RUNS, VEHICLES } from "./tables";
+
+const FILTER_COLUMNS = ["mode", "driverId", "vehicleId"];
+
+const buildCondition = (filters) => {
+  const columns = FILTER_COLUMNS.filter((column) => filters[column]);
+  return {
+    sql: [IS_FINISHED_RUN, ...columns.map((column) => `runs.${column} = ?`)].join(" AND "),
+    parameters: columns.map((column) => filters[column]),
+  };
+};
+
+/** Lists the runs older than `cursor`, a [startedAt, id], newest first, each with its vehicleName. */
+export const listRunsAfterCursor = async (reader, { filters, cursor, limit }) => {
+  const condition = buildCondition(filters);
+  const rows = await reader.getAll(
+    `SELECT runs.*, (SELECT name FROM vehicles WHERE id = runs.vehicleId) AS vehicleName FROM runs
+     WHERE ${condition.sql} AND (startedAt, id) < (?, ?)
+     ORDER BY startedAt DESC, id DESC LIMIT ?`,
+    [...condition.parameters, ...cursor, limit],
+  );
+  return rows.map((row) => parseRow(RUNS, row));
+};
+
+/** Totals whole local days, including their runs on other pages. CROSS JOIN fixes the join order. */
+export const listDayTotals = (reader, filters, dayStartTimes) => {
+  const condition = buildCondition(filters);
+  const ranges = dayStartTimes.map((dayStartAt) => [dayStartAt, endOfDay(dayStartAt).getTime()]);
+  return reader.getAll(
+    `SELECT day.value ->> 0 AS dayStartAt, COUNT(*) AS runCount,
+       MIN(finishElapsedMs) FILTER (WHERE ${IS_GOOD_PASS}) AS bestElapsedMs,
+       MAX(resultSpeedKmh) FILTER (WHERE ${IS_GOOD_SPEED_RUN}) AS bestSpeedKmh
+     FROM json_each(?) AS day CROSS JOIN runs
+     WHERE startedAt BETWEEN day.value ->> 0 AND day.value ->> 1 AND ${condition.sql}
+     GROUP BY day.key`,
+    [JSON.stringify(ranges), ...condition.parameters],
+  );
+};
+
+const listFilterRecords = (reader, table, runColumn) =>
+  selectRecords(
+    reader,
+    table,
+    `WHERE deletedAt IS NULL OR EXISTS (SELECT 1 FROM runs WHERE ${runColumn} = ${table.name}.id)
+     ORDER BY deletedAt IS NOT NULL, createdAt, rowid`,
+  );
+
+/** Returns { drivers, vehicles }, including the deleted ones that still have runs. */
+export const getFilterChoices = async (reader) => ({
+  drivers: await listFilterRecords(reader, DRIVERS, "driverId"),
+  vehicles: await listFilterRecords(reader, VEHICLES, "vehicleId"),
+});
+
+/** Returns the vehicle's newest saved or failed run, or null. */
+export const getLastRun = (reader, vehicleId) =>
+  selectFirstRecord(
+    reader,
+    RUNS,
+    `WHERE vehicleId = ? AND ${IS_FINISHED_RUN} ORDER BY startedAt DESC`,
+    [vehicleId],
+  );
+
+/** Returns { passCount, meanElapsedMs } of the vehicle's saved runs since startAt. */
+export const getTotalsSince = (reader, { vehicleId, startAt }) =>
+  reader.getFirst(
+    `SELECT COUNT(*) AS passCount, AVG(finishElapsedMs) FILTER (WHERE quality = 'good') AS meanElapsedMs
+     FROM runs WHERE vehicleId = ? AND startedAt >= ? AND status = 'saved'`,
+    [vehicleId, startAt],
+  );
+
+export const getPreviousGoodRun = (reader, run) =>
+  selectFirstRecord(
+    reader,
+    RUNS,
+    `INDEXED BY runsByVehicle WHERE vehicleId = ? AND startedAt < ?
+     AND ${isSpeedRun(run) ? IS_GOOD_SPEED_RUN : IS_GOOD_PASS} ORDER BY startedAt DESC`,
+    [run.vehicleId, run.startedAt],
+  );
+
+export const getPreviousPass = (reader, { vehicleId, startedAt }) =>
+  selectFirstRecord(
+    reader,
+    RUNS,
+    "WHERE vehicleId = ? AND startedAt < ? AND status = 'saved' AND finishElapsedMs IS NOT NULL ORDER BY startedAt DESC",
+    [vehicleId, startedAt],
+  );

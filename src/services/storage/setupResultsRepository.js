@@ -1,0 +1,33 @@
+import { IS_GOOD_PASS, IS_GOOD_SPEED_RUN } from "./personalBests";
+import { buildPlaceholders, selectRecords } from "./records";
+import { SETUP_SNAPSHOTS } from "./tables";
+
+/** Returns the newest good passes, oldest first, each with its `setup`. */
+export const listRecentPasses = async (reader, vehicleId, limit) => {
+  const passes = await reader.getAll(
+    `SELECT id, startedAt, finishElapsedMs, setupSnapshotId FROM runs INDEXED BY recentPasses
+     WHERE ${IS_GOOD_PASS} AND vehicleId = ? ORDER BY startedAt DESC LIMIT ?`,
+    [vehicleId, limit],
+  );
+  const setupIds = passes.map((pass) => pass.setupSnapshotId);
+  const setups = await selectRecords(
+    reader,
+    SETUP_SNAPSHOTS,
+    `WHERE id IN ${buildPlaceholders(setupIds)}`,
+    setupIds,
+  );
+  return passes
+    .map((pass) => ({ ...pass, setup: setups.find(({ id }) => id === pass.setupSnapshotId) }))
+    .reverse();
+};
+
+export const getSetupResults = async (reader, setup) => {
+  const { goodTimesJson, ...totals } = await reader.getFirst(
+    `SELECT COUNT(*) AS passCount,
+       json_group_array(finishElapsedMs) FILTER (WHERE ${IS_GOOD_PASS}) AS goodTimesJson,
+       MAX(resultSpeedKmh) FILTER (WHERE ${IS_GOOD_SPEED_RUN}) AS bestSpeedRunKmh
+     FROM runs INDEXED BY runsBySetup WHERE setupSnapshotId = ? AND status = 'saved'`,
+    [setup.id],
+  );
+  return { ...totals, goodTimesMs: JSON.parse(goodTimesJson) };
+};
