@@ -65,7 +65,6 @@ module.exports = {
   ],
   extra: {
     applicationId: APPLICATION_ID,
-    backupSchemaVersion: 1,
     apiUrl: env.SLIPLINE_API_URL,
     termsUrl: env.SLIPLINE_TERMS_URL,
     privacyUrl: env.SLIPLINE_PRIVACY_URL,

@@ -1,4 +1,5 @@
 import { buildRacer, buildRunSummary } from "../../src/services/headToHead/runSummary";
+import { saveCompleteSession } from "../../src/services/headToHead/sessionRecords";
 import { createRecord, updateRecord } from "../../src/services/storage/records";
 import { getRunDetails } from "../../src/services/storage/runRepository";
 import { H2H_SESSIONS, RUNS } from "../../src/services/storage/tables";
@@ -23,13 +24,13 @@ export const insertDemoSession = async (
     peerDeviceId: transaction.createId(),
     isHost: true,
     laneHost: "left",
-    state: isComplete ? "complete" : "aborted",
+    state: isComplete ? "saving" : "aborted",
     localSaved: true,
-    peerSaved: isComplete,
     opponent: buildRacer(DEMO_OPPONENT),
     localRunSummary: buildRunSummary(run),
     peerRunSummary: isComplete ? simulateOpponentSummary(opponentOptions) : null,
   });
+  if (isComplete) await saveCompleteSession(transaction, session.id);
   await updateRecord(transaction, RUNS, runId, { h2hSessionId: session.id });
 };
 

@@ -17,17 +17,6 @@ export const openSqlJsConnection = async (fileBytes) => {
     }
   };
 
-  const withTransactionAsync = async (task) => {
-    try {
-      database.exec("BEGIN");
-      await task();
-      database.exec("COMMIT");
-    } catch (error) {
-      database.exec("ROLLBACK");
-      throw error;
-    }
-  };
-
   // sql.js does not export sqlite3_get_autocommit, but BEGIN fails only inside a transaction.
   const isInTransactionAsync = async () => {
     try {
@@ -47,7 +36,6 @@ export const openSqlJsConnection = async (fileBytes) => {
     execAsync: async (sql) => {
       database.exec(sql);
     },
-    withTransactionAsync,
     isInTransactionAsync,
     exportFile: () => database.export(),
   };

@@ -1,4 +1,6 @@
+import { Fragment } from "react";
 import { useWatch } from "react-hook-form";
+import { SETUP_FIELDS } from "../../constants/setupFields";
 import { formatGearRatio } from "../../services/setups/setupValues";
 import { readToothCount } from "../../services/setups/vehicleSchema";
 import { MISSING_VALUE } from "../../utils/formatting";
@@ -27,42 +29,28 @@ const LiveGearRatio = ({ control }) => {
   );
 };
 
-/** The inputs of SETUP_SCHEMA. */
-export const SetupFields = ({ control }) => (
-  <>
-    <GearField control={control} name="pinion" label="Pinion" />
-    <GearField control={control} name="spur" label="Spur" />
-    <LiveGearRatio control={control} />
+const SetupInput = ({ control, field: { key, type, label, placeholder } }) => {
+  const inputProps = { control, name: key, label, placeholder };
+
+  if (type === "teeth") return <GearField {...inputProps} />;
+  if (type === "notes") return <FormField {...inputProps} multiline />;
+  if (type === "text") return <FormField {...inputProps} autoCorrect={false} />;
+  return (
     <FormField
-      control={control}
-      name="tire"
-      label="Tires"
-      placeholder="e.g. Soft belted"
-      autoCorrect={false}
-    />
-    <FormField
-      control={control}
-      name="battery"
-      label="Battery"
-      placeholder="e.g. 2S 6000 mAh"
-      autoCorrect={false}
-    />
-    <FormField
-      control={control}
-      name="motor"
-      label="Motor"
-      placeholder="e.g. 3.5T"
-      autoCorrect={false}
-    />
-    <FormField
-      control={control}
-      name="weightGrams"
-      label="Weight, g"
-      placeholder="Grams, or add kg, lb, oz"
+      {...inputProps}
+      label={`${label}, g`}
       keyboardType="numbers-and-punctuation"
       autoCapitalize="none"
       autoCorrect={false}
     />
-    <FormField control={control} name="notes" label="Notes" multiline />
-  </>
-);
+  );
+};
+
+/** The inputs of SETUP_SCHEMA. */
+export const SetupFields = ({ control }) =>
+  SETUP_FIELDS.map((field) => (
+    <Fragment key={field.key}>
+      <SetupInput control={control} field={field} />
+      {field.key === "spur" && <LiveGearRatio control={control} />}
+    </Fragment>
+  ));

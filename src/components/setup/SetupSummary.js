@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { SETUP_FIELDS } from "../../constants/setupFields";
 import { SPACING } from "../../constants/theme";
-import { formatGearRatio, formatSetupValue, SETUP_FIELDS } from "../../services/setups/setupValues";
+import { formatGearRatio, formatSetupValue } from "../../services/setups/setupValues";
 import { AppText } from "../AppText";
 import { SetupLine } from "./SetupLine";
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import {
-  computeRaceResult,
   describeRaceResult,
+  getRaceResult,
   hasRedLight,
 } from "../../services/headToHead/raceResult";
 import { getRunGrade } from "../../services/runs/runResults";
@@ -48,7 +48,7 @@ const renderBadges = ({ summary }) => {
 
 /** The cards of a dual timeslip. `session` is an h2hSessions record. */
 export const DualSlip = ({ session }) => {
-  const result = computeRaceResult(session);
+  const result = getRaceResult(session);
   return (
     <>
       <ResultCard result={result} />

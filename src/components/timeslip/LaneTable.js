@@ -3,6 +3,7 @@ import { SPACING } from "../../constants/theme";
 import { MARKS } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { hasRedLight } from "../../services/headToHead/raceResult";
+import { findFinishSplit, findSplit } from "../../services/runs/splits";
 import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
 import { AppText } from "../AppText";
 import { FittedNumber } from "../FittedNumber";
@@ -12,15 +13,15 @@ import { Row } from "../Row";
 /** A red light makes the measures that `startsAtGreen` smaller without making them better. */
 const listMeasures = (units) => [
   { label: "Reaction", startsAtGreen: true, getValue: (summary) => summary.reactionMs },
-  ...MARKS.map(({ distanceFt }, index) => ({
+  ...MARKS.map(({ distanceFt }) => ({
     label: `${distanceFt} ft`,
-    getValue: (summary) => summary.splits[index]?.elapsedMs,
+    getValue: (summary) => findSplit(summary, distanceFt)?.elapsedMs,
   })),
   { label: "Green to finish", startsAtGreen: true, getValue: (summary) => summary.greenToFinishMs },
   {
     label: `Trap, ${units.speedLabel}`,
     isHigherBetter: true,
-    getValue: (summary) => summary.splits.at(-1)?.speedKmh,
+    getValue: (summary) => findFinishSplit(summary)?.speedKmh,
     formatValue: units.formatSpeed,
   },
   {

@@ -9,7 +9,7 @@ import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { SPACING } from "../../constants/theme";
-import { MARKS } from "../../constants/timing";
+import { FINISH_MARK } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { buildOverlayViews } from "../../services/comparison/overlayViews";
 import { MARK_TICKS } from "../../services/runs/chartChannels";
@@ -28,7 +28,7 @@ const getAxis = (runs, units) =>
     : { unitsPerM: 1, xTicks: MARK_TICKS };
 
 const getInitialCursorM = (runs) => {
-  if (!runs.every(isSpeedRun)) return MARKS[1].distanceM;
+  if (!runs.every(isSpeedRun)) return FINISH_MARK.distanceM / 2;
   const points = runs.flatMap((run) => run.trace);
   return greatest(points, (point) => point.speedMs)?.distanceM ?? 0;
 };

@@ -1,5 +1,6 @@
 import { MAX_LOG_ROW_COUNT, MAX_LOG_SIZE_MB } from "../../constants/logImport";
 import { RUN_QUALITIES } from "../../constants/runs";
+import { findFinishSplit } from "../../services/runs/splits";
 import {
   formatAccelG,
   formatCount,
@@ -89,7 +90,7 @@ export const describeCandidateResult = ({ mode, analysis: { splits, stats } }, u
     };
   }
 
-  const [firstSplit, finishSplit] = [splits[0], splits.at(-1)];
+  const [firstSplit, finishSplit] = [splits[0], findFinishSplit({ splits })];
   return {
     figure: formatSeconds(finishSplit?.elapsedMs),
     caption: units.formatSpeedWithUnit(finishSplit?.speedKmh ?? stats.maxSpeedKmh),

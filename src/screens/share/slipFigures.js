@@ -1,9 +1,10 @@
 import { isSpeedRun } from "../../services/runs/runResults";
+import { findFinishSplit } from "../../services/runs/splits";
 import { formatAccelG, formatSeconds } from "../../utils/formatting";
 
 /** The ET, or the maximum speed of a run without splits. */
 export const buildMainFigure = ({ splits, stats }, units) => {
-  const finish = splits.at(-1);
+  const finish = findFinishSplit({ splits });
   if (!finish)
     return {
       label: "Max speed",

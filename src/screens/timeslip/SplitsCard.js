@@ -4,6 +4,7 @@ import { FittedNumber } from "../../components/FittedNumber";
 import { RunBadges } from "../../components/timeslip/RunBadges";
 import { MARKS } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
+import { findSplit } from "../../services/runs/splits";
 import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
 import { buildDifferenceCell } from "./splitCells";
 
@@ -11,13 +12,13 @@ export const SplitsCard = ({ timeslip }) => {
   const { units } = useAppearance();
   const { run, previousBest } = timeslip;
 
-  const rows = MARKS.map(({ distanceFt }, index) => {
-    const split = run.splits[index];
+  const rows = MARKS.map(({ distanceFt }) => {
+    const split = findSplit(run, distanceFt);
     const cells = [
       { value: formatSeconds(split?.elapsedMs) },
       { value: split ? units.formatSpeed(split.speedKmh) : MISSING_VALUE },
     ];
-    if (previousBest) cells.push(buildDifferenceCell(split, previousBest.splits[index]));
+    if (previousBest) cells.push(buildDifferenceCell(split, findSplit(previousBest, distanceFt)));
     return { label: `${distanceFt} ft`, cells };
   });
 

@@ -3,6 +3,7 @@ import { Card } from "../../components/Card";
 import { DataTable } from "../../components/DataTable";
 import { Notice } from "../../components/Notice";
 import { SetupChangeList } from "../../components/setup/SetupChangeList";
+import { findSplit } from "../../services/runs/splits";
 import { listSetupChanges } from "../../services/setups/setupValues";
 import { formatDuration, formatSeconds } from "../../utils/formatting";
 import { buildDifferenceCell } from "./splitCells";
@@ -25,11 +26,11 @@ export const TuneResultCard = ({ run, previousPass }) => {
     );
   }
 
-  const rows = previousPass.splits.map((previousSplit, index) => ({
+  const rows = previousPass.splits.map((previousSplit) => ({
     label: `${previousSplit.distanceFt} ft`,
     cells: [
       { value: formatSeconds(previousSplit.elapsedMs) },
-      buildDifferenceCell(run.splits[index], previousSplit),
+      buildDifferenceCell(findSplit(run, previousSplit.distanceFt), previousSplit),
     ],
   }));
 

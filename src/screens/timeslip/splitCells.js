@@ -2,7 +2,7 @@ import { formatSignedSeconds, MISSING_VALUE } from "../../utils/formatting";
 
 /** Returns the DataTable cell for a split's gain (negative, green) or loss against another. */
 export const buildDifferenceCell = (split, referenceSplit) => {
-  if (!split) return { value: MISSING_VALUE };
+  if (!split || !referenceSplit) return { value: MISSING_VALUE };
   const differenceMs = split.elapsedMs - referenceSplit.elapsedMs;
   return {
     value: formatSignedSeconds(differenceMs),

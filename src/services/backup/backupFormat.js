@@ -2,6 +2,7 @@ import { DRIVERS, H2H_SESSIONS, LOGGERS, RUNS, SETUP_SNAPSHOTS, VEHICLES } from 
 import {
   DRIVER_SCHEMA,
   findInconsistentRunField,
+  findInconsistentSessionField,
   H2H_SESSION_SCHEMA,
   LOGGER_SCHEMA,
   RUN_SCHEMA,
@@ -10,6 +11,9 @@ import {
 } from "./recordSchemas";
 
 export const BACKUP_FORMAT = "slipline-backup";
+
+/** Raising it requires an upgrade from the previous version in backupUpgrades.js. */
+export const BACKUP_SCHEMA_VERSION = 2;
 
 /** About 100,000 passes. */
 export const MAX_BACKUP_BYTES = 2e9;
@@ -24,7 +28,12 @@ export const COLLECTIONS = {
     references: { vehicleId: "vehicles" },
   },
   loggers: { table: LOGGERS, schema: LOGGER_SCHEMA, references: {} },
-  h2hSessions: { table: H2H_SESSIONS, schema: H2H_SESSION_SCHEMA, references: {} },
+  h2hSessions: {
+    table: H2H_SESSIONS,
+    schema: H2H_SESSION_SCHEMA,
+    findInconsistentField: findInconsistentSessionField,
+    references: {},
+  },
   runs: {
     table: RUNS,
     schema: RUN_SCHEMA,

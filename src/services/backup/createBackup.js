@@ -3,7 +3,13 @@ import { buildFileName, writeOutputFile } from "../export/outputFile";
 import { listBackupIds } from "../storage/backupRepository";
 import { getRecord } from "../storage/records";
 import { getRunStats, listSamples, listSplits } from "../storage/runRepository";
-import { BACKUP_FORMAT, COLLECTION_NAMES, COLLECTIONS, mapCollections } from "./backupFormat";
+import {
+  BACKUP_FORMAT,
+  BACKUP_SCHEMA_VERSION,
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  mapCollections,
+} from "./backupFormat";
 import { convertSamplesToColumns } from "./sampleColumns";
 
 const listIdsByCollection = async (reader) => {
@@ -17,7 +23,7 @@ const loadBackupRecord = async (reader, collectionName, id) => {
   const record = await getRecord(reader, COLLECTIONS[collectionName].table, id);
   // A restored session has no peer, so an unfinished one can never complete.
   if (collectionName === "h2hSessions" && record.state !== "complete")
-    return { ...record, state: "aborted" };
+    return { ...record, state: "aborted", result: null };
   if (collectionName !== "runs") return record;
 
   const { finishElapsedMs, resultSpeedKmh, ...run } = record;
@@ -54,7 +60,7 @@ const writeBackup = async ({ reader, header, appendText, reportProgress }) => {
 export const createBackup = ({ database, files, clock, config }, reportProgress) => {
   const header = {
     format: BACKUP_FORMAT,
-    schemaVersion: config.backupSchemaVersion,
+    schemaVersion: BACKUP_SCHEMA_VERSION,
     appVersion: config.appVersion,
     createdAt: clock.getEpochMs(),
   };

@@ -1,50 +1,70 @@
-import { JSONParser } from "@streamparser/json";
 import { CodedError } from "../../utils/CodedError";
-import { BACKUP_FORMAT, COLLECTION_NAMES, MAX_BACKUP_BYTES } from "./backupFormat";
+import { BACKUP_SCHEMA_VERSION, COLLECTION_NAMES, mapCollections } from "./backupFormat";
+import { assertBackupFormat, streamBackup } from "./backupStream";
+import { createRecordUpgrader, listContextCollections } from "./backupUpgrades";
+import { MAX_TIMESTAMP_MS } from "./sampleColumns";
 
-const CHUNK_BYTES = 64 * 1024;
+const HEADER_KEYS = ["format", "schemaVersion", "createdAt", "recordCounts"];
 
-const PARSER_PATHS = [
-  ...["format", "schemaVersion", "createdAt", "recordCounts"].map((key) => `$.${key}`),
-  ...COLLECTION_NAMES.map((name) => `$.${name}.*`),
-];
+const assertValidHeader = ({ schemaVersion, createdAt, recordCounts }) => {
+  const isVersionValid = Number.isInteger(schemaVersion) && schemaVersion >= 1;
+  if (isVersionValid && schemaVersion > BACKUP_SCHEMA_VERSION) {
+    throw new CodedError(
+      "backupTooNew",
+      `schemaVersion=${schemaVersion} exceeds supportedVersion=${BACKUP_SCHEMA_VERSION}`,
+    );
+  }
 
-const assertBackupFormat = ({ format }) => {
-  if (format !== BACKUP_FORMAT)
-    throw new CodedError("notBackup", `The file is not JSON with format=${BACKUP_FORMAT}`);
+  const validityByField = {
+    schemaVersion: isVersionValid,
+    createdAt: Number.isFinite(createdAt) && Math.abs(createdAt) <= MAX_TIMESTAMP_MS,
+    recordCounts: COLLECTION_NAMES.every((name) => Number.isInteger(recordCounts?.[name])),
+  };
+  const field = Object.keys(validityByField).find((key) => !validityByField[key]);
+  if (field) throw new CodedError("backupInvalidHeader", `Invalid field=${field}`, { field });
+};
+
+/** Editors reorder keys, so the header can be anywhere. As written, it is in the first chunk. */
+const readHeader = async (file, reportProgress) => {
+  const header = await streamBackup(file, {
+    onChunk: () => reportProgress(0),
+    isDone: (fields) => HEADER_KEYS.every((key) => key in fields),
+  });
+  assertBackupFormat(header);
+  assertValidHeader(header);
+  return header;
+};
+
+/** Reads the collections that the file's upgrades refer to, and no further than their end. */
+const readUpgradeContext = async (file, { schemaVersion, recordCounts }, reportProgress) => {
+  const collectionNames = listContextCollections(schemaVersion);
+  const context = mapCollections(() => []);
+  await streamBackup(file, {
+    onChunk: (entries) => {
+      for (const { collectionName, record } of entries)
+        if (collectionNames.includes(collectionName)) context[collectionName].push({ ...record });
+      return reportProgress(0);
+    },
+    isDone: () => collectionNames.every((name) => context[name].length >= recordCounts[name]),
+  });
+  return context;
 };
 
 /**
- * Streams a picked file, awaits onRecord({ collectionName, record }) for each record, and
- * resolves to the header. Neither is validated. Editors reorder keys, so no order is assumed.
+ * Awaits onRecord({ collectionName, record }) for each record of a picked file, upgraded to
+ * BACKUP_SCHEMA_VERSION but not validated. Resolves to the validated header.
  */
 export const readBackup = async (file, { onRecord, reportProgress }) => {
-  if (file.size === 0) throw new CodedError("backupEmpty", "The file has size=0");
-  if (file.size > MAX_BACKUP_BYTES)
-    throw new CodedError("backupTooLarge", `size=${file.size} exceeds ${MAX_BACKUP_BYTES} bytes`);
+  const header = await readHeader(file, reportProgress);
+  const context = await readUpgradeContext(file, header, reportProgress);
+  const upgradeRecord = createRecordUpgrader(header.schemaVersion, context);
 
-  const header = {};
-  const pendingEntries = [];
-  const parser = new JSONParser({ paths: PARSER_PATHS, keepStack: false });
-  parser.onValue = ({ key, value, stack }) => {
-    if (stack.length === 1) header[key] = value;
-    else pendingEntries.push({ collectionName: stack[1].key, record: value });
+  const onChunk = async (entries, fraction) => {
+    // The spread turns a record that is not an object into one without an id.
+    for (const { collectionName, record } of entries)
+      await onRecord({ collectionName, record: upgradeRecord(collectionName, { ...record }) });
+    await reportProgress(fraction);
   };
-
-  for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
-    const bytes = await file.readBytes(offset, CHUNK_BYTES);
-    try {
-      parser.write(bytes);
-    } catch {
-      assertBackupFormat(header);
-      throw new CodedError("backupMalformed", `Invalid JSON or UTF-8 after offset=${offset}`);
-    }
-    for (const entry of pendingEntries.splice(0)) await onRecord(entry);
-    await reportProgress((offset + bytes.length) / file.size);
-  }
-
-  assertBackupFormat(header);
-  if (!parser.isEnded)
-    throw new CodedError("backupTruncated", `The root object is still open at size=${file.size}`);
+  await streamBackup(file, { onChunk });
   return header;
 };

@@ -6,9 +6,10 @@ import {
   RUN_QUALITIES,
   TREE_TYPES,
 } from "../../constants/runs";
-import { MARKS } from "../../constants/timing";
-import { LANES } from "../headToHead/raceResult";
+import { mapSetupFields } from "../../constants/setupFields";
+import { LANES, RESULT_REASONS } from "../headToHead/raceResult";
 import { RACER_SCHEMA, RUN_SUMMARY_SCHEMA } from "../headToHead/runSummary";
+import { areSplitsComplete } from "../runs/splits";
 import { findInvalidSampleField, MAX_MAGNITUDE, MAX_TIMESTAMP_MS } from "./sampleColumns";
 
 // These schemas are looser than the forms: they must accept every record that any release stored,
@@ -46,15 +47,13 @@ export const VEHICLE_SCHEMA = createRecordSchema({
   deletedAt: allowNull(MILLISECONDS),
 });
 
+const SCHEMAS_BY_SETUP_FIELD_TYPE = { teeth: QUANTITY, grams: QUANTITY, text: TEXT, notes: TEXT };
+
 export const SETUP_SNAPSHOT_SCHEMA = createRecordSchema({
   vehicleId: ID,
-  pinion: allowNull(QUANTITY),
-  spur: allowNull(QUANTITY),
-  tire: allowNull(TEXT),
-  battery: allowNull(TEXT),
-  motor: allowNull(TEXT),
-  weightGrams: allowNull(QUANTITY),
-  notes: allowNull(TEXT),
+  // A field is absent, and so empty, in a file that was written before the field existed.
+  ...mapSetupFields(({ type }) => SCHEMAS_BY_SETUP_FIELD_TYPE[type].nullable().optional()),
+  isUnknown: BOOLEAN,
   createdAt: MILLISECONDS,
 });
 
@@ -65,6 +64,12 @@ export const LOGGER_SCHEMA = createRecordSchema({
   airborneConfirmed: BOOLEAN,
   speed3dOffConfirmed: BOOLEAN,
   recordingConfirmed: BOOLEAN,
+});
+
+const RACE_RESULT_SCHEMA = yup.object({
+  reason: createEnumSchema(RESULT_REASONS),
+  winnerLane: allowNull(TEXT.oneOf(LANES)),
+  marginMs: allowNull(QUANTITY),
 });
 
 export const H2H_SESSION_SCHEMA = createRecordSchema({
@@ -78,8 +83,13 @@ export const H2H_SESSION_SCHEMA = createRecordSchema({
   opponent: RACER_SCHEMA.required(),
   localRunSummary: allowNull(RUN_SUMMARY_SCHEMA),
   peerRunSummary: allowNull(RUN_SUMMARY_SCHEMA),
+  result: allowNull(RACE_RESULT_SCHEMA),
   createdAt: MILLISECONDS,
 });
+
+/** Only a complete session with both summaries can have a result. */
+export const findInconsistentSessionField = ({ result, state, localRunSummary, peerRunSummary }) =>
+  result !== null && !(state === "complete" && localRunSummary && peerRunSummary) ? "result" : null;
 
 const SPLIT_SCHEMA = yup.object({ distanceFt: QUANTITY, elapsedMs: QUANTITY, speedKmh: QUANTITY });
 
@@ -120,10 +130,8 @@ export const RUN_SCHEMA = createRecordSchema({
 
 /** For a run that matches RUN_SCHEMA, returns the field that contradicts the others, or null. */
 export const findInconsistentRunField = (run) => {
-  const expectedMarks = RUN_MODES[run.mode].hasSplits && run.quality !== "incomplete" ? MARKS : [];
-  const hasExpectedSplits =
-    run.splits.length === expectedMarks.length &&
-    expectedMarks.every((mark, index) => run.splits[index].distanceFt === mark.distanceFt);
+  const isTimed = RUN_MODES[run.mode].hasSplits && run.quality !== "incomplete";
+  const hasExpectedSplits = isTimed ? areSplitsComplete(run.splits) : run.splits.length === 0;
   if (!hasExpectedSplits) return "splits";
   if ((run.status === "failed") !== (run.failureReason !== null)) return "failureReason";
   if (run.redLight !== (run.reactionMs !== null && run.reactionMs < 0)) return "redLight";

@@ -33,11 +33,8 @@ const classifyRecord = (localIndex, collectionName, record) => {
  * Validates a picked file without writing. Resolves to { file, createdAt, counts, changeCount },
  * where `counts` holds { new, updated, unchanged } for each collection.
  */
-export const previewRestore = async ({ database, config }, file, reportProgress) => {
-  const { createdAt, recordIndex } = await validateBackup(file, {
-    supportedVersion: config.backupSchemaVersion,
-    reportProgress,
-  });
+export const previewRestore = async ({ database }, file, reportProgress) => {
+  const { createdAt, recordIndex } = await validateBackup(file, reportProgress);
   const localIndex = await database.read(loadLocalIndex);
 
   const counts = mapCollections((name) => {

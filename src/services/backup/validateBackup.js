@@ -2,7 +2,6 @@ import { ValidationError } from "yup";
 import { CodedError } from "../../utils/CodedError";
 import { COLLECTION_NAMES, COLLECTIONS, mapCollections } from "./backupFormat";
 import { readBackup } from "./readBackup";
-import { MAX_TIMESTAMP_MS } from "./sampleColumns";
 
 // A record index holds, for each collection, a Map from id to the few fields that merging and the
 // reference checks need. It stays small, because it holds no samples.
@@ -17,12 +16,12 @@ const createRecordError = (code, { collectionName, recordNumber }, details) =>
 
 /** Returns the path of the first invalid field, or null. */
 const findInvalidField = ({ schema, findInconsistentField }, record) => {
+  if (record.id === undefined) return "id";
   try {
     schema.validateSync(record, { strict: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    // The path is empty when the record is not an object, and so has no id.
-    return error.path || "id";
+    return error.path;
   }
   return findInconsistentField?.(record) ?? null;
 };
@@ -38,28 +37,16 @@ const indexRecord = (recordIndex, { collectionName, record }) => {
   if (entriesById.has(record.id))
     return createRecordError("backupDuplicateId", entry, { id: record.id });
 
-  for (const key of ["id", "updatedAt", "status", ...Object.keys(collection.references)])
+  for (const key of [
+    "id",
+    "updatedAt",
+    "status",
+    "isUnknown",
+    ...Object.keys(collection.references),
+  ])
     entry[key] = record[key];
   entriesById.set(record.id, entry);
   return null;
-};
-
-const assertValidHeader = ({ schemaVersion, createdAt, recordCounts }, supportedVersion) => {
-  const isVersionValid = Number.isInteger(schemaVersion) && schemaVersion >= 1;
-  if (isVersionValid && schemaVersion > supportedVersion) {
-    throw new CodedError(
-      "backupTooNew",
-      `schemaVersion=${schemaVersion} exceeds supportedVersion=${supportedVersion}`,
-    );
-  }
-
-  const validityByField = {
-    schemaVersion: isVersionValid,
-    createdAt: Number.isFinite(createdAt) && Math.abs(createdAt) <= MAX_TIMESTAMP_MS,
-    recordCounts: COLLECTION_NAMES.every((name) => Number.isInteger(recordCounts?.[name])),
-  };
-  const field = Object.keys(validityByField).find((key) => !validityByField[key]);
-  if (field) throw new CodedError("backupInvalidHeader", `Invalid field=${field}`, { field });
 };
 
 const assertReferencesResolve = (recordIndex) => {
@@ -73,9 +60,10 @@ const assertReferencesResolve = (recordIndex) => {
   }
 };
 
-/** Every vehicle has a setup, and every run has a setup of its own vehicle. */
+/** Every vehicle has a known setup, and every run has a setup of its own vehicle. */
 const assertSetupsMatchVehicles = ({ vehicles, setupSnapshots, runs }) => {
-  const vehicleIdsWithSetup = new Set([...setupSnapshots.values()].map((setup) => setup.vehicleId));
+  const knownSetups = [...setupSnapshots.values()].filter((setup) => !setup.isUnknown);
+  const vehicleIdsWithSetup = new Set(knownSetups.map((setup) => setup.vehicleId));
   for (const vehicle of vehicles.values()) {
     if (!vehicleIdsWithSetup.has(vehicle.id))
       throw createRecordError("backupDanglingReference", vehicle, { targetName: "setupSnapshots" });
@@ -102,7 +90,7 @@ const assertRecordCounts = (recordIndex, recordCounts) => {
 };
 
 /** Reads the whole file. Resolves to { createdAt, recordIndex }, or rejects with a CodedError. */
-export const validateBackup = async (file, { supportedVersion, reportProgress }) => {
+export const validateBackup = async (file, reportProgress) => {
   const recordIndex = mapCollections(() => new Map());
   let recordError = null;
   const onRecord = (entry) => {
@@ -110,8 +98,6 @@ export const validateBackup = async (file, { supportedVersion, reportProgress })
   };
   const header = await readBackup(file, { onRecord, reportProgress });
 
-  // The header can follow the records, and a newer schemaVersion explains any invalid record.
-  assertValidHeader(header, supportedVersion);
   if (recordError) throw recordError;
   assertReferencesResolve(recordIndex);
   assertSetupsMatchVehicles(recordIndex);

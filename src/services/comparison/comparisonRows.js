@@ -2,7 +2,8 @@ import { max, min } from "d3-array";
 import { MARKS } from "../../constants/timing";
 import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
 import { isSpeedRun } from "../runs/runResults";
-import { getSegmentDurationMs, isCompletePass, SEGMENTS } from "./segments";
+import { findFinishSplit, findSplit } from "../runs/splits";
+import { getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
 
 // A row is { label, cells: [{ text, isBest, isRedLight }] }, with one cell for each run.
 
@@ -54,10 +55,10 @@ export const buildResultRows = (runs, units) => {
 
   const definitions = [
     { ...defineTimeRow("Reaction", (run) => run.reactionMs), isRedLight: (run) => run.redLight },
-    ...MARKS.map(({ distanceFt }, index) =>
-      defineTimeRow(`${distanceFt} ft`, (run) => run.splits[index]?.elapsedMs),
+    ...MARKS.map(({ distanceFt }) =>
+      defineTimeRow(`${distanceFt} ft`, (run) => findSplit(run, distanceFt)?.elapsedMs),
     ),
-    defineSpeedRow("Trap", (run) => run.splits.at(-1)?.speedKmh),
+    defineSpeedRow("Trap", (run) => findFinishSplit(run)?.speedKmh),
     areSplitsMissing && defineSpeedRow("Top", (run) => run.stats?.maxSpeedKmh),
     {
       label: "Peak G",
@@ -74,7 +75,9 @@ export const buildResultRows = (runs, units) => {
 export const buildSegmentRows = (runs) =>
   buildRows(
     runs,
-    SEGMENTS.map(({ startFt, endFt }, index) =>
-      defineTimeRow(`${startFt}–${endFt} ft`, (run) => getSegmentDurationMs(run, index)),
+    listSegments(runs).map((segment) =>
+      defineTimeRow(`${segment.startFt}–${segment.endFt} ft`, (run) =>
+        getSegmentDurationMs(run, segment),
+      ),
     ),
   );

@@ -1,15 +1,17 @@
 import { maxIndex, sort } from "d3-array";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
+import { FINISH_MARK } from "../../constants/timing";
 import { formatDuration } from "../../utils/formatting";
 import { isSpeedRun } from "../runs/runResults";
-import { getSegmentDurationMs, isCompletePass, SEGMENTS } from "./segments";
+import { getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
 
-/** One entry for each of SEGMENTS. */
-const SEGMENT_PHRASES = [
-  { name: "at the launch", range: "in the first 6\u00A0ft" },
-  { name: "mid-track", range: "between 6 and 66\u00A0ft" },
-  { name: "at the top end", range: "between 66 and 132\u00A0ft" },
-];
+const describeSegment = ({ startFt, endFt }) => {
+  if (startFt === 0) return { name: "at the launch", range: `in the first ${endFt}\u00A0ft` };
+  return {
+    name: endFt === FINISH_MARK.distanceFt ? "at the top end" : "mid-track",
+    range: `between ${startFt} and ${endFt}\u00A0ft`,
+  };
+};
 
 const describeGain = ({ gainMs, leadMs, letter, range }) => {
   const [gain, lead] = [gainMs, leadMs].map(formatDuration);
@@ -30,11 +32,12 @@ const describePasses = (passes) => {
     };
   }
 
-  const gainsMs = SEGMENTS.map(
-    (_, index) => getSegmentDurationMs(second, index) - getSegmentDurationMs(first, index),
+  const segments = listSegments([first, second]);
+  const gainsMs = segments.map(
+    (segment) => getSegmentDurationMs(second, segment) - getSegmentDurationMs(first, segment),
   );
   const segmentIndex = maxIndex(gainsMs);
-  const { name, range } = SEGMENT_PHRASES[segmentIndex];
+  const { name, range } = describeSegment(segments[segmentIndex]);
   return {
     title: `${first.letter} gained it ${name}`,
     message: describeGain({ gainMs: gainsMs[segmentIndex], leadMs, letter: second.letter, range }),

@@ -1,15 +1,20 @@
 import { MARKS } from "../../constants/timing";
-
-/** The stretches between the start line and the marks. */
-export const SEGMENTS = MARKS.map(({ distanceFt }, index) => ({
-  startFt: MARKS[index - 1]?.distanceFt ?? 0,
-  endFt: distanceFt,
-}));
+import { findSplit } from "../runs/splits";
 
 export const isCompletePass = (run) => run.splits.length > 0;
 
-/** Returns the time that the run spent in SEGMENTS[segmentIndex], or null when it has no splits. */
-export const getSegmentDurationMs = (run, segmentIndex) =>
-  isCompletePass(run)
-    ? run.splits[segmentIndex].elapsedMs - (run.splits[segmentIndex - 1]?.elapsedMs ?? 0)
-    : null;
+/** Returns { startFt, endFt } for each interval between the marks that all complete passes have. */
+export const listSegments = (runs) => {
+  const passes = runs.filter(isCompletePass);
+  const distancesFt = MARKS.map((mark) => mark.distanceFt).filter((distanceFt) =>
+    passes.every((run) => findSplit(run, distanceFt)),
+  );
+  return distancesFt.map((endFt, index) => ({ startFt: distancesFt[index - 1] ?? 0, endFt }));
+};
+
+/** Returns the time that the run spent in the segment, or null when it has no splits. */
+export const getSegmentDurationMs = (run, { startFt, endFt }) => {
+  if (!isCompletePass(run)) return null;
+  const startMs = startFt === 0 ? 0 : findSplit(run, startFt).elapsedMs;
+  return findSplit(run, endFt).elapsedMs - startMs;
+};

@@ -1,5 +1,6 @@
 import { groups, range } from "d3-array";
-import { formatSetupValue, SETUP_FIELDS } from "../setups/setupValues";
+import { SETUP_FIELDS } from "../../constants/setupFields";
+import { formatSetupValue } from "../setups/setupValues";
 
 const COMPARED_FIELDS = [
   { label: "Vehicle", getText: (run) => run.vehicle.name },

@@ -1,7 +1,9 @@
 import { format } from "date-fns/format";
 import { RUN_MODES, TREE_TYPES } from "../../constants/runs";
+import { SETUP_FIELDS } from "../../constants/setupFields";
 import { MARKS } from "../../constants/timing";
 import { formatShortResult } from "../headToHead/raceResult";
+import { findSplit } from "../runs/splits";
 
 const createColumn = (header, getValue) => ({ header, getValue });
 
@@ -34,22 +36,18 @@ export const listRunColumns = (units) => {
     createColumn("Tree", (run) => TREE_TYPES[run.treeType]?.label),
     createSecondsColumn("Reaction", (run) => run.reactionMs),
     createColumn("Red light", (run) => (run.reactionMs === null ? null : run.redLight)),
-    ...MARKS.flatMap(({ distanceFt }, index) => [
-      createSecondsColumn(`${distanceFt} ft time`, (run) => run.splits[index]?.elapsedMs),
-      createSpeedColumn(`${distanceFt} ft speed`, (run) => run.splits[index]?.speedKmh),
+    ...MARKS.flatMap(({ distanceFt }) => [
+      createSecondsColumn(`${distanceFt} ft time`, (run) => findSplit(run, distanceFt)?.elapsedMs),
+      createSpeedColumn(`${distanceFt} ft speed`, (run) => findSplit(run, distanceFt)?.speedKmh),
     ]),
     createSpeedColumn("Max speed", (run) => run.stats.maxSpeedKmh),
     createDecimalColumn("Peak acceleration (G)", 2, (run) => run.stats.peakAccelG),
     createLengthColumn("Elevation change", (run) => run.stats.elevationChangeM),
     createLengthColumn("Distance", (run) => run.stats.distanceM),
     createColumn("Head-to-Head result", (run) => run.session && formatShortResult(run.session)),
-    createColumn("Pinion (teeth)", (run) => run.setup.pinion),
-    createColumn("Spur (teeth)", (run) => run.setup.spur),
-    createColumn("Tires", (run) => run.setup.tire),
-    createColumn("Battery", (run) => run.setup.battery),
-    createColumn("Motor", (run) => run.setup.motor),
-    createColumn("Weight (g)", (run) => run.setup.weightGrams),
-    createColumn("Setup notes", (run) => run.setup.notes),
+    ...SETUP_FIELDS.map(({ key, label, csvHeader = label }) =>
+      createColumn(csvHeader, (run) => run.setup[key]),
+    ),
     createColumn("Run notes", (run) => run.notes),
     createColumn("Run ID", (run) => run.id),
   ];

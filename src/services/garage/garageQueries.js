@@ -1,5 +1,4 @@
 import { mean, min } from "d3-array";
-import { isUnknownSetup } from "../setups/setupValues";
 import { getLastRun } from "../storage/historyRepository";
 import { getBestRun, getBestTrapSpeedKmh } from "../storage/personalBests";
 import { getSetupResults, listRecentPasses } from "../storage/setupResultsRepository";
@@ -34,12 +33,12 @@ const getSetupHistory = async (reader, { vehicle, setupLimit }) => {
   const results = await Promise.all(setups.map((setup) => getSetupResults(reader, setup)));
 
   const setupHistory = results.slice(0, setupLimit).map(({ goodTimesMs, ...totals }, index) => {
-    const hasBaseline = index + 1 < setups.length && !isUnknownSetup(setups[index + 1], vehicle);
+    const hasBaseline = index + 1 < setups.length && !setups[index + 1].isUnknown;
     const previousTimesMs = hasBaseline ? results[index + 1].goodTimesMs : [];
     return {
       ...totals,
       setup: setups[index],
-      isUnknown: isUnknownSetup(setups[index], vehicle),
+      isUnknown: setups[index].isUnknown,
       previousSetup: hasBaseline ? setups[index + 1] : null,
       goodPassCount: goodTimesMs.length,
       previousGoodPassCount: previousTimesMs.length,
@@ -60,9 +59,7 @@ export const getVehiclePage = async (reader, { vehicleId, setupLimit = SETUP_PAG
   return {
     vehicle,
     ...(await getPersonalBests(reader, vehicleId)),
-    consistencyMs: computeConsistencyMs(
-      recentPasses.filter(({ setup }) => !isUnknownSetup(setup, vehicle)),
-    ),
+    consistencyMs: computeConsistencyMs(recentPasses.filter(({ setup }) => !setup.isUnknown)),
     recentPasses,
     ...(await getSetupHistory(reader, { vehicle, setupLimit })),
   };

@@ -1,6 +1,26 @@
 import { formatDuration, formatSeconds } from "../../utils/formatting";
+import { findFinishSplit } from "../runs/splits";
+
+/**
+ * @typedef {object} RaceResult
+ * @property {string} reason One of RESULT_REASONS.
+ * @property {"left" | "right" | null} winnerLane
+ * @property {number | null} marginMs At the finish line, when both cars reached it without a red light.
+ */
 
 export const LANES = ["left", "right"];
+
+export const RESULT_REASONS = [
+  "firstToFinish",
+  "holeshot",
+  "tooClose",
+  "redLight",
+  "earlierRedLight",
+  "equalRedLights",
+  "onlyFinisher",
+  "noFinisher",
+  "failedRun",
+];
 
 /** A smaller margin is within the measurement error of two loggers. */
 const MIN_MARGIN_MS = 10;
@@ -20,7 +40,11 @@ const listLanes = (session) => {
   });
 };
 
-const buildResult = (reason, winner = null, marginMs = null) => ({ reason, winner, marginMs });
+const buildResult = (reason, winner = null, marginMs = null) => ({
+  reason,
+  winnerLane: winner?.lane ?? null,
+  marginMs,
+});
 
 const decideByRedLight = ([left, right]) => {
   if (!hasRedLight(left.summary)) return buildResult("redLight", left);
@@ -36,13 +60,14 @@ const decideByFinish = ([left, right]) => {
   if (marginMs < MIN_MARGIN_MS) return buildResult("tooClose", null, marginMs);
 
   const [winner, loser] = differenceMs < 0 ? [left, right] : [right, left];
-  const getElapsedMs = ({ summary }) => summary.splits.at(-1)?.elapsedMs;
+  const getElapsedMs = ({ summary }) => findFinishSplit(summary)?.elapsedMs;
   const reason = getElapsedMs(winner) > getElapsedMs(loser) ? "holeshot" : "firstToFinish";
   return buildResult(reason, winner, marginMs);
 };
 
-const decideRace = (lanes) => {
-  if (lanes.some(({ summary }) => !summary)) return buildResult("notReceived");
+/** Returns the RaceResult of a complete session. It is stored, so later rules do not change it. */
+export const decideRace = (session) => {
+  const lanes = listLanes(session);
   if (lanes.some(({ summary }) => summary.status === "failed")) return buildResult("failedRun");
   if (lanes.some(({ summary }) => hasRedLight(summary))) return decideByRedLight(lanes);
 
@@ -53,9 +78,10 @@ const decideRace = (lanes) => {
 };
 
 /** Returns { lanes, reason, winner, marginMs }, where `winner` is one of `lanes`, or null. */
-export const computeRaceResult = (session) => {
+export const getRaceResult = (session) => {
   const lanes = listLanes(session);
-  return { lanes, ...decideRace(lanes) };
+  const { reason, winnerLane, marginMs } = session.result ?? buildResult("notReceived");
+  return { lanes, reason, winner: lanes.find(({ lane }) => lane === winnerLane) ?? null, marginMs };
 };
 
 const isTooClose = ({ reason }) => reason === "tooClose" || reason === "equalRedLights";
@@ -85,7 +111,7 @@ export const describeRaceResult = (result) => {
 
 /** Returns this phone's result for a list row, such as "Won vs Sam". */
 export const formatShortResult = (session) => {
-  const result = computeRaceResult(session);
+  const result = getRaceResult(session);
   let outcome = isTooClose(result) ? "Too close" : "No result";
   if (result.winner) outcome = result.winner.isLocal ? "Won" : "Lost";
   return `${outcome} vs ${session.opponent.name}`;
@@ -93,11 +119,11 @@ export const formatShortResult = (session) => {
 
 /** Repeats the racer's own ET, because this announcement can interrupt that of the run. */
 export const buildResultAnnouncement = (session) => {
-  const result = computeRaceResult(session);
+  const result = getRaceResult(session);
   const { winner, marginMs } = result;
   const headline = winner?.isLocal ? "You win" : describeRaceResult(result).headline;
   const margin = winner && marginMs !== null ? ` by ${formatSeconds(marginMs)}` : "";
-  const elapsedMs = session.localRunSummary.splits.at(-1)?.elapsedMs;
+  const elapsedMs = findFinishSplit(session.localRunSummary)?.elapsedMs;
   const localResult = elapsedMs ? ` You ran ${formatSeconds(elapsedMs)}.` : "";
   return {
     text: `${headline}${margin}.${localResult}`,

@@ -1,7 +1,7 @@
 import { createStateMachine } from "../../utils/stateMachine";
 import { createTimer } from "../../utils/timer";
 import { createSession, updateSession } from "../storage/sessionRepository";
-import { saveAbortedSession } from "./sessionRecords";
+import { saveAbortedSession, saveCompleteSession } from "./sessionRecords";
 import {
   hasSessionEnded,
   hasTimeslip,
@@ -57,7 +57,7 @@ export const createRaceSession = (dependencies) => {
 
   const saveFinalRecord = (transaction) =>
     machine.isInState("complete")
-      ? updateSession(transaction, sessionId, { state: "complete", peerSaved: true })
+      ? saveCompleteSession(transaction, sessionId)
       : saveAbortedSession(transaction, sessionId);
 
   /** A run outlives its session once the ambers have started, so that no pass is lost. */

@@ -1,6 +1,6 @@
 import * as yup from "yup";
 import { MAX_NAME_LENGTH, RUN_QUALITIES } from "../../constants/runs";
-import { MARKS } from "../../constants/timing";
+import { areSplitsComplete, findFinishSplit } from "../runs/splits";
 
 // These limits are far beyond any real pass; they keep a peer's values finite and printable.
 const MAX_DURATION_MS = 86_400_000;
@@ -17,11 +17,6 @@ const SPLIT_SCHEMA = yup
     speedKmh: yup.number().min(0).max(MAX_SPEED_KMH).required(),
   })
   .noUnknown();
-
-const hasAllMarksOrNone = (splits) =>
-  splits.length === 0 ||
-  (splits.length === MARKS.length &&
-    MARKS.every(({ distanceFt }, index) => splits[index]?.distanceFt === distanceFt));
 
 /** Who is in a lane: a session's `opponent`, and a summary's `racer`. */
 export const RACER_SCHEMA = yup
@@ -42,12 +37,15 @@ export const RUN_SUMMARY_SCHEMA = yup
     reactionMs: DURATION_SCHEMA.nullable().defined(),
     greenToFinishMs: DURATION_SCHEMA.nullable().defined(),
     peakAccelG: yup.number().min(0).max(MAX_ACCEL_G).required(),
-    splits: yup.array(SPLIT_SCHEMA.required()).required().test({
-      name: "marks",
-      message: "splits must hold every mark in order, or none",
-      skipAbsent: true,
-      test: hasAllMarksOrNone,
-    }),
+    splits: yup
+      .array(SPLIT_SCHEMA.required())
+      .required()
+      .test({
+        name: "marks",
+        message: "splits must be ascending marks up to the finish, or empty",
+        skipAbsent: true,
+        test: (splits) => splits.length === 0 || areSplitsComplete(splits),
+      }),
   })
   .noUnknown()
   .strict();
@@ -62,7 +60,7 @@ export const buildRacer = ({ driver, vehicle }) => ({
 const computeGreenToFinishMs = ({ greenAt, timingStartAt, splits }) =>
   greenAt === null || splits.length === 0
     ? null
-    : Math.round(timingStartAt + splits.at(-1).elapsedMs - greenAt);
+    : Math.round(timingStartAt + findFinishSplit({ splits }).elapsedMs - greenAt);
 
 /** Returns one lane of a dual slip from a getRunDetails result. It holds no samples or positions. */
 export const buildRunSummary = (run) => ({

@@ -7,10 +7,21 @@ import {
   updateSession,
 } from "../storage/sessionRepository";
 import { H2H_SESSIONS } from "../storage/tables";
+import { decideRace } from "./raceResult";
 import { buildRunSummary } from "./runSummary";
 
 export const readRunSummary = async (reader, runId) =>
   buildRunSummary(await getRunDetails(reader, runId));
+
+/** Stores the result of the exchanged summaries, and resolves to the session's record. */
+export const saveCompleteSession = async (transaction, sessionId) => {
+  const session = { ...(await getRecord(transaction, H2H_SESSIONS, sessionId)), state: "complete" };
+  return updateSession(transaction, sessionId, {
+    state: "complete",
+    peerSaved: true,
+    result: decideRace(session),
+  });
+};
 
 /**
  * Marks an incomplete session aborted, or deletes it when it has no run, and resolves to its record.

@@ -1,11 +1,12 @@
 import { min, rollup } from "d3-array";
+import { findFinishSplit } from "../runs/splits";
 import { analyzeLog } from "./analyzeLog";
 import { buildImportKey, findSavedStatus } from "./savedRuns";
 
 /** A pass this much slower than the best of its recording is usually the drive back. */
 const SLOW_PASS_RATIO = 1.5;
 
-const getFinishElapsedMs = (analysis) => analysis.splits.at(-1)?.elapsedMs;
+const getFinishElapsedMs = (analysis) => findFinishSplit(analysis)?.elapsedMs;
 
 const getUnsavedStatus = (analysis, bestElapsedMs) => {
   if (analysis.quality === "incomplete") return "incomplete";

@@ -1,4 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
+import { findFinishSplit, findSplit } from "../runs/splits";
 import { listRunsLaunchedBetween, listRunsWithImportKey } from "../storage/runLookupRepository";
 import { getRunStats, listSplits } from "../storage/runRepository";
 
@@ -30,18 +31,18 @@ const listSimultaneousRuns = async (reader, { launchAt, timingStartAt }) => {
   );
 };
 
+const isSameSplit = (first, second) =>
+  isNear(first.elapsedMs, second.elapsedMs, SPLIT_TOLERANCE_MS) &&
+  isNear(first.speedKmh, second.speedKmh, SPEED_TOLERANCE_KMH);
+
 const hasSameResult = async (reader, runId, analysis) => {
   const splits = await listSplits(reader, runId);
   const { maxSpeedKmh, distanceM } = await getRunStats(reader, runId);
   return (
     isNear(maxSpeedKmh, analysis.stats.maxSpeedKmh, SPEED_TOLERANCE_KMH) &&
     isNear(distanceM, analysis.stats.distanceM, distanceM * DISTANCE_TOLERANCE_RATIO) &&
-    splits.length === analysis.splits.length &&
-    splits.every(
-      ({ elapsedMs, speedKmh }, index) =>
-        isNear(elapsedMs, analysis.splits[index].elapsedMs, SPLIT_TOLERANCE_MS) &&
-        isNear(speedKmh, analysis.splits[index].speedKmh, SPEED_TOLERANCE_KMH),
-    )
+    Boolean(findFinishSplit({ splits })) === Boolean(findFinishSplit(analysis)) &&
+    splits.every((split) => isSameSplit(split, findSplit(analysis, split.distanceFt)))
   );
 };
 

@@ -55,7 +55,7 @@ export const failInterruptedRuns = async (transaction) => {
 };
 
 /**
- * Saves, fails or discards the run of one ownRecordings row. `samples` is its downloaded recording,
+ * Saves, fails or discards the run of one appRecordings row. `samples` is its downloaded recording,
  * or undefined when the logger does not hold it. Resolves to whether the run was saved now.
  */
 export const finalizeRun = async (transaction, { runId, state }, samples) => {

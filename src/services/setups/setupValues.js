@@ -1,20 +1,11 @@
+import { SETUP_FIELDS } from "../../constants/setupFields";
 import { MISSING_VALUE } from "../../utils/formatting";
-
-/** The fields of a setup snapshot, in display order. */
-export const SETUP_FIELDS = [
-  { key: "pinion", label: "Pinion" },
-  { key: "spur", label: "Spur" },
-  { key: "tire", label: "Tires" },
-  { key: "battery", label: "Battery" },
-  { key: "motor", label: "Motor" },
-  { key: "weightGrams", label: "Weight" },
-  { key: "notes", label: "Notes" },
-];
 
 export const formatSetupValue = (setup, key, missingText = MISSING_VALUE) => {
   const value = setup[key];
   if (value == null) return missingText;
-  return key === "weightGrams" ? `${value.toLocaleString("en-US")} g` : String(value);
+  const { type } = SETUP_FIELDS.find((field) => field.key === key);
+  return type === "grams" ? `${value.toLocaleString("en-US")} g` : String(value);
 };
 
 /** Returns { key, label, previousText, currentText } for each field that differs. */
@@ -33,6 +24,3 @@ export const formatGearing = ({ pinion, spur }) => (pinion && spur ? `${pinion}/
 /** Returns spur ÷ pinion as "3.65", or null when either gear is unknown. */
 export const formatGearRatio = ({ pinion, spur }) =>
   pinion && spur ? (spur / pinion).toFixed(2) : null;
-
-/** The empty snapshot of imported runs that predate the vehicle. It may cover several real setups. */
-export const isUnknownSetup = (setup, vehicle) => setup.createdAt < vehicle.createdAt;

@@ -1,5 +1,6 @@
 import * as yup from "yup";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "../../constants/runs";
+import { mapSetupFields } from "../../constants/setupFields";
 import { createNumberSchema, createTextSchema, NAME_SCHEMA } from "../../utils/formFields";
 import { parseToothCount, parseWeightGrams } from "./numberParsing";
 
@@ -27,15 +28,14 @@ const WEIGHT_SCHEMA = createNumberSchema(
   )
   .max(MAX_WEIGHT_GRAMS, `That is over ${MAX_WEIGHT_GRAMS / 1000} kg. Check the number and unit.`);
 
-export const SETUP_SCHEMA = yup.object({
-  pinion: TOOTH_COUNT_SCHEMA,
-  spur: TOOTH_COUNT_SCHEMA,
-  tire: createTextSchema(MAX_PART_LENGTH),
-  battery: createTextSchema(MAX_PART_LENGTH),
-  motor: createTextSchema(MAX_PART_LENGTH),
-  weightGrams: WEIGHT_SCHEMA,
+const SCHEMAS_BY_FIELD_TYPE = {
+  teeth: TOOTH_COUNT_SCHEMA,
+  grams: WEIGHT_SCHEMA,
+  text: createTextSchema(MAX_PART_LENGTH),
   notes: createTextSchema(MAX_NOTES_LENGTH),
-});
+};
+
+export const SETUP_SCHEMA = yup.object(mapSetupFields(({ type }) => SCHEMAS_BY_FIELD_TYPE[type]));
 
 export const VEHICLE_SCHEMA = yup
   .object({ name: NAME_SCHEMA, class: createTextSchema(MAX_NAME_LENGTH) })

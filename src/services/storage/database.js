@@ -1,6 +1,7 @@
 import { createTaskQueue } from "../../utils/async";
 import { createEmitter } from "../../utils/emitter";
 import { migrateDatabase } from "./migrations/migrateDatabase";
+import { runInTransaction } from "./transactions";
 
 /** Without a limit, the write-ahead log keeps the size of the largest restore. */
 const MAX_WAL_BYTES = 8 * 1024 * 1024;
@@ -23,24 +24,15 @@ export const openDatabase = async ({ connection, clock, createId }) => {
     getFirst: (sql, parameters = []) => connection.getFirstAsync(sql, parameters),
   };
 
-  // SQLite may roll back by itself on a full disk. withTransactionAsync would then issue a second
-  // ROLLBACK, whose error replaces the original one.
-  const runTransaction = async (task) => {
-    await connection.execAsync("BEGIN");
-    try {
-      const result = await task({
+  const runTransaction = (task) =>
+    runInTransaction(connection, () =>
+      task({
         ...reader,
         run: (sql, parameters = []) => connection.runAsync(sql, parameters),
         timestamp: clock.getEpochMs(),
         createId,
-      });
-      await connection.execAsync("COMMIT");
-      return result;
-    } catch (error) {
-      if (await connection.isInTransactionAsync()) await connection.execAsync("ROLLBACK");
-      throw error;
-    }
-  };
+      }),
+    );
 
   return {
     /** Resolves to task(reader). */

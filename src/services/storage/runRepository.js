@@ -1,4 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
+import { findFinishSplit } from "../runs/splits";
 import { createRecord, getRecord, insertRecords, selectRecords, updateRecord } from "./records";
 import {
   DRIVERS,
@@ -72,9 +73,10 @@ export const replaceRunData = async (transaction, runId, { splits, stats, sample
 
 /** Returns the values of the run's two indexed result columns. */
 export const deriveResultColumns = (mode, { splits, stats }) => ({
-  finishElapsedMs: splits.at(-1)?.elapsedMs ?? null,
+  finishElapsedMs: findFinishSplit({ splits })?.elapsedMs ?? null,
   resultSpeedKmh:
-    (RUN_MODES[mode].hasSplits ? splits.at(-1)?.speedKmh : stats?.maxSpeedKmh) ?? null,
+    (RUN_MODES[mode].hasSplits ? findFinishSplit({ splits })?.speedKmh : stats?.maxSpeedKmh) ??
+    null,
 });
 
 /** Stores an analyzeRun result on an existing run. With a failureReason the run is `failed`. */

@@ -1,3 +1,5 @@
+import { SETUP_FIELDS } from "../../constants/setupFields";
+
 const defineTable = (name, { plainColumns, booleanColumns = [], jsonColumns = [] }) => ({
   name,
   columns: [...plainColumns, ...booleanColumns, ...jsonColumns],
@@ -27,16 +29,11 @@ export const SETUP_SNAPSHOTS = defineTable("setupSnapshots", {
   plainColumns: [
     "id",
     "vehicleId",
-    "pinion",
-    "spur",
-    "tire",
-    "battery",
-    "motor",
-    "weightGrams",
-    "notes",
+    ...SETUP_FIELDS.map((field) => field.key),
     "createdAt",
     "updatedAt",
   ],
+  booleanColumns: ["isUnknown"],
 });
 
 export const LOGGERS = defineTable("loggers", {
@@ -55,7 +52,7 @@ export const H2H_SESSIONS = defineTable("h2hSessions", {
     "updatedAt",
   ],
   booleanColumns: ["isHost", "localSaved", "peerSaved"],
-  jsonColumns: ["opponent", "localRunSummary", "peerRunSummary"],
+  jsonColumns: ["opponent", "localRunSummary", "peerRunSummary", "result"],
 });
 
 export const RUNS = defineTable("runs", {

@@ -1,18 +1,33 @@
-import { listSetupChanges, SETUP_FIELDS } from "../setups/setupValues";
+import { mapSetupFields } from "../../constants/setupFields";
+import { listSetupChanges } from "../setups/setupValues";
 import { createRecord, getRecord, selectFirstRecord, selectRecords, updateRecord } from "./records";
 import { deleteRunOwner } from "./runOwners";
 import { SETUP_SNAPSHOTS, VEHICLES } from "./tables";
 
-export const getCurrentSetup = (reader, vehicleId) =>
-  selectFirstRecord(reader, SETUP_SNAPSHOTS, "WHERE vehicleId = ? ORDER BY createdAt DESC", [
-    vehicleId,
-  ]);
+/** Returns the newest known setup created up to epochMs, or null. */
+export const getSetupAt = (reader, vehicleId, epochMs) =>
+  selectFirstRecord(
+    reader,
+    SETUP_SNAPSHOTS,
+    "WHERE vehicleId = ? AND isUnknown = 0 AND createdAt <= ? ORDER BY createdAt DESC",
+    [vehicleId, epochMs],
+  );
 
+export const getCurrentSetup = (reader, vehicleId) =>
+  getSetupAt(reader, vehicleId, Number.MAX_SAFE_INTEGER);
+
+/** Returns the empty snapshot of the vehicle's runs whose setup was never entered, or null. */
+export const getUnknownSetup = (reader, vehicleId) =>
+  selectFirstRecord(reader, SETUP_SNAPSHOTS, "WHERE vehicleId = ? AND isUnknown = 1", [vehicleId]);
+
+/** The unknown setup comes last. */
 export const listNewestSetups = (reader, vehicleId, limit) =>
-  selectRecords(reader, SETUP_SNAPSHOTS, "WHERE vehicleId = ? ORDER BY createdAt DESC LIMIT ?", [
-    vehicleId,
-    limit,
-  ]);
+  selectRecords(
+    reader,
+    SETUP_SNAPSHOTS,
+    "WHERE vehicleId = ? ORDER BY isUnknown, createdAt DESC LIMIT ?",
+    [vehicleId, limit],
+  );
 
 const attachSetup = async (reader, vehicle) => ({
   ...vehicle,
@@ -34,8 +49,7 @@ export const listVehicles = async (reader) => {
   return Promise.all(vehicles.map((vehicle) => attachSetup(reader, vehicle)));
 };
 
-const selectSetupFields = (values) =>
-  Object.fromEntries(SETUP_FIELDS.map(({ key }) => [key, values[key]]));
+const selectSetupFields = (values) => mapSetupFields(({ key }) => values[key]);
 
 const createSnapshotIfChanged = async (transaction, vehicleId, values) => {
   const currentSetup = await getCurrentSetup(transaction, vehicleId);

@@ -1,7 +1,7 @@
 import {
   buildResultAnnouncement,
-  computeRaceResult,
   formatShortResult,
+  getRaceResult,
 } from "../../../src/services/headToHead/raceResult";
 import { updatePreferences } from "../../../src/store/preferencesSlice";
 import { createRaceHarness } from "../../fixtures/raceHarness";
@@ -9,7 +9,7 @@ import { buildCreepLeg, buildPassSamples, buildRestLeg, sampleLegs } from "../..
 
 const readSlip = async (racer) => {
   const [{ session }] = await racer.listRuns();
-  const { lanes, winner, reason, marginMs } = computeRaceResult(session);
+  const { lanes, winner, reason, marginMs } = getRaceResult(session);
   return {
     sessionId: session.id,
     state: session.state,

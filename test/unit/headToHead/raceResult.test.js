@@ -1,7 +1,7 @@
 import {
-  computeRaceResult,
   describeRaceResult,
   formatShortResult,
+  getRaceResult,
 } from "../../../src/services/headToHead/raceResult";
 import { buildSession } from "../../fixtures/headToHeadRecords";
 
@@ -66,16 +66,22 @@ test.each([
 ])("%s", (_, sessionOptions, expectedTexts) => {
   const session = buildSession(sessionOptions);
 
-  const { headline, detail } = describeRaceResult(computeRaceResult(session));
+  const { headline, detail } = describeRaceResult(getRaceResult(session));
 
   expect([headline, detail, formatShortResult(session)]).toEqual(expectedTexts);
 });
 
 test("the guest is in the lane that the host did not take", () => {
-  const { lanes } = computeRaceResult(buildSession({ isHost: false, laneHost: "left" }));
+  const { lanes } = getRaceResult(buildSession({ isHost: false, laneHost: "left" }));
 
   expect(lanes).toMatchObject([
     { lane: "left", isLocal: false, racer: { name: "Sam" } },
     { lane: "right", isLocal: true, racer: { name: "Alex" } },
   ]);
+});
+
+test("a slip shows its stored result, whatever the current rules would decide", () => {
+  const result = { reason: "firstToFinish", winnerLane: "right", marginMs: 5 };
+
+  expect(formatShortResult(buildSession({ result }))).toBe("Lost vs Sam");
 });

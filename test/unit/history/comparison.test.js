@@ -10,7 +10,11 @@ const buildPass = ({ splitsMs = [400, 1400, 2100], trapKmh = 110, ...fields } = 
   reactionMs: null,
   redLight: fields.reactionMs < 0,
   finishElapsedMs: splitsMs.at(-1) ?? null,
-  splits: splitsMs.map((elapsedMs) => ({ elapsedMs, speedKmh: trapKmh })),
+  splits: splitsMs.map((elapsedMs, index) => ({
+    distanceFt: [6, 66, 132][index],
+    elapsedMs,
+    speedKmh: trapKmh,
+  })),
   stats: { maxSpeedKmh: trapKmh, peakAccelG: 2.4, distanceM: 40, elevationChangeM: 1 },
   vehicle: { name: "Blue Nova" },
   setup: { pinion: 23, spur: 84 },
@@ -87,6 +91,26 @@ test("a segment time is the difference between two marks", () => {
     "0–6 ft": ["0.400*", "0.420"],
     "6–66 ft": ["1.000", "0.990*"],
     "66–132 ft": ["0.700*", "0.710"],
+  });
+});
+
+describe("a run that lacks a mark", () => {
+  const splits = [
+    { distanceFt: 6, elapsedMs: 420, speedKmh: 30 },
+    { distanceFt: 132, elapsedMs: 2120, speedKmh: 110 },
+  ];
+
+  test("has a blank at that mark only", () => {
+    expect(getResults(buildPass(), buildPass({ splits }))).toMatchObject({
+      "66 ft": ["1.400", "—"],
+      "132 ft": ["2.100*", "2.120"],
+    });
+  });
+
+  test("is compared over the segments that both runs have", () => {
+    const rows = buildSegmentRows([buildPass(), buildPass({ splits })]);
+
+    expect(Object.keys(formatRows(rows))).toEqual(["0–6 ft", "6–132 ft"]);
   });
 });
 

@@ -206,7 +206,7 @@ describe("setup", () => {
 
     const [earlierRun, laterRun] = await listAllRuns(database);
 
-    expect(earlierRun.setup).toMatchObject({ pinion: null, createdAt: LOG_START_AT - HOUR_MS });
+    expect(earlierRun.setup).toMatchObject({ pinion: null, isUnknown: true });
     expect(laterRun.setup.id).toBe(earlierRun.setup.id);
   });
 

@@ -1,6 +1,6 @@
 // Dates are epoch ms. armedAt, treeStartAt, greenAt, launchAt, timingStartAt and tMs are on the
 // logger's clock; the others are on the phone's.
-export const CREATE_SCHEMA = `
+const SCHEMA_SQL = `
 CREATE TABLE drivers (
   id TEXT PRIMARY KEY NOT NULL,
   name TEXT NOT NULL,
@@ -160,3 +160,5 @@ CREATE TABLE ownRecordings (
   PRIMARY KEY (loggerId, armedAt)
 ) WITHOUT ROWID;
 `;
+
+export const createSchema = (connection) => connection.execAsync(SCHEMA_SQL);

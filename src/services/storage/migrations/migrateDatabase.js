@@ -1,8 +1,13 @@
 import { CodedError } from "../../../utils/CodedError";
-import { CREATE_SCHEMA } from "./001-createSchema";
+import { runInTransaction } from "../transactions";
+import { createSchema } from "./001-createSchema";
+import { storeDerivedFacts } from "./002-storeDerivedFacts";
 
-/** Index i upgrades version i to i + 1. A released migration is never edited. */
-const MIGRATIONS = [CREATE_SCHEMA];
+/**
+ * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
+ * migration is never edited, and uses no repository, because those follow the newest schema.
+ */
+const MIGRATIONS = [createSchema, storeDerivedFacts];
 
 /** Applies each pending migration in its own transaction. */
 export const migrateDatabase = async (connection) => {
@@ -14,8 +19,9 @@ export const migrateDatabase = async (connection) => {
     );
   }
   for (let index = version; index < MIGRATIONS.length; index += 1) {
-    await connection.withTransactionAsync(() =>
-      connection.execAsync(`${MIGRATIONS[index]} PRAGMA user_version = ${index + 1};`),
-    );
+    await runInTransaction(connection, async () => {
+      await MIGRATIONS[index](connection);
+      await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 };
