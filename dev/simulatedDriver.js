@@ -1,3 +1,4 @@
+import { RUN_MODES } from "../src/constants/runs";
 import {
   buildPassLeg,
   buildPassSamples,
@@ -37,7 +38,7 @@ export const createSimulatedDriver = ({ car, clock }) => {
     const { behavior = "normal", logSamples } = nextPass;
     nextPass = {};
     if (logSamples) car.driveSamples(logSamples);
-    else if (mode === "speedRun" && behavior === "normal")
+    else if (!RUN_MODES[mode].hasSplits && behavior === "normal")
       car.driveSamples(
         buildSpeedRunSamples({
           durationMs: 20_000,
@@ -50,9 +51,11 @@ export const createSimulatedDriver = ({ car, clock }) => {
 
   const followRecording = (recordingService) => {
     let drivenRunId = null;
-    recordingService.subscribe(({ name, run, lamps }) => {
+    recordingService.subscribe(({ stateName, run, lamps }) => {
       const isDue =
-        name === "armed" || name === "recording" || (name === "countdown" && nextPass.isRedLight);
+        stateName === "armed" ||
+        stateName === "recording" ||
+        (stateName === "countdown" && nextPass.isRedLight);
       if (!isDue || run.id === drivenRunId) return;
       drivenRunId = run.id;
       clock.scheduleFrame(() =>

@@ -18,9 +18,9 @@ export const createSimulatedOpponent = ({ clock }) => {
 
   const followLobby = ({ lobby }) => {
     const answerLobby = () => {
-      const { name, hosts } = lobby.getState();
+      const { stateName, hosts } = lobby.getState();
       const { answer = "accept" } = behavior;
-      if (name === "discovering" && hosts.length > 0) lobby.inviteHost(hosts[0]);
+      if (stateName === "discovering" && hosts.length > 0) lobby.inviteHost(hosts[0]);
       if (answer === "accept") lobby.acceptGuest();
       if (answer === "decline") lobby.declineGuest();
     };
@@ -35,8 +35,8 @@ export const createSimulatedOpponent = ({ clock }) => {
         .armRun()
         .catch(() => clock.scheduleTimeout(tryArming, ARMING_RETRY_INTERVAL_MS));
     };
-    headToHeadService.lobby.subscribe(({ name }) => {
-      if (name === "paired") clock.scheduleTimeout(tryArming, RESPONSE_DELAY_MS);
+    headToHeadService.lobby.subscribe(({ stateName }) => {
+      if (stateName === "paired") clock.scheduleTimeout(tryArming, RESPONSE_DELAY_MS);
     });
   };
 

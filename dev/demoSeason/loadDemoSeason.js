@@ -2,6 +2,7 @@ import { randomLcg } from "d3-random";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
+import { RUN_MODES } from "../../src/constants/runs";
 import { createDriver, updateDriver } from "../../src/services/storage/driverRepository";
 import { createRecord, selectRecords } from "../../src/services/storage/records";
 import { saveRunAnalysis } from "../../src/services/storage/runRepository";
@@ -61,7 +62,7 @@ const insertRun = async (transaction, { step, driver, vehicle, getRandom }) => {
   });
   const failureReason = step.fault === "recordingMissing" ? step.fault : null;
   await saveRunAnalysis(transaction, run, analysis, failureReason);
-  if (run.mode === "h2h")
+  if (RUN_MODES[run.mode].hasOpponent)
     await insertDemoSession(transaction, { ...step, runId: run.id, getRandom });
 };
 

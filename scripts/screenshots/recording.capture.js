@@ -19,8 +19,8 @@ test("a Drag pass", async ({ app, page, capture }) => {
   await app.pressButton("Start");
   const conditions = {
     arming:
-      'state.name === "arming" && slipline.raceBox.state.dataGapEndAt - clock.getEpochMs() < 500 && slipline.raceBox.state.isRecording',
-    armed: 'state.name === "armed"',
+      'state.stateName === "arming" && slipline.raceBox.state.dataGapEndAt - clock.getEpochMs() < 500 && slipline.raceBox.state.isRecording',
+    armed: 'state.stateName === "armed"',
     live: "readings.distanceM > 16",
     "out-of-range": "!state.isLinkUp",
     downloading: "memory.progress > 0.6",
@@ -78,7 +78,7 @@ test("a Race", async ({ app, page, capture }) => {
   await capture("preflight-tree-types");
   await app.pressButton("Close");
   await app.pressButton("Start");
-  await pauseWhen(page, 'state.name === "staged"');
+  await pauseWhen(page, 'state.stateName === "staged"');
   await app.runScenario("Bluetooth off");
   await pauseWhen(page, "state.treeStopReason");
   await capture("tree-stopped");

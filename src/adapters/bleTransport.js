@@ -65,16 +65,14 @@ export const createBleTransport = (createManager) => {
     await getManager().cancelDeviceConnection(deviceId).catch(ignoreError);
   };
 
-  const readText = async (deviceId, characteristic) =>
-    atob(
-      (
-        await manager.readCharacteristicForDevice(
-          deviceId,
-          DEVICE_INFORMATION_SERVICE,
-          characteristic,
-        )
-      ).value,
-    );
+  const readText = async (deviceId, characteristic) => {
+    const { value } = await manager
+      .readCharacteristicForDevice(deviceId, DEVICE_INFORMATION_SERVICE, characteristic)
+      .catch((error) => {
+        throw convertBleError(error, "loggerDisconnected");
+      });
+    return atob(value);
+  };
 
   return {
     requestAccess: () => requestBleAccess(getManager()),

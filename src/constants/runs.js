@@ -1,4 +1,16 @@
-/** `color` names a theme color; `icon` names a MaterialCommunityIcons glyph. */
+/**
+ * @typedef {object} RunMode
+ * @property {string} label
+ * @property {string} description
+ * @property {string} icon A MaterialCommunityIcons glyph.
+ * @property {string} color A theme color.
+ * @property {boolean} hasTree Starts from a tree, and so has a reaction.
+ * @property {boolean} hasSplits Is timed to 132 ft. Without splits, a run lasts until Stop.
+ * @property {boolean} hasOpponent Belongs to a session, which schedules its green.
+ * @property {boolean} isTuning Shows the setup before the pass, and its changes afterwards.
+ */
+
+/** @type {Record<string, RunMode>} */
 export const RUN_MODES = {
   drag: {
     label: "Drag",
@@ -7,6 +19,8 @@ export const RUN_MODES = {
     color: "blue",
     hasTree: false,
     hasSplits: true,
+    hasOpponent: false,
+    isTuning: false,
   },
   testTune: {
     label: "Test & Tune",
@@ -15,6 +29,8 @@ export const RUN_MODES = {
     color: "orange",
     hasTree: false,
     hasSplits: true,
+    hasOpponent: false,
+    isTuning: true,
   },
   race: {
     label: "Race",
@@ -23,6 +39,8 @@ export const RUN_MODES = {
     color: "green",
     hasTree: true,
     hasSplits: true,
+    hasOpponent: false,
+    isTuning: false,
   },
   h2h: {
     label: "Head-to-Head",
@@ -31,6 +49,8 @@ export const RUN_MODES = {
     color: "red",
     hasTree: true,
     hasSplits: true,
+    hasOpponent: true,
+    isTuning: false,
   },
   speedRun: {
     label: "Speed Run",
@@ -39,6 +59,8 @@ export const RUN_MODES = {
     color: "purple",
     hasTree: false,
     hasSplits: false,
+    hasOpponent: false,
+    isTuning: false,
   },
 };
 
@@ -58,8 +80,13 @@ export const QUALITY_REASONS = {
   distanceMismatch: "Speed and position disagree about the distance by more than 10%.",
 };
 
-/** `downloadFailed` completes on the next connection to the logger; `recordingMissing` is final. */
-export const FAILURE_REASONS = ["downloadFailed", "recordingMissing"];
+/** `downloadFailed` completes on the next connection to the logger; the others are final. */
+export const FAILURE_REASONS = [
+  "downloadFailed",
+  "recordingMissing",
+  "downloadDamaged",
+  "analysisFailed",
+];
 
 /** `amberLeadsMs` holds, for each amber, how long before green it lights. */
 export const TREE_TYPES = {

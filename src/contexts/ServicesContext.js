@@ -1,14 +1,17 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useState } from "react";
 import { Provider as StoreProvider } from "react-redux";
+import { reportDefect } from "../services/crashReports/errorReporting";
 
 const ServicesContext = createContext(null);
 
 /** The first element of every query key that reads SQLite. */
 export const DATABASE_QUERY_KEY = "database";
 
-const createQueryClient = () =>
+const createQueryClient = (crashReporter) =>
   new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => reportDefect(crashReporter, error) }),
+    mutationCache: new MutationCache({ onError: (error) => reportDefect(crashReporter, error) }),
     // "always" keeps queries running without a network, which is how the app is normally used.
     defaultOptions: {
       queries: { networkMode: "always", retry: false },
@@ -17,7 +20,7 @@ const createQueryClient = () =>
   });
 
 export const ServicesProvider = ({ services, children }) => {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(services.crashReporter));
 
   useEffect(
     () =>

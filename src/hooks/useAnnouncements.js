@@ -46,6 +46,17 @@ export const useRunAnnouncements = () => {
     [loggerMemoryService],
   );
 
+  useEffect(
+    () =>
+      loggerMemoryService.onDownloadDamaged(() =>
+        showToast({
+          tone: "error",
+          text: "Part of the download was damaged. The logger keeps its copy.",
+        }),
+      ),
+    [loggerMemoryService, showToast],
+  );
+
   useEffect(() => {
     let previousState = recordingService.getState();
     return recordingService.subscribe((state) => {

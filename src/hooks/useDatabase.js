@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { NOT_SAVED_MESSAGE } from "../constants/messages";
 import { DATABASE_QUERY_KEY, useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
+import { describeSaveError } from "../utils/storageErrors";
 
 /** Loads load(reader) and reloads it after every commit. `key` must hold each value that `load` uses. */
 export const useDatabaseQuery = (key, load, options) => {
@@ -21,7 +21,7 @@ export const useDatabaseMutation = (write) => {
     mutationFn: (input) => database.write((transaction) => write(transaction, input)),
     onError: (error) => {
       crashReporter.recordFailure("save", error);
-      showToast({ tone: "error", text: NOT_SAVED_MESSAGE });
+      showToast({ tone: "error", text: describeSaveError(error) });
     },
   });
 };

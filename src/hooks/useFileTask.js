@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useId, useRef, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
-import { CodedError } from "../utils/CodedError";
 import { createProgressReporter } from "../utils/progressReporter";
 
 /**
@@ -32,9 +31,6 @@ export const useFileTask = (runTask) => {
       }
     },
     onMutate: () => setFraction(0),
-    onError: (error) => {
-      if (!(error instanceof CodedError)) services.crashReporter.recordFailure("save", error);
-    },
   });
 
   return {

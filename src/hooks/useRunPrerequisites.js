@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
 import { ROUTES } from "../constants/routes";
+import { RUN_MODES } from "../constants/runs";
 import { useServices } from "../contexts/ServicesContext";
 import { isLoggerSetUp } from "../services/logger/setupChecklist";
 import { getActiveDriver } from "../services/storage/driverRepository";
@@ -20,7 +21,7 @@ const findNextRouteName = async (services, { mode, isRepeat }) => {
   if ((await database.read(getActiveDriver)) === null) return ROUTES.driverEditor;
   if ((await database.read(listVehicles)).length === 0) return ROUTES.vehicleEditor;
   if (!isLoggerAvailable(services, isRepeat)) return ROUTES.loggerSetup;
-  return mode === "h2h" ? ROUTES.headToHead : ROUTES.preflight;
+  return RUN_MODES[mode].hasOpponent ? ROUTES.headToHead : ROUTES.preflight;
 };
 
 /**

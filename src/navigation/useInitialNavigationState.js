@@ -8,11 +8,11 @@ export const useInitialNavigationState = () => {
   const { store, recordingService } = useServices();
 
   const [initialState] = useState(() => {
-    const { run, name } = recordingService.getState();
+    const { run, stateName } = recordingService.getState();
     const routes = [{ name: ROUTES.tabs }];
     if (!selectPreferences(store.getState()).hasSeenTutorial)
       routes.push({ name: ROUTES.tutorial });
-    if (name !== "idle" && run !== null) routes.push({ name: ROUTES.recording });
+    if (stateName !== "idle" && run !== null) routes.push({ name: ROUTES.recording });
     return { routes };
   });
 

@@ -1,6 +1,7 @@
 import { Button } from "../components/Button";
 import { MessageState } from "../components/MessageState";
 import { Screen } from "../components/Screen";
+import { describeWriteRemedy } from "../utils/storageErrors";
 
 export const StartupErrorScreen = ({ error, onRetry }) => (
   <Screen>
@@ -11,7 +12,7 @@ export const StartupErrorScreen = ({ error, onRetry }) => (
       message={
         error.code === "databaseTooNew"
           ? "They were saved by a newer version. Update Slipline to open them."
-          : "Nothing has been deleted. Check that the phone has free storage, then try again."
+          : `Nothing has been deleted. ${describeWriteRemedy(error)}`
       }
     >
       <Button label="Try again" onPress={onRetry} />

@@ -1,6 +1,6 @@
 import { MAX_BACKUP_BYTES } from "../../services/backup/backupFormat";
 import { formatCount } from "../../utils/formatting";
-import { isStorageFullError } from "../../utils/storageErrors";
+import { describeWriteRemedy, isStorageFullError } from "../../utils/storageErrors";
 
 const RECORD_NOUNS = {
   drivers: "driver",
@@ -61,5 +61,5 @@ export const describeFileError = (error, fallbackTitle) => {
   if (error.code in DESCRIBERS_BY_CODE) return DESCRIBERS_BY_CODE[error.code](error.details);
   if (isStorageFullError(error))
     return { title: "This phone's storage is full", message: "Free up some space and try again." };
-  return { title: fallbackTitle, message: "Check the phone's free storage and try again." };
+  return { title: fallbackTitle, message: describeWriteRemedy(error) };
 };

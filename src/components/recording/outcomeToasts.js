@@ -1,8 +1,12 @@
-/** The toast for each recording outcome that has no timeslip. */
-export const OUTCOME_TOASTS = {
-  discarded: { tone: "info", text: "The run ended without a pass, so nothing was saved." },
-  saveFailed: {
+import { describeWriteRemedy } from "../../utils/storageErrors";
+
+/** Returns the toast of a recording outcome that has no timeslip, or null. */
+export const getOutcomeToast = ({ outcome, saveError }) => {
+  if (outcome === "discarded")
+    return { tone: "info", text: "The run ended without a pass, so nothing was saved." };
+  if (outcome !== "saveFailed") return null;
+  return {
     tone: "error",
-    text: "Not saved yet. Free some storage: the pass is still on the logger.",
-  },
+    text: `Not saved yet: the pass is still on the logger. ${describeWriteRemedy(saveError)}`,
+  };
 };

@@ -10,8 +10,8 @@ const STOP_MESSAGES = {
 };
 
 /** Whether a recording state shows the tree: from staging until the car is under way. */
-export const isTreeVisible = ({ name, lamps }) =>
-  ["staging", "staged", "countdown"].includes(name) || (name === "armed" && lamps.stage);
+export const isTreeVisible = ({ stateName, lamps }) =>
+  ["staging", "staged", "countdown"].includes(stateName) || (stateName === "armed" && lamps.stage);
 
 export const describeTreeStatus = ({ lamps, isLinkUp }, { isAwaitingOpponent = false } = {}) => {
   if (lamps.red) return "Red light";
@@ -21,9 +21,9 @@ export const describeTreeStatus = ({ lamps, isLinkUp }, { isAwaitingOpponent = f
 };
 
 /** Returns the message over the tree, or null. During the countdown it would cover the lamps. */
-export const describeTreeProblem = ({ name, isLinkUp, treeStopReason }) => {
-  if (name === "countdown") return null;
-  const stopReason = name === "staging" ? treeStopReason : null;
+export const describeTreeProblem = ({ stateName, isLinkUp, treeStopReason }) => {
+  if (stateName === "countdown") return null;
+  const stopReason = stateName === "staging" ? treeStopReason : null;
   if (!isLinkUp && stopReason !== "linkLost") return OUT_OF_RANGE_MESSAGE;
   return STOP_MESSAGES[stopReason] ?? null;
 };

@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
-import { OUTCOME_TOASTS } from "../../components/recording/outcomeToasts";
+import { getOutcomeToast } from "../../components/recording/outcomeToasts";
 import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
 import { useAnnouncer } from "../../hooks/useAnnouncements";
@@ -19,7 +19,7 @@ import { SavingView } from "./SavingView";
 const useSessionEnd = (session, navigation) => {
   const showToast = useToast();
   const announce = useAnnouncer();
-  const isInterrupted = session?.name === "aborted" && session.abortReason !== "cancelled";
+  const isInterrupted = session?.stateName === "aborted" && session.abortReason !== "cancelled";
   const isClosed = session?.isClosed ?? false;
 
   const handleInterrupted = useEffectEvent(() => {
@@ -28,13 +28,13 @@ const useSessionEnd = (session, navigation) => {
   });
 
   const handleClosed = useEffectEvent(() => {
-    const { record, runId, runOutcome } = session;
+    const { record, runId, runOutcome, saveError } = session;
     if (hasTimeslip(session)) {
       if (record?.state === "complete") announce(buildResultAnnouncement(record));
       if (isInterrupted) showToast({ tone: "info", text: describeAbort(session).title });
       navigation.replace(ROUTES.timeslip, { runId });
     } else if (!isInterrupted || runOutcome === "saveFailed") {
-      if (runOutcome) showToast(OUTCOME_TOASTS[runOutcome]);
+      if (runOutcome) showToast(getOutcomeToast({ outcome: runOutcome, saveError }));
       navigation.goBack();
     }
   });
@@ -58,7 +58,7 @@ export const HeadToHeadScreen = ({ navigation, route }) => {
 
   // Android's back button acts as Cancel or Stop waiting.
   usePreventRemove(hasOpenRun, () =>
-    session.name === "saving" ? setIsConfirmingStop(true) : cancelRace(),
+    session.stateName === "saving" ? setIsConfirmingStop(true) : cancelRace(),
   );
   useSessionEnd(session, navigation);
   useEffect(() => leaveRace, [leaveRace]);
@@ -75,6 +75,6 @@ export const HeadToHeadScreen = ({ navigation, route }) => {
       />
     );
   }
-  if (session.name === "aborted") return <AbortedView session={session} />;
+  if (session.stateName === "aborted") return <AbortedView session={session} />;
   return <PairedView session={session} />;
 };

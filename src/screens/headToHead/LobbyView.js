@@ -5,9 +5,9 @@ import { LobbyProblemView } from "./LobbyProblemView";
 import { RoleView } from "./RoleView";
 
 export const LobbyView = () => {
-  const { name, options } = useLobby();
+  const { stateName, options } = useLobby();
 
-  if (name === "idle") return <RoleView />;
-  if (name === "failed") return <LobbyProblemView />;
+  if (stateName === "idle") return <RoleView />;
+  if (stateName === "failed") return <LobbyProblemView />;
   return options.isHost ? <HostingView /> : <JoiningView />;
 };

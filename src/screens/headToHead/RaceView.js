@@ -10,8 +10,8 @@ import { UNLIT_LAMPS } from "../../services/recording/recordingStates";
 import { listPairingLanes } from "./pairingLanes";
 
 /** The opponent reports its stage and red lamps; its ambers and green follow the shared schedule. */
-const buildOpponentLamps = ({ name, opponentLamps }, localLamps) => {
-  if (name === "aborted") return UNLIT_LAMPS;
+const buildOpponentLamps = ({ stateName, opponentLamps }, localLamps) => {
+  if (stateName === "aborted") return UNLIT_LAMPS;
   const followsSchedule = opponentLamps?.stage && !opponentLamps.red;
   return { ...(followsSchedule ? localLamps : UNLIT_LAMPS), ...opponentLamps };
 };
@@ -26,7 +26,7 @@ export const RaceView = ({ session, onCancel }) => {
     isLocal
       ? { label: "You", lamps: recording.lamps }
       : {
-          label: session.name === "aborted" ? "No opponent" : racer.name,
+          label: session.stateName === "aborted" ? "No opponent" : racer.name,
           lamps: buildOpponentLamps(session, recording.lamps),
         },
   );
@@ -37,7 +37,7 @@ export const RaceView = ({ session, onCancel }) => {
       rightLamps={right.lamps}
       leftLabel={left.label}
       rightLabel={right.label}
-      status={describeTreeStatus(recording, { isAwaitingOpponent: session.name === "lobby" })}
+      status={describeTreeStatus(recording, { isAwaitingOpponent: session.stateName === "lobby" })}
       message={describeTreeProblem(recording)}
       onCancel={onCancel}
     />

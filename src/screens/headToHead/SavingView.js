@@ -42,7 +42,7 @@ export const SavingView = ({ session, isConfirmingStop, onConfirmingStopChange, 
         />
       </View>
       <ConfirmModal
-        isVisible={isConfirmingStop && session.name === "saving"}
+        isVisible={isConfirmingStop && session.stateName === "saving"}
         title="Stop waiting?"
         message="Your own run is kept, but neither phone gets a result."
         confirmLabel="End the race"

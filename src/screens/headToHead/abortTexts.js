@@ -1,5 +1,7 @@
+import { describeWriteRemedy } from "../../utils/storageErrors";
+
 /** Returns the { icon, title, message } of an aborted session. */
-export const describeAbort = ({ abortReason, pairing: { opponent } }) =>
+export const describeAbort = ({ abortReason, saveError, pairing: { opponent } }) =>
   ({
     cancelled: { icon: "close-circle", title: "Race cancelled" },
     peerLeft: {
@@ -26,6 +28,6 @@ export const describeAbort = ({ abortReason, pairing: { opponent } }) =>
     saveFailed: {
       icon: "content-save-alert",
       title: "The race could not be stored",
-      message: "Free some space on this phone and try again.",
+      message: saveError && describeWriteRemedy(saveError),
     },
   })[abortReason];

@@ -12,6 +12,7 @@ import { SPACING } from "../../constants/theme";
 import { useDiscardPrompt } from "../../hooks/useDiscardPrompt";
 import { useImportCandidates, useImportRuns } from "../../hooks/useLogImport";
 import { useNow } from "../../hooks/useNow";
+import { describeWriteRemedy } from "../../utils/storageErrors";
 import { CandidateListHeader } from "./CandidateListHeader";
 import { CandidateRow } from "./CandidateRow";
 import { ImportEntryCard } from "./ImportEntryCard";
@@ -92,7 +93,7 @@ export const ImportPreviewScreen = ({ log, fileName, action, onImported, onBack 
     <>
       {saving.error && (
         <AlertText align="center">
-          Nothing was imported. Check the phone&apos;s free storage and try again.
+          Nothing was imported. {describeWriteRemedy(saving.error)}
         </AlertText>
       )}
       <Button

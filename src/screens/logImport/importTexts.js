@@ -1,5 +1,5 @@
 import { MAX_LOG_ROW_COUNT, MAX_LOG_SIZE_MB } from "../../constants/logImport";
-import { RUN_QUALITIES } from "../../constants/runs";
+import { RUN_MODES, RUN_QUALITIES } from "../../constants/runs";
 import { findFinishSplit } from "../../services/runs/splits";
 import {
   formatAccelG,
@@ -82,7 +82,7 @@ export const describeLogUnits = ({ speedUnit, conversion: { altitudeUnit } }) =>
 /** Returns a candidate's main `figure`, the `caption` below it, and one line of `details`. */
 export const describeCandidateResult = ({ mode, analysis: { splits, stats } }, units) => {
   const distanceText = units.formatLengthWithUnit(stats.distanceM);
-  if (mode === "speedRun") {
+  if (!RUN_MODES[mode].hasSplits) {
     return {
       figure: units.formatSpeed(stats.maxSpeedKmh),
       caption: units.speedLabel,

@@ -8,6 +8,8 @@ import { Spinner } from "../../components/Spinner";
 import { SPACING } from "../../constants/theme";
 import { useConnectLogger, useLoggerState } from "../../hooks/useLogger";
 import { useLoggerScan } from "../../hooks/useLoggerScan";
+import { CodedError } from "../../utils/CodedError";
+import { describeWriteRemedy } from "../../utils/storageErrors";
 import { LoggerRow } from "./LoggerRow";
 import { ScanProblem } from "./ScanProblem";
 
@@ -31,6 +33,12 @@ const REFUSED_NOTICE = {
 const UNSUPPORTED_NOTICE = {
   title: "This logger is not supported",
   message: "Slipline needs the onboard memory of a RaceBox Micro or Mini S.",
+};
+
+const describeConnectionError = (error) => {
+  if (!(error instanceof CodedError))
+    return { ...REFUSED_NOTICE, message: describeWriteRemedy(error) };
+  return error.code === "unsupportedModel" ? UNSUPPORTED_NOTICE : REFUSED_NOTICE;
 };
 
 export const NearbyLoggers = () => {
@@ -58,11 +66,7 @@ export const NearbyLoggers = () => {
         </Row>
       </SectionHeader>
       {connection.isError && connection.variables !== connectedLogger?.id && (
-        <Notice
-          icon="bluetooth-off"
-          color="red"
-          {...(connection.error.code === "unsupportedModel" ? UNSUPPORTED_NOTICE : REFUSED_NOTICE)}
-        />
+        <Notice icon="bluetooth-off" color="red" {...describeConnectionError(connection.error)} />
       )}
       {loggers.length === 0 ? (
         <MessageState {...(isSearchEmpty ? EMPTY_SEARCH_MESSAGE : SEARCHING_MESSAGE)} />

@@ -43,7 +43,7 @@ export const ModeCards = ({ onSelect }) => {
         <ModeCard
           key={mode}
           mode={mode}
-          isWide={!isGrid || mode === "speedRun"}
+          isWide={!isGrid || !RUN_MODES[mode].hasSplits}
           onPress={() => onSelect(mode)}
         />
       ))}

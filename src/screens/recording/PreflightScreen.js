@@ -35,8 +35,8 @@ export const PreflightScreen = ({ navigation, route }) => {
       footer={<StartControls mode={mode} arming={arming} isRepeat={isRepeat} />}
       onBack={navigation.goBack}
     >
-      {mode === "race" && <TreeTypeRow />}
-      {mode === "testTune" && vehicle && <QuickSetupCard vehicle={vehicle} />}
+      {RUN_MODES[mode].hasTree && <TreeTypeRow />}
+      {RUN_MODES[mode].isTuning && vehicle && <QuickSetupCard vehicle={vehicle} />}
       <PreflightChecks />
     </Screen>
   );

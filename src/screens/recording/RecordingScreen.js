@@ -1,7 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { RecordingView } from "../../components/connected/recording/RecordingView";
-import { OUTCOME_TOASTS } from "../../components/recording/outcomeToasts";
+import { getOutcomeToast } from "../../components/recording/outcomeToasts";
 import { isTreeVisible } from "../../components/recording/treeStatus";
 import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
@@ -12,20 +12,21 @@ export const RecordingScreen = ({ navigation }) => {
   const state = useRecordingState();
   const { cancelRun } = useRecordingActions();
   const showToast = useToast();
-  const { outcome, run } = state;
+  const { outcome, saveError, run } = state;
   useKeepAwake();
 
   // Android's back button acts as Cancel.
   usePreventRemove(outcome === null, () => cancelRun());
 
   useEffect(() => {
-    if (OUTCOME_TOASTS[outcome]) {
-      showToast(OUTCOME_TOASTS[outcome]);
+    const toast = getOutcomeToast({ outcome, saveError });
+    if (toast) {
+      showToast(toast);
       navigation.goBack();
     } else if (outcome !== null) {
       navigation.replace(ROUTES.timeslip, { runId: run.id });
     }
-  }, [navigation, outcome, run.id, showToast]);
+  }, [navigation, outcome, run.id, saveError, showToast]);
 
   if (isTreeVisible(state)) return <RaceTree state={state} onCancel={cancelRun} />;
   return <RecordingView state={state} onCancel={cancelRun} />;

@@ -9,6 +9,23 @@ const QUALITY_TITLES = {
   incomplete: "This run is incomplete",
 };
 
+const FAILURE_TEXTS = {
+  recordingMissing: {
+    title: "No longer on the logger",
+    message: "Its recording was gone when the logger reconnected. Only what arrived live is kept.",
+  },
+  downloadDamaged: {
+    title: "The download was damaged",
+    message:
+      "Only what arrived live is kept. The logger was not erased, so you can try importing from it before your next run.",
+  },
+  analysisFailed: {
+    title: "Slipline couldn't time this run",
+    message:
+      "That is a fault in the app, not in your logger. All of its data is kept, and Share exports it.",
+  },
+};
+
 const PendingDownloadNotice = ({ run }) => {
   const isLoggerConnected = useLoggerState(({ logger }) => logger?.id === run.loggerId);
   const download = useDownloadPendingRuns();
@@ -42,16 +59,8 @@ const PendingDownloadNotice = ({ run }) => {
 /** Explains a failed, incomplete or degraded run. A good run needs no explanation. */
 export const DataNotice = ({ run }) => {
   if (run.failureReason === "downloadFailed") return <PendingDownloadNotice run={run} />;
-  if (run.failureReason === "recordingMissing") {
-    return (
-      <Notice
-        icon="close-circle"
-        color="red"
-        title="No longer on the logger"
-        message="Its recording was gone when the logger reconnected. Only what arrived live is kept."
-      />
-    );
-  }
+  if (run.failureReason)
+    return <Notice icon="close-circle" color="red" {...FAILURE_TEXTS[run.failureReason]} />;
   if (run.quality === "good") return null;
 
   const reasons = run.qualityReasons.map((reason) => QUALITY_REASONS[reason]).join(" ");

@@ -3,9 +3,9 @@ import { Button } from "../../components/Button";
 import { SheetModal } from "../../components/SheetModal";
 import { TextButton } from "../../components/TextButton";
 import { TextField } from "../../components/TextField";
-import { NOT_SAVED_MESSAGE } from "../../constants/messages";
 import { MAX_NOTES_LENGTH } from "../../constants/runs";
 import { useUpdateRunNotes } from "../../hooks/useRuns";
+import { describeSaveError } from "../../utils/storageErrors";
 
 /** Closing the sheet also saves, so that a stray tap loses nothing. */
 export const NotesModal = ({ run, onClose }) => {
@@ -32,7 +32,7 @@ export const NotesModal = ({ run, onClose }) => {
         value={text}
         error={
           (isTooLong && `Use ${MAX_NOTES_LENGTH} characters or fewer.`) ||
-          (update.isError && NOT_SAVED_MESSAGE)
+          (update.isError && describeSaveError(update.error))
         }
         onChangeText={setText}
       />

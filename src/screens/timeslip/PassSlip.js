@@ -43,7 +43,7 @@ export const PassSlip = ({ timeslip }) => {
       )}
       <SplitsCard timeslip={timeslip} />
       <DataNotice run={run} />
-      {run.mode === "testTune" && run.splits.length > 0 && (
+      {RUN_MODES[run.mode].isTuning && run.splits.length > 0 && (
         <TuneResultCard run={run} previousPass={previousPass} />
       )}
       <MetricTiles metrics={listMetrics(run, units)} />

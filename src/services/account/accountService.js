@@ -1,5 +1,5 @@
 import { endSession, expireSession, selectAccount, startSession } from "../../store/accountSlice";
-import { ignoreError } from "../../utils/async";
+import { reportDefect } from "../crashReports/errorReporting";
 import { createAccountApi } from "./accountApi";
 
 const TOKEN_KEY = "slipline.sessionToken";
@@ -12,11 +12,14 @@ export const createAccountService = ({
   store,
   clock,
   appLifecycle,
+  crashReporter,
 }) => {
   const api = createAccountApi({ fetch, apiUrl: config.apiUrl, clock });
   const isAvailable = Boolean(config.apiUrl);
 
   const getAccount = () => selectAccount(store.getState());
+
+  const handleBackgroundError = (error) => reportDefect(crashReporter, error);
 
   const sendWithToken = async (sendRequest) => {
     const account = getAccount();
@@ -32,12 +35,12 @@ export const createAccountService = ({
 
   const checkSession = () => {
     if (isAvailable && getAccount().status === "signedIn") {
-      sendWithToken(api.getSession).catch(ignoreError);
+      sendWithToken(api.getSession).catch(handleBackgroundError);
     }
   };
 
   /** A failure is retried at the next launch. */
-  const deleteToken = () => secureStorage.deleteItemAsync(TOKEN_KEY).catch(ignoreError);
+  const deleteToken = () => secureStorage.deleteItemAsync(TOKEN_KEY).catch(handleBackgroundError);
 
   const clearSession = async () => {
     await deleteToken();
@@ -53,9 +56,9 @@ export const createAccountService = ({
 
   /** Does not wait for the server: without a network, the discarded token expires by itself. */
   const signOut = async () => {
-    const token = await secureStorage.getItemAsync(TOKEN_KEY).catch(ignoreError);
+    const token = await secureStorage.getItemAsync(TOKEN_KEY).catch(handleBackgroundError);
     await clearSession();
-    if (token) api.signOut(token).catch(ignoreError);
+    if (token) api.signOut(token).catch(handleBackgroundError);
   };
 
   const deleteAccount = async () => {

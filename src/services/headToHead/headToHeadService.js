@@ -1,4 +1,5 @@
 import { createObservable } from "../../utils/observable";
+import { reportFailure } from "../crashReports/errorReporting";
 import { getRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 import { createLobby } from "./lobby";
@@ -6,22 +7,44 @@ import { createRaceSession } from "./raceSession";
 import { abortOpenSessions, saveAbortedSession } from "./sessionRecords";
 
 /** Owns the lobby and the race that it leads to. State: { session }, which is null until paired. */
-export const createHeadToHeadService = (dependencies) => {
-  const { loggerMemoryService, database, crashReporter } = dependencies;
+export const createHeadToHeadService = ({
+  peerLink,
+  recordingService,
+  loggerService,
+  loggerMemoryService,
+  database,
+  store,
+  crashReporter,
+  clock,
+  createId,
+  getRandom,
+}) => {
   const state = createObservable({ session: null });
   let raceSession = null;
 
   const publishSession = () => state.updateState({ session: raceSession?.getState() ?? null });
-  const recordSaveFailure = (error) => crashReporter.recordFailure("save", error);
+  const recordSaveFailure = (error) => reportFailure(crashReporter, "save", error);
 
   const startSession = (pairing) => {
-    raceSession = createRaceSession({ ...dependencies, pairing });
+    raceSession = createRaceSession({
+      pairing,
+      peerLink,
+      recordingService,
+      liveFeed: loggerService.liveFeed,
+      database,
+      crashReporter,
+      clock,
+      getRandom,
+    });
     raceSession.subscribe(publishSession);
     publishSession();
   };
 
   const { openLobby, closeLobby, ...lobby } = createLobby({
-    ...dependencies,
+    peerLink,
+    store,
+    clock,
+    createId,
     onPaired: startSession,
   });
 

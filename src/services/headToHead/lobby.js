@@ -24,7 +24,7 @@ const LOBBY_TRANSITIONS = {
 };
 
 const INITIAL_LOBBY_STATE = {
-  name: "idle",
+  stateName: "idle",
   /** The argument of openLobby. */
   options: null,
   /** { peerId, devicePrefix, name } for each host in range. */

@@ -4,6 +4,22 @@ import { createTimer } from "../../utils/timer";
 import { createClockSync } from "./clockSync";
 import { decodeMessage, encodeMessage } from "./peerMessages";
 
+/**
+ * @typedef {object} PeerLink Each `on` function returns the function that unsubscribes.
+ * @property {(name: string) => Promise<void>} advertise Ends any earlier link. Rejects with a CodedError.
+ * @property {(name: string) => Promise<void>} discover Ends any earlier link. Rejects with a CodedError.
+ * @property {(peerId: string) => void} invite
+ * @property {(peerId: string) => void} accept
+ * @property {(message: object) => void} send Delivery is not confirmed.
+ * @property {() => Promise<number>} ping Resolves to the peer's monotonic clock minus this one, in ms.
+ * @property {() => void} close
+ * @property {(listener: Function) => Function} onPeersChange Every { peerId, name } in range.
+ * @property {(listener: Function) => Function} onInvitation
+ * @property {(listener: Function) => Function} onConnect
+ * @property {(listener: Function) => Function} onDisconnect A lost peer or a failed invitation, but not `close`.
+ * @property {(listener: Function) => Function} onMessage Only messages that decodeMessage accepts.
+ */
+
 const HEARTBEAT_INTERVAL_MS = 2000;
 const SILENCE_TIMEOUT_MS = 15_000;
 /** Disconnecting discards unsent messages, so the transport stays open this long after `close`. */
@@ -125,7 +141,6 @@ export const createPeerLink = ({ transport, clock }) => {
   transport.onEvent(handleTransportEvent);
 
   return {
-    /** `advertise` and `discover` end any earlier link, and reject with the transport's CodedError. */
     advertise: (name) => startSearch(() => transport.startAdvertising(name)),
     discover: (name) => startSearch(() => transport.startDiscovery(name)),
     invite: (peerId) => connectPeer(peerId, transport.requestConnection),
@@ -136,9 +151,7 @@ export const createPeerLink = ({ transport, clock }) => {
     onPeersChange: peerLists.subscribe,
     onInvitation: invitations.subscribe,
     onConnect: connections.subscribe,
-    /** Reports a lost peer or a failed invitation, but not `close`. */
     onDisconnect: disconnections.subscribe,
-    /** Reports only messages that decodeMessage accepts. */
     onMessage: messages.subscribe,
   };
 };

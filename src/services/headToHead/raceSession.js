@@ -1,5 +1,6 @@
 import { createStateMachine } from "../../utils/stateMachine";
 import { createTimer } from "../../utils/timer";
+import { reportFailure } from "../crashReports/errorReporting";
 import { createSession, updateSession } from "../storage/sessionRepository";
 import { saveAbortedSession, saveCompleteSession } from "./sessionRecords";
 import {
@@ -24,12 +25,20 @@ const TIMEOUTS_MS = {
 /** The peer's abort reasons that are equally true on this phone. */
 const SHARED_ABORT_REASONS = ["timeout", "treeFailed"];
 
-const getTimeoutKey = ({ name, hasPeerSummary }) =>
-  name === "saving" && hasPeerSummary ? "awaitingSaveAck" : name;
+const getTimeoutKey = ({ stateName, hasPeerSummary }) =>
+  stateName === "saving" && hasPeerSummary ? "awaitingSaveAck" : stateName;
 
-/** One race against a paired opponent, from preflight to the stored dual slip. */
-export const createRaceSession = (dependencies) => {
-  const { pairing, peerLink, recordingService, database, crashReporter, clock } = dependencies;
+/** The state machine of one race, from preflight to the stored slip. Only this file sends its events. */
+export const createRaceSession = ({
+  pairing,
+  peerLink,
+  recordingService,
+  liveFeed,
+  database,
+  crashReporter,
+  clock,
+  getRandom,
+}) => {
   const { sessionId } = pairing;
   const machine = createStateMachine({
     transitions: SESSION_TRANSITIONS,
@@ -38,7 +47,6 @@ export const createRaceSession = (dependencies) => {
   const timer = createTimer(clock);
   const creation = database.write((transaction) => createSession(transaction, pairing));
   let timeoutKey = null;
-  let isClosing = false;
 
   const hasEnded = () => hasSessionEnded(machine.getState());
 
@@ -51,7 +59,7 @@ export const createRaceSession = (dependencies) => {
     creation
       .then(() => database.write(task, options))
       .catch((error) => {
-        crashReporter.recordFailure("save", error);
+        reportFailure(crashReporter, "save", error);
         return null;
       });
 
@@ -62,12 +70,13 @@ export const createRaceSession = (dependencies) => {
 
   /** A run outlives its session once the ambers have started, so that no pass is lost. */
   const closeAfterRun = async () => {
-    if (!hasEnded() || isClosing || machine.getState().isArming) return;
+    const { isClosing, isArming } = machine.getState();
+    if (!hasEnded() || isClosing || isArming) return;
     if (isRunActive(machine.getState())) {
       if (recordingService.isInState("arming", "staging", "staged")) recordingService.cancelRun();
       return;
     }
-    isClosing = true;
+    machine.updateState({ isClosing: true });
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     machine.updateState({ record: await writeRecord(saveFinalRecord), isClosed: true });
   };
@@ -87,18 +96,45 @@ export const createRaceSession = (dependencies) => {
   };
 
   const handleSaveError = (error) => {
-    crashReporter.recordFailure("save", error);
+    reportFailure(crashReporter, "save", error);
+    machine.updateState({ saveError: error });
     abortSession("saveFailed");
   };
 
-  const tree = createSharedTree({ ...dependencies, machine, sendMessage, abortSession });
-  const exchange = createSummaryExchange({
-    ...dependencies,
-    machine,
+  const handleSaveProgress = (changedFields) => {
+    machine.updateState(changedFields);
+    const { isLocalSaved, isPeerSaved } = machine.getState();
+    if (isLocalSaved && isPeerSaved) endSession("complete");
+  };
+
+  const tree = createSharedTree({
+    pairing,
+    recordingService,
+    liveFeed,
+    clock,
+    getRandom,
+    measureClockOffset: peerLink.ping,
     sendMessage,
-    handleSaveError,
-    completeSession: () => endSession("complete"),
+    getSessionState: machine.getState,
+    onOpponentLamps: (opponentLamps) => machine.updateState({ opponentLamps }),
+    onBothStaged: () => machine.sendEvent("stage"),
+    onUnstaged: () => machine.sendEvent("unstage"),
+    onGreenScheduled: () => machine.sendEvent("startTree"),
+    onTreeFailed: () => abortSession("treeFailed"),
   });
+
+  const exchange = createSummaryExchange({
+    sessionId,
+    database,
+    clock,
+    sendMessage,
+    getSessionState: machine.getState,
+    onPeerSummary: () => machine.updateState({ hasPeerSummary: true }),
+    onLocalSaved: () => handleSaveProgress({ isLocalSaved: true }),
+    onPeerSaved: () => handleSaveProgress({ isPeerSaved: true }),
+    onSaveError: handleSaveError,
+  });
+
   const messageHandlers = {
     ...tree.messageHandlers,
     ...exchange.messageHandlers,
@@ -110,8 +146,8 @@ export const createRaceSession = (dependencies) => {
     if (message.sessionId === sessionId && !hasEnded()) messageHandlers[message.type]?.(message);
   };
 
-  const handleRunEnd = (runOutcome) => {
-    machine.updateState({ runOutcome });
+  const handleRunEnd = (runOutcome, saveError) => {
+    machine.updateState(saveError ? { runOutcome, saveError } : { runOutcome });
     if (!hasTimeslip({ runOutcome }))
       abortSession(runOutcome === "saveFailed" ? "saveFailed" : "cancelled");
     else if (machine.sendEvent("finishRun")) exchange.startExchange(machine.getState().runId);
@@ -120,9 +156,9 @@ export const createRaceSession = (dependencies) => {
 
   const handleRecordingChange = () => {
     if (isRunActive(machine.getState())) {
-      const { lamps, outcome } = recordingService.getState();
+      const { lamps, outcome, saveError } = recordingService.getState();
       if (outcome === null) tree.handleLampsChange(lamps);
-      else handleRunEnd(outcome);
+      else handleRunEnd(outcome, saveError);
     }
     closeAfterRun();
   };
@@ -132,9 +168,12 @@ export const createRaceSession = (dependencies) => {
     if (hasEnded() || timeoutKey === getTimeoutKey(state)) return;
     timeoutKey = getTimeoutKey(state);
     timer.startTimeout(() => abortSession("timeout"), TIMEOUTS_MS[timeoutKey]);
-    writeRecord((transaction) => updateSession(transaction, sessionId, { state: state.name }), {
-      isSilent: true,
-    });
+    writeRecord(
+      (transaction) => updateSession(transaction, sessionId, { state: state.stateName }),
+      {
+        isSilent: true,
+      },
+    );
   };
 
   /** Checks this phone's entitlement and preflight, and rejects as recordingService.armRun does. */

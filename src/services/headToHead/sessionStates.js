@@ -9,7 +9,7 @@ export const SESSION_TRANSITIONS = {
 };
 
 export const INITIAL_SESSION_STATE = {
-  name: "lobby",
+  stateName: "lobby",
   isArming: false,
   /** This phone's run, once it is armed. */
   runId: null,
@@ -18,15 +18,23 @@ export const INITIAL_SESSION_STATE = {
   /** { preStage, stage, red }, once the opponent's run is armed. */
   opponentLamps: null,
   hasPeerSummary: false,
+  /** Whether this phone, and the opponent's, has committed both summaries. */
+  isLocalSaved: false,
+  isPeerSaved: false,
   /** "cancelled", "peerLeft", "peerLost", "timeout", "treeFailed", "noTree" or "saveFailed". */
   abortReason: null,
+  /** The cause of the abort reason "saveFailed". */
+  saveError: null,
+  /** Whether the last write has started. */
+  isClosing: false,
   /** Whether the session and its run have both ended, and the last write is done. */
   isClosed: false,
   /** The final h2hSessions record, or null when none was kept. */
   record: null,
 };
 
-export const hasSessionEnded = ({ name }) => name === "complete" || name === "aborted";
+export const hasSessionEnded = ({ stateName }) =>
+  stateName === "complete" || stateName === "aborted";
 
 export const isRunActive = ({ runId, runOutcome }) => runId !== null && runOutcome === null;
 

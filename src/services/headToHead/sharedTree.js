@@ -13,9 +13,21 @@ const MAX_FAILURE_COUNT = 3;
  * Exchanges the lanes' lamps, and schedules one green on both phones once both cars are staged.
  * A phone withdraws from a scheduled green by reporting its stage lamp unlit.
  */
-export const createSharedTree = (dependencies) => {
-  const { pairing, machine, sendMessage, abortSession } = dependencies;
-  const { peerLink, recordingService, loggerService, clock, getRandom } = dependencies;
+export const createSharedTree = ({
+  pairing,
+  recordingService,
+  liveFeed,
+  clock,
+  getRandom,
+  measureClockOffset,
+  sendMessage,
+  getSessionState,
+  onOpponentLamps,
+  onBothStaged,
+  onUnstaged,
+  onGreenScheduled,
+  onTreeFailed,
+}) => {
   const countdownDurationMs = getCountdownDurationMs(pairing.treeType);
   const ackTimer = createTimer(clock);
   let sentStatus = { revision: 0, lamps: null };
@@ -24,7 +36,7 @@ export const createSharedTree = (dependencies) => {
   let attempt = null;
   let failureCount = 0;
 
-  const { isInState } = machine;
+  const isInState = (...stateNames) => stateNames.includes(getSessionState().stateName);
 
   const cancelAttempt = () => {
     attempt = null;
@@ -35,29 +47,29 @@ export const createSharedTree = (dependencies) => {
     cancelAttempt();
     if (recordingService.isInState("staging", "staged", "countdown")) {
       recordingService.stopTree(treeStopReason);
-      machine.sendEvent("unstage");
+      onUnstaged();
     } else {
       // This lane has already shown green or red, which cannot be taken back.
-      abortSession("treeFailed");
+      onTreeFailed();
     }
   };
 
   const handleFailedAttempt = () => {
     failureCount += 1;
     if (failureCount < MAX_FAILURE_COUNT) returnToStaging("peerTimeout");
-    else abortSession("treeFailed");
+    else onTreeFailed();
   };
 
   const scheduleGreen = (schedule) => {
     cancelAttempt();
     recordingService.scheduleGreen(schedule);
-    machine.sendEvent("startTree");
+    onGreenScheduled();
   };
 
   const sendTreeStart = (clockOffsetMs) => {
     const delayMs = MIN_START_DELAY_MS + Math.round(getRandom() * START_DELAY_RANGE_MS);
     const greenMonotonicMs = clock.getMonotonicMs() + delayMs + countdownDurationMs;
-    const greenAt = loggerService.liveFeed.convertToLoggerTime(greenMonotonicMs);
+    const greenAt = liveFeed.convertToLoggerTime(greenMonotonicMs);
     attempt.schedule = { greenMonotonicMs, greenAt };
     ackTimer.startTimeout(handleFailedAttempt, TREE_ACK_TIMEOUT_MS);
     sendMessage({ type: "treeStart", ...attempt.schedule, clockOffsetMs });
@@ -66,7 +78,7 @@ export const createSharedTree = (dependencies) => {
   const startAttempt = () => {
     const startedAttempt = { schedule: null };
     attempt = startedAttempt;
-    peerLink.ping().then(
+    measureClockOffset().then(
       (clockOffsetMs) => attempt === startedAttempt && sendTreeStart(clockOffsetMs),
       () => attempt === startedAttempt && handleFailedAttempt(),
     );
@@ -74,10 +86,13 @@ export const createSharedTree = (dependencies) => {
 
   const updateStaging = () => {
     const { lamps } = recordingService.getState();
-    const { runId, opponentLamps } = machine.getState();
+    const { runId, opponentLamps } = getSessionState();
     // Until this session's run is armed, `lamps` belongs to the previous run.
     const areBothStaged = runId !== null && lamps.stage && opponentLamps?.stage;
-    if (areBothStaged && machine.sendEvent("stage") && pairing.isHost) startAttempt();
+    if (areBothStaged && isInState("lobby")) {
+      onBothStaged();
+      if (pairing.isHost) startAttempt();
+    }
     if (!areBothStaged && isInState("staged", "racing")) returnToStaging("opponentUnstaged");
   };
 
@@ -92,14 +107,14 @@ export const createSharedTree = (dependencies) => {
   const handleLaneStatus = ({ revision, lamps }) => {
     if (revision <= receivedRevision) return;
     receivedRevision = revision;
-    machine.updateState({ opponentLamps: lamps });
+    onOpponentLamps(lamps);
     updateStaging();
   };
 
   /** Requires time for the whole countdown, and the same green on this phone's own logger clock. */
   const isScheduleValid = ({ greenMonotonicMs, greenAt }) => {
     const delayMs = greenMonotonicMs - countdownDurationMs - clock.getMonotonicMs();
-    const loggerErrorMs = loggerService.liveFeed.convertToLoggerTime(greenMonotonicMs) - greenAt;
+    const loggerErrorMs = liveFeed.convertToLoggerTime(greenMonotonicMs) - greenAt;
     return (
       delayMs >= 0 &&
       delayMs <= MIN_START_DELAY_MS + START_DELAY_RANGE_MS + CLOCK_TOLERANCE_MS &&

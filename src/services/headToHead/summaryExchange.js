@@ -4,15 +4,21 @@ import { readRunSummary } from "./sessionRecords";
 
 const RESEND_INTERVAL_MS = 1000;
 
-/** Exchanges the two run summaries, and calls completeSession once both phones have committed both. */
-export const createSummaryExchange = (dependencies) => {
-  const { pairing, machine, sendMessage, completeSession, handleSaveError, database, clock } =
-    dependencies;
+/** Exchanges the two run summaries, and reports when each phone has committed both. */
+export const createSummaryExchange = ({
+  sessionId,
+  database,
+  clock,
+  sendMessage,
+  getSessionState,
+  onPeerSummary,
+  onLocalSaved,
+  onPeerSaved,
+  onSaveError,
+}) => {
   const resendTimer = createTimer(clock);
   let localRunSummary = null;
   let peerRunSummary = null;
-  let isLocalSaved = false;
-  let isPeerSaved = false;
 
   const sendSummary = () => {
     sendMessage({ type: "runSummary", summary: localRunSummary });
@@ -20,20 +26,19 @@ export const createSummaryExchange = (dependencies) => {
   };
 
   const handleCommit = () => {
-    isLocalSaved = true;
     sendMessage({ type: "saveAck" });
-    if (isPeerSaved) completeSession();
+    onLocalSaved();
   };
 
   const commitSummaries = () => {
     const fields = { localRunSummary, peerRunSummary, localSaved: true };
     database
-      .write((transaction) => updateSession(transaction, pairing.sessionId, fields))
-      .then(handleCommit, handleSaveError);
+      .write((transaction) => updateSession(transaction, sessionId, fields))
+      .then(handleCommit, onSaveError);
   };
 
   const handleLocalSummary = (summary) => {
-    if (!machine.isInState("saving")) return;
+    if (getSessionState().stateName !== "saving") return;
     localRunSummary = summary;
     sendSummary();
     if (peerRunSummary) commitSummaries();
@@ -41,26 +46,26 @@ export const createSummaryExchange = (dependencies) => {
 
   /** The first summary is final. A repeat means that the peer still awaits the acknowledgement. */
   const handlePeerSummary = ({ summary }) => {
+    const { stateName, isLocalSaved } = getSessionState();
     if (isLocalSaved) sendMessage({ type: "saveAck" });
-    if (peerRunSummary || !machine.isInState("racing", "saving")) return;
+    if (peerRunSummary || !["racing", "saving"].includes(stateName)) return;
     peerRunSummary = summary;
-    machine.updateState({ hasPeerSummary: true });
+    onPeerSummary();
     if (localRunSummary) commitSummaries();
   };
 
   const handleSaveAck = () => {
     // The peer cannot have saved a summary that was not sent yet.
     if (!localRunSummary) return;
-    isPeerSaved = true;
     resendTimer.cancelTimeout();
-    if (isLocalSaved) completeSession();
+    onPeerSaved();
   };
 
   return {
     startExchange: (runId) =>
       database
         .read((reader) => readRunSummary(reader, runId))
-        .then(handleLocalSummary, handleSaveError),
+        .then(handleLocalSummary, onSaveError),
     stopResending: resendTimer.cancelTimeout,
     messageHandlers: { runSummary: handlePeerSummary, saveAck: handleSaveAck },
   };

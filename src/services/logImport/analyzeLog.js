@@ -1,4 +1,5 @@
 import { bisector } from "d3-array";
+import { RUN_MODES } from "../../constants/runs";
 import { analyzePasses } from "../timing/analyzePasses";
 import { analyzeRun } from "../timing/analyzeRun";
 import { convertSpeeds } from "./logUnits";
@@ -6,7 +7,7 @@ import { convertSpeeds } from "./logUnits";
 const timeBisector = bisector((sample) => sample.tMs);
 
 const analyzeRecording = (samples, mode) =>
-  mode === "drag"
+  RUN_MODES[mode].hasSplits
     ? analyzePasses(samples)
     : [analyzeRun({ mode, samples })].filter((analysis) => analysis.hasPass);
 

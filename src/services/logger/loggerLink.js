@@ -11,6 +11,27 @@ import {
   MESSAGE_IDS,
 } from "./messages";
 
+/**
+ * @typedef {object} LoggerLink One logger at a time. Commands reject with a CodedError, and each
+ *   `on` function returns the function that unsubscribes.
+ * @property {() => Promise<void>} requestAccess Asks for the Bluetooth permissions.
+ * @property {(listener: Function) => Function} onAccessChange Bluetooth was switched on or off.
+ * @property {(onLogger: Function, onError: Function) => Function} startScan Reports rssi in dBm.
+ * @property {(loggerId: string) => Promise<object>} connect Resolves to model, name and firmware.
+ * @property {() => Promise<void>} disconnect
+ * @property {(listener: Function) => Function} onSample Each live Sample, up to 25 a second.
+ * @property {(listener: Function) => Function} onRecordingChange Onboard recording started or stopped.
+ * @property {(listener: Function) => Function} onDisconnect Also after a failed `connect`.
+ * @property {() => Promise<object | null>} readGnssConfig
+ * @property {(config: object) => Promise<void>} writeGnssConfig
+ * @property {(securityCode: number) => Promise<void>} unlockMemory
+ * @property {() => Promise<void>} startRecording
+ * @property {() => Promise<void>} stopRecording
+ * @property {() => Promise<object>} readRecordingStatus storedCount and capacity count records.
+ * @property {(onProgress: Function) => Promise<object>} downloadRecordings Progress is 0 to 1.
+ * @property {(onProgress: Function) => Promise<void>} eraseMemory Progress is 0 to 1.
+ */
+
 const removePadding = (text) => text.replaceAll("\0", "").trim();
 
 const readLoggerDetails = async (transport, loggerId) => {

@@ -1,18 +1,24 @@
 import { selectPreferences, updatePreferences } from "../../store/preferencesSlice";
-import { createTaskQueue, ignoreError } from "../../utils/async";
+import { createTaskQueue } from "../../utils/async";
+import { CodedError } from "../../utils/CodedError";
 import { createObservable } from "../../utils/observable";
 import { createTimer } from "../../utils/timer";
+import { reportFailure } from "../crashReports/errorReporting";
 import { saveLogger } from "../storage/loggerRepository";
 import { createLiveFeed } from "./liveFeed";
 import { createSecurityCodes } from "./securityCodes";
 import { CHECKLIST_ITEMS } from "./setupChecklist";
 
 const RECONNECT_DELAY_MS = 1000;
+const RECONNECT_AFTER_ERROR_DELAY_MS = 30_000;
 
 /** `logger` is null while disconnected. `gnssConfig` is also null when the firmware cannot report it. */
 const DISCONNECTED_STATE = { logger: null, isLocked: false, gnssConfig: null, memoryStatus: null };
 
-/** Owns the connection: stays connected to the remembered logger and exposes its settings. */
+/**
+ * Keeps the remembered logger connected and exposes its settings. The state's `connectionError` is
+ * the phone's own failure, such as a database error, that ended the last reconnection.
+ */
 export const createLoggerService = ({
   loggerLink,
   database,
@@ -21,7 +27,7 @@ export const createLoggerService = ({
   crashReporter,
   clock,
 }) => {
-  const state = createObservable(DISCONNECTED_STATE);
+  const state = createObservable({ ...DISCONNECTED_STATE, connectionError: null });
   const liveFeed = createLiveFeed(clock);
   const securityCodes = createSecurityCodes({ loggerLink, secureStorage });
   const enqueueConnection = createTaskQueue();
@@ -43,11 +49,24 @@ export const createLoggerService = ({
         await securityCodes.unlockWithStoredCode(logger);
       const settings = await readSettings();
       store.dispatch(updatePreferences({ rememberedLoggerId: loggerId }));
-      state.updateState({ logger, isLocked: settings.memoryStatus.isLocked, ...settings });
+      state.updateState({
+        logger,
+        isLocked: settings.memoryStatus.isLocked,
+        connectionError: null,
+        ...settings,
+      });
     } catch (error) {
       await loggerLink.disconnect();
       throw error;
     }
+  };
+
+  /** A CodedError is the normal result while the car is out of range or switched off. */
+  const handleReconnectError = (error) => {
+    if (error instanceof CodedError) return;
+    reportFailure(crashReporter, "connection", error);
+    state.updateState({ connectionError: error });
+    reconnectTimer.startTimeout(reconnectLogger, RECONNECT_AFTER_ERROR_DELAY_MS);
   };
 
   /** A failed attempt ends in onDisconnect, which schedules the next one. */
@@ -55,8 +74,7 @@ export const createLoggerService = ({
     enqueueConnection(async () => {
       const { rememberedLoggerId } = selectPreferences(store.getState());
       if (rememberedLoggerId === null || state.getState().logger !== null) return;
-      // Failure is the normal result while the car is out of range or switched off.
-      await openLogger(rememberedLoggerId).catch(ignoreError);
+      await openLogger(rememberedLoggerId).catch(handleReconnectError);
     });
 
   const connectLogger = async (loggerId) => {

@@ -42,16 +42,19 @@ const transferRecords = async (connection, storedCount, onProgress) => {
   return collector.listRecordings();
 };
 
-/** Downloads the whole memory, again if bytes were corrupt. onProgress receives 0 to 1. */
+/**
+ * Downloads the whole memory, again if bytes were corrupt. onProgress receives 0 to 1. Resolves to
+ * { recordings, isDamaged }, where isDamaged means that the last attempt also lost records.
+ */
 export const downloadRecordings = async (connection, onProgress) => {
   const { storedCount } = await readRecordingStatus(connection);
-  if (storedCount === 0) return [];
+  if (storedCount === 0) return { recordings: [], isDamaged: false };
 
   for (let attemptCount = 1; ; attemptCount += 1) {
     const skippedByteCount = connection.getSkippedByteCount();
     const recordings = await transferRecords(connection, storedCount, onProgress);
-    const isIntact = connection.getSkippedByteCount() === skippedByteCount;
-    if (isIntact || attemptCount === MAX_CORRUPT_DOWNLOAD_COUNT) return recordings;
+    const isDamaged = connection.getSkippedByteCount() !== skippedByteCount;
+    if (!isDamaged || attemptCount === MAX_CORRUPT_DOWNLOAD_COUNT) return { recordings, isDamaged };
   }
 };
 

@@ -1,4 +1,5 @@
 import { OUT_OF_RANGE_MESSAGE } from "../../constants/messages";
+import { RUN_MODES } from "../../constants/runs";
 import { formatSeconds } from "../../utils/formatting";
 
 // An announcement is { text, haptic }: what the racer hears and feels without looking at the phone.
@@ -13,31 +14,31 @@ const OUTCOME_ANNOUNCEMENTS = {
 
 /** Returns the announcement for a change of the recording state, or null. The tree itself is silent. */
 export const describeRecordingChange = (previousState, state) => {
-  const { name, run, isLinkUp } = state;
-  if (name === previousState.name) {
-    const isLinkLost = previousState.isLinkUp && !isLinkUp && name !== "countdown";
+  const { stateName, run, isLinkUp } = state;
+  if (stateName === previousState.stateName) {
+    const isLinkLost = previousState.isLinkUp && !isLinkUp && stateName !== "countdown";
     if (!isLinkLost) return null;
     return {
       text:
-        run.mode === "speedRun" && name === "recording"
+        !RUN_MODES[run.mode].hasSplits && stateName === "recording"
           ? "Out of range. Still recording."
           : OUT_OF_RANGE_MESSAGE,
     };
   }
 
   // Head-to-Head speaks its own abort reason, which a later announcement would interrupt.
-  if (state.outcome === "discarded" && run.mode === "h2h") return null;
-  if (name === "idle") return OUTCOME_ANNOUNCEMENTS[state.outcome] ?? null;
-  if (name === "staged") return { text: "Staged.", haptic: "success" };
-  if (name === "staging") {
-    const wasStopped = ["staged", "countdown"].includes(previousState.name);
+  if (state.outcome === "discarded" && RUN_MODES[run.mode].hasOpponent) return null;
+  if (stateName === "idle") return OUTCOME_ANNOUNCEMENTS[state.outcome] ?? null;
+  if (stateName === "staged") return { text: "Staged.", haptic: "success" };
+  if (stateName === "staging") {
+    const wasStopped = ["staged", "countdown"].includes(previousState.stateName);
     return wasStopped
       ? { text: "Tree stopped.", haptic: "warning" }
       : { text: "Hold still to stage." };
   }
-  if (name === "armed" && previousState.name === "arming") {
+  if (stateName === "armed" && previousState.stateName === "arming") {
     return {
-      text: `${run.mode === "speedRun" ? "Recording" : "Armed"}. Launch when ready.`,
+      text: `${RUN_MODES[run.mode].hasSplits ? "Armed" : "Recording"}. Launch when ready.`,
       haptic: "success",
     };
   }

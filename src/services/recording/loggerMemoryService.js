@@ -2,6 +2,7 @@ import { createTaskQueue } from "../../utils/async";
 import { CodedError } from "../../utils/CodedError";
 import { createEmitter } from "../../utils/emitter";
 import { createObservable } from "../../utils/observable";
+import { reportFailure } from "../crashReports/errorReporting";
 import { deleteAppRecordings, listAppRecordings } from "../storage/appRecordingRepository";
 import { findRecording } from "./recordingLookup";
 import { finalizeRun } from "./runLifecycle";
@@ -12,7 +13,7 @@ const IDLE_STATE = { activity: "idle", progress: 0 };
 
 /**
  * Moves recordings from the logger into the database, and is the only code that erases a logger.
- * A foreign recording is one that this phone did not start. State: { activity, progress }, where
+ * An external recording is one that this phone did not start. State: { activity, progress }, where
  * activity is "idle", "downloading" or "erasing".
  */
 export const createLoggerMemoryService = ({
@@ -23,6 +24,7 @@ export const createLoggerMemoryService = ({
 }) => {
   const state = createObservable(IDLE_STATE);
   const savedRuns = createEmitter();
+  const damagedDownloads = createEmitter();
   const enqueueTask = createTaskQueue();
   const keptLoggerIds = new Set();
 
@@ -53,83 +55,98 @@ export const createLoggerMemoryService = ({
     }
   };
 
-  const downloadRecordings = () => trackActivity("downloading", loggerLink.downloadRecordings);
+  const downloadRecordings = async () => {
+    const download = await trackActivity("downloading", loggerLink.downloadRecordings);
+    if (download.isDamaged) {
+      const error = new CodedError("downloadDamaged", "Every download attempt had corrupt bytes");
+      crashReporter.captureError(error);
+      damagedDownloads.emit();
+    }
+    return download;
+  };
 
   const stopRecording = async () => {
     if ((await loggerLink.readRecordingStatus()).isRecording) await loggerLink.stopRecording();
   };
 
-  const forgetOwnRecordings = (loggerId) =>
-    database.write((transaction) => deleteAppRecordings(transaction, loggerId), { isSilent: true });
-
-  const commitRun = async (appRecording, samples) => {
+  const commitRun = async (appRecording, { samples, isDamaged }) => {
     try {
       const isSaved = await database.write((transaction) =>
-        finalizeRun(transaction, appRecording, samples),
+        finalizeRun(transaction, { appRecording, samples, isDamaged, crashReporter }),
       );
       if (isSaved) savedRuns.emit(appRecording.runId);
     } catch (error) {
-      crashReporter.recordFailure("save", error);
-      throw new CodedError("saveFailed", `Could not commit runId=${appRecording.runId}`);
+      reportFailure(crashReporter, "save", error);
+      throw new CodedError("saveFailed", `Could not commit runId=${appRecording.runId}`, {
+        cause: error,
+      });
     }
   };
 
-  /** Commits every own recording, calls onCommitted, then erases unless something else is stored. */
-  const commitAppRecordings = async (loggerId, onCommitted) => {
-    const ownRecordings = await database.read((reader) => listAppRecordings(reader, loggerId));
-    if (ownRecordings.length === 0) return;
+  /**
+   * Downloads and commits each recording that this app started. Resolves to the argument of
+   * releaseAppRecordings, or to null when there is no such recording.
+   */
+  const commitAppRecordings = async (loggerId) => {
+    const appRecordings = await database.read((reader) => listAppRecordings(reader, loggerId));
+    if (appRecordings.length === 0) return null;
 
     await stopRecording();
     const { storedCount } = await loggerLink.readRecordingStatus();
-    const externalRecordings = new Set(await downloadRecordings());
-    for (const appRecording of ownRecordings) {
+    const { recordings, isDamaged } = await downloadRecordings();
+    const externalRecordings = new Set(recordings);
+    for (const appRecording of appRecordings) {
       const samples = findRecording([...externalRecordings], appRecording.armedAt);
-      await commitRun(appRecording, samples);
+      await commitRun(appRecording, { samples, isDamaged });
       externalRecordings.delete(samples);
     }
-    onCommitted?.();
-
-    assertLoggerUsable(loggerId);
-    // The logger's own button can have started another recording since the download.
-    const isUnchanged = (await loggerLink.readRecordingStatus()).storedCount === storedCount;
-    if (storedCount > 0 && externalRecordings.size === 0 && isUnchanged) {
-      await trackActivity("erasing", loggerLink.eraseMemory);
-    }
-    await forgetOwnRecordings(loggerId);
+    const canErase = storedCount > 0 && externalRecordings.size === 0 && !isDamaged;
+    return { loggerId, storedCount, canErase };
   };
 
-  /** Resolves at the commit, so that the timeslip does not wait for the erase. */
-  const downloadPendingRuns = () =>
-    new Promise((resolve, reject) => {
-      enqueueLoggerTask((loggerId) => commitAppRecordings(loggerId, resolve)).then(
-        resolve,
-        (error) => {
-          crashReporter.recordFailure("download", error);
-          reject(error);
-        },
-      );
+  /** Erases the logger if everything on it is committed. What remains is external from then on. */
+  const releaseAppRecordings = async (commit) => {
+    if (commit === null) return;
+    const { loggerId, storedCount, canErase } = commit;
+
+    assertLoggerUsable(loggerId);
+    // The logger's button can have started another recording since the download.
+    const isUnchanged = (await loggerLink.readRecordingStatus()).storedCount === storedCount;
+    if (canErase && isUnchanged) await trackActivity("erasing", loggerLink.eraseMemory);
+    await database.write((transaction) => deleteAppRecordings(transaction, loggerId), {
+      isSilent: true,
     });
+  };
+
+  /** Resolves at the commit, so that the timeslip does not wait for the erase that is queued next. */
+  const downloadPendingRuns = async () => {
+    const commitTask = enqueueLoggerTask(commitAppRecordings);
+    enqueueTask(async () => releaseAppRecordings(await commitTask)).catch((error) =>
+      reportFailure(crashReporter, "download", error),
+    );
+    await commitTask;
+  };
 
   /** Completes earlier runs. Rejects with "externalRecordings" when the racer must decide first. */
   const prepareForRun = () =>
     enqueueLoggerTask(async (loggerId) => {
-      await commitAppRecordings(loggerId);
+      await releaseAppRecordings(await commitAppRecordings(loggerId));
       const { isRecording, storedCount, capacity } = await loggerLink.readRecordingStatus();
       const canKeep = capacity - storedCount >= MIN_FREE_RECORD_COUNT;
       if ((isRecording || storedCount > 0) && !(canKeep && keptLoggerIds.has(loggerId))) {
         throw new CodedError(
           "externalRecordings",
-          `Logger holds storedCount=${storedCount} foreign records`,
+          `Logger holds storedCount=${storedCount} external records`,
           { storedCount, canKeep },
         );
       }
       if (isRecording) await loggerLink.stopRecording();
     });
 
-  /** The racer's explicit choice. Own recordings are committed first. */
+  /** The racer's explicit choice. The app's recordings are committed first. */
   const eraseExternalRecordings = () =>
     enqueueLoggerTask(async (loggerId) => {
-      await commitAppRecordings(loggerId);
+      await releaseAppRecordings(await commitAppRecordings(loggerId));
       await stopRecording();
       await trackActivity("erasing", loggerLink.eraseMemory);
       keptLoggerIds.delete(loggerId);
@@ -139,11 +156,12 @@ export const createLoggerMemoryService = ({
     getState: state.getState,
     subscribe: state.subscribe,
     onRunSaved: savedRuns.subscribe,
+    onDownloadDamaged: damagedDownloads.subscribe,
     downloadPendingRuns,
     prepareForRun,
     eraseExternalRecordings,
     keepExternalRecordings: () => keptLoggerIds.add(loggerService.getUsableLoggerId()),
     /** Resolves to every recording, each an array of samples. Onboard recording is left as it is. */
-    readRecordings: () => enqueueLoggerTask(downloadRecordings),
+    readRecordings: async () => (await enqueueLoggerTask(downloadRecordings)).recordings,
   };
 };

@@ -1,5 +1,6 @@
 import { MAX_LIVE_GAP_MS } from "../../constants/timing";
 import { waitForDelay } from "../../utils/async";
+import { reportFailure } from "../crashReports/errorReporting";
 import { findMovements } from "../timing/movements";
 import { buildPassTrace, hasReachedFinish } from "../timing/trace";
 import { selectValidSamples } from "../timing/validSamples";
@@ -21,19 +22,19 @@ const classifyPass = (recordedSamples) => {
  */
 export const createMissedPassCheck = ({
   run,
-  machine,
-  loggerService,
+  liveFeed,
   loggerMemoryService,
   crashReporter,
   clock,
+  isLinkUp,
   onRunOver,
+  onCheckEnd,
 }) => {
-  let isPending = false;
   let isCancelled = false;
 
   const readPassState = async () => {
     // A recording that began at power-up is not in the download until samples flow again.
-    if (!loggerService.liveFeed.getLatestSample(MAX_LIVE_GAP_MS)) return "unknown";
+    if (!liveFeed.getLatestSample(MAX_LIVE_GAP_MS)) return "unknown";
     try {
       const recordings = await loggerMemoryService.readRecordings();
       const samples = findRecording(recordings, run.armedAt);
@@ -41,21 +42,19 @@ export const createMissedPassCheck = ({
       // Once the logger has begun another recording, no pass can enter this one.
       return samples === recordings.at(-1) ? classifyPass(samples) : "over";
     } catch (error) {
-      crashReporter.recordFailure("download", error);
+      reportFailure(crashReporter, "download", error);
       return "unknown";
     }
   };
 
   const startCheck = async () => {
-    if (isPending) return;
-    isPending = true;
-    while (!isCancelled && machine.getState().isLinkUp) {
+    while (!isCancelled && isLinkUp()) {
       const passState = await readPassState();
       if (passState === "over" && !isCancelled) onRunOver();
       if (passState === "over" || passState === "none") break;
       await waitForDelay(clock, RETRY_INTERVAL_MS);
     }
-    isPending = false;
+    if (!isCancelled) onCheckEnd();
   };
 
   return {
@@ -63,6 +62,5 @@ export const createMissedPassCheck = ({
     cancelCheck: () => {
       isCancelled = true;
     },
-    isPending: () => isPending,
   };
 };

@@ -20,10 +20,12 @@ export const UNLIT_LAMPS = {
 };
 
 export const IDLE_RECORDING_STATE = {
-  name: "idle",
+  stateName: "idle",
   /** The runs row, from arming until the next run is prepared. */
   run: null,
   isLinkUp: true,
+  /** Whether the logger's memory is being searched for a pass that the live samples missed. */
+  isCheckingLogger: false,
   lamps: UNLIT_LAMPS,
   /** Why the last tree was stopped: "backgrounded", "linkLost", "carMoved" or a caller's reason. */
   treeStopReason: null,
@@ -31,6 +33,8 @@ export const IDLE_RECORDING_STATE = {
   retryDeadlineMs: null,
   /** How `run` ended: "saved", "failed", "discarded" or "saveFailed". */
   outcome: null,
+  /** The cause of the outcome "saveFailed". */
+  saveError: null,
 };
 
 export const ZERO_READINGS = {
@@ -40,3 +44,6 @@ export const ZERO_READINGS = {
   distanceM: 0,
   hasMoved: false,
 };
+
+/** A tree that reached green or red never runs again. */
+export const hasTreeRun = ({ lamps }) => lamps.green || lamps.red;

@@ -1,4 +1,5 @@
 import { waitForDelay } from "../../utils/async";
+import { reportFailure } from "../crashReports/errorReporting";
 import { getRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 import { failRun } from "./runLifecycle";
@@ -6,40 +7,56 @@ import { failRun } from "./runLifecycle";
 export const DOWNLOAD_RETRY_DURATION_MS = 60_000;
 const RETRY_INTERVAL_MS = 250;
 
-/** The deadline is checked between attempts, so a download that is making progress is never cut off. */
-const retryDownload = async ({
-  run,
-  machine,
+/** Downloads finished runs, and the runs that an earlier failure left on the logger. */
+export const createRunDownloader = ({
   loggerService,
   loggerMemoryService,
   database,
+  crashReporter,
   clock,
 }) => {
-  for (;;) {
-    if (loggerService.getUsableLoggerId() === run.loggerId) {
-      try {
-        return await loggerMemoryService.downloadPendingRuns();
-      } catch (error) {
-        if (error.code === "saveFailed") throw error;
+  /** The deadline is checked between attempts, so a download that is making progress is never cut off. */
+  const retryDownload = async (run, getDeadlineMs) => {
+    for (;;) {
+      if (loggerService.getUsableLoggerId() === run.loggerId) {
+        try {
+          return await loggerMemoryService.downloadPendingRuns();
+        } catch (error) {
+          if (error.code === "saveFailed") throw error;
+        }
       }
+      if (clock.getMonotonicMs() >= getDeadlineMs()) {
+        return database.write((transaction) =>
+          failRun(transaction, { runId: run.id, failureReason: "downloadFailed", crashReporter }),
+        );
+      }
+      await waitForDelay(clock, RETRY_INTERVAL_MS);
     }
-    if (clock.getMonotonicMs() >= machine.getState().retryDeadlineMs) {
-      return database.write((transaction) => failRun(transaction, run.id, "downloadFailed"));
-    }
-    await waitForDelay(clock, RETRY_INTERVAL_MS);
-  }
-};
+  };
 
-/** Downloads and saves the run, and resolves to its outcome. It never rejects. */
-export const downloadRun = async (dependencies) => {
-  const { run, database, crashReporter } = dependencies;
-  try {
-    await retryDownload(dependencies);
-    const storedRun = await database.read((reader) => getRecord(reader, RUNS, run.id));
-    return storedRun?.status ?? "discarded";
-  } catch (error) {
-    // Nothing was erased, so the run completes once the database accepts writes again.
-    crashReporter.recordFailure("save", error);
-    return "saveFailed";
-  }
+  /** Resolves to the recording state's { outcome, saveError }. It never rejects. */
+  const downloadRun = async (run, getDeadlineMs) => {
+    try {
+      await retryDownload(run, getDeadlineMs);
+      const storedRun = await database.read((reader) => getRecord(reader, RUNS, run.id));
+      return { outcome: storedRun?.status ?? "discarded", saveError: null };
+    } catch (error) {
+      // Nothing was erased, so the run completes once the database accepts writes again.
+      reportFailure(crashReporter, "save", error);
+      return { outcome: "saveFailed", saveError: error };
+    }
+  };
+
+  /**
+   * Completes failed and interrupted runs while isIdle(). A timeout is retried at once; any other
+   * failure on the next connection or arming.
+   */
+  const recoverRuns = (isIdle) => {
+    if (loggerService.getUsableLoggerId() === null || !isIdle()) return;
+    loggerMemoryService.downloadPendingRuns().catch((error) => {
+      if (error.code === "loggerTimeout") recoverRuns(isIdle);
+    });
+  };
+
+  return { downloadRun, recoverRuns };
 };

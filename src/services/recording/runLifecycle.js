@@ -1,5 +1,6 @@
 import { greatest, max } from "d3-array";
 import { MAX_LIVE_GAP_MS } from "../../constants/timing";
+import { reportFailure } from "../crashReports/errorReporting";
 import { insertAppRecording } from "../storage/appRecordingRepository";
 import { saveLogger } from "../storage/loggerRepository";
 import { createRecord, getRecord } from "../storage/records";
@@ -38,36 +39,76 @@ const selectFastestPart = (liveSamples) => {
 };
 
 const isAwaitingDownload = (run) =>
-  run !== null && run.status !== "saved" && run.failureReason !== "recordingMissing";
+  run !== null && run.status !== "saved" && [null, "downloadFailed"].includes(run.failureReason);
+
+/** An Analysis without results, which holds every sample that the samples table accepts. */
+const buildUntimedAnalysis = (samples) => {
+  const storableSamples = samples.filter(({ tMs, speedMs }) => tMs !== null && speedMs >= 0);
+  return {
+    quality: "incomplete",
+    qualityReasons: [],
+    sampleRateHz: 0,
+    splits: [],
+    stats: { maxSpeedKmh: 0, peakAccelG: 0, elevationChangeM: null, distanceM: 0 },
+    samples: [...new Map(storableSamples.map((sample) => [sample.tMs, sample])).values()],
+  };
+};
+
+/** Returns null when the analysis throws, so that a defect in timing cannot block the next run. */
+const tryAnalyzeRun = (run, samples, crashReporter) => {
+  try {
+    return analyzeRun({ ...run, samples });
+  } catch (error) {
+    reportFailure(crashReporter, "save", error);
+    return null;
+  }
+};
 
 /** Marks an unsaved run failed and keeps its live samples as the partial data. */
-export const failRun = async (transaction, runId, failureReason) => {
+export const failRun = async (transaction, { runId, failureReason, crashReporter }) => {
   const run = await getRecord(transaction, RUNS, runId);
   if (!isAwaitingDownload(run)) return;
+
   const samples = selectFastestPart(await listSamples(transaction, runId));
-  await saveRunAnalysis(transaction, run, analyzeRun({ ...run, samples }), failureReason);
+  const analysis = tryAnalyzeRun(run, samples, crashReporter) ?? buildUntimedAnalysis(samples);
+  await saveRunAnalysis(transaction, run, analysis, failureReason);
 };
 
 /** Fails the runs that were under way when the app was killed; they complete on the next connection. */
-export const failInterruptedRuns = async (transaction) => {
-  const runs = await listUnfinishedRuns(transaction);
-  for (const run of runs) await failRun(transaction, run.id, "downloadFailed");
+export const failInterruptedRuns = async (transaction, crashReporter) => {
+  for (const { id } of await listUnfinishedRuns(transaction))
+    await failRun(transaction, { runId: id, failureReason: "downloadFailed", crashReporter });
 };
 
 /**
  * Saves, fails or discards the run of one appRecordings row. `samples` is its downloaded recording,
- * or undefined when the logger does not hold it. Resolves to whether the run was saved now.
+ * or undefined when the download does not hold it. Resolves to whether the run was saved now.
  */
-export const finalizeRun = async (transaction, { runId, state }, samples) => {
+export const finalizeRun = async (
+  transaction,
+  { appRecording: { runId, state }, samples, isDamaged, crashReporter },
+) => {
   const run = await getRecord(transaction, RUNS, runId);
   if (!isAwaitingDownload(run)) return false;
 
   if (!samples && state !== "arming") {
-    await failRun(transaction, runId, "recordingMissing");
+    const failureReason = isDamaged ? "downloadDamaged" : "recordingMissing";
+    await failRun(transaction, { runId, failureReason, crashReporter });
     return false;
   }
 
-  const analysis = analyzeRun({ ...run, samples: samples ?? [] });
+  const recordedSamples = samples?.filter((sample) => sample.hasFix) ?? [];
+  const analysis = tryAnalyzeRun(run, recordedSamples, crashReporter);
+  if (analysis === null) {
+    await saveRunAnalysis(
+      transaction,
+      run,
+      buildUntimedAnalysis(recordedSamples),
+      "analysisFailed",
+    );
+    return false;
+  }
+
   const shouldSave = analysis.hasPass || state === "stopRequested";
   if (shouldSave) await saveRunAnalysis(transaction, run, analysis);
   else await deleteRuns(transaction, [runId]);

@@ -1,3 +1,4 @@
+import { RUN_MODES } from "../../constants/runs";
 import { createTimer } from "../../utils/timer";
 import { UNLIT_LAMPS } from "./recordingStates";
 import { computeAmberStep, getCountdownDurationMs } from "./treeSchedule";
@@ -16,17 +17,31 @@ const MAX_CLOCK_WAIT_MS = 8000;
 const STAGED_LAMPS = { ...UNLIT_LAMPS, preStage: true, stage: true };
 
 /**
- * Drives the staging, staged and countdown states of one run. A Race schedules its own green;
+ * Times the staging and the lamps of one run. A Race schedules its own green;
  * in Head-to-Head the session calls scheduleGreen.
  */
-export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, saveRunFields }) => {
+export const createStartingTree = ({
+  run,
+  liveFeed,
+  clock,
+  getRandom,
+  getRecordingState,
+  saveRunFields,
+  onLampsChange,
+  onStaged,
+  onCountdownStart,
+  onCountdownEnd,
+  onTreeStop,
+}) => {
   let stagingSince = null;
   let treeStartAt = null;
   /** { greenMonotonicMs, greenAt } while a green is scheduled or has been shown. */
   let schedule = null;
   const stepTimer = createTimer(clock);
 
-  const { isInState } = machine;
+  const { hasOpponent } = RUN_MODES[run.mode];
+
+  const isInState = (...stateNames) => stateNames.includes(getRecordingState().stateName);
 
   const scheduleStep = (step, leadMs) => {
     stepTimer.startTimeout(
@@ -39,13 +54,13 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
     if (!isInState("staged", "countdown")) return;
     stepTimer.cancelTimeout();
     schedule = null;
-    machine.sendEvent("unstage", { lamps: UNLIT_LAMPS, treeStopReason });
+    onTreeStop(treeStopReason);
   };
 
   /** Only a tree that reaches green or red is stored, so an interrupted one gives no reaction. */
   const endCountdown = (lamps) => {
     saveRunFields({ treeStartAt, greenAt: schedule.greenAt });
-    machine.sendEvent("ready", { lamps });
+    onCountdownEnd(lamps);
   };
 
   /** Derives the lamps from the deadline, so a late timer delays no later lamp. */
@@ -56,7 +71,7 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
       return;
     }
     const { ambers, nextRemainingMs } = computeAmberStep(run.treeType, remainingMs);
-    machine.updateState({ lamps: { ...STAGED_LAMPS, ambers } });
+    onLampsChange({ ...STAGED_LAMPS, ambers });
     scheduleStep(updateLamps, nextRemainingMs);
   };
 
@@ -66,7 +81,7 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
       return;
     }
     schedule.greenAt ??= liveFeed.convertToLoggerTime(schedule.greenMonotonicMs);
-    machine.sendEvent("countDown");
+    onCountdownStart();
     updateLamps();
   };
 
@@ -80,8 +95,8 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
 
   const stageCar = (sample) => {
     treeStartAt = sample.tMs;
-    machine.sendEvent("stage", { lamps: STAGED_LAMPS });
-    if (run.mode !== "race") return;
+    onStaged(STAGED_LAMPS);
+    if (hasOpponent) return;
     const delayMs = MIN_RANDOM_DELAY_MS + Math.round(getRandom() * RANDOM_DELAY_RANGE_MS);
     scheduleGreen({
       greenMonotonicMs: clock.getMonotonicMs() + delayMs + getCountdownDurationMs(run.treeType),
@@ -95,15 +110,15 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
     const preStage = stagingRestMs >= PRE_STAGE_REST_MS;
     const isClockKnown = liveFeed.listFixedSamples().length >= MIN_CLOCK_SAMPLE_COUNT;
     if (stagingRestMs >= (isClockKnown ? STAGE_REST_MS : MAX_CLOCK_WAIT_MS)) stageCar(sample);
-    else if (preStage !== machine.getState().lamps.preStage)
-      machine.updateState({ lamps: { ...UNLIT_LAMPS, preStage } });
+    else if (preStage !== getRecordingState().lamps.preStage)
+      onLampsChange({ ...UNLIT_LAMPS, preStage });
   };
 
   const showRedLight = () => {
     stepTimer.cancelTimeout();
     const lamps = { ...STAGED_LAMPS, red: true };
     if (isInState("countdown")) endCountdown(lamps);
-    else if (!machine.getState().lamps.red) machine.updateState({ lamps });
+    else if (!getRecordingState().lamps.red) onLampsChange(lamps);
   };
 
   const handleProgress = (sample, { launchAt, restDurationMs }, canStage) => {
@@ -117,7 +132,7 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
 
   /** Replaces a Race's scheduled greenAt with the time of the frame that drew the green lamp. */
   const confirmGreenFrame = () => {
-    if (run.mode !== "race" || !machine.getState().lamps.green || schedule.isFrameConfirmed) return;
+    if (hasOpponent || !getRecordingState().lamps.green || schedule.isFrameConfirmed) return;
     schedule = {
       ...schedule,
       greenAt: liveFeed.convertToLoggerTime(clock.getMonotonicMs()),
@@ -132,6 +147,5 @@ export const createStartingTree = ({ run, machine, liveFeed, clock, getRandom, s
     stopTree,
     confirmGreenFrame,
     cancelNextStep: stepTimer.cancelTimeout,
-    hasRun: () => schedule !== null,
   };
 };

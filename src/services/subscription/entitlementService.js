@@ -1,6 +1,7 @@
 import { cacheEntitlement, selectEntitlement } from "../../store/entitlementSlice";
 import { CodedError } from "../../utils/CodedError";
 import { createObservable } from "../../utils/observable";
+import { reportDefect } from "../crashReports/errorReporting";
 import { getEntitlementStatus } from "./entitlementCache";
 
 const QUERY_TIMEOUT_MS = 15_000;
@@ -9,7 +10,13 @@ const QUERY_TIMEOUT_MS = 15_000;
  * Keeps the entitlement cache current. It rechecks at creation, on foreground and on each store
  * update. The state's `hasCheckFailed` is true while the store's last response is an error.
  */
-export const createEntitlementService = ({ subscriptionService, store, clock, appLifecycle }) => {
+export const createEntitlementService = ({
+  subscriptionService,
+  store,
+  clock,
+  appLifecycle,
+  crashReporter,
+}) => {
   const { getState, subscribe, updateState } = createObservable({ hasCheckFailed: false });
   let lastSequenceNumber = 0;
   let cachedSequenceNumber = 0;
@@ -52,7 +59,8 @@ export const createEntitlementService = ({ subscriptionService, store, clock, ap
     try {
       await applyTimeout(query);
       return true;
-    } catch {
+    } catch (error) {
+      reportDefect(crashReporter, error);
       if (sequenceNumber > cachedSequenceNumber) updateState({ hasCheckFailed: true });
       return false;
     }

@@ -11,9 +11,10 @@ export const getTimeslip = async (reader, runId) => {
   if (run === null) return null;
 
   const [samples, previousBest, previousPass, isBest] = await Promise.all([
-    listSamples(reader, runId),
+    // Timing already threw on these samples, and the slip must still open.
+    run.failureReason === "analysisFailed" ? [] : listSamples(reader, runId),
     getBestRun(reader, { ...run, startedBefore: run.startedAt }),
-    run.mode === "testTune" ? getPreviousPass(reader, run) : null,
+    RUN_MODES[run.mode].isTuning ? getPreviousPass(reader, run) : null,
     isPersonalBest(reader, run),
   ]);
   return {

@@ -12,6 +12,21 @@ import {
   selectValidSamples,
 } from "./validSamples";
 
+/**
+ * @typedef {object} Analysis The result of analyzeRun. Timestamps are UTC ms on the logger's clock.
+ * @property {number | null} launchAt The launch sample's tMs.
+ * @property {number | null} timingStartAt The origin of elapsedMs, between two samples.
+ * @property {number | null} reactionMs launchAt − greenAt.
+ * @property {boolean} redLight
+ * @property {"good" | "degraded" | "incomplete"} quality
+ * @property {string[]} qualityReasons Keys of QUALITY_REASONS.
+ * @property {number} sampleRateHz
+ * @property {import("../runs/splits").Split[]} splits Empty when incomplete, and for a Speed Run.
+ * @property {{ maxSpeedKmh: number, peakAccelG: number, elevationChangeM: number | null, distanceM: number }} stats
+ * @property {boolean} hasPass Whether any movement qualified as a pass.
+ * @property {import("./validSamples").Sample[]} samples The part of the recording to store.
+ */
+
 const MIN_SAMPLE_COUNT = 20;
 
 const timeBisector = bisector((sample) => sample.tMs);
@@ -60,11 +75,7 @@ const selectPassSegment = (samples, movement, launchAt) => {
   };
 };
 
-/**
- * Times one run from its whole recording. Every timestamp is UTC ms on the logger's clock.
- * In the result, `samples` is the part of the recording to store and `hasPass` tells whether any
- * movement qualified as a pass.
- */
+/** Times one run from its whole recording, and returns its Analysis. */
 export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }) => {
   const { hasTree, hasSplits } = RUN_MODES[mode];
   const validSamples = selectValidSamples(samples);

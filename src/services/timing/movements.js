@@ -8,6 +8,18 @@ import {
 } from "../../constants/timing";
 import { computeIntervalDistanceM } from "./distance";
 
+/**
+ * @typedef {object} Movement Consecutive valid samples between a launch and the next rest.
+ * @property {number} launchIndex The first sample at or above LAUNCH_SPEED_MPS.
+ * @property {number} endIndex The first sample at rest, or the last sample.
+ * @property {number} launchAt The tMs at launchIndex.
+ * @property {number} endAt The tMs at endIndex.
+ * @property {boolean} isLaunchRecorded Whether a sample at rest directly precedes the launch.
+ * @property {boolean} hasEnded Whether the car came to rest within the samples.
+ * @property {number} maxSpeedMps
+ * @property {boolean} isPass Whether it exceeds PASS_SPEED_MPS and PASS_DISTANCE_M.
+ */
+
 export const isMoving = (sample) => sample.speedMs >= LAUNCH_SPEED_MPS;
 
 const isAtRest = (sample) => !isMoving(sample);

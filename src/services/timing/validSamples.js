@@ -1,6 +1,20 @@
 import { quantileSorted } from "d3-array";
 import { computeAccelerationG } from "./acceleration";
 
+/**
+ * @typedef {object} Sample One reading of the logger. A log can lack any nullable field.
+ * @property {number | null} tMs UTC ms on the logger's clock; null until the receiver knows the time.
+ * @property {number} speedMs Ground speed in m/s.
+ * @property {number | null} lat Degrees north.
+ * @property {number | null} lon Degrees east.
+ * @property {number | null} altM Above sea level.
+ * @property {number | null} hAccM The receiver's estimate of its horizontal error.
+ * @property {number | null} sats
+ * @property {number | null} accelXG In the logger's axes, gravity included. Also accelYG and accelZG.
+ * @property {number | null} rotationXDps Degrees a second. Also rotationYDps and rotationZDps.
+ * @property {boolean} [hasFix] Whether the 3D fix is valid. Absent on stored samples, which all had one.
+ */
+
 /** A real RC launch reaches 9 G between two samples. */
 const SPIKE_THRESHOLD_G = 15;
 

@@ -9,6 +9,7 @@ import {
   NO_RESPONSE,
 } from "../../fakes/fakeAccountsServer";
 import { createFakeAppLifecycle } from "../../fakes/fakeAppLifecycle";
+import { createFakeCrashReporter } from "../../fakes/fakeCrashReporter";
 import { createFakeSecureStorage, createMemoryStorage } from "../../fakes/memoryStorage";
 
 const EMAIL = "alex@example.com";
@@ -30,6 +31,7 @@ const launchApp = async (phone = createPhone()) => {
   const appLifecycle = createFakeAppLifecycle();
   const { fetch } = phone.server;
   const service = createAccountService({
+    crashReporter: createFakeCrashReporter(),
     ...phone,
     fetch,
     store,

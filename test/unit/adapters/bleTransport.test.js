@@ -43,9 +43,9 @@ test("notifications are subscribed before a download, so its first records arriv
   raceBox.memory.storeRecording(buildPassSamples().slice(0, 50));
   await link.connect(raceBox.id);
 
-  const [samples] = await clock.waitForResult(link.downloadRecordings(() => {}));
+  const { recordings } = await clock.waitForResult(link.downloadRecordings(() => {}));
 
-  expect(samples).toHaveLength(50);
+  expect(recordings[0]).toHaveLength(50);
 });
 
 test("a disconnection with a null error is reported once", async () => {

@@ -24,7 +24,7 @@ test("leaving while the logger is starting cancels the run", async () => {
   await clock.waitForResult(arming);
   await clock.advanceTime(5000);
 
-  expect(host.getRecordingState()).toMatchObject({ name: "idle", outcome: "discarded" });
+  expect(host.getRecordingState()).toMatchObject({ stateName: "idle", outcome: "discarded" });
   expect(await host.listSessions()).toEqual([]);
 });
 

@@ -36,7 +36,7 @@ test("a declined guest is told, and the host keeps hosting", async () => {
   await waitForLobby(guest, "failed");
 
   expect(guest.lobby.getState().errorCode).toBe("declined");
-  expect(host.lobby.getState().name).toBe("hosting");
+  expect(host.lobby.getState().stateName).toBe("hosting");
 });
 
 test("an invitation times out after 30 s without an answer", async () => {
@@ -45,7 +45,10 @@ test("an invitation times out after 30 s without an answer", async () => {
   await inviteHost();
   await clock.advanceTime(31_000);
 
-  expect(guest.lobby.getState()).toMatchObject({ name: "failed", errorCode: "invitationTimeout" });
+  expect(guest.lobby.getState()).toMatchObject({
+    stateName: "failed",
+    errorCode: "invitationTimeout",
+  });
 });
 
 test("a withdrawn invitation disappears from the host's lobby", async () => {
@@ -56,7 +59,7 @@ test("a withdrawn invitation disappears from the host's lobby", async () => {
   guest.service.leaveRace();
   await clock.advanceTime(2000);
 
-  expect(host.lobby.getState()).toMatchObject({ name: "hosting", joinRequest: null });
+  expect(host.lobby.getState()).toMatchObject({ stateName: "hosting", joinRequest: null });
 });
 
 test("both phones report another protocol version", async () => {
@@ -90,10 +93,10 @@ test("a search reports nobody nearby after 15 s and ends after five minutes", as
 
   guest.findOpponent({ isHost: false });
   await clock.advanceTime(15_000);
-  expect(guest.lobby.getState()).toMatchObject({ name: "discovering", isSearchEmpty: true });
+  expect(guest.lobby.getState()).toMatchObject({ stateName: "discovering", isSearchEmpty: true });
 
   await clock.advanceTime(285_000);
-  expect(guest.lobby.getState()).toMatchObject({ name: "failed", errorCode: "searchTimeout" });
+  expect(guest.lobby.getState()).toMatchObject({ stateName: "failed", errorCode: "searchTimeout" });
 });
 
 test("a rematch pairs the same phones without a question, and stores a second slip", async () => {
@@ -119,5 +122,5 @@ test("a host that awaits a rematch is still asked about another phone", async ()
   guest.lobby.inviteHost(guest.lobby.getState().hosts[0]);
   await clock.advanceTime(1000);
 
-  expect(host.lobby.getState().name).toBe("deciding");
+  expect(host.lobby.getState().stateName).toBe("deciding");
 });

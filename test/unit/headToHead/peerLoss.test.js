@@ -37,7 +37,7 @@ const createMessageCounter = () => {
 };
 
 const isFinished = (racer) =>
-  racer.getSession()?.isClosed ?? ["hosting", "failed"].includes(racer.lobby.getState().name);
+  racer.getSession()?.isClosed ?? ["hosting", "failed"].includes(racer.lobby.getState().stateName);
 
 /** Both racers carry on for as long as their phones let them. Rejects if a phone hangs. */
 const runRaceWithLoss = async ({ messageKey, timing, isSilent, seed }) => {
@@ -51,7 +51,7 @@ const runRaceWithLoss = async ({ messageKey, timing, isSilent, seed }) => {
   });
 
   await inviteHost();
-  await clock.waitUntil(() => isLost || host.lobby.getState().name === "deciding");
+  await clock.waitUntil(() => isLost || host.lobby.getState().stateName === "deciding");
   host.lobby.acceptGuest();
   await clock.waitUntil(() => isLost || guest.getSession());
   for (const racer of racers) await racer.armCar();

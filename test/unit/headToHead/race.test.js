@@ -93,8 +93,8 @@ test("the tree does not start while only one car is staged", async () => {
   await host.armCar();
   await clock.advanceTime(20_000);
 
-  expect(host.getRecordingState().name).toBe("staged");
-  expect(host.getSession().name).toBe("lobby");
+  expect(host.getRecordingState().stateName).toBe("staged");
+  expect(host.getSession().stateName).toBe("lobby");
 });
 
 test("a guest without an entitlement cannot arm", async () => {
@@ -146,7 +146,7 @@ test("no amber lights on either phone while treeStart goes unacknowledged", asyn
   const { racers, network, startRace, waitUntilClosed } = await createRaceHarness();
   const recordingStates = new Set();
   for (const { services } of racers)
-    services.recordingService.subscribe(({ name }) => recordingStates.add(name));
+    services.recordingService.subscribe(({ stateName }) => recordingStates.add(stateName));
   network.setInterceptor(
     ({ message, text, deliverText }) => message.type !== "treeAck" && deliverText(text),
   );

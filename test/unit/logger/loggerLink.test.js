@@ -1,8 +1,8 @@
 import { randomLcg } from "d3-random";
 import { analyzeRun } from "../../../src/services/timing/analyzeRun";
 import { createFakeLoggerLink } from "../../fakes/fakeLoggerLink";
-import { createSimulatedRaceBox } from "../../fakes/raceBox/simulatedRaceBox";
 import { RECORDING_STATES } from "../../fakes/raceBox/simulatedMemory";
+import { createSimulatedRaceBox } from "../../fakes/raceBox/simulatedRaceBox";
 import { createVirtualClock } from "../../fakes/virtualClock";
 import { buildPassSamples } from "../../fixtures/samples";
 
@@ -14,8 +14,8 @@ const createLink = ({ faults, ...options } = {}) => {
   Object.assign(raceBox.faults, faults);
   raceBox.memory.storeRecording(storedSamples);
   const link = createFakeLoggerLink({ raceBoxes: [raceBox], clock, getRandom: randomLcg(1) });
-  const downloadRecordings = (onProgress = () => {}) =>
-    clock.waitForResult(link.downloadRecordings(onProgress));
+  const downloadRecordings = async (onProgress = () => {}) =>
+    (await clock.waitForResult(link.downloadRecordings(onProgress))).recordings;
   return {
     clock,
     raceBox,

@@ -24,19 +24,19 @@ test.each([
 });
 
 test("a link lost during the ambers is not announced", () => {
-  const state = { name: "countdown", run: { mode: "race" }, isLinkUp: true };
+  const state = { stateName: "countdown", run: { mode: "race" }, isLinkUp: true };
 
   expect(describeRecordingChange(state, { ...state, isLinkUp: false })).toBeNull();
 });
 
 test("a run that ends without a pass is announced", () => {
-  const state = { name: "idle", run: { mode: "drag" }, outcome: "discarded" };
+  const state = { stateName: "idle", run: { mode: "drag" }, outcome: "discarded" };
 
-  expect(describeRecordingChange({ name: "downloading" }, state).text).toBe("Run cancelled.");
+  expect(describeRecordingChange({ stateName: "downloading" }, state).text).toBe("Run cancelled.");
 });
 
 test("a discarded Head-to-Head run is not announced", () => {
-  const state = { name: "idle", run: { mode: "h2h" }, outcome: "discarded" };
+  const state = { stateName: "idle", run: { mode: "h2h" }, outcome: "discarded" };
 
-  expect(describeRecordingChange({ name: "downloading" }, state)).toBeNull();
+  expect(describeRecordingChange({ stateName: "downloading" }, state)).toBeNull();
 });

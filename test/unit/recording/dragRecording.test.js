@@ -54,7 +54,7 @@ test.each([
   harness.raceBox.car.driveSamples(sampleLegs([leg]));
   await harness.clock.advanceTime(12_000);
 
-  expect(harness.getRecordingState().name).toBe("armed");
+  expect(harness.getRecordingState().stateName).toBe("armed");
 });
 
 test("a link lost without a launch leaves the run armed and the logger recording", async () => {
@@ -65,7 +65,7 @@ test("a link lost without a launch leaves the run armed and the logger recording
   harness.services.loggerLink.setAccessError(null);
   await harness.clock.advanceTime(10_000);
 
-  expect(harness.getRecordingState()).toMatchObject({ name: "armed", isLinkUp: true });
+  expect(harness.getRecordingState()).toMatchObject({ stateName: "armed", isLinkUp: true });
   expect(harness.raceBox.state.isRecording).toBe(true);
 });
 

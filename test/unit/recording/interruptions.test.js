@@ -9,12 +9,12 @@ const SAVED_PASS = { status: "saved", quality: "good", finishElapsedMs: expect.c
 /** Each predicate becomes true at one step between arming and erase. */
 const STEPS_BEFORE_ERASE = {
   "the start command": ({ raceBox }) => raceBox.state.isRecording,
-  "the armed state": (harness) => harness.getRecordingState().name === "armed",
-  "the launch": (harness) => harness.getRecordingState().name === "recording",
+  "the armed state": (harness) => harness.getRecordingState().stateName === "armed",
+  "the launch": (harness) => harness.getRecordingState().stateName === "recording",
   "the loss of range": (harness) => !harness.getRecordingState().isLinkUp,
-  "the end of the pass": (harness) => harness.getRecordingState().name === "downloading",
+  "the end of the pass": (harness) => harness.getRecordingState().stateName === "downloading",
   "the stop command": (harness) =>
-    harness.getRecordingState().name === "downloading" && !harness.raceBox.state.isRecording,
+    harness.getRecordingState().stateName === "downloading" && !harness.raceBox.state.isRecording,
   "the start of the download": ({ raceBox }) => raceBox.memory.getOperation() === "download",
   "the end of the download": ({ services }) =>
     services.loggerMemoryService.getState().progress > 0.8,

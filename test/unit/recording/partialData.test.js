@@ -18,7 +18,7 @@ test("a failed run is not timed across a gap in its live samples", async () => {
     const fields = { mode: "drag", status: "recording", startedAt: 0, setupSnapshotId: setup.id };
     const run = await createRecord(transaction, RUNS, { ...garage, ...fields });
     await insertRunRecords(transaction, SAMPLES, run.id, liveSamples);
-    await failRun(transaction, run.id, "downloadFailed");
+    await failRun(transaction, { runId: run.id, failureReason: "downloadFailed" });
   });
 
   expect(await listAllRuns(database)).toMatchObject([{ quality: "incomplete", splits: [] }]);

@@ -13,7 +13,7 @@ test("a Speed Run keeps recording while the car is out of range for over 60 s", 
 
   await harness.clock.advanceTime(80_000);
 
-  expect(harness.getRecordingState()).toMatchObject({ name: "recording", isLinkUp: false });
+  expect(harness.getRecordingState()).toMatchObject({ stateName: "recording", isLinkUp: false });
 });
 
 test("Stop while out of range saves the whole run when the car returns", async () => {

@@ -115,7 +115,7 @@ test.each([
   interrupt(harness);
   await harness.clock.advanceTime(1800);
 
-  expect(harness.getRecordingState()).toMatchObject({ name: "staging", treeStopReason });
+  expect(harness.getRecordingState()).toMatchObject({ stateName: "staging", treeStopReason });
 });
 
 test("a link lost during the ambers does not stop the tree", async () => {
@@ -134,7 +134,7 @@ test("the car stages at the lowest sample rate that preflight accepts", async ()
 
   await harness.clock.advanceTime(8500);
 
-  expect(harness.getRecordingState().name).toBe("staged");
+  expect(harness.getRecordingState().stateName).toBe("staged");
 });
 
 test("a pass has no reaction when the app was killed before green", async () => {

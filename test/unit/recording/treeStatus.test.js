@@ -1,21 +1,21 @@
 import { describeTreeProblem } from "../../../src/components/recording/treeStatus";
 
 test("a dropped link takes priority over an earlier stop reason", () => {
-  const state = { name: "staging", isLinkUp: false, treeStopReason: "carMoved" };
+  const state = { stateName: "staging", isLinkUp: false, treeStopReason: "carMoved" };
   expect(describeTreeProblem(state)).toBe("Out of range. Bring the car back.");
 });
 
 test("a tree that the dropped link stopped names that cause", () => {
-  const state = { name: "staging", isLinkUp: false, treeStopReason: "linkLost" };
+  const state = { stateName: "staging", isLinkUp: false, treeStopReason: "linkLost" };
   expect(describeTreeProblem(state)).toMatch("stopped because the logger went out of range");
 });
 
 test("the stop reason is hidden once the car is staged again", () => {
-  const state = { name: "staged", isLinkUp: true, treeStopReason: "carMoved" };
+  const state = { stateName: "staged", isLinkUp: true, treeStopReason: "carMoved" };
   expect(describeTreeProblem(state)).toBeNull();
 });
 
 test("no message covers the lamps during the countdown", () => {
-  const state = { name: "countdown", isLinkUp: false, treeStopReason: null };
+  const state = { stateName: "countdown", isLinkUp: false, treeStopReason: null };
   expect(describeTreeProblem(state)).toBeNull();
 });

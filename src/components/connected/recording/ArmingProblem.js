@@ -1,9 +1,7 @@
 import { NO_ANSWER_MESSAGE } from "../../../constants/messages";
+import { describeWriteRemedy } from "../../../utils/storageErrors";
 import { AlertText } from "../../AlertText";
 import { ExternalRecordingsModal } from "./ExternalRecordingsModal";
-
-const STORAGE_MESSAGE =
-  "The run could not be stored. Free some space on this phone and start again.";
 
 const MESSAGES_BY_CODE = {
   loggerDisconnected: NO_ANSWER_MESSAGE,
@@ -20,5 +18,9 @@ export const ArmingProblem = ({ error, onResolved, onDismiss }) => {
     return (
       <ExternalRecordingsModal {...error.details} onResolved={onResolved} onClose={onDismiss} />
     );
-  return <AlertText align="center">{MESSAGES_BY_CODE[error.code] ?? STORAGE_MESSAGE}</AlertText>;
+  return (
+    <AlertText align="center">
+      {MESSAGES_BY_CODE[error.code] ?? `The run could not start. ${describeWriteRemedy(error)}`}
+    </AlertText>
+  );
 };

@@ -58,7 +58,7 @@ export const ExternalRecordingsModal = ({ storedCount, canKeep, onResolved, onCl
     <SheetModal title="This logger holds other recordings" onClose={onClose}>
       <AppText color="secondaryText">
         It has about {formatDistanceStrict(0, storedCount * RECORD_INTERVAL_MS)} of data that this
-        phone did not record.{" "}
+        phone did not record, or could not download in full.{" "}
         {canKeep
           ? "While that stays there, each timeslip takes longer to download."
           : "There is no room for another run until it is erased."}

@@ -4,6 +4,7 @@ import { useLoggerMemory, useLoggerState, usePreflight } from "../../../hooks/us
 import { useScreenReaderAnnouncement } from "../../../hooks/useScreenReaderAnnouncement";
 import { isLoggerSetUp } from "../../../services/logger/setupChecklist";
 import { MISSING_VALUE } from "../../../utils/formatting";
+import { describeWriteRemedy } from "../../../utils/storageErrors";
 import { AppText } from "../../AppText";
 import { Button } from "../../Button";
 import { Card } from "../../Card";
@@ -60,6 +61,7 @@ export const PreflightChecks = () => {
   const preflight = usePreflight();
   const { activity, progress } = useLoggerMemory();
   const isSetUp = useLoggerState(isLoggerSetUp);
+  const connectionError = useLoggerState((loggerState) => loggerState.connectionError);
 
   const { checks, hasData, isPassing } = preflight;
   const status = ACTIVITY_TEXTS[activity] ?? describeStatus(preflight);
@@ -73,7 +75,11 @@ export const PreflightChecks = () => {
           icon="bluetooth-off"
           color="orange"
           title="Logger not connected"
-          message="It reconnects by itself once it has power and is close."
+          message={
+            connectionError
+              ? describeWriteRemedy(connectionError)
+              : "It reconnects by itself once it has power and is close."
+          }
         >
           <Button
             label="Logger Setup"

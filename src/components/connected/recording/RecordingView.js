@@ -16,7 +16,7 @@ export const RecordingView = ({ state, onCancel }) => {
   return (
     <Screen footer={<RunControls state={state} onCancel={onCancel} />}>
       <Row style={styles.header}>
-        {state.name === "downloading" ? (
+        {state.stateName === "downloading" ? (
           <Pill icon="download" label="Saving" />
         ) : (
           <Pill icon="record-circle" label="Recording" color="red" />

@@ -1,15 +1,16 @@
+import { RUN_MODES } from "../../../constants/runs";
 import { useLiveReadings, useRecordingActions } from "../../../hooks/useRecording";
 import { Button } from "../../Button";
 import { TextButton } from "../../TextButton";
 
-export const RunControls = ({ state: { name, run, isLinkUp, retryDeadlineMs }, onCancel }) => {
+export const RunControls = ({ state: { stateName, run, isLinkUp, retryDeadlineMs }, onCancel }) => {
   const { stopRun, deferDownload } = useRecordingActions();
   const hasMoved = useLiveReadings((readings) => readings.hasMoved);
 
   if (!isLinkUp && retryDeadlineMs !== null)
     return <Button label="Finish later" variant="secondary" isLarge onPress={deferDownload} />;
-  if (name === "downloading" || name === "idle") return null;
-  if (name === "recording" && run.mode === "speedRun") {
+  if (stateName === "downloading" || stateName === "idle") return null;
+  if (stateName === "recording" && !RUN_MODES[run.mode].hasSplits) {
     return (
       <>
         <Button label="Stop" isLarge onPress={stopRun} />
@@ -17,7 +18,7 @@ export const RunControls = ({ state: { name, run, isLinkUp, retryDeadlineMs }, o
       </>
     );
   }
-  if (name === "recording")
+  if (stateName === "recording")
     return <Button label="Stop" variant="secondary" isLarge onPress={stopRun} />;
 
   return (

@@ -39,18 +39,18 @@ const DownloadStatus = () => {
 };
 
 /** The centre of the recording screen, for every state that does not show the tree. */
-export const RunProgress = ({ state: { name, run, isLinkUp, retryDeadlineMs } }) => {
-  if (name === "idle") return null;
+export const RunProgress = ({ state: { stateName, run, isLinkUp, retryDeadlineMs } }) => {
+  if (stateName === "idle") return null;
   if (!isLinkUp && retryDeadlineMs !== null)
     return <RetryStatus retryDeadlineMs={retryDeadlineMs} />;
   if (!isLinkUp) {
     const nextStep =
-      name === "recording" ? "Tap Stop when the run is over." : "The run stays armed.";
+      stateName === "recording" ? "Tap Stop when the run is over." : "The run stays armed.";
     return <RunStatus {...OUT_OF_RANGE} message={`The logger keeps recording. ${nextStep}`} />;
   }
-  if (name === "downloading") return <DownloadStatus />;
-  if (name === "recording") return <LiveReadouts mode={run.mode} />;
-  if (name === "armed") {
+  if (stateName === "downloading") return <DownloadStatus />;
+  if (stateName === "recording") return <LiveReadouts mode={run.mode} />;
+  if (stateName === "armed") {
     return (
       <RunStatus
         icon="flag-checkered"

@@ -1,10 +1,10 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { NOT_SAVED_MESSAGE } from "../../../constants/messages";
 import { useSaveVehicle } from "../../../hooks/useVehicles";
 import { SETUP_SCHEMA } from "../../../services/setups/vehicleSchema";
 import { buildDefaultValues } from "../../../utils/formFields";
+import { describeSaveError } from "../../../utils/storageErrors";
 import { AlertText } from "../../AlertText";
 import { Button } from "../../Button";
 import { SetupFields } from "../../setup/SetupFields";
@@ -34,7 +34,7 @@ export const QuickSetupModal = ({ vehicle, onClose }) => {
       {(update.isError || (wasCloseBlocked && isDirty)) && (
         <>
           <AlertText color="text" weight="semibold" align="center">
-            {update.isError ? NOT_SAVED_MESSAGE : "Your changes aren't saved yet."}
+            {update.isError ? describeSaveError(update.error) : "Your changes aren't saved yet."}
           </AlertText>
           <TextButton label="Discard changes" color="red" onPress={onClose} />
         </>

@@ -1,0 +1,46 @@
+import { RUN_MODES } from "../../constants/runs";
+import { CodedError } from "../../utils/CodedError";
+import { isLoggerSetUp } from "../logger/setupChecklist";
+import { createArmedRun } from "./runLifecycle";
+
+/** The steps between Start and the command that starts onboard recording. */
+export const createRunPreparation = ({
+  loggerService,
+  loggerMemoryService,
+  preflightService,
+  entitlementService,
+  database,
+  clock,
+}) => {
+  const getLoggerTime = () => loggerService.liveFeed.convertToLoggerTime(clock.getMonotonicMs());
+
+  const assertPrerequisites = () => {
+    if (!entitlementService.isEntitled())
+      throw new CodedError("notEntitled", "Recording requires an active entitlement");
+    if (!isLoggerSetUp(loggerService.getState()))
+      throw new CodedError("loggerDisconnected", "Recording requires a configured logger");
+    if (!preflightService.getState().isPassing)
+      throw new CodedError("preflightFailed", "Recording requires all preflight checks to pass");
+  };
+
+  /** Completes earlier runs, then commits the new one and resolves to it. */
+  const prepareRun = async ({ mode, driverId, vehicleId, treeType, h2hSessionId }) => {
+    const loggerId = loggerService.getUsableLoggerId();
+    await loggerMemoryService.prepareForRun();
+    const storedRun = await database.write((transaction) =>
+      createArmedRun(transaction, {
+        mode,
+        driverId,
+        vehicleId,
+        h2hSessionId,
+        loggerId,
+        treeType: RUN_MODES[mode].hasTree ? treeType : null,
+        armedAt: getLoggerTime(),
+      }),
+    );
+    // A slow commit or a suspended app can delay the start beyond what findRecording accepts.
+    return { ...storedRun, armedAt: getLoggerTime() };
+  };
+
+  return { assertPrerequisites, prepareRun };
+};
