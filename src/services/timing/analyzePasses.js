@@ -1,15 +1,17 @@
-import { analyzeRun } from "./analyzeRun";
+import { analyzeMovement } from "./analyzeRun";
 import { findMovements } from "./movements";
-import { selectValidSamples } from "./validSamples";
+import { measureSampleIntervalMs, selectValidSamples } from "./validSamples";
 
-/** Yields one Drag result for each standing-start pass in a recording. */
-export function* analyzePasses(recordedSamples) {
-  const samples = selectValidSamples(recordedSamples);
-  const passes = findMovements(samples).filter((movement) => movement.isPass);
-  for (const [index, pass] of passes.entries()) {
-    if (!pass.isLaunchRecorded) continue;
-    // The slice between the neighbouring passes holds only this one.
-    const passSamples = samples.slice(passes[index - 1]?.endIndex, passes[index + 1]?.launchIndex);
-    yield analyzeRun({ mode: "drag", samples: passSamples });
+/**
+ * Yields one Drag Analysis for each standing-start pass in a recording. Every other movement goes to
+ * onUntimedMovement(movement, reason), where reason is "noPass" or "launchNotRecorded".
+ */
+export function* analyzePasses(recordedSamples, { onUntimedMovement } = {}) {
+  const validSamples = selectValidSamples(recordedSamples);
+  const intervalMs = measureSampleIntervalMs(validSamples);
+  for (const movement of findMovements(validSamples)) {
+    if (!movement.isPass) onUntimedMovement?.(movement, "noPass");
+    else if (!movement.isLaunchRecorded) onUntimedMovement?.(movement, "launchNotRecorded");
+    else yield analyzeMovement({ mode: "drag", validSamples, intervalMs, movement });
   }
 }

@@ -2,7 +2,7 @@ import { bisector } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
 import { MARKS, STORED_MARGIN_MS } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
-import { findMovements, selectTimedMovement } from "./movements";
+import { findMovements, hasPrecedingSample, selectTimedMovement } from "./movements";
 import { gradeQuality } from "./quality";
 import { measureStats } from "./stats";
 import { buildPassTrace, hasReachedFinish, interpolatePoint } from "./trace";
@@ -61,7 +61,7 @@ const selectPassSegment = (samples, movement, launchAt) => {
     trace,
     timingStartAt: trace[0].tMs,
     timedSamples: samples.slice(
-      movement.isLaunchRecorded ? movement.launchIndex - 1 : movement.launchIndex,
+      movement.launchIndex - (hasPrecedingSample(samples, movement.launchIndex) ? 1 : 0),
       timeBisector.left(samples, endAt) + 1,
     ),
     storedSamples: samples.slice(
@@ -75,9 +75,43 @@ const selectPassSegment = (samples, movement, launchAt) => {
   };
 };
 
+/** Returns the Analysis of one movement of validSamples, without a reaction. */
+export const analyzeMovement = ({
+  mode,
+  validSamples,
+  intervalMs,
+  movement,
+  launchAt = movement?.launchAt ?? null,
+}) => {
+  const { hasSplits } = RUN_MODES[mode];
+  const {
+    trace,
+    timingStartAt = null,
+    timedSamples,
+    storedSamples,
+    incompleteReasons,
+  } = hasSplits
+    ? selectPassSegment(validSamples, movement, launchAt)
+    : selectSpeedRunSegment(validSamples, movement);
+  if (validSamples.length < MIN_SAMPLE_COUNT) incompleteReasons.push("tooFewSamples");
+
+  return {
+    launchAt,
+    reactionMs: null,
+    redLight: false,
+    ...gradeQuality({ timedSamples, intervalMs, incompleteReasons }),
+    sampleRateHz: convertIntervalToRateHz(intervalMs),
+    splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
+    stats: measureStats(hasSplits ? trace : timedSamples),
+    timingStartAt,
+    hasPass: movement?.isPass ?? false,
+    samples: storedSamples,
+  };
+};
+
 /** Times one run from its whole recording, and returns its Analysis. */
 export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }) => {
-  const { hasTree, hasSplits } = RUN_MODES[mode];
+  const { hasTree } = RUN_MODES[mode];
   const validSamples = selectValidSamples(samples);
 
   const isStaged = hasTree && treeStartAt !== null;
@@ -91,28 +125,11 @@ export const analyzeRun = ({ mode, samples, greenAt = null, treeStartAt = null }
   const hasReaction = hasTree && greenAt !== null && launchMovement?.isLaunchRecorded;
   const reactionMs = hasReaction ? launchAt - Math.round(greenAt) : null;
 
-  const {
-    trace,
-    timingStartAt = null,
-    timedSamples,
-    storedSamples,
-    incompleteReasons,
-  } = hasSplits
-    ? selectPassSegment(validSamples, movement, launchAt)
-    : selectSpeedRunSegment(validSamples, movement);
-  if (validSamples.length < MIN_SAMPLE_COUNT) incompleteReasons.push("tooFewSamples");
-
   const intervalMs = measureSampleIntervalMs(validSamples);
   return {
-    launchAt,
+    ...analyzeMovement({ mode, validSamples, intervalMs, movement, launchAt }),
     reactionMs,
     redLight: reactionMs !== null && reactionMs < 0,
-    ...gradeQuality({ timedSamples, intervalMs, incompleteReasons }),
-    sampleRateHz: convertIntervalToRateHz(intervalMs),
-    splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
-    stats: measureStats(hasSplits ? trace : timedSamples),
-    timingStartAt,
-    hasPass: movement?.isPass ?? false,
-    samples: storedSamples,
+    hasPass: movements.some(({ isPass }) => isPass),
   };
 };

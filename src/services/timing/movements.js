@@ -1,5 +1,6 @@
 import { greatest } from "d3-array";
 import {
+  FINISH_MARK,
   LAUNCH_SPEED_MPS,
   MAX_LIVE_GAP_MS,
   PASS_DISTANCE_M,
@@ -14,10 +15,13 @@ import { computeIntervalDistanceM } from "./distance";
  * @property {number} endIndex The first sample at rest, or the last sample.
  * @property {number} launchAt The tMs at launchIndex.
  * @property {number} endAt The tMs at endIndex.
- * @property {boolean} isLaunchRecorded Whether a sample at rest directly precedes the launch.
+ * @property {boolean} isLaunchRecorded Whether a sample at rest directly precedes the launch, or the
+ *   samples begin within one interval of it.
  * @property {boolean} hasEnded Whether the car came to rest within the samples.
  * @property {number} maxSpeedMps
+ * @property {number} distanceM The path length from the launch sample.
  * @property {boolean} isPass Whether it exceeds PASS_SPEED_MPS and PASS_DISTANCE_M.
+ * @property {boolean} isFullPass Whether it is a pass that reaches FINISH_MARK.
  */
 
 export const isMoving = (sample) => sample.speedMs >= LAUNCH_SPEED_MPS;
@@ -34,6 +38,13 @@ const findSustainedIndex = (samples, startIndex, predicate) => {
   return -1;
 };
 
+export const hasPrecedingSample = (samples, index) =>
+  index > 0 && samples[index].tMs - samples[index - 1].tMs <= MAX_LIVE_GAP_MS;
+
+/** v₋₁ = v₀ − (v₁ − v₀) is the speed, in m/s, one interval before the launch sample. */
+const isLaunchWithinOneInterval = (launchSample, nextSample) =>
+  2 * launchSample.speedMs - nextSample.speedMs < LAUNCH_SPEED_MPS;
+
 const measureMovement = (samples, launchIndex) => {
   const restIndex = findSustainedIndex(samples, launchIndex, isAtRest);
   const hasEnded = restIndex !== -1;
@@ -46,16 +57,20 @@ const measureMovement = (samples, launchIndex) => {
     maxSpeedMps = Math.max(maxSpeedMps, samples[index].speedMs);
   }
 
+  const isPass = maxSpeedMps > PASS_SPEED_MPS && distanceM > PASS_DISTANCE_M;
   return {
     launchIndex,
     endIndex,
     launchAt: samples[launchIndex].tMs,
     endAt: samples[endIndex].tMs,
     isLaunchRecorded:
-      launchIndex > 0 && samples[launchIndex].tMs - samples[launchIndex - 1].tMs <= MAX_LIVE_GAP_MS,
+      hasPrecedingSample(samples, launchIndex) ||
+      isLaunchWithinOneInterval(samples[launchIndex], samples[launchIndex + 1]),
     hasEnded,
     maxSpeedMps,
-    isPass: maxSpeedMps > PASS_SPEED_MPS && distanceM > PASS_DISTANCE_M,
+    distanceM,
+    isPass,
+    isFullPass: isPass && distanceM >= FINISH_MARK.distanceM,
   };
 };
 
@@ -71,9 +86,9 @@ export const findMovements = (samples) => {
   return movements;
 };
 
-/** Returns the first pass, else the fastest movement, else undefined. */
+/** Returns the first pass that reaches 132 ft, else the fastest movement, else undefined. */
 export const selectTimedMovement = (movements) =>
-  movements.find((movement) => movement.isPass) ??
+  movements.find((movement) => movement.isFullPass) ??
   greatest(movements, (movement) => movement.maxSpeedMps);
 
 /** Returns for how long the car has been seen at rest, without interruption, at the last sample. */

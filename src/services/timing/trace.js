@@ -4,7 +4,7 @@ import { FINISH_MARK, LAUNCH_SPEED_MPS } from "../../constants/timing";
 import { computeFraction, interpolateLinear } from "../../utils/interpolation";
 import { computeSmoothedAccelerationG } from "./acceleration";
 import { computeIntervalDistanceM } from "./distance";
-import { findMovements, selectTimedMovement } from "./movements";
+import { findMovements, hasPrecedingSample, selectTimedMovement } from "./movements";
 
 // A trace is an array of points: { tMs, elapsedMs, distanceM, speedMs, accelG, altM, lat, lon }.
 
@@ -54,9 +54,10 @@ export const interpolatePoint = (trace, key, value) => {
 export const buildPassTrace = (samples, { launchIndex, endIndex, isLaunchRecorded }) => {
   const trace = [];
   if (isLaunchRecorded) {
-    const restPoint = createPoint(samples, launchIndex - 1);
-    const launchPoint = createPoint(samples, launchIndex);
-    trace.push(interpolateBetween(restPoint, launchPoint, "speedMs", LAUNCH_SPEED_MPS));
+    // Without a sample at rest, the first interval is extrapolated backwards.
+    const firstIndex = hasPrecedingSample(samples, launchIndex) ? launchIndex - 1 : launchIndex;
+    const interval = [createPoint(samples, firstIndex), createPoint(samples, firstIndex + 1)];
+    trace.push(interpolateBetween(...interval, "speedMs", LAUNCH_SPEED_MPS));
   }
   for (let index = launchIndex; index <= endIndex; index += 1) {
     appendPoint(trace, createPoint(samples, index));

@@ -24,6 +24,15 @@ test("times each pass of a log and skips the carry between them", () => {
   expect(peaksG).toEqual([expect.closeTo(1.4, 0), expect.closeTo(2.7, 0)]);
 });
 
-test("skips a pass that was under way when the log began", () => {
-  expect([...analyzePasses(buildPassSamples().slice(70))]).toEqual([]);
+test.each([
+  ["launchNotRecorded", buildPassSamples().slice(70)],
+  ["noPass", sampleLegs([buildRestLeg(1000), buildCarryLeg()])],
+])("reports an untimed movement as %s", (reason, samples) => {
+  const reasons = [];
+
+  const analyses = [
+    ...analyzePasses(samples, { onUntimedMovement: (_, key) => reasons.push(key) }),
+  ];
+
+  expect({ analyses, reasons }).toEqual({ analyses: [], reasons: [reason] });
 });

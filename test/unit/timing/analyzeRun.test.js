@@ -40,6 +40,16 @@ describe("splits", () => {
     ]);
   });
 
+  test("are extrapolated to a launch within one interval of the first sample", () => {
+    expect(listElapsedMs(analyzeDrag(buildConstantAccelerationSamples().slice(26)))).toEqual([
+      403, 1393, 1981,
+    ]);
+  });
+
+  test("are blank when the launch is two intervals before the first sample", () => {
+    expect(analyzeDrag(buildConstantAccelerationSamples().slice(27)).splits).toEqual([]);
+  });
+
   test("have the speed interpolated at the mark", () => {
     expect(analyzeDrag(buildConstantAccelerationSamples()).splits[2].speedKmh).toBeCloseTo(
       144.43,
@@ -93,6 +103,7 @@ describe("the result is unchanged by", () => {
   test.each([
     ["a carry to the line", prependLeg(buildCarryLeg())],
     ["a burnout", prependLeg(buildBurnoutLeg())],
+    ["a long burnout", prependLeg(buildPassLeg({ peakG: 1.5, brakeAtM: 8 }))],
     ["the drive back", buildPassSamples({ hasDriveBack: true })],
     ["duplicate samples", cleanSamples.flatMap((sample) => [sample, sample])],
     ["a speed spike before launch", cleanSamples.with(30, { ...cleanSamples[30], speedMs: 60 })],
@@ -117,6 +128,17 @@ describe("the result is unchanged by", () => {
 
     expect(summarizeResult(result)).toEqual(expectedResult);
   });
+});
+
+test("takes the fastest movement when no pass reaches 132 ft", () => {
+  const samples = sampleLegs([
+    buildRestLeg(1000),
+    buildPassLeg({ topSpeedMps: 6, brakeAtM: 15 }),
+    buildRestLeg(1000),
+    buildPassLeg({ brakeAtM: 8 }),
+  ]);
+
+  expect(analyzeDrag(samples).stats.maxSpeedKmh).toBeGreaterThan(50);
 });
 
 describe("reaction", () => {
