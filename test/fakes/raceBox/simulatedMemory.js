@@ -18,6 +18,7 @@ export const encodeStateChange = (state) =>
 /** A simulated logger's flash memory, with its download and erase operations. */
 export const createSimulatedMemory = ({ clock, faults, sendBytes, sendReply, dropLink }) => {
   let records = [];
+  let capacity = MEMORY_CAPACITY;
   let operation = null;
   let cancelStep = null;
 
@@ -66,19 +67,31 @@ export const createSimulatedMemory = ({ clock, faults, sendBytes, sendReply, dro
     operation = "erase";
     const stepMs =
       (200 + (FULL_ERASE_DURATION_MS * records.length) / MEMORY_CAPACITY) / ERASE_STEP_COUNT;
-    records = [];
+    const stepRecordCount = Math.ceil(records.length / ERASE_STEP_COUNT);
     const reportStep = (stepNumber) => {
+      // The oldest records go first, so an interrupted erase leaves a recording without its start.
+      if (stepNumber > 0) records = records.slice(stepRecordCount);
       sendBytes(encodePacket(MESSAGE_IDS.erase, [(100 * stepNumber) / ERASE_STEP_COUNT]));
-      if (stepNumber === ERASE_STEP_COUNT) completeOperation(MESSAGE_IDS.erase);
-      else cancelStep = clock.scheduleTimeout(() => reportStep(stepNumber + 1), stepMs);
+      if (stepNumber === ERASE_STEP_COUNT / 2 && faults.eraseDropCount > 0) {
+        faults.eraseDropCount -= 1;
+        dropLink();
+      }
+      if (operation === null) return;
+      if (stepNumber < ERASE_STEP_COUNT) {
+        cancelStep = clock.scheduleTimeout(() => reportStep(stepNumber + 1), stepMs);
+        return;
+      }
+      capacity = MEMORY_CAPACITY;
+      completeOperation(MESSAGE_IDS.erase);
     };
     reportStep(0);
   };
 
-  const isFull = () => records.length >= MEMORY_CAPACITY;
+  const isFull = () => records.length >= capacity;
   const storeStateChange = (state) => records.push(encodeStateChange(state));
   const storeSample = (sample) => {
-    if (!isFull())
+    const isPaused = operation === "download" && faults.isStoragePausedDuringDownload;
+    if (!isFull() && !isPaused)
       records.push(encodePacket(MESSAGE_IDS.storedSample, encodeSamplePayload(sample)));
   };
 
@@ -95,6 +108,11 @@ export const createSimulatedMemory = ({ clock, faults, sendBytes, sendReply, dro
       storeStateChange(RECORDING_STATES.stopped);
     },
     isFull,
+    /** Lowers the capacity, so that the memory is full after freeRecordCount more records. */
+    limitFreeRecords: (freeRecordCount) => {
+      capacity = records.length + freeRecordCount;
+    },
+    getCapacity: () => capacity,
     getRecordCount: () => records.length,
     getOperation: () => operation,
   };

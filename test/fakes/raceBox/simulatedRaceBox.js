@@ -7,12 +7,7 @@ import {
 import { createEmitter } from "../../../src/utils/emitter";
 import { encodeSamplePayload } from "./samplePayload";
 import { createSimulatedCar } from "./simulatedCar";
-import {
-  createSimulatedMemory,
-  encodeStateChange,
-  MEMORY_CAPACITY,
-  RECORDING_STATES,
-} from "./simulatedMemory";
+import { createSimulatedMemory, encodeStateChange, RECORDING_STATES } from "./simulatedMemory";
 
 const RECORDING_GAP_MS = 1500;
 const MAX_TICK_INTERVAL_MS = 40;
@@ -28,6 +23,17 @@ export const NO_FAULTS = {
   hasLateNack: false,
   hasDownloadBursts: false,
   securityCode: null,
+  // Behaviours that the vendor's document leaves open.
+  isDownloadRefusedWhileRecording: false,
+  isStoragePausedDuringDownload: false,
+  /** Firmware before 3.3 sends no reply to the GNSS configuration message, instead of a NACK. */
+  isGnssConfigUnanswered: false,
+  /** The link drops halfway through this many erases, which leaves the newer records. */
+  eraseDropCount: 0,
+  /** A download or an erase runs on after a disconnection. */
+  isOperationKeptOnDisconnect: false,
+  /** A full memory stops the recording without a state-change message. */
+  isFullMemoryUnannounced: false,
 };
 
 /** RaceBox firmware: it receives and sends only bytes. `clock` stands for satellite time. */
@@ -61,7 +67,7 @@ export const createSimulatedRaceBox = ({
   const detachLink = () => {
     link = null;
     state.isUnlocked = false;
-    memory.endOperation();
+    if (!faults.isOperationKeptOnDisconnect || !state.isPowered) memory.endOperation();
   };
 
   const dropLink = () => {
@@ -95,13 +101,16 @@ export const createSimulatedRaceBox = ({
   const commandHandlers = {
     [MESSAGE_IDS.recordingStatus]: () => [
       Number(state.isRecording),
-      Math.floor((100 * memory.getRecordCount()) / MEMORY_CAPACITY),
+      Math.floor((100 * memory.getRecordCount()) / memory.getCapacity()),
       Number(faults.securityCode !== null) | (Number(state.isUnlocked) << 1),
       0,
       ...encodeUint32(memory.getRecordCount()),
-      ...encodeUint32(MEMORY_CAPACITY),
+      ...encodeUint32(memory.getCapacity()),
     ],
-    [MESSAGE_IDS.download]: (payload) => handleMemoryCommand(payload, memory.startDownload),
+    [MESSAGE_IDS.download]: (payload) =>
+      state.isRecording && faults.isDownloadRefusedWhileRecording
+        ? "nack"
+        : handleMemoryCommand(payload, memory.startDownload),
     [MESSAGE_IDS.erase]: (payload) =>
       state.isRecording ? "nack" : handleMemoryCommand(payload, memory.startErase),
     [MESSAGE_IDS.recordingConfig]: ([enableFlag]) => {
@@ -110,7 +119,7 @@ export const createSimulatedRaceBox = ({
       return "ack";
     },
     [MESSAGE_IDS.gnssConfig]: (payload) => {
-      if (Number(firmware) < 3.3) return "nack";
+      if (Number(firmware) < 3.3) return faults.isGnssConfigUnanswered ? null : "nack";
       if (payload.length === 0) return state.gnssConfig;
       state.gnssConfig = [...payload];
       return "ack";
@@ -136,7 +145,10 @@ export const createSimulatedRaceBox = ({
       sats: faults.satelliteCount ?? carSample.sats,
       hasFix: faults.hasFix && carSample.hasFix,
     };
-    if (memory.isFull()) state.isRecording = false;
+    if (memory.isFull() && state.isRecording) {
+      state.isRecording = false;
+      if (!faults.isFullMemoryUnannounced) sendBytes(encodeStateChange(RECORDING_STATES.stopped));
+    }
     if (state.isRecording) memory.storeSample(sample);
     if (link && !memory.getOperation())
       sendBytes(encodePacket(MESSAGE_IDS.liveSample, encodeSamplePayload(sample, state.powerByte)));
