@@ -39,8 +39,11 @@ const addAndroidPermissions = (config) => {
 const addLocalNetworkUsage = (config) => {
   config.modResults.NSLocalNetworkUsageDescription =
     "Slipline links to your opponent's phone for a Head-to-Head race.";
-  // The library uses the first entry as its service type.
-  config.modResults.NSBonjourServices = ["_slipline._tcp", "_slipline._udp"];
+  // The library uses the first entry as its service type. expo-dev-launcher needs its own entry.
+  const declaredServices = config.modResults.NSBonjourServices ?? [];
+  config.modResults.NSBonjourServices = [
+    ...new Set(["_slipline._tcp", "_slipline._udp", ...declaredServices]),
+  ];
   return config;
 };
 
