@@ -6,6 +6,7 @@ const RECORD_NOUNS = {
   drivers: "driver",
   vehicles: "vehicle",
   setupSnapshots: "setup",
+  tracks: "track",
   loggers: "logger",
   h2hSessions: "Head-to-Head race",
   runs: "run",

@@ -1,4 +1,12 @@
-import { DRIVERS, H2H_SESSIONS, LOGGERS, RUNS, SETUP_SNAPSHOTS, VEHICLES } from "../storage/tables";
+import {
+  DRIVERS,
+  H2H_SESSIONS,
+  LOGGERS,
+  RUNS,
+  SETUP_SNAPSHOTS,
+  TRACKS,
+  VEHICLES,
+} from "../storage/tables";
 import {
   DRIVER_SCHEMA,
   findInconsistentRunField,
@@ -7,6 +15,7 @@ import {
   LOGGER_SCHEMA,
   RUN_SCHEMA,
   SETUP_SNAPSHOT_SCHEMA,
+  TRACK_SCHEMA,
   VEHICLE_SCHEMA,
 } from "./recordSchemas";
 
@@ -34,6 +43,7 @@ export const COLLECTIONS = {
     findInconsistentField: findInconsistentSessionField,
     references: {},
   },
+  tracks: { table: TRACKS, schema: TRACK_SCHEMA, references: {} },
   runs: {
     table: RUNS,
     schema: RUN_SCHEMA,
@@ -44,6 +54,7 @@ export const COLLECTIONS = {
       setupSnapshotId: "setupSnapshots",
       h2hSessionId: "h2hSessions",
       loggerId: "loggers",
+      trackId: "tracks",
     },
   },
 };

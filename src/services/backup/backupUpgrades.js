@@ -2,6 +2,7 @@ import { decideVersion1Race } from "../storage/migrations/version1RaceResult";
 
 /**
  * @typedef {object} BackupUpgrade
+ * @property {string[]} addedCollections Collections that the earlier version does not have.
  * @property {string[]} contextCollections Small collections that are loaded before any record.
  * @property {Record<string, Function>} recordUpgrades By collection: (record, context) => record.
  *   `context` holds each context collection's records as stored. Nothing is validated yet.
@@ -10,6 +11,7 @@ import { decideVersion1Race } from "../storage/migrations/version1RaceResult";
 /** @type {Record<number, BackupUpgrade>} The upgrade from each schemaVersion to the next. */
 const UPGRADES = {
   1: {
+    addedCollections: ["tracks"],
     contextCollections: ["vehicles"],
     recordUpgrades: {
       setupSnapshots: (setup, { vehicles }) => ({
@@ -17,6 +19,15 @@ const UPGRADES = {
         isUnknown: setup.createdAt < vehicles.find(({ id }) => id === setup.vehicleId)?.createdAt,
       }),
       h2hSessions: (session) => ({ ...session, result: decideVersion1Race(session) }),
+      runs: (run) => ({
+        ...run,
+        isExcluded: false,
+        tags: [],
+        trackId: null,
+        surface: null,
+        trackTemperatureC: null,
+        beamElapsedMs: null,
+      }),
     },
   },
 };
@@ -25,6 +36,17 @@ const listUpgrades = (schemaVersion) =>
   Object.entries(UPGRADES)
     .filter(([version]) => Number(version) >= schemaVersion)
     .map(([, upgrade]) => upgrade);
+
+/** Returns the header with a record count of 0 for each collection that its version lacks. */
+export const upgradeHeader = (header) => {
+  const addedCounts = listUpgrades(header.schemaVersion)
+    .flatMap((upgrade) => upgrade.addedCollections)
+    .map((name) => [name, 0]);
+  return {
+    ...header,
+    recordCounts: { ...Object.fromEntries(addedCounts), ...header.recordCounts },
+  };
+};
 
 export const listContextCollections = (schemaVersion) =>
   listUpgrades(schemaVersion).flatMap((upgrade) => upgrade.contextCollections);

@@ -1,7 +1,7 @@
 import { CodedError } from "../../utils/CodedError";
 import { BACKUP_SCHEMA_VERSION, COLLECTION_NAMES, mapCollections } from "./backupFormat";
 import { assertBackupFormat, streamBackup } from "./backupStream";
-import { createRecordUpgrader, listContextCollections } from "./backupUpgrades";
+import { createRecordUpgrader, listContextCollections, upgradeHeader } from "./backupUpgrades";
 import { MAX_TIMESTAMP_MS } from "./sampleColumns";
 
 const HEADER_KEYS = ["format", "schemaVersion", "createdAt", "recordCounts"];
@@ -31,8 +31,9 @@ const readHeader = async (file, reportProgress) => {
     isDone: (fields) => HEADER_KEYS.every((key) => key in fields),
   });
   assertBackupFormat(header);
-  assertValidHeader(header);
-  return header;
+  const upgradedHeader = upgradeHeader(header);
+  assertValidHeader(upgradedHeader);
+  return upgradedHeader;
 };
 
 /** Reads the collections that the file's upgrades refer to, and no further than their end. */

@@ -6,7 +6,9 @@ import {
   RUN_QUALITIES,
   TREE_TYPES,
 } from "../../constants/runs";
+import { RUN_TAGS } from "../../constants/runTags";
 import { mapSetupFields } from "../../constants/setupFields";
+import { SURFACES } from "../../constants/tracks";
 import { LANES, RESULT_REASONS } from "../headToHead/raceResult";
 import { RACER_SCHEMA, RUN_SUMMARY_SCHEMA } from "../headToHead/runSummary";
 import { areSplitsComplete } from "../runs/splits";
@@ -91,6 +93,14 @@ export const H2H_SESSION_SCHEMA = createRecordSchema({
 export const findInconsistentSessionField = ({ result, state, localRunSummary, peerRunSummary }) =>
   result !== null && !(state === "complete" && localRunSummary && peerRunSummary) ? "result" : null;
 
+export const TRACK_SCHEMA = createRecordSchema({
+  name: allowNull(NAME),
+  lat: yup.number().min(-90).max(90).required(),
+  lon: yup.number().min(-180).max(180).required(),
+  isDuplicate: BOOLEAN,
+  createdAt: MILLISECONDS,
+});
+
 const SPLIT_SCHEMA = yup.object({ distanceFt: QUANTITY, elapsedMs: QUANTITY, speedKmh: QUANTITY });
 
 const STATS_SCHEMA = yup.object({
@@ -123,6 +133,12 @@ export const RUN_SCHEMA = createRecordSchema({
   sampleRateHz: QUANTITY,
   notes: allowNull(TEXT),
   importKey: allowNull(TEXT),
+  isExcluded: BOOLEAN,
+  tags: yup.array(createEnumSchema(Object.keys(RUN_TAGS))).required(),
+  trackId: allowNull(TEXT),
+  surface: allowNull(TEXT.oneOf(Object.keys(SURFACES))),
+  trackTemperatureC: allowNull(QUANTITY.min(-MAX_MAGNITUDE)),
+  beamElapsedMs: allowNull(QUANTITY),
   splits: yup.array(SPLIT_SCHEMA.required()).required(),
   stats: STATS_SCHEMA.required(),
   samples: yup.object().required(),

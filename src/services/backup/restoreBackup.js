@@ -4,6 +4,7 @@ import { activateDriver, getActiveDriver, listAllDrivers } from "../storage/driv
 import { updateRecord, upsertRecord } from "../storage/records";
 import { deriveResultColumns, replaceRunData } from "../storage/runRepository";
 import { DRIVERS, RUNS } from "../storage/tables";
+import { reconcileTracks } from "../storage/trackRepository";
 import { COLLECTIONS, mapCollections } from "./backupFormat";
 import { readBackup } from "./readBackup";
 import { convertColumnsToSamples } from "./sampleColumns";
@@ -85,5 +86,6 @@ export const restoreBackup = ({ database }, { file }, reportProgress) =>
       else await upsertRecord(transaction, COLLECTIONS[collectionName].table, record);
     };
     await readBackup(file, { onRecord, reportProgress });
+    await reconcileTracks(transaction);
     await ensureOneActiveDriver(transaction, localDriver?.id ?? null);
   });

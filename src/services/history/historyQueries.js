@@ -24,7 +24,7 @@ const listPageRuns = async (reader, filters, cursor) => {
 
 /**
  * Returns { runs, days, nextCursor }: the runs after `cursor`, newest first, and their days' totals.
- * `filters` may hold mode, driverId and vehicleId. nextCursor is null on the last page.
+ * `filters` may hold mode, driverId, vehicleId and trackId. nextCursor is null on the last page.
  */
 export const getHistoryPage = async (reader, { filters = {}, cursor = FIRST_PAGE_CURSOR } = {}) => {
   const runs = await listPageRuns(reader, filters, cursor);

@@ -1,6 +1,7 @@
 import { CodedError } from "../../utils/CodedError";
 import { createAnalyzedRun, insertRunRecords } from "../storage/runRepository";
 import { SAMPLES } from "../storage/tables";
+import { assignRunTrack } from "../storage/trackRepository";
 import { convertResult, convertSamples } from "./conversion";
 import { resolveSetupId } from "./historicalSetup";
 import { findSavedStatus } from "./savedRuns";
@@ -27,6 +28,7 @@ const saveCandidate = async (
     await insertRunRecords(transaction, SAMPLES, runId, batch);
     await reportProgress((index + batch.length) / samples.length);
   }
+  await assignRunTrack(transaction, runId);
   return runId;
 };
 

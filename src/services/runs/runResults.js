@@ -5,6 +5,10 @@ const FAILED_GRADE = { label: "Failed", icon: "close-circle", color: "red" };
 
 export const isSpeedRun = (run) => !RUN_MODES[run.mode].hasSplits;
 
+/** The JavaScript form of the SQL condition IS_COUNTED_RUN. */
+export const isCountedRun = ({ status, quality, isExcluded }) =>
+  status === "saved" && quality === "good" && !isExcluded;
+
 /** Returns the { label, icon, color } of a run's or a run summary's data quality. */
 export const getRunGrade = ({ status, quality }) =>
   status === "failed" ? FAILED_GRADE : RUN_QUALITIES[quality];

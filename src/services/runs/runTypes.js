@@ -24,6 +24,12 @@
  * @property {number | null} sampleRateHz
  * @property {string | null} notes
  * @property {string | null} importKey The launch's offset in the log that it was imported from, in ms.
+ * @property {boolean} isExcluded The racer took it out of bests, averages and verdicts.
+ * @property {string[]} tags Keys of RUN_TAGS.
+ * @property {string | null} trackId Null when its samples have no position.
+ * @property {string | null} surface A key of SURFACES.
+ * @property {number | null} trackTemperatureC
+ * @property {number | null} beamElapsedMs The ET on the track's own slip.
  * @property {number | null} finishElapsedMs A copy of the 132 ft time, for indexes.
  * @property {number | null} resultSpeedKmh A copy of the trap speed, or a Speed Run's maximum.
  * @property {number} updatedAt The newer record wins a restore.
@@ -34,6 +40,7 @@
  * @property {object} driver The drivers row, also when soft-deleted.
  * @property {object} vehicle The vehicles row, also when soft-deleted.
  * @property {object} setup The setupSnapshots row.
+ * @property {import("../storage/trackRepository").Track | null} track
  * @property {object | null} session The h2hSessions row.
  * @property {import("./splits").Split[]} splits Ascending by distanceFt.
  * @property {import("../timing/analyzeRun").Analysis["stats"] | null} stats

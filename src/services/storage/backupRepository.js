@@ -1,4 +1,4 @@
-import { IS_FINISHED_RUN } from "./runRepository";
+import { IS_FINISHED_RUN } from "./runConditions";
 import { RUNS } from "./tables";
 
 const FILTER_CLAUSES = {

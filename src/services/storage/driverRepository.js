@@ -1,5 +1,6 @@
 import { CodedError } from "../../utils/CodedError";
 import { createRecord, getRecord, selectFirstRecord, selectRecords, updateRecord } from "./records";
+import { IS_COUNTED_RUN, IS_FINISHED_RUN } from "./runConditions";
 import { deleteRunOwner } from "./runOwners";
 import { DRIVERS } from "./tables";
 
@@ -13,15 +14,16 @@ export const listAllDrivers = (reader) =>
 export const getActiveDriver = (reader) => selectFirstRecord(reader, DRIVERS, "WHERE isActive = 1");
 
 const FROM_DRIVER_RUNS =
-  "FROM runs INDEXED BY driverReactions WHERE driverId = ? AND status = 'saved'";
-const IS_GOOD_START = "quality = 'good' AND redLight = 0 AND reactionMs IS NOT NULL";
+  "FROM runs INDEXED BY driverReactions WHERE driverId = ? AND status = 'saved' AND isExcluded = 0";
+const IS_COUNTED_START = `${IS_COUNTED_RUN} AND redLight = 0 AND reactionMs IS NOT NULL`;
 
 /** Separate subqueries let SQLite count index entries and seek the minimum without reading values. */
 const attachTotals = async (reader, driver) => ({
   ...driver,
   ...(await reader.getFirst(
-    `SELECT (SELECT COUNT(*) ${FROM_DRIVER_RUNS}) AS passCount,
-       (SELECT MIN(reactionMs) ${FROM_DRIVER_RUNS} AND ${IS_GOOD_START}) AS bestReactionMs`,
+    `SELECT (SELECT COUNT(*) FROM runs INDEXED BY runsByDriverStatus
+         WHERE driverId = ? AND ${IS_FINISHED_RUN}) AS passCount,
+       (SELECT MIN(reactionMs) ${FROM_DRIVER_RUNS} AND ${IS_COUNTED_START}) AS bestReactionMs`,
     [driver.id, driver.id],
   )),
 });
@@ -39,7 +41,7 @@ export const getDriverProfile = async (reader, driverId) => {
 
   const startStats = await reader.getFirst(
     `SELECT COUNT(*) AS startCount, AVG(redLight) AS redLightRate,
-       AVG(reactionMs) FILTER (WHERE ${IS_GOOD_START}) AS meanReactionMs
+       AVG(reactionMs) FILTER (WHERE ${IS_COUNTED_START}) AS meanReactionMs
      ${FROM_DRIVER_RUNS} AND reactionMs IS NOT NULL`,
     [driverId],
   );

@@ -1,4 +1,4 @@
-import { IS_FINISHED_RUN } from "./runRepository";
+import { IS_FINISHED_RUN } from "./runConditions";
 
 /** Selects the finished runs among runIds, or all finished runs without runIds. */
 const buildRunFilter = (runIds) =>

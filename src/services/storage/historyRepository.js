@@ -1,11 +1,11 @@
 import { endOfDay } from "date-fns/endOfDay";
 import { isSpeedRun } from "../runs/runResults";
-import { IS_GOOD_PASS, IS_GOOD_SPEED_RUN } from "./personalBests";
 import { parseRow, selectFirstRecord, selectRecords } from "./records";
-import { IS_FINISHED_RUN } from "./runRepository";
+import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN, IS_FINISHED_RUN } from "./runConditions";
 import { DRIVERS, RUNS, VEHICLES } from "./tables";
+import { listTracks } from "./trackRepository";
 
-const FILTER_COLUMNS = ["mode", "driverId", "vehicleId"];
+const FILTER_COLUMNS = ["mode", "driverId", "vehicleId", "trackId"];
 
 const buildCondition = (filters) => {
   const columns = FILTER_COLUMNS.filter((column) => filters[column]);
@@ -33,8 +33,8 @@ export const listDayTotals = (reader, filters, dayStartTimes) => {
   const ranges = dayStartTimes.map((dayStartAt) => [dayStartAt, endOfDay(dayStartAt).getTime()]);
   return reader.getAll(
     `SELECT day.value ->> 0 AS dayStartAt, COUNT(*) AS runCount,
-       MIN(finishElapsedMs) FILTER (WHERE ${IS_GOOD_PASS}) AS bestElapsedMs,
-       MAX(resultSpeedKmh) FILTER (WHERE ${IS_GOOD_SPEED_RUN}) AS bestSpeedKmh
+       MIN(finishElapsedMs) FILTER (WHERE ${IS_COUNTED_PASS}) AS bestElapsedMs,
+       MAX(resultSpeedKmh) FILTER (WHERE ${IS_COUNTED_SPEED_RUN}) AS bestSpeedKmh
      FROM json_each(?) AS day CROSS JOIN runs
      WHERE startedAt BETWEEN day.value ->> 0 AND day.value ->> 1 AND ${condition.sql}
      GROUP BY day.key`,
@@ -50,10 +50,11 @@ const listFilterRecords = (reader, table, runColumn) =>
      ORDER BY deletedAt IS NOT NULL, createdAt, rowid`,
   );
 
-/** Returns { drivers, vehicles }, including the deleted ones that still have runs. */
+/** Returns { drivers, vehicles, tracks }, including the deleted ones that still have runs. */
 export const getFilterChoices = async (reader) => ({
   drivers: await listFilterRecords(reader, DRIVERS, "driverId"),
   vehicles: await listFilterRecords(reader, VEHICLES, "vehicleId"),
+  tracks: await listTracks(reader),
 });
 
 /** Returns the vehicle's newest saved or failed run, or null. */
@@ -65,11 +66,11 @@ export const getLastRun = (reader, vehicleId) =>
     [vehicleId],
   );
 
-/** Returns { passCount, meanElapsedMs } of the vehicle's saved runs since startAt. */
+/** Returns { passCount, meanElapsedMs } of the vehicle's runs since startAt. */
 export const getTotalsSince = (reader, { vehicleId, startAt }) =>
   reader.getFirst(
-    `SELECT COUNT(*) AS passCount, AVG(finishElapsedMs) FILTER (WHERE quality = 'good') AS meanElapsedMs
-     FROM runs WHERE vehicleId = ? AND startedAt >= ? AND status = 'saved'`,
+    `SELECT COUNT(*) AS passCount, AVG(finishElapsedMs) FILTER (WHERE ${IS_COUNTED_PASS}) AS meanElapsedMs
+     FROM runs WHERE vehicleId = ? AND startedAt >= ? AND ${IS_FINISHED_RUN}`,
     [vehicleId, startAt],
   );
 
@@ -78,7 +79,7 @@ export const getPreviousGoodRun = (reader, run) =>
     reader,
     RUNS,
     `INDEXED BY runsByVehicle WHERE vehicleId = ? AND startedAt < ?
-     AND ${isSpeedRun(run) ? IS_GOOD_SPEED_RUN : IS_GOOD_PASS} ORDER BY startedAt DESC`,
+     AND ${isSpeedRun(run) ? IS_COUNTED_SPEED_RUN : IS_COUNTED_PASS} ORDER BY startedAt DESC`,
     [run.vehicleId, run.startedAt],
   );
 

@@ -1,20 +1,17 @@
 import { isSpeedRun } from "../runs/runResults";
 import { selectFirstRecord } from "./records";
+import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN } from "./runConditions";
 import { RUNS } from "./tables";
 
-// These conditions repeat those of the partial indexes bestPasses and bestSpeedRuns.
-export const IS_GOOD_PASS = "status = 'saved' AND quality = 'good' AND mode <> 'speedRun'";
-export const IS_GOOD_SPEED_RUN = "status = 'saved' AND quality = 'good' AND mode = 'speedRun'";
-
-const PASS_RANKING = { index: "bestPasses", condition: IS_GOOD_PASS, order: "finishElapsedMs" };
+const PASS_RANKING = { index: "bestPasses", condition: IS_COUNTED_PASS, order: "finishElapsedMs" };
 const SPEED_RUN_RANKING = {
   index: "bestSpeedRuns",
-  condition: IS_GOOD_SPEED_RUN,
+  condition: IS_COUNTED_SPEED_RUN,
   order: "resultSpeedKmh DESC",
 };
 
 /**
- * Returns the vehicle's best good run, or null: the lowest ET over all drag modes, or the highest
+ * Returns the vehicle's best counted run, or null: the lowest ET over all drag modes, or the highest
  * speed for mode "speedRun". The earlier run wins a tie.
  */
 export const getBestRun = (
@@ -45,7 +42,7 @@ export const listBestRunIds = async (reader, runs) => {
 export const getBestTrapSpeedKmh = async (reader, vehicleId) => {
   const { speedKmh } = await reader.getFirst(
     `SELECT MAX(resultSpeedKmh) AS speedKmh FROM runs INDEXED BY bestTrapSpeeds
-     WHERE ${IS_GOOD_PASS} AND vehicleId = ?`,
+     WHERE ${IS_COUNTED_PASS} AND vehicleId = ?`,
     [vehicleId],
   );
   return speedKmh;

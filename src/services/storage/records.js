@@ -8,7 +8,9 @@ const serializeValue = (table, column, value) => {
 };
 
 const listParameters = (table, record) =>
-  table.columns.map((column) => serializeValue(table, column, record[column]));
+  table.columns.map((column) =>
+    serializeValue(table, column, record[column] ?? table.defaults[column]),
+  );
 
 /** Returns "(?, ?, ?)" with one placeholder for each value. */
 export const buildPlaceholders = (values) => `(${values.map(() => "?").join(", ")})`;
@@ -70,18 +72,22 @@ export const createRecord = async (transaction, table, fields) => {
   return getRecord(transaction, table, record.id);
 };
 
-/** Changes the given columns. `updatedAt` always advances, even after the phone's clock was set back. */
-export const updateRecord = (transaction, table, id, fields) => {
+/**
+ * Changes the given columns, and writes nothing when they already hold those values. A change
+ * always advances `updatedAt`, even after the phone's clock was set back.
+ */
+export const updateRecord = async (transaction, table, id, fields) => {
   const columns = table.columns.filter(
     (column) => column !== "updatedAt" && fields[column] !== undefined,
   );
-  const assignments = [
-    ...columns.map((column) => `${column} = ?`),
-    "updatedAt = MAX(?, updatedAt + 1)",
-  ];
-  return transaction.run(`UPDATE ${table.name} SET ${assignments.join(", ")} WHERE id = ?`, [
-    ...columns.map((column) => serializeValue(table, column, fields[column])),
-    transaction.timestamp,
-    id,
-  ]);
+  if (columns.length === 0) return;
+
+  const values = columns.map((column) => serializeValue(table, column, fields[column]));
+  const assignments = columns.map((column) => `${column} = ?`).join(", ");
+  const hasChange = columns.map((column) => `${column} IS NOT ?`).join(" OR ");
+  await transaction.run(
+    `UPDATE ${table.name} SET ${assignments}, updatedAt = MAX(?, updatedAt + 1)
+     WHERE id = ? AND (${hasChange})`,
+    [...values, transaction.timestamp, id, ...values],
+  );
 };

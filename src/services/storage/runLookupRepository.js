@@ -1,4 +1,4 @@
-import { IS_FINISHED_RUN } from "./runRepository";
+import { IS_FINISHED_RUN } from "./runConditions";
 
 /** Lists { id, mode, launchAt, timingStartAt } of finished runs. The bounds are in logger time. */
 export const listRunsLaunchedBetween = (reader, startAt, endAt) =>

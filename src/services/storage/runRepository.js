@@ -10,11 +10,10 @@ import {
   SAMPLES,
   SETUP_SNAPSHOTS,
   SPLITS,
+  TRACKS,
   VEHICLES,
 } from "./tables";
-
-/** SQL condition for the runs that a racer sees; the others are still being recorded. */
-export const IS_FINISHED_RUN = "runs.status IN ('saved', 'failed')";
+import { assignRunTrack } from "./trackRepository";
 
 export const listUnfinishedRuns = (reader) =>
   selectRecords(reader, RUNS, "WHERE status <> 'saved' AND status <> 'failed'");
@@ -36,19 +35,20 @@ export const listSamples = (reader, runId) =>
     runId,
   ]);
 
-/** Returns the run with its driver, vehicle, setup, session, splits and stats (no samples), or null. */
+/** Returns the run with its driver, vehicle, setup, track, session, splits and stats (no samples), or null. */
 export const getRunDetails = async (reader, runId) => {
   const run = await getRecord(reader, RUNS, runId);
   if (run === null) return null;
-  const [driver, vehicle, setup, session, splits, stats] = await Promise.all([
+  const [driver, vehicle, setup, track, session, splits, stats] = await Promise.all([
     getRecord(reader, DRIVERS, run.driverId),
     getRecord(reader, VEHICLES, run.vehicleId),
     getRecord(reader, SETUP_SNAPSHOTS, run.setupSnapshotId),
+    getRecord(reader, TRACKS, run.trackId),
     getRecord(reader, H2H_SESSIONS, run.h2hSessionId),
     listSplits(reader, runId),
     getRunStats(reader, runId),
   ]);
-  return { ...run, driver, vehicle, setup, session, splits, stats };
+  return { ...run, driver, vehicle, setup, track, session, splits, stats };
 };
 
 export const insertRunRecords = (transaction, table, runId, records) =>
@@ -88,6 +88,7 @@ export const saveRunAnalysis = async (transaction, run, analysis, failureReason 
     failureReason,
   });
   await replaceRunData(transaction, run.id, analysis);
+  await assignRunTrack(transaction, run.id);
 };
 
 /** Creates a saved run from its column values and an analyzeRun result, and returns its id. */

@@ -1,12 +1,12 @@
-import { IS_GOOD_PASS, IS_GOOD_SPEED_RUN } from "./personalBests";
 import { buildPlaceholders, selectRecords } from "./records";
+import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN, IS_FINISHED_RUN } from "./runConditions";
 import { SETUP_SNAPSHOTS } from "./tables";
 
 /** Returns the newest good passes, oldest first, each with its `setup`. */
 export const listRecentPasses = async (reader, vehicleId, limit) => {
   const passes = await reader.getAll(
     `SELECT id, startedAt, finishElapsedMs, setupSnapshotId FROM runs INDEXED BY recentPasses
-     WHERE ${IS_GOOD_PASS} AND vehicleId = ? ORDER BY startedAt DESC LIMIT ?`,
+     WHERE ${IS_COUNTED_PASS} AND vehicleId = ? ORDER BY startedAt DESC LIMIT ?`,
     [vehicleId, limit],
   );
   const setupIds = passes.map((pass) => pass.setupSnapshotId);
@@ -24,9 +24,9 @@ export const listRecentPasses = async (reader, vehicleId, limit) => {
 export const getSetupResults = async (reader, setup) => {
   const { goodTimesJson, ...totals } = await reader.getFirst(
     `SELECT COUNT(*) AS passCount,
-       json_group_array(finishElapsedMs) FILTER (WHERE ${IS_GOOD_PASS}) AS goodTimesJson,
-       MAX(resultSpeedKmh) FILTER (WHERE ${IS_GOOD_SPEED_RUN}) AS bestSpeedRunKmh
-     FROM runs INDEXED BY runsBySetup WHERE setupSnapshotId = ? AND status = 'saved'`,
+       json_group_array(finishElapsedMs) FILTER (WHERE ${IS_COUNTED_PASS}) AS goodTimesJson,
+       MAX(resultSpeedKmh) FILTER (WHERE ${IS_COUNTED_SPEED_RUN}) AS bestSpeedRunKmh
+     FROM runs INDEXED BY runsBySetup WHERE setupSnapshotId = ? AND ${IS_FINISHED_RUN}`,
     [setup.id],
   );
   return { ...totals, goodTimesMs: JSON.parse(goodTimesJson) };

@@ -1,10 +1,15 @@
 import { SETUP_FIELDS } from "../../constants/setupFields";
 
-const defineTable = (name, { plainColumns, booleanColumns = [], jsonColumns = [] }) => ({
+/** `defaults` holds the value that an insert gives to an omitted column, where that is not null. */
+const defineTable = (
+  name,
+  { plainColumns, booleanColumns = [], jsonColumns = [], defaults = {} },
+) => ({
   name,
   columns: [...plainColumns, ...booleanColumns, ...jsonColumns],
   booleanColumns,
   jsonColumns,
+  defaults,
 });
 
 export const DRIVERS = defineTable("drivers", {
@@ -55,6 +60,11 @@ export const H2H_SESSIONS = defineTable("h2hSessions", {
   jsonColumns: ["opponent", "localRunSummary", "peerRunSummary", "result"],
 });
 
+export const TRACKS = defineTable("tracks", {
+  plainColumns: ["id", "name", "lat", "lon", "createdAt", "updatedAt"],
+  booleanColumns: ["isDuplicate"],
+});
+
 export const RUNS = defineTable("runs", {
   plainColumns: [
     "id",
@@ -78,12 +88,17 @@ export const RUNS = defineTable("runs", {
     "sampleRateHz",
     "notes",
     "importKey",
+    "trackId",
+    "surface",
+    "trackTemperatureC",
+    "beamElapsedMs",
     "finishElapsedMs",
     "resultSpeedKmh",
     "updatedAt",
   ],
-  booleanColumns: ["redLight"],
-  jsonColumns: ["qualityReasons"],
+  booleanColumns: ["redLight", "isExcluded"],
+  jsonColumns: ["qualityReasons", "tags"],
+  defaults: { tags: [] },
 });
 
 export const SPLITS = defineTable("splits", {

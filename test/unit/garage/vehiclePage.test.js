@@ -43,7 +43,7 @@ test("a setup's best and mean ET use only good, saved passes", async () => {
   await garage.insertResult({ status: "failed", finishElapsedMs: 1600 });
 
   expect((await loadPage()).setupHistory).toMatchObject([
-    { passCount: 3, goodPassCount: 2, bestElapsedMs: 2100, meanElapsedMs: 2120 },
+    { passCount: 4, goodPassCount: 2, bestElapsedMs: 2100, meanElapsedMs: 2120 },
   ]);
 });
 

@@ -2,12 +2,14 @@ import { CodedError } from "../../../utils/CodedError";
 import { runInTransaction } from "../transactions";
 import { createSchema } from "./001-createSchema";
 import { storeDerivedFacts } from "./002-storeDerivedFacts";
+import { addRunCorrections } from "./003-addRunCorrections";
+import { addTracks } from "./004-addTracks";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
  * migration is never edited, and uses no repository, because those follow the newest schema.
  */
-const MIGRATIONS = [createSchema, storeDerivedFacts];
+const MIGRATIONS = [createSchema, storeDerivedFacts, addRunCorrections, addTracks];
 
 /** Applies each pending migration in its own transaction. */
 export const migrateDatabase = async (connection) => {
