@@ -1,16 +1,23 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { DATABASE_QUERY_KEY, useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
 import { describeSaveError } from "../utils/storageErrors";
 
-/** Loads load(reader) and reloads it after every commit. `key` must hold each value that `load` uses. */
+const PENDING_QUERY = { data: undefined, isPending: true, isSuccess: false, isError: false };
+
+/**
+ * Loads load(reader) and reloads it after every commit. `key` must hold each value that `load` uses.
+ * A mounted component keeps its data during a reload. One that mounts during a reload is pending
+ * until it ends, because the cached data predates the commit.
+ */
 export const useDatabaseQuery = (key, load, options) => {
   const { database } = useServices();
-  return useQuery({
-    queryKey: [DATABASE_QUERY_KEY, ...key],
-    queryFn: () => database.read(load),
-    ...options,
-  });
+  const queryClient = useQueryClient();
+  const queryKey = [DATABASE_QUERY_KEY, ...key];
+  const query = useQuery({ queryKey, queryFn: () => database.read(load), ...options });
+
+  const isStale = queryClient.getQueryState(queryKey)?.isInvalidated && !query.isFetchedAfterMount;
+  return isStale ? { ...PENDING_QUERY, refetch: query.refetch } : query;
 };
 
 /** Runs write(transaction, input) on mutate(input), and tells the racer when it fails. */

@@ -15,11 +15,12 @@ const buildOption = (record, label) => ({
   description: joinDetails(record.class, record.deletedAt !== null && "Deleted"),
 });
 
-const FilterChip = ({ title, allLabel, options, value, onChange }) => {
+const FilterChip = ({ title, allLabel, options, isLoaded, value, onChange }) => {
   const [isChoosing, setIsChoosing] = useState(false);
 
   if (value) {
-    const label = options.find((option) => option.value === value)?.label ?? "Deleted";
+    const fallbackLabel = isLoaded ? "Deleted" : title;
+    const label = options.find((option) => option.value === value)?.label ?? fallbackLabel;
     return (
       <View style={styles.activeChip}>
         <Chip
@@ -48,9 +49,10 @@ const FilterChip = ({ title, allLabel, options, value, onChange }) => {
 
 /** `filters` holds mode, driverId and vehicleId, each undefined while it is not applied. */
 export const HistoryFilters = ({ filters, onChange }) => {
-  const { data: { drivers = [], vehicles = [] } = {} } = useFilterChoices();
+  const { data: { drivers = [], vehicles = [] } = {}, isSuccess } = useFilterChoices();
 
   const bindFilter = (name) => ({
+    isLoaded: isSuccess,
     value: filters[name],
     onChange: (value) => onChange({ ...filters, [name]: value }),
   });

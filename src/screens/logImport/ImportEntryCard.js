@@ -40,23 +40,24 @@ const ChoiceRow = ({ label, icon, addLabel, editorRouteName, choice, formatName 
   );
 };
 
-export const ImportEntryCard = ({ driverChoice, vehicleChoice }) => (
-  <ListCard>
-    <ChoiceRow
-      label="Driver"
-      icon="racing-helmet"
-      addLabel="Add driver"
-      editorRouteName={ROUTES.driverEditor}
-      choice={driverChoice}
-      formatName={formatDriverName}
-    />
-    <ChoiceRow
-      label="Vehicle"
-      icon="car-sports"
-      addLabel="Add vehicle"
-      editorRouteName={ROUTES.vehicleEditor}
-      choice={vehicleChoice}
-      formatName={(vehicle) => vehicle.name}
-    />
-  </ListCard>
-);
+export const ImportEntryCard = ({ isLoaded, driverChoice, vehicleChoice }) =>
+  isLoaded && (
+    <ListCard>
+      <ChoiceRow
+        label="Driver"
+        icon="racing-helmet"
+        addLabel="Add driver"
+        editorRouteName={ROUTES.driverEditor}
+        choice={driverChoice}
+        formatName={formatDriverName}
+      />
+      <ChoiceRow
+        label="Vehicle"
+        icon="car-sports"
+        addLabel="Add vehicle"
+        editorRouteName={ROUTES.vehicleEditor}
+        choice={vehicleChoice}
+        formatName={(vehicle) => vehicle.name}
+      />
+    </ListCard>
+  );

@@ -15,8 +15,9 @@ const useRecordChoice = (records, defaultRecord) => {
 
 /** The driver and vehicle of an import. Choosing them leaves those of the next run unchanged. */
 export const useImportEntry = () => {
-  const { drivers, driver, vehicles, vehicle } = useRaceEntry();
+  const { isLoaded, drivers, driver, vehicles, vehicle } = useRaceEntry();
   return {
+    isLoaded,
     driverChoice: useRecordChoice(drivers, driver),
     vehicleChoice: useRecordChoice(vehicles, vehicle),
   };

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { OptionsModal } from "../../components/OptionsModal";
 import { Row } from "../../components/Row";
 import { ROUTES } from "../../constants/routes";
-import { SPACING } from "../../constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useActivateDriver } from "../../hooks/useDrivers";
 import { usePreferences } from "../../hooks/usePreferences";
 import { useRaceEntry } from "../../hooks/useRaceEntry";
@@ -56,10 +57,11 @@ const EntryChip = ({ title, icon, addLabel, options, value, onChange, onAdd }) =
 /** Selects the driver and the vehicle of the next run. */
 export const RaceEntryChips = () => {
   const navigation = useNavigation();
-  const { drivers, vehicles, driver, vehicle } = useRaceEntry();
+  const { isLoaded, drivers, vehicles, driver, vehicle } = useRaceEntry();
   const { setPreferences } = usePreferences();
   const activation = useActivateDriver();
 
+  if (!isLoaded) return <View style={{ height: MIN_TOUCH_SIZE }} />;
   return (
     <Row gap={SPACING.sm}>
       <EntryChip

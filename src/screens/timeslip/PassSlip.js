@@ -1,4 +1,3 @@
-import { AppText } from "../../components/AppText";
 import { DeferredContent } from "../../components/DeferredContent";
 import { MetricTiles } from "../../components/MetricTiles";
 import { SectionHeader } from "../../components/SectionHeader";
@@ -8,6 +7,7 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { formatGearing } from "../../services/setups/setupValues";
 import { formatAccelG, formatSeconds } from "../../utils/formatting";
 import { DataNotice } from "./DataNotice";
+import { FrozenLaneNotice } from "./FrozenLaneNotice";
 import { LaunchCard } from "./LaunchCard";
 import { PassChartCard } from "./PassChartCard";
 import { SplitsCard } from "./SplitsCard";
@@ -34,11 +34,8 @@ export const PassSlip = ({ timeslip }) => {
       {run.session && (
         <>
           <DualSlip session={run.session} />
-          <AppText variant="caption" color="secondaryText" align="center">
-            Green to finish is timed more finely than reaction, so it can be a few hundredths less
-            than reaction plus ET.
-          </AppText>
           <SectionHeader title="Your pass" />
+          <FrozenLaneNotice run={run} />
         </>
       )}
       <SplitsCard timeslip={timeslip} />

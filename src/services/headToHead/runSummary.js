@@ -72,3 +72,11 @@ export const buildRunSummary = (run) => ({
   peakAccelG: run.stats.peakAccelG,
   splits: run.splits,
 });
+
+/** Returns how a run has changed since its lane was stored: "recovered", "retimed" or null. */
+export const findLaneChange = (run) => {
+  const summary = run.session.localRunSummary;
+  if (summary === null || run.status !== "saved") return null;
+  if (summary.status === "failed") return "recovered";
+  return findFinishSplit(summary)?.elapsedMs === findFinishSplit(run)?.elapsedMs ? null : "retimed";
+};
