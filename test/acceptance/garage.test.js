@@ -39,7 +39,7 @@ test("check 12: editing the pinion adds a snapshot, and an older run keeps the o
   await fillField("Pinion", "24T");
   await pressButton("Save vehicle");
 
-  expect(await findLabel("Pinion: from 23 to 24, ratio 3.50")).toBeOnTheScreen();
+  expect(await findLabel("Pinion: from 23T to 24T, ratio 3.50")).toBeOnTheScreen();
   await openTimeslip();
   expect(screen.getByLabelText("Gearing: 23/84")).toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ test("a race day of twenty passes survives a reload, a reset and a restore", asy
     await tuneAndRun(app, "23T");
     await repeatRun(app, 2);
     await tuneAndRun(app, "24");
-    await expect(app.findText("23 → 24")).toBeVisible();
+    await expect(app.findText("23 → 24T")).toBeVisible();
     await repeatRun(app, 2);
   });
 

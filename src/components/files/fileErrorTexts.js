@@ -5,6 +5,7 @@ import { describeWriteRemedy, isStorageFullError } from "../../utils/storageErro
 const RECORD_NOUNS = {
   drivers: "driver",
   vehicles: "vehicle",
+  customSettings: "tune setting",
   setupSnapshots: "setup",
   tracks: "track",
   loggers: "logger",

@@ -14,9 +14,8 @@ export const SetupChangeList = ({ previousSetup, currentSetup }) => {
       {changes.map((change) => (
         <SetupLine
           key={change.key}
-          fieldKey={change.key}
           label={change.label}
-          value={`${change.previousText} → ${change.currentText}`}
+          value={change.valuesText}
           spokenValue={`from ${change.previousText} to ${change.currentText}`}
           gearRatio={change === lastGearChange ? formatGearRatio(currentSetup) : null}
         />

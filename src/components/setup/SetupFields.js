@@ -33,7 +33,6 @@ const SetupInput = ({ control, field: { key, type, label, placeholder } }) => {
   const inputProps = { control, name: key, label, placeholder };
 
   if (type === "teeth") return <GearField {...inputProps} />;
-  if (type === "notes") return <FormField {...inputProps} multiline />;
   if (type === "text") return <FormField {...inputProps} autoCorrect={false} />;
   return (
     <FormField

@@ -4,7 +4,7 @@ import { AppText } from "../AppText";
 import { Row } from "../Row";
 
 /** One field of a setup. `spokenValue` replaces `value` for screen readers. */
-export const SetupLine = ({ fieldKey, label, value, spokenValue = value, gearRatio }) => {
+export const SetupLine = ({ label, value, spokenValue = value, gearRatio }) => {
   const ratioText = gearRatio ? `ratio ${gearRatio}` : null;
   return (
     <Row
@@ -16,7 +16,7 @@ export const SetupLine = ({ fieldKey, label, value, spokenValue = value, gearRat
       <AppText variant="detail" color="secondaryText">
         {label}
       </AppText>
-      <AppText variant={fieldKey === "notes" ? "detail" : "label"} style={styles.value}>
+      <AppText variant="label" style={styles.value}>
         {value}
       </AppText>
       {ratioText && (

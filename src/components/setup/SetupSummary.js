@@ -1,32 +1,37 @@
 import { StyleSheet, View } from "react-native";
-import { SETUP_FIELDS } from "../../constants/setupFields";
 import { SPACING } from "../../constants/theme";
-import { formatGearRatio, formatSetupValue } from "../../services/setups/setupValues";
+import {
+  formatGearRatio,
+  formatSetupValue,
+  getSetupValue,
+  listSetupFields,
+} from "../../services/setups/setupValues";
 import { AppText } from "../AppText";
 import { SetupLine } from "./SetupLine";
+import { SnapshotNote } from "./SnapshotNote";
 
-/** The filled fields of a setup, as many to a line as fit. */
+/** The filled fields of a past setup, hidden ones included, as many to a line as fit. */
 export const SetupSummary = ({ setup }) => {
-  const filledFields = SETUP_FIELDS.filter(({ key }) => setup[key] != null);
-  if (filledFields.length === 0) {
-    return (
-      <AppText variant="detail" color="secondaryText">
-        No setup details entered.
-      </AppText>
-    );
-  }
+  const filledFields = listSetupFields(setup).filter(
+    (field) => getSetupValue(setup, field) !== null,
+  );
 
   return (
     <View style={styles.list}>
-      {filledFields.map(({ key, label }) => (
+      {filledFields.length === 0 && (
+        <AppText variant="detail" color="secondaryText">
+          {setup.isUnknown ? "The setup is unknown." : "No setup details entered."}
+        </AppText>
+      )}
+      {filledFields.map((field) => (
         <SetupLine
-          key={key}
-          fieldKey={key}
-          label={label}
-          value={formatSetupValue(setup, key)}
-          gearRatio={key === "spur" ? formatGearRatio(setup) : null}
+          key={field.key}
+          label={field.label}
+          value={formatSetupValue(setup, field)}
+          gearRatio={field.key === "spur" ? formatGearRatio(setup) : null}
         />
       ))}
+      <SnapshotNote setup={setup} />
     </View>
   );
 };

@@ -7,6 +7,7 @@ const COLLECTION_ROWS = [
   { name: "runs", label: "Runs", icon: "flag-checkered" },
   { name: "vehicles", label: "Vehicles", icon: "car-sports" },
   { name: "setupSnapshots", label: "Setups", icon: "tune-variant" },
+  { name: "customSettings", label: "Tune settings", icon: "tune" },
   { name: "tracks", label: "Tracks", icon: "map-marker-outline" },
   { name: "drivers", label: "Drivers", icon: "racing-helmet" },
   { name: "h2hSessions", label: "Head-to-Head races", icon: "sword-cross" },

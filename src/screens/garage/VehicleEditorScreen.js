@@ -22,6 +22,7 @@ const VehicleForm = ({ vehicle, onBack }) => {
       id: vehicle.id,
       name: vehicle.name,
       class: vehicle.class,
+      notes: vehicle.notes,
     },
     mutation: useSaveVehicle(),
     onSaved: (savedVehicle) => {
@@ -43,6 +44,13 @@ const VehicleForm = ({ vehicle, onBack }) => {
         label="Class"
         placeholder="Optional, e.g. Outlaw"
         autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Optional. Notes are not part of the setup."
+        multiline
       />
       <SectionHeader title="Setup" />
       <AppText variant="detail" color="secondaryText">

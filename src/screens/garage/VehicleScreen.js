@@ -5,11 +5,14 @@ import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { ROUTES } from "../../constants/routes";
+import { SETUP_FIELDS } from "../../constants/setupFields";
 import { useDeleteVehicle, useVehiclePage } from "../../hooks/useVehicles";
 import { formatSetupValue } from "../../services/setups/setupValues";
 import { joinDetails } from "../../utils/formatting";
 import { SetupHistory } from "./SetupHistory";
 import { VehicleResults } from "./VehicleResults";
+
+const WEIGHT_FIELD = SETUP_FIELDS.find(({ key }) => key === "weightGrams");
 
 export const VehicleScreen = ({ navigation, route }) => {
   const { vehicleId } = route.params;
@@ -24,7 +27,7 @@ export const VehicleScreen = ({ navigation, route }) => {
     return <RecordFallbackScreen title="Vehicle" query={query} onBack={navigation.goBack} />;
 
   const { vehicle } = query.data;
-  const weight = vehicle.setup.weightGrams && formatSetupValue(vehicle.setup, "weightGrams");
+  const weight = formatSetupValue(vehicle.setup, WEIGHT_FIELD, null);
   return (
     <Screen
       title={vehicle.name}

@@ -1,14 +1,20 @@
 import { pairs } from "d3-array";
-import { listSetupChanges } from "../../services/setups/setupValues";
+import {
+  formatFieldValue,
+  getSetupValue,
+  isNumericField,
+  listChangedFields,
+} from "../../services/setups/setupValues";
 import { formatCount, formatSeconds } from "../../utils/formatting";
 
 /** One tick midway between each two passes whose setups differ, named after the first changed field. */
 const listSetupTicks = (passes) =>
   pairs(passes).flatMap(([previousPass, pass], index) => {
-    const [change] = listSetupChanges(previousPass.setup, pass.setup);
-    if (!change) return [];
-    const hasNewPinion = change.key === "pinion" && pass.setup.pinion !== null;
-    return { value: index + 0.5, label: hasNewPinion ? `${pass.setup.pinion}T` : change.label };
+    const [field] = listChangedFields(previousPass.setup, pass.setup);
+    if (!field) return [];
+    const value = getSetupValue(pass.setup, field);
+    const hasNumber = isNumericField(field) && field.unit && value !== null;
+    return { value: index + 0.5, label: hasNumber ? formatFieldValue(field, value) : field.label };
   });
 
 /** Returns the LineChart props for ET in seconds against the index in `passes`. */

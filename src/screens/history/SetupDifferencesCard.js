@@ -7,7 +7,10 @@ import { Row } from "../../components/Row";
 import { Separator } from "../../components/Separator";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { SPACING } from "../../constants/theme";
-import { listSetupDifferences } from "../../services/comparison/setupDifferences";
+import {
+  describeSetupCoverage,
+  listSetupDifferences,
+} from "../../services/comparison/setupDifferences";
 
 const describeValue = ({ text, runIndexes }) =>
   `${runIndexes.map((runIndex) => COMPARISON_MARKERS[runIndex].letter).join(" and ")}: ${text}`;
@@ -19,7 +22,7 @@ const DifferenceRow = ({ label, values }) => (
     </AppText>
     <Row gap={SPACING.lg} style={styles.values}>
       {values.map(({ text, runIndexes }) => (
-        <Row key={text} gap={6} style={styles.value}>
+        <Row key={runIndexes[0]} gap={6} style={styles.value}>
           {runIndexes.map((runIndex) => (
             <RunMarker key={runIndex} runIndex={runIndex} />
           ))}
@@ -34,18 +37,22 @@ const DifferenceRow = ({ label, values }) => (
 
 export const SetupDifferencesCard = ({ runs }) => {
   const differences = listSetupDifferences(runs);
+  const coverageText = describeSetupCoverage(
+    runs,
+    COMPARISON_MARKERS.map(({ letter }) => letter),
+  );
   return (
     <Card>
       <AppText role="heading" variant="label">
         Setup differences
       </AppText>
-      {differences.length === 0 && (
+      {coverageText && (
         <AppText variant="detail" color="secondaryText">
-          None. Every run used the same setup.
+          {coverageText}
         </AppText>
       )}
-      {differences.map((difference) => (
-        <Fragment key={difference.label}>
+      {differences.map((difference, index) => (
+        <Fragment key={index}>
           <Separator />
           <DifferenceRow {...difference} />
         </Fragment>

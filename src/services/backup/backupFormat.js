@@ -1,4 +1,6 @@
+import { normalizeCustomValues } from "../setups/customSettings";
 import {
+  CUSTOM_SETTINGS,
   DRIVERS,
   H2H_SESSIONS,
   LOGGERS,
@@ -8,9 +10,12 @@ import {
   VEHICLES,
 } from "../storage/tables";
 import {
+  CUSTOM_SETTING_SCHEMA,
   DRIVER_SCHEMA,
   findInconsistentRunField,
   findInconsistentSessionField,
+  findInconsistentSettingField,
+  findInconsistentSetupField,
   H2H_SESSION_SCHEMA,
   LOGGER_SCHEMA,
   RUN_SCHEMA,
@@ -31,9 +36,21 @@ export const MAX_BACKUP_BYTES = 2e9;
 export const COLLECTIONS = {
   drivers: { table: DRIVERS, schema: DRIVER_SCHEMA, references: {} },
   vehicles: { table: VEHICLES, schema: VEHICLE_SCHEMA, references: {} },
+  customSettings: {
+    table: CUSTOM_SETTINGS,
+    schema: CUSTOM_SETTING_SCHEMA,
+    findInconsistentField: findInconsistentSettingField,
+    references: { vehicleId: "vehicles" },
+  },
   setupSnapshots: {
     table: SETUP_SNAPSHOTS,
     schema: SETUP_SNAPSHOT_SCHEMA,
+    findInconsistentField: findInconsistentSetupField,
+    // An editor may have reordered the keys, and SQL compares customValues as text.
+    normalizeRecord: (setup) => ({
+      ...setup,
+      customValues: normalizeCustomValues(setup.customValues),
+    }),
     references: { vehicleId: "vehicles" },
   },
   loggers: { table: LOGGERS, schema: LOGGER_SCHEMA, references: {} },

@@ -11,11 +11,12 @@ import { decideVersion1Race } from "../storage/migrations/version1RaceResult";
 /** @type {Record<number, BackupUpgrade>} The upgrade from each schemaVersion to the next. */
 const UPGRADES = {
   1: {
-    addedCollections: ["tracks"],
+    addedCollections: ["customSettings", "tracks"],
     contextCollections: ["vehicles"],
     recordUpgrades: {
       setupSnapshots: (setup, { vehicles }) => ({
         ...setup,
+        customValues: {},
         isUnknown: setup.createdAt < vehicles.find(({ id }) => id === setup.vehicleId)?.createdAt,
       }),
       h2hSessions: (session) => ({ ...session, result: decideVersion1Race(session) }),

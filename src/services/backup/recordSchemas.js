@@ -7,11 +7,12 @@ import {
   TREE_TYPES,
 } from "../../constants/runs";
 import { RUN_TAGS } from "../../constants/runTags";
-import { mapSetupFields } from "../../constants/setupFields";
+import { CUSTOM_SETTING_TYPES, mapSetupFields, SETUP_GROUPS } from "../../constants/setupFields";
 import { SURFACES } from "../../constants/tracks";
 import { LANES, RESULT_REASONS } from "../headToHead/raceResult";
 import { RACER_SCHEMA, RUN_SUMMARY_SCHEMA } from "../headToHead/runSummary";
 import { areSplitsComplete } from "../runs/splits";
+import { buildSettingId, getKeyType } from "../setups/customSettings";
 import { findInvalidSampleField, MAX_MAGNITUDE, MAX_TIMESTAMP_MS } from "./sampleColumns";
 
 // These schemas are looser than the forms: they must accept every record that any release stored,
@@ -49,15 +50,47 @@ export const VEHICLE_SCHEMA = createRecordSchema({
   deletedAt: allowNull(MILLISECONDS),
 });
 
-const SCHEMAS_BY_SETUP_FIELD_TYPE = { teeth: QUANTITY, grams: QUANTITY, text: TEXT, notes: TEXT };
+export const CUSTOM_SETTING_SCHEMA = createRecordSchema({
+  vehicleId: ID,
+  key: ID,
+  type: createEnumSchema(CUSTOM_SETTING_TYPES),
+  label: NAME,
+  groupKey: createEnumSchema(Object.keys(SETUP_GROUPS)),
+  unit: allowNull(TEXT),
+  step: allowNull(QUANTITY.positive()),
+  isHidden: BOOLEAN,
+  createdAt: MILLISECONDS,
+});
+
+export const findInconsistentSettingField = (setting) => {
+  if (setting.id !== buildSettingId(setting)) return "id";
+  if (setting.type !== getKeyType(setting.key)) return "type";
+  return (setting.type === "text") !== (setting.step === null) ? "step" : null;
+};
+
+const SCHEMAS_BY_SETUP_FIELD_TYPE = {
+  teeth: QUANTITY,
+  grams: QUANTITY,
+  number: QUANTITY.min(-MAX_MAGNITUDE),
+  text: TEXT,
+};
 
 export const SETUP_SNAPSHOT_SCHEMA = createRecordSchema({
   vehicleId: ID,
   // A field is absent, and so empty, in a file that was written before the field existed.
   ...mapSetupFields(({ type }) => SCHEMAS_BY_SETUP_FIELD_TYPE[type].nullable().optional()),
+  customValues: yup.object().required(),
+  notes: TEXT.nullable().optional(),
   isUnknown: BOOLEAN,
   createdAt: MILLISECONDS,
 });
+
+const isValidCustomValue = ([key, value]) =>
+  CUSTOM_SETTING_TYPES.includes(getKeyType(key)) &&
+  SCHEMAS_BY_SETUP_FIELD_TYPE[getKeyType(key)].isValidSync(value, { strict: true });
+
+export const findInconsistentSetupField = ({ customValues }) =>
+  Object.entries(customValues).every(isValidCustomValue) ? null : "customValues";
 
 export const LOGGER_SCHEMA = createRecordSchema({
   name: TEXT,

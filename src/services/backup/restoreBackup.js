@@ -82,8 +82,9 @@ export const restoreBackup = ({ database }, { file }, reportProgress) =>
 
     const onRecord = async ({ collectionName, record }) => {
       if (classifyRecord(localIndex, collectionName, record) === "unchanged") return;
+      const { table, normalizeRecord } = COLLECTIONS[collectionName];
       if (collectionName === "runs") await writeRun(transaction, record);
-      else await upsertRecord(transaction, COLLECTIONS[collectionName].table, record);
+      else await upsertRecord(transaction, table, normalizeRecord?.(record) ?? record);
     };
     await readBackup(file, { onRecord, reportProgress });
     await reconcileTracks(transaction);

@@ -1,5 +1,6 @@
 import { ValidationError } from "yup";
 import { CodedError } from "../../utils/CodedError";
+import { buildSettingId } from "../setups/customSettings";
 import { COLLECTION_NAMES, COLLECTIONS, mapCollections } from "./backupFormat";
 import { readBackup } from "./readBackup";
 
@@ -42,6 +43,7 @@ const indexRecord = (recordIndex, { collectionName, record }) => {
     "updatedAt",
     "status",
     "isUnknown",
+    "customValues",
     ...Object.keys(collection.references),
   ])
     entry[key] = record[key];
@@ -74,6 +76,14 @@ const assertSetupsMatchVehicles = ({ vehicles, setupSnapshots, runs }) => {
   }
 };
 
+const assertCustomValuesHaveSettings = ({ setupSnapshots, customSettings }) => {
+  for (const setup of setupSnapshots.values()) {
+    const hasSetting = (key) => customSettings.has(buildSettingId({ ...setup, key }));
+    if (!Object.keys(setup.customValues).every(hasSetting))
+      throw createRecordError("backupDanglingReference", setup, { targetName: "customSettings" });
+  }
+};
+
 /** Detects a missing or misnamed array, which would otherwise restore as an empty one. */
 const assertRecordCounts = (recordIndex, recordCounts) => {
   for (const collectionName of COLLECTION_NAMES) {
@@ -101,6 +111,7 @@ export const validateBackup = async (file, reportProgress) => {
   if (recordError) throw recordError;
   assertReferencesResolve(recordIndex);
   assertSetupsMatchVehicles(recordIndex);
+  assertCustomValuesHaveSettings(recordIndex);
   assertRecordCounts(recordIndex, header.recordCounts);
   return { createdAt: header.createdAt, recordIndex };
 };

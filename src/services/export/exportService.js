@@ -1,6 +1,7 @@
-import { listExportedRunIds } from "../storage/exportRepository";
+import { listExportedRunIds, listExportedSettings } from "../storage/exportRepository";
 import { getRunDetails, listSamples } from "../storage/runRepository";
 import { formatCsvHeader, formatCsvRows } from "./csv";
+import { listCustomSettingColumns } from "./customSettingColumns";
 import { buildFileName, writeOutputFile } from "./outputFile";
 import { listRunColumns } from "./runsCsv";
 import { formatSamplesCsv } from "./samplesCsv";
@@ -9,7 +10,9 @@ import { formatSamplesCsv } from "./samplesCsv";
 export const createRunsCsv = ({ database, files, clock }, { runIds, units, reportProgress }) =>
   writeOutputFile(files, buildFileName("runs", clock.getEpochMs(), "csv"), (appendText) =>
     database.read(async (reader) => {
-      const columns = listRunColumns(units);
+      const runColumns = listRunColumns(units);
+      const settings = await listExportedSettings(reader, runIds);
+      const columns = [...runColumns, ...listCustomSettingColumns(settings, runColumns)];
       const exportedRunIds = await listExportedRunIds(reader, runIds);
       await appendText(formatCsvHeader(columns));
       for (const [index, id] of exportedRunIds.entries()) {

@@ -48,6 +48,7 @@ export const listRunColumns = (units) => {
     ...SETUP_FIELDS.map(({ key, label, csvHeader = label }) =>
       createColumn(csvHeader, (run) => run.setup[key]),
     ),
+    createColumn("Setup notes", (run) => run.setup.notes),
     createColumn("Run notes", (run) => run.notes),
     createColumn("Run ID", (run) => run.id),
   ];

@@ -39,7 +39,7 @@
  * @typedef {object} RunRelations
  * @property {object} driver The drivers row, also when soft-deleted.
  * @property {object} vehicle The vehicles row, also when soft-deleted.
- * @property {object} setup The setupSnapshots row.
+ * @property {import("../setups/setupTypes").Setup} setup
  * @property {import("../storage/trackRepository").Track | null} track
  * @property {object | null} session The h2hSessions row.
  * @property {import("./splits").Split[]} splits Ascending by distanceFt.

@@ -32,13 +32,16 @@ const SCHEMAS_BY_FIELD_TYPE = {
   teeth: TOOTH_COUNT_SCHEMA,
   grams: WEIGHT_SCHEMA,
   text: createTextSchema(MAX_PART_LENGTH),
-  notes: createTextSchema(MAX_NOTES_LENGTH),
 };
 
 export const SETUP_SCHEMA = yup.object(mapSetupFields(({ type }) => SCHEMAS_BY_FIELD_TYPE[type]));
 
 export const VEHICLE_SCHEMA = yup
-  .object({ name: NAME_SCHEMA, class: createTextSchema(MAX_NAME_LENGTH) })
+  .object({
+    name: NAME_SCHEMA,
+    class: createTextSchema(MAX_NAME_LENGTH),
+    notes: createTextSchema(MAX_NOTES_LENGTH),
+  })
   .concat(SETUP_SCHEMA);
 
 /** Returns the tooth count that `text` would save, or null when it is blank or invalid. */

@@ -1,3 +1,4 @@
+import { listCustomSettings } from "./customSettingRepository";
 import { IS_FINISHED_RUN } from "./runConditions";
 
 /** Selects the finished runs among runIds, or all finished runs without runIds. */
@@ -17,6 +18,17 @@ export const getExportSummary = (reader, runIds) => {
      FROM runs WHERE ${condition}`,
     parameters,
   );
+};
+
+/** Lists the custom settings of the exported runs' vehicles, oldest vehicle first. */
+export const listExportedSettings = async (reader, runIds) => {
+  const { condition, parameters } = buildRunFilter(runIds);
+  const vehicles = await reader.getAll(
+    `SELECT id FROM vehicles WHERE id IN (SELECT vehicleId FROM runs WHERE ${condition})
+     ORDER BY createdAt, rowid`,
+    parameters,
+  );
+  return (await Promise.all(vehicles.map(({ id }) => listCustomSettings(reader, id)))).flat();
 };
 
 /** Lists the ids, oldest run first. */

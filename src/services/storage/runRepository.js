@@ -1,6 +1,7 @@
 import { RUN_MODES } from "../../constants/runs";
 import { findFinishSplit } from "../runs/splits";
 import { createRecord, getRecord, insertRecords, selectRecords, updateRecord } from "./records";
+import { getSetup } from "./setupRepository";
 import {
   DRIVERS,
   H2H_SESSIONS,
@@ -8,7 +9,6 @@ import {
   RUNS,
   SAMPLE_FIELDS,
   SAMPLES,
-  SETUP_SNAPSHOTS,
   SPLITS,
   TRACKS,
   VEHICLES,
@@ -42,7 +42,7 @@ export const getRunDetails = async (reader, runId) => {
   const [driver, vehicle, setup, track, session, splits, stats] = await Promise.all([
     getRecord(reader, DRIVERS, run.driverId),
     getRecord(reader, VEHICLES, run.vehicleId),
-    getRecord(reader, SETUP_SNAPSHOTS, run.setupSnapshotId),
+    getSetup(reader, run.setupSnapshotId),
     getRecord(reader, TRACKS, run.trackId),
     getRecord(reader, H2H_SESSIONS, run.h2hSessionId),
     listSplits(reader, runId),

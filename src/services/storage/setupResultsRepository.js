@@ -1,6 +1,5 @@
-import { buildPlaceholders, selectRecords } from "./records";
 import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN, IS_FINISHED_RUN } from "./runConditions";
-import { SETUP_SNAPSHOTS } from "./tables";
+import { getSetupsById } from "./setupRepository";
 
 /** Returns the newest good passes, oldest first, each with its `setup`. */
 export const listRecentPasses = async (reader, vehicleId, limit) => {
@@ -9,16 +8,11 @@ export const listRecentPasses = async (reader, vehicleId, limit) => {
      WHERE ${IS_COUNTED_PASS} AND vehicleId = ? ORDER BY startedAt DESC LIMIT ?`,
     [vehicleId, limit],
   );
-  const setupIds = passes.map((pass) => pass.setupSnapshotId);
-  const setups = await selectRecords(
+  const setups = await getSetupsById(
     reader,
-    SETUP_SNAPSHOTS,
-    `WHERE id IN ${buildPlaceholders(setupIds)}`,
-    setupIds,
+    passes.map((pass) => pass.setupSnapshotId),
   );
-  return passes
-    .map((pass) => ({ ...pass, setup: setups.find(({ id }) => id === pass.setupSnapshotId) }))
-    .reverse();
+  return passes.map((pass) => ({ ...pass, setup: setups.get(pass.setupSnapshotId) })).reverse();
 };
 
 export const getSetupResults = async (reader, setup) => {

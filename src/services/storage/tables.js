@@ -35,10 +35,29 @@ export const SETUP_SNAPSHOTS = defineTable("setupSnapshots", {
     "id",
     "vehicleId",
     ...SETUP_FIELDS.map((field) => field.key),
+    "notes",
     "createdAt",
     "updatedAt",
   ],
   booleanColumns: ["isUnknown"],
+  jsonColumns: ["customValues"],
+  defaults: { customValues: {} },
+});
+
+export const CUSTOM_SETTINGS = defineTable("customSettings", {
+  plainColumns: [
+    "id",
+    "vehicleId",
+    "key",
+    "type",
+    "label",
+    "groupKey",
+    "unit",
+    "step",
+    "createdAt",
+    "updatedAt",
+  ],
+  booleanColumns: ["isHidden"],
 });
 
 export const LOGGERS = defineTable("loggers", {

@@ -1,14 +1,13 @@
-import { mapSetupFields } from "../../constants/setupFields";
-import { listSetupChanges } from "../setups/setupValues";
-import { createRecord, getRecord, selectFirstRecord, selectRecords, updateRecord } from "./records";
+import { isSameSetup, selectSetupValues } from "../setups/setupValues";
+import { createRecord, getRecord, selectRecords, updateRecord } from "./records";
 import { deleteRunOwner } from "./runOwners";
+import { selectFirstSetup, selectSetups } from "./setupRepository";
 import { SETUP_SNAPSHOTS, VEHICLES } from "./tables";
 
 /** Returns the newest known setup created up to epochMs, or null. */
 export const getSetupAt = (reader, vehicleId, epochMs) =>
-  selectFirstRecord(
+  selectFirstSetup(
     reader,
-    SETUP_SNAPSHOTS,
     "WHERE vehicleId = ? AND isUnknown = 0 AND createdAt <= ? ORDER BY createdAt DESC",
     [vehicleId, epochMs],
   );
@@ -18,16 +17,14 @@ export const getCurrentSetup = (reader, vehicleId) =>
 
 /** Returns the empty snapshot of the vehicle's runs whose setup was never entered, or null. */
 export const getUnknownSetup = (reader, vehicleId) =>
-  selectFirstRecord(reader, SETUP_SNAPSHOTS, "WHERE vehicleId = ? AND isUnknown = 1", [vehicleId]);
+  selectFirstSetup(reader, "WHERE vehicleId = ? AND isUnknown = 1", [vehicleId]);
 
 /** The unknown setup comes last. */
 export const listNewestSetups = (reader, vehicleId, limit) =>
-  selectRecords(
-    reader,
-    SETUP_SNAPSHOTS,
-    "WHERE vehicleId = ? ORDER BY isUnknown, createdAt DESC LIMIT ?",
-    [vehicleId, limit],
-  );
+  selectSetups(reader, "WHERE vehicleId = ? ORDER BY isUnknown, createdAt DESC LIMIT ?", [
+    vehicleId,
+    limit,
+  ]);
 
 const attachSetup = async (reader, vehicle) => ({
   ...vehicle,
@@ -49,16 +46,13 @@ export const listVehicles = async (reader) => {
   return Promise.all(vehicles.map((vehicle) => attachSetup(reader, vehicle)));
 };
 
-const selectSetupFields = (values) => mapSetupFields(({ key }) => values[key]);
-
 const createSnapshotIfChanged = async (transaction, vehicleId, values) => {
   const currentSetup = await getCurrentSetup(transaction, vehicleId);
-  const mergedValues = { ...currentSetup, ...values };
-  if (currentSetup && listSetupChanges(currentSetup, mergedValues).length === 0) return;
+  const snapshot = { ...selectSetupValues({ ...currentSetup, ...values }), vehicleId };
+  if (currentSetup && isSameSetup(currentSetup, snapshot)) return;
 
   await createRecord(transaction, SETUP_SNAPSHOTS, {
-    ...selectSetupFields(mergedValues),
-    vehicleId,
+    ...snapshot,
     // createdAt orders the snapshots, so it must increase even after the clock was set back.
     createdAt: Math.max(transaction.timestamp, (currentSetup?.createdAt ?? 0) + 1),
   });
@@ -71,14 +65,17 @@ const selectVehicleFields = (values) => ({
   notes: values.notes,
 });
 
-/** `values` holds name, class and the SETUP_FIELDS keys. Returns the vehicle with its first setup. */
+/** `values` holds name, class, notes and the SETUP_FIELDS keys. Returns the vehicle with its setup. */
 export const createVehicle = async (transaction, values) => {
   const { id } = await createRecord(transaction, VEHICLES, selectVehicleFields(values));
   await createSnapshotIfChanged(transaction, id, values);
   return getVehicle(transaction, id);
 };
 
-/** Omitted values keep their current value. A changed setup creates a snapshot. */
+/**
+ * Omitted values keep their current value, and `customValues` replaces all custom values. A changed
+ * setup creates a snapshot.
+ */
 export const updateVehicle = async (transaction, { id, ...values }) => {
   await updateRecord(transaction, VEHICLES, id, selectVehicleFields(values));
   await createSnapshotIfChanged(transaction, id, values);
@@ -87,7 +84,7 @@ export const updateVehicle = async (transaction, { id, ...values }) => {
 
 /** Copies an earlier snapshot into a new current one, so that the history stays in date order. */
 export const reuseSetup = (transaction, setup) =>
-  updateVehicle(transaction, { ...selectSetupFields(setup), id: setup.vehicleId });
+  updateVehicle(transaction, { ...selectSetupValues(setup), id: setup.vehicleId });
 
 export const deleteVehicle = (transaction, vehicleId) =>
   deleteRunOwner(transaction, { table: VEHICLES, runColumn: "vehicleId", id: vehicleId });

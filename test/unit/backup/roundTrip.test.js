@@ -120,7 +120,7 @@ test("a backup holds only its header and racing data", async () => {
   const backup = JSON.parse(await phone.createBackupText());
 
   expect(Object.keys(backup).join(" ")).toBe(
-    "format schemaVersion appVersion createdAt recordCounts drivers vehicles setupSnapshots loggers h2hSessions tracks runs",
+    "format schemaVersion appVersion createdAt recordCounts drivers vehicles customSettings setupSnapshots loggers h2hSessions tracks runs",
   );
 });
 

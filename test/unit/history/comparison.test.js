@@ -164,8 +164,8 @@ test("setup differences list only the fields that differ, grouped by value", () 
     {
       label: "Pinion",
       values: [
-        { text: "23", runIndexes: [0, 2] },
-        { text: "24", runIndexes: [1] },
+        { text: "23T", runIndexes: [0, 2] },
+        { text: "24T", runIndexes: [1] },
       ],
     },
   ]);

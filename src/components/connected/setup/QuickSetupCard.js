@@ -24,7 +24,7 @@ export const QuickSetupCard = ({ vehicle }) => {
           onPress={() => setIsEditing(true)}
         />
       </Row>
-      <SetupSummary setup={{ ...vehicle.setup, notes: null }} />
+      <SetupSummary setup={vehicle.setup} />
       {isEditing && <QuickSetupModal vehicle={vehicle} onClose={() => setIsEditing(false)} />}
     </Card>
   );

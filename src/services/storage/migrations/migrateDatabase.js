@@ -4,12 +4,19 @@ import { createSchema } from "./001-createSchema";
 import { storeDerivedFacts } from "./002-storeDerivedFacts";
 import { addRunCorrections } from "./003-addRunCorrections";
 import { addTracks } from "./004-addTracks";
+import { addCustomSettings } from "./005-addCustomSettings";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
  * migration is never edited, and uses no repository, because those follow the newest schema.
  */
-const MIGRATIONS = [createSchema, storeDerivedFacts, addRunCorrections, addTracks];
+const MIGRATIONS = [
+  createSchema,
+  storeDerivedFacts,
+  addRunCorrections,
+  addTracks,
+  addCustomSettings,
+];
 
 /** Applies each pending migration in its own transaction. */
 export const migrateDatabase = async (connection) => {
