@@ -1,8 +1,8 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { useServices } from "../contexts/ServicesContext";
 import { selectAccount } from "../store/accountSlice";
+import { useGuardedMutation } from "./useGuardedMutation";
 import { useSecondsUntil } from "./useNow";
 
 const RESEND_DELAY_MS = 30_000;
@@ -14,14 +14,15 @@ export const useAccount = () => useSelector(selectAccount);
 
 export const useIsSignInAvailable = () => useAccountService().isAvailable;
 
-export const useRequestCode = () => useMutation({ mutationFn: useAccountService().requestCode });
+export const useRequestCode = () =>
+  useGuardedMutation({ mutationFn: useAccountService().requestCode });
 
-export const useSignIn = () => useMutation({ mutationFn: useAccountService().signIn });
+export const useSignIn = () => useGuardedMutation({ mutationFn: useAccountService().signIn });
 
 export const useSignOut = () => useAccountService().signOut;
 
 export const useDeleteAccount = () =>
-  useMutation({ mutationFn: useAccountService().deleteAccount });
+  useGuardedMutation({ mutationFn: useAccountService().deleteAccount });
 
 /** Counts down, from mount or restartCountdown, to when another code may be requested. */
 export const useResendCountdown = () => {

@@ -1,7 +1,7 @@
-import { useMutation } from "@tanstack/react-query";
 import { useEffect, useId, useRef, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { createProgressReporter } from "../utils/progressReporter";
+import { useGuardedMutation } from "./useGuardedMutation";
 
 /**
  * Runs runTask({ services, input, reportProgress }) on startTask(input), with the screen awake.
@@ -15,7 +15,7 @@ export const useFileTask = (runTask) => {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  const mutation = useMutation({
+  const mutation = useGuardedMutation({
     mutationFn: async (input) => {
       abortControllerRef.current = new AbortController();
       const reportProgress = createProgressReporter({

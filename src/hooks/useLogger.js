@@ -1,6 +1,6 @@
-import { useMutation } from "@tanstack/react-query";
 import { useServices } from "../contexts/ServicesContext";
 import { isLoggerSetUp } from "../services/logger/setupChecklist";
+import { useGuardedMutation } from "./useGuardedMutation";
 import { useObservable } from "./useObservable";
 
 export const useLoggerState = (select) => useObservable(useServices().loggerService, select);
@@ -10,19 +10,19 @@ export const usePreflight = (select) => useObservable(useServices().preflightSer
 export const useLoggerMemory = (select) => useObservable(useServices().loggerMemoryService, select);
 
 export const useConnectLogger = () =>
-  useMutation({ mutationFn: useServices().loggerService.connectLogger });
+  useGuardedMutation({ mutationFn: useServices().loggerService.connectLogger });
 
 export const useForgetLogger = () =>
-  useMutation({ mutationFn: useServices().loggerService.forgetLogger });
+  useGuardedMutation({ mutationFn: useServices().loggerService.forgetLogger });
 
 export const useUnlockMemory = () =>
-  useMutation({ mutationFn: useServices().loggerService.unlockMemory });
+  useGuardedMutation({ mutationFn: useServices().loggerService.unlockMemory });
 
 export const useConfirmChecklistItems = () =>
-  useMutation({ mutationFn: useServices().loggerService.confirmChecklistItems });
+  useGuardedMutation({ mutationFn: useServices().loggerService.confirmChecklistItems });
 
 export const useDownloadPendingRuns = () =>
-  useMutation({ mutationFn: useServices().loggerMemoryService.downloadPendingRuns });
+  useGuardedMutation({ mutationFn: useServices().loggerMemoryService.downloadPendingRuns });
 
 /** Whether the logger is configured and idle, and every preflight check passes. */
 export const useIsReadyToArm = () => {

@@ -1,8 +1,8 @@
-import { useMutation } from "@tanstack/react-query";
 import { useEffect, useId, useLayoutEffect } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { getActiveDriver } from "../services/storage/driverRepository";
 import { listVehicles } from "../services/storage/vehicleRepository";
+import { useGuardedMutation } from "./useGuardedMutation";
 import { useObservable } from "./useObservable";
 import { usePreferences } from "./usePreferences";
 import { findSelectedVehicle } from "./useRaceEntry";
@@ -30,12 +30,14 @@ export const useArmRun = () => {
     await recordingService.armRun({ mode, driverId: driver.id, vehicleId: vehicle.id, treeType });
   };
 
-  return useMutation({ mutationFn: armRun });
+  return useGuardedMutation({ mutationFn: armRun });
 };
 
 export const useExternalRecordings = () => {
   const { loggerMemoryService } = useServices();
-  const eraseMutation = useMutation({ mutationFn: loggerMemoryService.eraseExternalRecordings });
+  const eraseMutation = useGuardedMutation({
+    mutationFn: loggerMemoryService.eraseExternalRecordings,
+  });
   return { eraseMutation, keepRecordings: loggerMemoryService.keepExternalRecordings };
 };
 

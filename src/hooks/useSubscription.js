@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useSelector } from "react-redux";
 import { PLANS } from "../constants/subscription";
 import { useServices } from "../contexts/ServicesContext";
@@ -9,6 +9,7 @@ import {
 } from "../services/subscription/entitlementCache";
 import { selectEntitlement } from "../store/entitlementSlice";
 import { joinDetails } from "../utils/formatting";
+import { useGuardedMutation } from "./useGuardedMutation";
 import { useLinking } from "./useLinking";
 import { useNow } from "./useNow";
 import { useObservable } from "./useObservable";
@@ -50,13 +51,13 @@ export const usePlans = () =>
   useQuery({ queryKey: ["plans"], queryFn: useServices().entitlementService.getPlans });
 
 export const usePurchasePlan = () =>
-  useMutation({ mutationFn: useServices().entitlementService.purchasePlan });
+  useGuardedMutation({ mutationFn: useServices().entitlementService.purchasePlan });
 
 export const useRefreshEntitlement = () =>
-  useMutation({ mutationFn: useServices().entitlementService.refreshEntitlement });
+  useGuardedMutation({ mutationFn: useServices().entitlementService.refreshEntitlement });
 
 export const useRestorePurchases = () =>
-  useMutation({ mutationFn: useServices().entitlementService.restorePurchases });
+  useGuardedMutation({ mutationFn: useServices().entitlementService.restorePurchases });
 
 export const useSubscriptionLinks = () => {
   const { config, subscriptionService } = useServices();

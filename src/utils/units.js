@@ -2,7 +2,27 @@ export const KMH_PER_MPS = 3.6;
 export const KMH_PER_MPH = 1.609344;
 export const METRES_PER_FOOT = 0.3048;
 
-const createUnitSystem = ({ speedLabel, kmhPerUnit, lengthLabel, metresPerUnit }) => {
+/** °F = °C × 9 ÷ 5 + 32 */
+export const TEMPERATURE_SCALES = {
+  celsius: {
+    label: "°C",
+    convertFromCelsius: (value) => value,
+    convertToCelsius: (value) => value,
+  },
+  fahrenheit: {
+    label: "°F",
+    convertFromCelsius: (value) => (value * 9) / 5 + 32,
+    convertToCelsius: (value) => ((value - 32) * 5) / 9,
+  },
+};
+
+const createUnitSystem = ({
+  speedLabel,
+  kmhPerUnit,
+  lengthLabel,
+  metresPerUnit,
+  temperatureScale,
+}) => {
   const convertSpeed = (speedKmh) => speedKmh / kmhPerUnit;
   const convertLength = (lengthM) => lengthM / metresPerUnit;
   const formatSpeed = (speedKmh, decimalCount = 1) => convertSpeed(speedKmh).toFixed(decimalCount);
@@ -11,6 +31,7 @@ const createUnitSystem = ({ speedLabel, kmhPerUnit, lengthLabel, metresPerUnit }
   return {
     speedLabel,
     lengthLabel,
+    temperatureScale,
     convertSpeed,
     convertLength,
     formatSpeed,
@@ -26,11 +47,13 @@ export const UNIT_SYSTEMS = {
     kmhPerUnit: KMH_PER_MPH,
     lengthLabel: "ft",
     metresPerUnit: METRES_PER_FOOT,
+    temperatureScale: TEMPERATURE_SCALES.fahrenheit,
   }),
   metric: createUnitSystem({
     speedLabel: "km/h",
     kmhPerUnit: 1,
     lengthLabel: "m",
     metresPerUnit: 1,
+    temperatureScale: TEMPERATURE_SCALES.celsius,
   }),
 };

@@ -1,8 +1,7 @@
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { ListCard } from "../../components/ListCard";
-import { ListRow } from "../../components/ListRow";
 import { SheetModal } from "../../components/SheetModal";
-import { useAppearance } from "../../contexts/AppearanceContext";
+import { SwitchRow } from "../../components/SwitchRow";
 import { usePreferences } from "../../hooks/usePreferences";
 
 const SWITCHES = [
@@ -19,30 +18,17 @@ const SWITCHES = [
 ];
 
 export const SoundModal = (props) => {
-  const { colors } = useAppearance();
   const { setPreferences, ...preferences } = usePreferences();
   return (
     <SheetModal title="Sound and voice" {...props}>
       <ListCard style={styles.list}>
         {SWITCHES.map(({ key, label, description }) => (
-          <ListRow
+          <SwitchRow
             key={key}
-            role="switch"
-            aria-label={label}
-            accessibilityHint={description}
-            aria-checked={preferences[key]}
-            title={label}
-            subtitle={description}
-            trailing={
-              <View aria-hidden style={styles.indicator}>
-                <Switch
-                  value={preferences[key]}
-                  trackColor={{ false: colors.inputBorder, true: colors.green }}
-                  thumbColor={colors.onFilled}
-                />
-              </View>
-            }
-            onPress={() => setPreferences({ [key]: !preferences[key] })}
+            label={label}
+            description={description}
+            value={preferences[key]}
+            onChange={(value) => setPreferences({ [key]: value })}
           />
         ))}
       </ListCard>
@@ -50,8 +36,4 @@ export const SoundModal = (props) => {
   );
 };
 
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: 0 },
-  // The row is the control, because a switch alone is smaller than the minimum touch size.
-  indicator: { pointerEvents: "none" },
-});
+const styles = StyleSheet.create({ list: { paddingHorizontal: 0 } });

@@ -79,7 +79,7 @@ const inheritConditions = (transaction, { id, trackId, startedAt }) =>
   transaction.run(
     `UPDATE runs SET (surface, trackTemperatureC) = (
        SELECT surface, trackTemperatureC FROM runs INDEXED BY runsByTrack
-       WHERE trackId IS ? AND startedAt >= ? AND startedAt < ? ORDER BY startedAt DESC LIMIT 1
+       WHERE trackId = ? AND startedAt >= ? AND startedAt < ? ORDER BY startedAt DESC LIMIT 1
      ) WHERE id = ? AND surface IS NULL AND trackTemperatureC IS NULL`,
     [trackId, startOfDay(startedAt).getTime(), startedAt, id],
   );
