@@ -39,5 +39,5 @@ export const createPhoneAdapters = ({ config, subscriptionService }) => ({
   }),
   routeMap: createRouteMap(config),
   secureStorage: SecureStore,
-  subscriptionService: createStoreSubscriptionService({ config, clock: systemClock }),
+  subscriptionService,
 });
