@@ -15,7 +15,6 @@ const browserFiles = {
     return {
       name: file.name,
       size: file.size,
-      readText: () => file.text(),
       readBytes: async (offset, length) =>
         new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
     };

@@ -1,14 +1,14 @@
-import { readFile, stat } from "node:fs/promises";
 import { resolve } from "node:path";
 import { analyzeLog } from "../src/services/logImport/analyzeLog";
 import { convertResult } from "../src/services/logImport/conversion";
-import { readLogFile } from "../src/services/logImport/parseLogFile";
+import { readLogFile } from "../src/services/logImport/readLogFile";
+import { openDiskFile } from "./diskFile";
 
 const analyzeFile = async (relativePath) => {
   if (!relativePath) throw new Error("Usage: npm run --silent analyze -- <file>");
-  const path = resolve(process.env.INIT_CWD ?? "", relativePath);
-  const { size } = await stat(path);
-  const log = await readLogFile({ size, readText: () => readFile(path, "utf8") });
+  const log = await readLogFile(
+    await openDiskFile(resolve(process.env.INIT_CWD ?? "", relativePath)),
+  );
   const analyses = await analyzeLog(log, "drag");
   return analyses.map((analysis) => convertResult(analysis, { altitudeUnit: log.altitudeUnit }));
 };

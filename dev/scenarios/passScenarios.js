@@ -1,5 +1,5 @@
 import { convertSpeeds } from "../../src/services/logImport/logUnits";
-import { readLogFile } from "../../src/services/logImport/parseLogFile";
+import { readLogFile } from "../../src/services/logImport/readLogFile";
 import { buildReplaySamples } from "../../test/fakes/raceBox/logReplay";
 
 const replayLogFile = async ({ driver, services }) => {

@@ -109,7 +109,7 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
   await page.evaluate(() => {
     globalThis.slipline.services.files.pickFile = async () => ({
       size: 1,
-      readText: () => new Promise(() => {}),
+      readBytes: () => new Promise(() => {}),
     });
   });
   await app.pressButton("Choose another file");

@@ -23,7 +23,7 @@ const readFileRange = (file, offset, length) => {
   }
 };
 
-/** Resolves to { name, size, readText(), readBytes(offset, length) }, or to null when cancelled. */
+/** Resolves to { name, size, readBytes(offset, length) }, or to null when cancelled. */
 const pickFile = async () => {
   // Android providers label CSV and JSON inconsistently, so callers validate the content instead.
   const result = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
@@ -35,8 +35,6 @@ const pickFile = async () => {
   return {
     name,
     size: file.size,
-    // File.text rejects on iOS at the first byte that is not UTF-8.
-    readText: async () => new TextDecoder().decode(await file.bytes()),
     readBytes: async (offset, length) => readFileRange(file, offset, length),
   };
 };

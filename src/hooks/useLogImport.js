@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { listImportCandidates } from "../services/logImport/importCandidates";
 import { importRuns } from "../services/logImport/importRuns";
 import { readLoggerLog } from "../services/logImport/loggerLog";
-import { readLogFile } from "../services/logImport/parseLogFile";
+import { readLogFile } from "../services/logImport/readLogFile";
 import { useFilePicker, useFileTask } from "./useFileTask";
 
 /** `reading` is the file task whose result is { id, name, log }. A cancelled picker changes nothing. */

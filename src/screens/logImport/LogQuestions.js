@@ -6,10 +6,10 @@ import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { TextButton } from "../../components/TextButton";
 import { SPACING } from "../../constants/theme";
-import { MPS_PER_SPEED_UNIT } from "../../services/logImport/logUnits";
+import { UNLABELLED_SPEED_UNITS } from "../../services/logImport/logUnits";
 import { UNKNOWN_UNIT } from "./useLogAnswers";
 
-const SPEED_OPTIONS = Object.keys(MPS_PER_SPEED_UNIT).map((unit) => ({ value: unit, label: unit }));
+const SPEED_OPTIONS = UNLABELLED_SPEED_UNITS.map((unit) => ({ value: unit, label: unit }));
 const ALTITUDE_OPTIONS = [
   { value: "ft", label: "Feet" },
   { value: "m", label: "Meters" },

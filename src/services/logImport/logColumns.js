@@ -1,3 +1,12 @@
+/**
+ * @typedef {object} Columns
+ * @property {string[]} names As the file spells them.
+ * @property {Record<string, number>} indexes The column of each field that is present.
+ * @property {string | null} speedUnit Null when the file names none.
+ * @property {string | null} altitudeUnit
+ * @property {Record<string, (value: number) => number>} [valueConverters] By field, to a Sample's unit.
+ */
+
 // Headers are listed in order of preference, as normalizeHeader returns them.
 
 const SPEED_UNITS_BY_HEADER = {
@@ -8,6 +17,7 @@ const SPEED_UNITS_BY_HEADER = {
   speedkmh: "km/h",
   mph: "mph",
   speedmph: "mph",
+  speedknots: "knots",
   speed: null,
 };
 
@@ -24,7 +34,7 @@ const HEADERS_BY_FIELD = {
   lat: ["latitude", "latitudedeg"],
   lon: ["longitude", "longitudedeg"],
   altM: Object.keys(ALTITUDE_UNITS_BY_HEADER),
-  hAccM: ["horizontalaccuracym"],
+  hAccM: ["horizontalaccuracym", "accuracym"],
   sats: ["satellites"],
   accelXG: ["rawaccelxg", "gforcex", "gforcexg", "x"],
   accelYG: ["rawaccelyg", "gforcey", "gforceyg", "y"],
@@ -40,10 +50,11 @@ const HEADERS_BY_FIELD = {
 
 export const normalizeHeader = (header) => header.toLowerCase().replace(/[^a-z0-9]/g, "");
 
-/**
- * Returns { names, indexes, speedUnit, altitudeUnit } when the cells name a time and a speed column,
- * else null. `indexes` holds the fields that are present; a unit is null when its header has none.
- */
+/** Returns the unit that a label such as "kmh" or "m/s" names, or null. */
+export const findSpeedUnit = (label) =>
+  SPEED_UNITS_BY_HEADER[`speed${normalizeHeader(label)}`] ?? null;
+
+/** Returns the Columns of a CSV row that names a time and a speed column, else null. */
 export const matchHeaderRow = (cells) => {
   const headers = cells.map(normalizeHeader);
   const indexes = {};

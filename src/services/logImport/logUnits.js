@@ -1,4 +1,4 @@
-import { pairs, range, sum } from "d3-array";
+import { pairs, sum } from "d3-array";
 import { CodedError } from "../../utils/CodedError";
 import { KMH_PER_MPH, KMH_PER_MPS, METRES_PER_FOOT } from "../../utils/units";
 import {
@@ -7,11 +7,16 @@ import {
   hasPosition,
 } from "../timing/distance";
 
-export const MPS_PER_SPEED_UNIT = {
+const METRES_PER_NAUTICAL_MILE = 1852;
+
+const MPS_PER_SPEED_UNIT = {
   mph: KMH_PER_MPH / KMH_PER_MPS,
   "km/h": 1 / KMH_PER_MPS,
   "m/s": 1,
+  knots: METRES_PER_NAUTICAL_MILE / 3600,
 };
+/** Knots are too close to mph to infer, and every file that uses them says so. */
+export const UNLABELLED_SPEED_UNITS = ["mph", "km/h", "m/s"];
 export const METRES_PER_ALTITUDE_UNIT = { ft: METRES_PER_FOOT, m: 1 };
 
 /** The closest two units differ by 61%. */
@@ -24,14 +29,20 @@ const MAX_WINDOW_COUNT = 1000;
 const MIN_WINDOW_SPEED = 5;
 const MIN_AGREEING_FRACTION = 0.7;
 
-const listMovingWindows = (samples) =>
-  range(0, samples.length - WINDOW_SAMPLE_COUNT, WINDOW_SAMPLE_COUNT)
-    .map((index) => samples.slice(index, index + WINDOW_SAMPLE_COUNT + 1))
-    .filter((windowSamples) =>
-      [windowSamples[0], windowSamples.at(-1)].every(
-        (sample) => hasPosition(sample) && sample.speedMs > MIN_WINDOW_SPEED,
-      ),
-    );
+const isMovingWithPosition = (sample) => sample.speedMs > MIN_WINDOW_SPEED && hasPosition(sample);
+
+const listMovingWindows = (recordings) => {
+  const windows = [];
+  for (const samples of recordings) {
+    for (let end = WINDOW_SAMPLE_COUNT; end < samples.length; end += WINDOW_SAMPLE_COUNT) {
+      const start = end - WINDOW_SAMPLE_COUNT;
+      if (isMovingWithPosition(samples[start]) && isMovingWithPosition(samples[end]))
+        windows.push(samples.slice(start, end + 1));
+      if (windows.length === MAX_WINDOW_COUNT) return windows;
+    }
+  }
+  return windows;
+};
 
 const measureWindow = (samples) => {
   const speedIntegral = sum(pairs(samples, computeIntervalDistanceM));
@@ -43,10 +54,7 @@ const measureWindow = (samples) => {
 
 /** Returns the unit in which the speeds match the positions over most of the distance, or null. */
 export const inferSpeedUnit = (recordings) => {
-  const windows = recordings
-    .flatMap(listMovingWindows)
-    .slice(0, MAX_WINDOW_COUNT)
-    .map(measureWindow);
+  const windows = listMovingWindows(recordings).map(measureWindow);
   if (windows.length < MIN_WINDOW_COUNT) return null;
 
   const totalIntegral = sum(windows, ({ speedIntegral }) => speedIntegral);
@@ -56,7 +64,7 @@ export const inferSpeedUnit = (recordings) => {
     );
     return agreeingIntegral / totalIntegral >= MIN_AGREEING_FRACTION;
   };
-  return Object.keys(MPS_PER_SPEED_UNIT).find(isMatchingUnit) ?? null;
+  return UNLABELLED_SPEED_UNITS.find(isMatchingUnit) ?? null;
 };
 
 /** Returns the samples with speedMs converted from speedUnit to m/s. */

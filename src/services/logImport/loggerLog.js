@@ -1,4 +1,4 @@
-/** Downloads the connected logger's recordings as a log, in the shape that parseLogFile returns. */
+/** Downloads the connected logger's recordings as a Log. */
 export const readLoggerLog = async ({ loggerMemoryService }) => ({
   recordings: await loggerMemoryService.readRecordings(),
   speedUnit: "m/s",
@@ -6,4 +6,5 @@ export const readLoggerLog = async ({ loggerMemoryService }) => ({
   unlabelledAltitude: null,
   hasDate: true,
   originAt: 0,
+  hasRunNumbers: false,
 });

@@ -3,9 +3,6 @@ import { SAMPLE_FIELDS } from "../storage/tables";
 
 const NUMERIC_FIELDS = SAMPLE_FIELDS.filter((field) => field !== "tMs");
 const MISSING_VALUE_PATTERN = /^(|-|nan|null|#?n\/a)$/i;
-/** Spreadsheets translate "false": FALSCH, FAUX, FALSO. */
-const FALSE_PATTERN = /^(f|0)/i;
-const FIX_3D = 3;
 const MAX_QUOTED_LENGTH = 40;
 
 const DEFAULT_RANGE = { minimum: -1e6, maximum: 1e6 };
@@ -23,15 +20,15 @@ export const parseDecimal = (text) => {
 };
 
 /** Returns "" for a column that the log or the row does not have. */
-export const getCellText = (row, header, field) => {
-  const index = header.indexes[field];
+export const getCellText = (row, columns, field) => {
+  const index = columns.indexes[field];
   return index === undefined ? "" : (row.cells[index] ?? "").trim();
 };
 
-const createValueError = (row, header, field) => {
+const createValueError = (row, columns, field) => {
   const { rowNumber } = row;
-  const column = header.names[header.indexes[field]].slice(0, MAX_QUOTED_LENGTH);
-  const value = getCellText(row, header, field).slice(0, MAX_QUOTED_LENGTH);
+  const column = columns.names[columns.indexes[field]].slice(0, MAX_QUOTED_LENGTH);
+  const value = getCellText(row, columns, field).slice(0, MAX_QUOTED_LENGTH);
   return new CodedError(
     "invalidValue",
     `Invalid ${field === "tMs" ? "time" : "number"} in row=${rowNumber}, column="${column}": value="${value}"`,
@@ -39,36 +36,28 @@ const createValueError = (row, header, field) => {
   );
 };
 
-const parseNumericCell = (row, header, field) => {
-  const text = getCellText(row, header, field);
+const parseNumericCell = (row, columns, field) => {
+  const text = getCellText(row, columns, field);
   if (text === "") return null;
 
-  const value = parseDecimal(text);
+  const number = parseDecimal(text);
+  const convertValue = columns.valueConverters?.[field];
+  const value = convertValue && !Number.isNaN(number) ? convertValue(number) : number;
   const { minimum, maximum, isInteger } = RANGES_BY_FIELD[field] ?? DEFAULT_RANGE;
   if (value >= minimum && value <= maximum && (!isInteger || Number.isInteger(value))) return value;
   if (MISSING_VALUE_PATTERN.test(text)) return null;
-  throw createValueError(row, header, field);
+  throw createValueError(row, columns, field);
 };
 
-const hasFix = (row, header) => {
-  const statusText = getCellText(row, header, "fixStatus");
-  return (
-    (statusText === "" || parseDecimal(statusText) === FIX_3D) &&
-    !FALSE_PATTERN.test(getCellText(row, header, "fixValid"))
-  );
-};
-
-/** False for empty rows, rows of units or headers, and rows without a time, a speed or a 3D fix. */
-export const isSampleRow = (row, header) => {
-  const timeText = getCellText(row, header, "tMs");
-  const speedText = getCellText(row, header, "speedMs");
-  return /\d/.test(timeText) && !MISSING_VALUE_PATTERN.test(speedText) && hasFix(row, header);
-};
+/** False for empty rows, rows of units or headers, and rows without a time or a speed. */
+export const hasTimeAndSpeed = (row, columns) =>
+  /\d/.test(getCellText(row, columns, "tMs")) &&
+  !MISSING_VALUE_PATTERN.test(getCellText(row, columns, "speedMs"));
 
 /** Returns a sample whose speedMs and altM are still in the log's units. */
-export const parseSample = (row, header, parseTime) => {
-  const sample = { tMs: parseTime(getCellText(row, header, "tMs")) };
-  if (Number.isNaN(sample.tMs)) throw createValueError(row, header, "tMs");
-  for (const field of NUMERIC_FIELDS) sample[field] = parseNumericCell(row, header, field);
+export const parseSample = (row, columns, parseTime) => {
+  const sample = { tMs: parseTime(getCellText(row, columns, "tMs")) };
+  if (Number.isNaN(sample.tMs)) throw createValueError(row, columns, "tMs");
+  for (const field of NUMERIC_FIELDS) sample[field] = parseNumericCell(row, columns, field);
   return sample;
 };

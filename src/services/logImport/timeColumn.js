@@ -2,13 +2,26 @@ import { parseDecimal } from "./sampleValues";
 import {
   findDateFormat,
   getLocalZoneOffsetMs,
+  isSupportedYear,
   parseDayStartMs,
   parseUtcTimestamp,
   splitTimestamp,
 } from "./timestamps";
 
-/** Every zone offset is a multiple of 15 minutes. */
-const ZONE_STEP_MS = 15 * 60_000;
+/**
+ * @typedef {object} TimeColumn
+ * @property {boolean} hasDate
+ * @property {boolean} isRelative Whether times count from the start of the log, and so can restart.
+ * @property {number} originAt The start of the log, on the scale of parseTime.
+ * @property {(text: string) => number} parseTime Returns epoch ms (without a date, ms from an
+ *   arbitrary origin), or NaN.
+ */
+
+const HOUR_MS = 3_600_000;
+/** The offsets in use that are not whole hours. */
+const FRACTIONAL_ZONE_OFFSETS_MS = [
+  -9.5, -3.5, -2.5, 3.5, 4.5, 5.5, 5.75, 6.5, 8.75, 9.5, 10.5, 12.75, 13.75,
+].map((hours) => hours * HOUR_MS);
 /** The first row can precede the preamble's session start, which has whole seconds. */
 const SESSION_START_TOLERANCE_MS = 60_000;
 const MAX_ELAPSED_SECONDS = 1e7;
@@ -16,6 +29,11 @@ const MAX_ELAPSED_SECONDS = 1e7;
 const parseElapsedMs = (text) => {
   const seconds = parseDecimal(text);
   return Math.abs(seconds) <= MAX_ELAPSED_SECONDS ? Math.round(seconds * 1000) : NaN;
+};
+
+const parseEpochMs = (text) => {
+  const epochMs = Math.round(parseDecimal(text) * 1000);
+  return isSupportedYear(new Date(epochMs).getUTCFullYear()) ? epochMs : NaN;
 };
 
 const parseTimeOfDayMs = (text) => splitTimestamp(text)?.timeOfDayMs ?? NaN;
@@ -31,11 +49,20 @@ const createRelativeColumn = (parseRelativeMs, startAt) => {
   };
 };
 
-/** The zone of times that name none: the one that fits the preamble, else the phone's. */
+/**
+ * Returns the zone offset of times that name none. A log can begin well after its session, so any
+ * zone fits that puts the first row within the hour after sessionStartAt. The phone's zone is the
+ * most likely; else it is the one that leaves the shortest delay.
+ */
 const inferZoneOffsetMs = (firstWallClockMs, sessionStartAt) => {
-  if (sessionStartAt === null) return getLocalZoneOffsetMs(firstWallClockMs);
-  const differenceMs = firstWallClockMs - sessionStartAt + SESSION_START_TOLERANCE_MS;
-  return Math.floor(differenceMs / ZONE_STEP_MS) * ZONE_STEP_MS;
+  const phoneOffsetMs = getLocalZoneOffsetMs(firstWallClockMs);
+  if (sessionStartAt === null) return phoneOffsetMs;
+
+  const maxOffsetMs = firstWallClockMs - sessionStartAt + SESSION_START_TOLERANCE_MS;
+  const isFitting = (offsetMs) => offsetMs <= maxOffsetMs && offsetMs > maxOffsetMs - HOUR_MS;
+  if (isFitting(phoneOffsetMs)) return phoneOffsetMs;
+  const wholeHourOffsetMs = Math.floor(maxOffsetMs / HOUR_MS) * HOUR_MS;
+  return Math.max(wholeHourOffsetMs, ...FRACTIONAL_ZONE_OFFSETS_MS.filter(isFitting));
 };
 
 const createTimestampColumn = (firstTimestamp, dateFormat, sessionStartAt) => {
@@ -59,14 +86,14 @@ const createTimestampColumn = (firstTimestamp, dateFormat, sessionStartAt) => {
   };
 };
 
-/**
- * Chooses the format of the time column from the first data row's time and `utc` cells. Returns
- * { hasDate, isRelative, originAt, parseTime }. parseTime(text) returns epoch ms (ms since the start
- * of the log, without a date) or NaN; originAt is the start of the log on that scale.
- */
+/** Returns the TimeColumn of a CSV, in the format of its first data row's time and `utc` cells. */
 export const createTimeColumn = ({ timeText, utcText, sessionStartAt }) => {
   const timestamp = splitTimestamp(timeText);
   if (!timestamp) {
+    const originAt = parseEpochMs(timeText);
+    if (!Number.isNaN(originAt))
+      return { hasDate: true, isRelative: false, originAt, parseTime: parseEpochMs };
+
     const firstRowAt = parseUtcTimestamp(utcText);
     const startAt = firstRowAt === null ? sessionStartAt : firstRowAt - parseElapsedMs(timeText);
     return createRelativeColumn(parseElapsedMs, startAt);

@@ -45,13 +45,13 @@ export const splitTimestamp = (text) => {
   };
 };
 
+export const isSupportedYear = (year) => year >= MIN_YEAR && year <= MAX_YEAR;
+
 /** Returns the epoch time of 00:00 UTC on the date, or NaN. */
 export const parseDayStartMs = (dateText, dateFormat) => {
   const date = parse(dateText, dateFormat, 0);
   const year = date.getFullYear();
-  return year >= MIN_YEAR && year <= MAX_YEAR
-    ? Date.UTC(year, date.getMonth(), date.getDate())
-    : NaN;
+  return isSupportedYear(year) ? Date.UTC(year, date.getMonth(), date.getDate()) : NaN;
 };
 
 /** Returns the format of dateText, or null when it is invalid or ambiguous, like "01/02/2026". */

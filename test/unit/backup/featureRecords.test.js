@@ -1,8 +1,7 @@
 import { listImportCandidates } from "../../../src/services/logImport/importCandidates";
 import { importRuns } from "../../../src/services/logImport/importRuns";
-import { parseLogFile } from "../../../src/services/logImport/parseLogFile";
 import { createBackupHarness } from "../../fixtures/backupHarness";
-import { buildSessionSamples, formatRaceBoxCsv } from "../../fixtures/logFiles";
+import { buildSessionSamples, formatRaceBoxCsv, parseLogText } from "../../fixtures/logFiles";
 import { createRaceHarness } from "../../fixtures/raceHarness";
 import { dumpRecords } from "../../fixtures/racingHistory";
 import { insertGarage, openTestDatabase } from "../../fixtures/records";
@@ -30,7 +29,7 @@ test("a recorded Head-to-Head race is restored unchanged", async () => {
 
 test("an imported log is restored unchanged", async () => {
   const { database } = await openTestDatabase();
-  const log = await parseLogFile(formatRaceBoxCsv(buildSessionSamples([2.6, 2.2])));
+  const log = await parseLogText(formatRaceBoxCsv(buildSessionSamples([2.6, 2.2])));
   await importRuns(
     { database, entitlementService: { isEntitled: () => true } },
     {

@@ -1,7 +1,6 @@
 import { formatSamplesCsv } from "../../../src/services/export/samplesCsv";
 import { listImportCandidates } from "../../../src/services/logImport/importCandidates";
 import { importRuns } from "../../../src/services/logImport/importRuns";
-import { parseLogFile } from "../../../src/services/logImport/parseLogFile";
 import { listSamples } from "../../../src/services/storage/runRepository";
 import { getCurrentSetup, updateVehicle } from "../../../src/services/storage/vehicleRepository";
 import {
@@ -10,6 +9,7 @@ import {
   formatRaceBoxCsv,
   formatRtProCsv,
   LOG_START_AT,
+  parseLogText,
   TIME_FORMATTERS,
 } from "../../fixtures/logFiles";
 import { insertGarage, insertRun, listAllRuns, openTestDatabase } from "../../fixtures/records";
@@ -35,7 +35,7 @@ beforeEach(async () => {
 });
 
 const listCandidates = async (text, mode = "drag") =>
-  listImportCandidates({ database }, { log: await parseLogFile(text), mode });
+  listImportCandidates({ database }, { log: await parseLogText(text), mode });
 
 const listStatuses = async (text, mode) =>
   (await listCandidates(text, mode)).map(({ status }) => status);
