@@ -3,6 +3,7 @@ const ERROR_DEFINITIONS = {
   invalidCode: { statusCode: 401, message: "That code is wrong or no longer valid." },
   invalidPassword: { statusCode: 401, message: "That email and password don't match." },
   invalidToken: { statusCode: 401, message: "The bearer token is missing, expired or revoked." },
+  accountDeleted: { statusCode: 401, message: "The bearer token's account has been deleted." },
   notFound: { statusCode: 404, message: "No route matches the method and path." },
   bodyTooLarge: { statusCode: 413, message: "The request is too large." },
   emailRejected: { statusCode: 422, message: "Email can't be delivered to that address." },

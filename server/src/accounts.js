@@ -1,7 +1,7 @@
 import { ApiError } from "./ApiError.js";
 import { redeemCode } from "./emailCodes.js";
 import { hashSecret, matchesHash } from "./secretHashes.js";
-import { createSession, deleteAccountSessions } from "./sessions.js";
+import { createSession, deleteAccountSessions, saveDeletedAccountTokens } from "./sessions.js";
 
 const PASSWORD_SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
 
@@ -53,5 +53,6 @@ export const signInWithPassword = async (database, { email, password }) => {
 /** Deletes everything that is stored for `email`. Sessions follow by cascade. */
 export const deleteAccount = async (transaction, email) => {
   await transaction.query("DELETE FROM email_codes WHERE email = $1", [email]);
+  await saveDeletedAccountTokens(transaction, email);
   await transaction.query("DELETE FROM accounts WHERE email = $1", [email]);
 };

@@ -5,6 +5,7 @@ import { openDatabase } from "./database.js";
 import { registerDeletionRoutes } from "./deletionRoutes.js";
 import { deleteExpiredCodes } from "./emailCodes.js";
 import { createErrorHandler } from "./errorHandler.js";
+import { removeForwardedPorts } from "./forwardedAddresses.js";
 import { registerRateLimits } from "./rateLimits.js";
 import { deleteExpiredSessions } from "./sessions.js";
 import { compileValidator } from "./validation.js";
@@ -54,6 +55,7 @@ export const buildApp = async ({ databaseUrl, mailer, trustProxy, loggerOptions 
   app.setNotFoundHandler(async () => {
     throw new ApiError("notFound");
   });
+  app.addHook("onRequest", removeForwardedPorts);
   app.addHook("onRequest", async (_, reply) => {
     reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
   });

@@ -13,14 +13,20 @@ const readBearerToken = (request) => {
 export const registerAuthRoutes = async (app, { database, mailer, rateLimits }) => {
   app.post("/auth/request-code", { schema: { body: EMAIL_BODY } }, async (request, reply) => {
     await rateLimits.limitCodeRequest(request, () =>
-      issueCode(database, mailer, { email: request.body.email, purpose: "signIn" }),
+      issueCode(database, mailer, {
+        email: request.body.email,
+        purpose: "signIn",
+        logger: request.log,
+      }),
     );
     return reply.code(204).send();
   });
 
   app.post("/auth/verify", { schema: { body: CREDENTIALS_BODY } }, async (request) => {
-    const signIn = request.body.code ? signInWithCode : signInWithPassword;
-    const token = await rateLimits.limitVerification(request, () => signIn(database, request.body));
+    const { body } = request;
+    const token = await (body.code
+      ? rateLimits.limitVerification(request, () => signInWithCode(database, body))
+      : rateLimits.limitPasswordVerification(request, () => signInWithPassword(database, body)));
     return { token };
   });
 
@@ -32,8 +38,13 @@ export const registerAuthRoutes = async (app, { database, mailer, rateLimits }) 
   });
 
   app.delete("/auth/account", async (request, reply) => {
-    const { email } = await loadSession(database, readBearerToken(request));
-    await database.runTransaction((transaction) => deleteAccount(transaction, email));
+    try {
+      const { email } = await loadSession(database, readBearerToken(request));
+      await database.runTransaction((transaction) => deleteAccount(transaction, email));
+    } catch (error) {
+      // Idempotent, so that a client can retry after a lost response.
+      if (error.code !== "accountDeleted") throw error;
+    }
     return reply.code(204).send();
   });
 };

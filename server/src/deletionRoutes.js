@@ -37,7 +37,7 @@ export const registerDeletionRoutes = async (app, { database, mailer, rateLimits
   app.post("/delete-account", { schema: { body: EMAIL_BODY } }, async (request) => {
     const { email } = request.body;
     await rateLimits.limitCodeRequest(request, () =>
-      issueCode(database, mailer, { email, purpose: "deletion" }),
+      issueCode(database, mailer, { email, purpose: "deletion", logger: request.log }),
     );
     return renderCodePage({ email });
   });

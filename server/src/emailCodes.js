@@ -6,16 +6,29 @@ import { hashSecret, matchesHash } from "./secretHashes.js";
 const MAX_ATTEMPT_COUNT = 5;
 /** A fast hash of six digits could be reversed by enumeration within the code's lifetime. */
 const CODE_SCRYPT_COST = { N: 2 ** 14, r: 8, p: 1 };
+/** Short enough for the response to arrive within the app's 8 s request timeout. */
+const DELIVERY_WAIT_MS = 6000;
+
+/** Settles with `delivery`, or resolves after DELIVERY_WAIT_MS and logs a later failure. */
+const waitForDelivery = (delivery, logger) =>
+  new Promise((resolve, reject) => {
+    const timeout = setTimeout(() => {
+      delivery.catch(({ diagnostics }) => logger.error({ diagnostics }, "slowDeliveryFailed"));
+      resolve();
+    }, DELIVERY_WAIT_MS);
+    delivery.then(resolve, reject).finally(() => clearTimeout(timeout));
+  });
 
 /**
  * Emails a code for `purpose` ("signIn" or "deletion"), which replaces the previous one. The code is
- * stored last, so that a failed delivery leaves the previous code valid.
+ * stored last, so that a failed delivery leaves the previous code valid. A slow delivery counts as
+ * sent, because its email can still arrive.
  */
-export const issueCode = async (database, mailer, { email, purpose }) => {
+export const issueCode = async (database, mailer, { email, purpose, logger }) => {
   await database.checkConnection();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
   const codeHash = await hashSecret(code, CODE_SCRYPT_COST);
-  await mailer.sendCode({ email, purpose, code });
+  await waitForDelivery(mailer.sendCode({ email, purpose, code }), logger);
   await database.query(
     `INSERT INTO email_codes (email, purpose, code_hash, expires_at)
      VALUES ($1, $2, $3, now() + make_interval(mins => $4))

@@ -1,10 +1,12 @@
-import rateLimitPlugin from "@fastify/rate-limit";
+import rateLimitPlugin, { normalizeIP } from "@fastify/rate-limit";
 import { ApiError } from "./ApiError.js";
 
 /** Each limit tracks this many keys in memory and evicts the least recently used. */
 const MAX_KEY_COUNT = 100_000;
 
 const getEmail = (request) => request.body.email;
+
+const getEmailAndAddress = (request) => `${getEmail(request)} ${normalizeIP(request.ip)}`;
 
 const createRateLimitError = ({ ttl }) =>
   new ApiError("rateLimited", { details: { retryAfterSeconds: Math.ceil(ttl / 1000) } });
@@ -24,11 +26,9 @@ const createLimit = (app, options) => {
   };
 };
 
-const createAddressAndEmailLimit = (app, { maxPerAddress, maxPerEmail, timeWindow }) => {
-  const limitAddress = createLimit(app, { max: maxPerAddress, timeWindow });
-  const limitEmail = createLimit(app, { max: maxPerEmail, timeWindow, keyGenerator: getEmail });
-  return (request, task) => limitAddress(request, () => limitEmail(request, task));
-};
+/** A request that outerLimit refuses is not counted by innerLimit. */
+const nestLimits = (outerLimit, innerLimit) => (request, task) =>
+  outerLimit(request, () => innerLimit(request, task));
 
 /** Limits every route by client address, and resolves to the stricter limits that routes apply. */
 export const registerRateLimits = async (app) => {
@@ -39,16 +39,19 @@ export const registerRateLimits = async (app) => {
     errorResponseBuilder: (_, usage) => createRateLimitError(usage),
   });
 
-  return {
-    limitCodeRequest: createAddressAndEmailLimit(app, {
-      maxPerAddress: 60,
-      maxPerEmail: 5,
-      timeWindow: "1 hour",
-    }),
-    limitVerification: createAddressAndEmailLimit(app, {
-      maxPerAddress: 100,
-      maxPerEmail: 20,
-      timeWindow: "15 minutes",
-    }),
-  };
+  const limitCodeRequest = nestLimits(
+    createLimit(app, { max: 60, timeWindow: "1 hour" }),
+    createLimit(app, { max: 5, timeWindow: "1 hour", keyGenerator: getEmail }),
+  );
+  // Codes need no limit per email here, because each code has a limited number of attempts.
+  const limitVerification = nestLimits(
+    createLimit(app, { max: 100, timeWindow: "15 minutes" }),
+    createLimit(app, { max: 20, timeWindow: "15 minutes", keyGenerator: getEmailAndAddress }),
+  );
+  // Bounds guessing from many addresses. One address cannot reach it, even across two windows.
+  const limitPasswordVerification = nestLimits(
+    limitVerification,
+    createLimit(app, { max: 50, timeWindow: "15 minutes", keyGenerator: getEmail }),
+  );
+  return { limitCodeRequest, limitVerification, limitPasswordVerification };
 };

@@ -17,7 +17,15 @@ export const createSession = async (transaction, accountId) => {
   return token;
 };
 
-/** Resolves to { accountId, email, expiresAt }, or rejects with "invalidToken". */
+const isDeletedAccountToken = async (database, token) => {
+  const { rowCount } = await database.query(
+    "SELECT FROM deleted_account_tokens WHERE token_hash = $1 AND expires_at > now()",
+    [hashToken(token)],
+  );
+  return rowCount > 0;
+};
+
+/** Resolves to { accountId, email, expiresAt }, or rejects with "accountDeleted" or "invalidToken". */
 export const loadSession = async (database, token) => {
   const { rows } = await database.query(
     `SELECT account_id AS "accountId", email, expires_at AS "expiresAt"
@@ -25,8 +33,9 @@ export const loadSession = async (database, token) => {
      WHERE token_hash = $1 AND expires_at > now()`,
     [hashToken(token)],
   );
-  if (rows.length === 0) throw new ApiError("invalidToken");
-  return rows[0];
+  if (rows.length > 0) return rows[0];
+  const isAccountDeleted = await isDeletedAccountToken(database, token);
+  throw new ApiError(isAccountDeleted ? "accountDeleted" : "invalidToken");
 };
 
 export const deleteSession = (database, token) =>
@@ -35,5 +44,17 @@ export const deleteSession = (database, token) =>
 export const deleteAccountSessions = (transaction, accountId) =>
   transaction.query("DELETE FROM sessions WHERE account_id = $1", [accountId]);
 
-export const deleteExpiredSessions = (database) =>
-  database.query("DELETE FROM sessions WHERE expires_at <= now()");
+/** Lets loadSession tell a deleted account from an expired session, until each token expires. */
+export const saveDeletedAccountTokens = (transaction, email) =>
+  transaction.query(
+    `INSERT INTO deleted_account_tokens (token_hash, expires_at)
+     SELECT token_hash, expires_at FROM sessions JOIN accounts ON accounts.id = account_id
+     WHERE email = $1
+     ON CONFLICT DO NOTHING`,
+    [email],
+  );
+
+export const deleteExpiredSessions = async (database) => {
+  await database.query("DELETE FROM sessions WHERE expires_at <= now()");
+  await database.query("DELETE FROM deleted_account_tokens WHERE expires_at <= now()");
+};

@@ -2,7 +2,9 @@ import { createTransport } from "nodemailer";
 import { CODE_LIFETIME_MINUTES } from "../../src/services/account/accountRules.mjs";
 import { ApiError } from "./ApiError.js";
 
-const TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 5000;
+/** Outlasts the HTTP request: a relay that is slow to acknowledge a message still delivers it. */
+const RESPONSE_TIMEOUT_MS = 60_000;
 
 const PURPOSE_TEXTS = {
   signIn: "sign in to Slipline",
@@ -31,10 +33,10 @@ export const createSmtpMailer = ({ smtpUrl, from }) => {
   const transport = createTransport(
     {
       url: smtpUrl,
-      dnsTimeout: TIMEOUT_MS,
-      connectionTimeout: TIMEOUT_MS,
-      greetingTimeout: TIMEOUT_MS,
-      socketTimeout: TIMEOUT_MS,
+      dnsTimeout: CONNECTION_TIMEOUT_MS,
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      greetingTimeout: CONNECTION_TIMEOUT_MS,
+      socketTimeout: RESPONSE_TIMEOUT_MS,
     },
     { from },
   );

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { EMAIL, setUpServer } from "./testServer.js";
+import { EMAIL, PASSWORD, setUpServer } from "./testServer.js";
 
 const INVALID_EMAILS = [
   undefined,
@@ -32,6 +32,12 @@ const countRateLimited = (responses) => responses.filter(({ status }) => status 
 const verifyFromAddress = (server, address, index) =>
   server.sendRequest("POST", "/auth/verify", {
     json: { email: `racer${index}@example.com`, code: "123456" },
+    headers: { "x-forwarded-for": address },
+  });
+
+const verifyEmailFromAddress = (server, address, credentials) =>
+  server.sendRequest("POST", "/auth/verify", {
+    json: { email: EMAIL, ...credentials },
     headers: { "x-forwarded-for": address },
   });
 
@@ -93,7 +99,7 @@ test("one address can make 60 code requests an hour", async (context) => {
   assert.equal((await server.requestCode("kim@example.com")).status, 429);
 });
 
-test("one email can be verified 20 times in 15 minutes", async (context) => {
+test("one address can verify one email 20 times in 15 minutes", async (context) => {
   const server = await setUpServer(context);
 
   const responses = await sendConcurrently(21, () => server.verifyCredentials({ code: "123456" }));
@@ -101,6 +107,47 @@ test("one email can be verified 20 times in 15 minutes", async (context) => {
   assert.equal(countRateLimited(responses), 1);
   assert.equal((await server.verifyCredentials({ password: "any password" })).status, 429);
 });
+
+for (const [name, credentials] of [
+  ["codes", { code: "123456" }],
+  ["passwords", { password: "wrong password" }],
+]) {
+  test(`wrong ${name} from another address do not block the owner's password`, async (context) => {
+    const server = await setUpServer(context, { trustProxy: "loopback" });
+    await server.signIn({ password: PASSWORD });
+    await sendConcurrently(60, () => verifyEmailFromAddress(server, "203.0.113.1", credentials));
+
+    assert.equal((await server.verifyCredentials({ password: PASSWORD })).status, 200);
+  });
+}
+
+test("after 50 passwords from many addresses, only a code signs in", async (context) => {
+  const server = await setUpServer(context, { trustProxy: "loopback" });
+
+  const responses = await sendConcurrently(51, (index) =>
+    verifyEmailFromAddress(server, `203.0.113.${index}`, { password: "wrong password" }),
+  );
+
+  assert.equal(countRateLimited(responses), 1);
+  assert.equal((await server.verifyCredentials({ code: await server.receiveCode() })).status, 200);
+});
+
+for (const [name, formatAddress] of [
+  ["IPv4 ports", (index) => `203.0.113.1:${50_000 + index}`],
+  ["IPv6 ports", (index) => `[2001:db8::1]:${50_000 + index}`],
+  ["the addresses of one IPv6 /64", (index) => `2001:db8::${index}`],
+]) {
+  test(`${name} in X-Forwarded-For share each limit`, async (context) => {
+    const server = await setUpServer(context, { trustProxy: "loopback" });
+
+    const responses = await sendConcurrently(101, (index) =>
+      verifyEmailFromAddress(server, formatAddress(index), { code: "123456" }),
+    );
+
+    assert.equal(countRateLimited(responses), 81);
+    assert.equal((await verifyFromAddress(server, formatAddress(101), 0)).status, 429);
+  });
+}
 
 test("X-Forwarded-For from an untrusted peer does not avoid the address limit", async (context) => {
   const server = await setUpServer(context, { trustProxy: "192.0.2.1" });

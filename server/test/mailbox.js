@@ -9,6 +9,7 @@ export const startMailbox = async () => {
   const messages = [];
   let server;
   let port = 0;
+  let acknowledgement = null;
 
   const checkRecipient = ({ address }, _, callback) =>
     address === UNKNOWN_RECIPIENT
@@ -21,7 +22,16 @@ export const startMailbox = async () => {
       recipients: envelope.rcptTo.map(({ address }) => address),
       source: await readText(stream),
     });
-    callback();
+    callback(await acknowledgement);
+  };
+
+  /** Withholds the reply to each message until the returned release(error) is called. */
+  const holdAcknowledgements = () => {
+    let release;
+    acknowledgement = new Promise((resolve) => {
+      release = resolve;
+    });
+    return release;
   };
 
   const start = async () => {
@@ -44,6 +54,7 @@ export const startMailbox = async () => {
       messages
         .findLast(({ recipients }) => recipients.includes(email))
         .source.match(/ is (\d{6})\./)[1],
+    holdAcknowledgements,
     start,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };

@@ -62,6 +62,34 @@ test("deleting an account removes its sessions and codes", async (context) => {
   assert.deepEqual(await countRows(server), { accounts: 0, sessions: 0, codes: 0 });
 });
 
+test("a repeated deletion succeeds and keeps a new account with that email", async (context) => {
+  const server = await setUpServer(context);
+  const token = await server.signIn();
+  await server.sendRequest("DELETE", "/auth/account", { token });
+  const newToken = await server.signIn();
+
+  const { status } = await server.sendRequest("DELETE", "/auth/account", { token });
+
+  assert.equal(status, 204);
+  assert.equal((await server.getSession(newToken)).status, 200);
+});
+
+for (const [age, expectedError] of [
+  ["89 days", "accountDeleted"],
+  ["90 days", "invalidToken"],
+]) {
+  test(`a deleted account's other token, aged ${age}, gives ${expectedError}`, async (context) => {
+    const server = await setUpServer(context);
+    const otherToken = await server.signIn();
+    await server.sendRequest("DELETE", "/auth/account", { token: await server.signIn() });
+
+    await server.advanceTime(age);
+
+    const { status, body } = await server.getSession(otherToken);
+    assert.deepEqual([status, body.error], [401, expectedError]);
+  });
+}
+
 test("deleting an account keeps the other accounts", async (context) => {
   const server = await setUpServer(context);
   const otherToken = await server.signIn({ email: "o'brien+rc@example.com" });

@@ -75,7 +75,7 @@ export const startTestServer = async ({ trustProxy, configureApp } = {}) => {
 
   /** Ages every code and session by a PostgreSQL interval, such as "10 minutes". */
   const advanceTime = async (interval) => {
-    for (const table of ["email_codes", "sessions"]) {
+    for (const table of ["email_codes", "sessions", "deleted_account_tokens"]) {
       await schema.query(`UPDATE ${table} SET expires_at = expires_at - $1::interval`, [interval]);
     }
   };
