@@ -12,7 +12,10 @@ const MONTH_COUNTS = { annual: 12, monthly: 1 };
 
 export const NO_STORE_FAULTS = { isUnreachable: false, delayMs: 0, purchaseErrorCode: null };
 
-/** A SubscriptionService whose purchases are free and kept in `storage`. `faults` is mutable. */
+/**
+ * A SubscriptionService whose purchases are free and kept in `storage`. `faults` is mutable. Like
+ * StoreKit, it reports a pending purchase only to the call that made it.
+ */
 export const createFakeSubscriptionService = ({ storage, clock }) => {
   const faults = { ...NO_STORE_FAULTS };
   const changes = createEmitter();

@@ -10,13 +10,18 @@ const subscribeToAnnualPlan = (services) => {
   return services.entitlementService.purchasePlan("annual");
 };
 
-/** Subscribes, makes the store unreachable, and moves the cache's checkedAt back by ageHours. */
-export const simulateOfflineSubscriber = async (services, ageHours) => {
+/**
+ * Subscribes, makes the store unreachable, and moves the cache's checkedAt back by ageHours.
+ * `cacheFields` replace other fields of the cache.
+ */
+export const simulateOfflineSubscriber = async (services, ageHours, cacheFields) => {
   const { store, clock, entitlementService } = services;
   await subscribeToAnnualPlan(services);
   setStoreFaults(services, { isUnreachable: true });
   const checkedAt = clock.getEpochMs() - hoursToMilliseconds(ageHours);
-  store.dispatch(cacheEntitlement({ ...selectEntitlement(store.getState()), checkedAt }));
+  store.dispatch(
+    cacheEntitlement({ ...selectEntitlement(store.getState()), ...cacheFields, checkedAt }),
+  );
   await entitlementService.refreshEntitlement();
 };
 
@@ -36,6 +41,8 @@ export const STORE_SCENARIOS = {
   "Purchases stay pending": createFaultScenario({ purchaseErrorCode: "purchasePending" }),
   "Approve the pending purchase": ({ services }) =>
     services.subscriptionService.activateSubscription("annual"),
+  "Offline past the renewal": ({ services }) =>
+    simulateOfflineSubscriber(services, 12, { expiresAt: services.clock.getEpochMs() }),
   "Offline for 60 hours": ({ services }) => simulateOfflineSubscriber(services, 60),
   "Offline for 73 hours": ({ services }) => simulateOfflineSubscriber(services, 73),
   "Offline with the clock set back": ({ services }) => simulateOfflineSubscriber(services, -24),

@@ -22,6 +22,12 @@ test("the Paywall", async ({ app, capture }) => {
     await app.waitForText(text);
     await capture(`paywall-${name}`, { maxPageCount: 1 });
   }
+  await app.pressButton("Close");
+  await app.openTab("Driver");
+  await app.pressButton("Subscription, Purchase pending");
+  await capture("subscription-pending");
+  await app.pressButton("Declined? Start again");
+  await app.pressButton("See plans");
   await app.pressButton("Restore purchases");
   await app.waitForText("Nothing to restore");
   await capture("paywall-nothing-to-restore", { maxPageCount: 1 });
@@ -61,6 +67,8 @@ test("Subscription status", async ({ app, capture }) => {
   await capture("subscription-active");
   await app.runScenario("Expire the subscription");
   await capture("subscription-expired");
+  await app.runScenario("Offline past the renewal");
+  await capture("subscription-past-renewal");
   await app.runScenario("Offline for 60 hours");
   await capture("subscription-last-day");
   await app.runScenario("Offline for 73 hours");

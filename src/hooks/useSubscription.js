@@ -42,9 +42,9 @@ export const useIsEntitled = () => useEntitlement().status === "active";
 /** Returns a text such as "Annual · active". */
 export const useSubscriptionSummary = () => {
   const { status, plan } = useEntitlement();
-  return status === "none"
-    ? "Not subscribed"
-    : joinDetails(PLANS[plan].label, STATUS_SUMMARIES[status]);
+  if (status === "none") return "Not subscribed";
+  if (status === "pending") return "Purchase pending";
+  return joinDetails(PLANS[plan].label, STATUS_SUMMARIES[status]);
 };
 
 export const usePlans = () =>
@@ -52,6 +52,9 @@ export const usePlans = () =>
 
 export const usePurchasePlan = () =>
   useGuardedMutation({ mutationFn: useServices().entitlementService.purchasePlan });
+
+export const useDismissPendingPurchase = () =>
+  useServices().entitlementService.dismissPendingPurchase;
 
 export const useRefreshEntitlement = () =>
   useGuardedMutation({ mutationFn: useServices().entitlementService.refreshEntitlement });

@@ -94,6 +94,17 @@ describe("Paywall", () => {
     expect(await findText(NEXT_GATE_TEXT)).toBeOnTheScreen();
   });
 
+  test("offers no second purchase when reopened while one is pending", async () => {
+    await openPaywall({ purchaseErrorCode: "purchasePending" });
+    await pressButton("Subscribe");
+    await pressButton("Close");
+
+    await pressButton("Drag");
+
+    expect(await findText("Waiting for approval")).toBeOnTheScreen();
+    expect(screen.queryByText("Subscribe")).not.toBeOnTheScreen();
+  });
+
   test("says when there is nothing to restore", async () => {
     await openPaywall();
 

@@ -10,6 +10,7 @@ import { SPACING } from "../../constants/theme";
 import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { useEntitlement, useRefreshEntitlement } from "../../hooks/useSubscription";
 import { PaywallOffer } from "./PaywallOffer";
+import { PendingPurchaseActions } from "./PendingPurchaseActions";
 import { STATUS_TEXTS } from "./subscriptionTexts";
 
 /** A subscriber whose cache has lapsed is asked to go online, and is not offered a second plan. */
@@ -17,6 +18,13 @@ const PaywallContent = ({ status, isChecking }) => {
   if (status === "none" || status === "expired")
     return <PaywallOffer isExpired={status === "expired"} />;
   if (status === "active") return <MessageState {...STATUS_TEXTS.active} />;
+  if (status === "pending") {
+    return (
+      <MessageState {...STATUS_TEXTS.pending}>
+        <PendingPurchaseActions />
+      </MessageState>
+    );
+  }
   if (isChecking) return <LoadingState label="Checking your subscription…" />;
   return (
     <MessageState {...STATUS_TEXTS[status]}>

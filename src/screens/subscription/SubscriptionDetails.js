@@ -22,7 +22,7 @@ export const SubscriptionDetails = ({ entitlement }) => {
   return (
     <ListCard>
       <DetailRow label="Plan" value={PLANS[plan].label} />
-      {isActive && expiresAt !== null && (
+      {isActive && expiresAt !== null && expiresAt > nowMs && (
         <DetailRow label="Current period ends" value={formatDate(expiresAt, nowMs)} />
       )}
       {isActive && (

@@ -13,6 +13,7 @@ import {
   useRestorePurchases,
   useSubscriptionLinks,
 } from "../../hooks/useSubscription";
+import { PendingPurchaseActions } from "./PendingPurchaseActions";
 import { StoreErrorNotice } from "./StoreErrorNotice";
 import { SubscriptionDetails } from "./SubscriptionDetails";
 import { STATUS_TEXTS } from "./subscriptionTexts";
@@ -39,6 +40,7 @@ export const SubscriptionScreen = ({ navigation }) => {
           <Button label="See plans" onPress={handleOpenPlans} />
         )}
         {(status === "stale" || status === "clockSetBack") && <CheckNowButton />}
+        {status === "pending" && <PendingPurchaseActions />}
       </Notice>
       <EntitlementNotice />
       {plan && <SubscriptionDetails entitlement={entitlement} />}

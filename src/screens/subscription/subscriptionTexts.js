@@ -6,6 +6,12 @@ export const STATUS_TEXTS = {
     title: "Not subscribed",
     message: "Subscribe to record passes. History, compare, export and backup stay free.",
   },
+  pending: {
+    icon: "timer-sand",
+    color: "orange",
+    title: "Waiting for approval",
+    message: "Recording unlocks as soon as the store confirms the payment. No need to buy again.",
+  },
   active: {
     icon: "check-decagram",
     color: "green",
@@ -23,7 +29,7 @@ export const STATUS_TEXTS = {
     color: "orange",
     title: "Go online to record again",
     message:
-      "Slipline confirms your subscription every 3 days and when it renews. A moment of signal or a friend's hotspot is enough.",
+      "Slipline confirms your subscription every 3 days. A moment of signal or a friend's hotspot is enough.",
   },
   clockSetBack: {
     icon: "clock-alert-outline",
@@ -52,12 +58,6 @@ export const STORE_ERROR_TEXTS = {
     color: "red",
     title: "The store refused the purchase",
     message: "Check the payment method and purchase limits of your store account, then try again.",
-  },
-  purchasePending: {
-    icon: "timer-sand",
-    color: "orange",
-    title: "Waiting for approval",
-    message: "Recording unlocks as soon as the store confirms the payment. No need to buy again.",
   },
   purchaseUnverified: {
     icon: "shield-alert-outline",

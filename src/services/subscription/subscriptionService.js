@@ -12,6 +12,15 @@ const ERROR_CODES_BY_NATIVE_CODE = {
   ERR_UNREACHABLE: "storeUnreachable",
 };
 
+/**
+ * @typedef {object} Entitlement
+ * @property {boolean} active
+ * @property {?string} plan A key of PLANS.
+ * @property {?number} expiresAt Epoch ms.
+ * @property {boolean} [isPending] Whether a purchase awaits payment. Absent while active, and on
+ *   iOS, where StoreKit does not list pending purchases.
+ */
+
 /** Wraps `operation` so that it rejects only with a CodedError. */
 const translateErrors = (operation, defaultCode) => async (argument) => {
   try {
@@ -29,6 +38,8 @@ const filterPlanPurchases = (purchases, state) =>
   purchases.filter(
     (purchase) => purchase.state === state && PLAN_IDS_BY_PRODUCT_ID.has(purchase.productId),
   );
+
+const includesPendingPurchase = (purchases) => filterPlanPurchases(purchases, "pending").length > 0;
 
 const getExpiry = (purchase) => max([purchase.expiresAt, purchase.gracePeriodExpiresAt]) ?? 0;
 
@@ -52,7 +63,7 @@ const deriveEntitlement = (purchases, nowMs) => {
 
 /**
  * `billing` is modules/store-billing, `network` is expo-network, and `platform` is "ios" or
- * "android". purchase, restore and getEntitlement resolve to { active, plan, expiresAt }.
+ * "android". purchase, restore and getEntitlement resolve to an Entitlement.
  */
 export const createSubscriptionService = ({ billing, network, platform, config, clock }) => {
   if (platform === "android") billing.setLicenseKey(config.playLicenseKey ?? "");
@@ -76,7 +87,7 @@ export const createSubscriptionService = ({ billing, network, platform, config, 
   const findPurchasedEntitlement = (purchases) => {
     const entitlement = processPurchases(purchases);
     if (entitlement.active) return entitlement;
-    if (filterPlanPurchases(purchases, "pending").length > 0) {
+    if (includesPendingPurchase(purchases)) {
       throw new CodedError("purchasePending", 'A purchase has state="pending"');
     }
     return null;
@@ -114,7 +125,16 @@ export const createSubscriptionService = ({ billing, network, platform, config, 
 
   const getEntitlement = async () => {
     await requireNetwork();
-    return processPurchases(await billing.getPurchases());
+    const purchases = await billing.getPurchases();
+    const entitlement = processPurchases(purchases);
+    if (entitlement.active) return entitlement;
+    if (platform === "android") {
+      return { ...entitlement, isPending: includesPendingPurchase(purchases) };
+    }
+    // iOS reports a network without internet access as reachable, and StoreKit then omits a
+    // subscription whose renewal it has not downloaded. getPlans rejects if the store is unreachable.
+    await getPlans();
+    return entitlement;
   };
 
   const restorePurchases = async () => {

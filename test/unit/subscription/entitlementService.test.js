@@ -1,4 +1,5 @@
 import { createFakeSubscriptionService } from "../../../dev/fakeSubscriptionService";
+import { getEntitlementStatus } from "../../../src/services/subscription/entitlementCache";
 import { createEntitlementService } from "../../../src/services/subscription/entitlementService";
 import { selectEntitlement } from "../../../src/store/entitlementSlice";
 import { openStore } from "../../../src/store/openStore";
@@ -124,5 +125,89 @@ test("getPlans rejects when the store does not respond", async () => {
 
   await expect(clock.waitForResult(service.getPlans())).rejects.toMatchObject({
     code: "storeUnreachable",
+  });
+});
+
+const getStatus = () =>
+  getEntitlementStatus(selectEntitlement(store.getState()), clock.getEpochMs());
+
+describe("an hour before the renewal", () => {
+  beforeEach(async () => {
+    await startSubscribedService();
+    const { expiresAt } = selectEntitlement(store.getState());
+    await clock.advanceTime(expiresAt - HOUR_MS - clock.getEpochMs());
+    await enterForeground();
+  });
+
+  test("going offline keeps access for the 72 h", async () => {
+    subscriptionService.faults.isUnreachable = true;
+
+    await clock.advanceTime(72 * HOUR_MS - 1);
+
+    expect(getStatus()).toBe("active");
+  });
+
+  test("a subscription that does not renew ends at expiresAt", async () => {
+    await clock.advanceTime(HOUR_MS);
+
+    expect(getStatus()).toBe("expired");
+  });
+
+  test("a renewal is cached at expiresAt", async () => {
+    await subscriptionService.saveSubscription("monthly");
+
+    await clock.advanceTime(HOUR_MS);
+
+    expect(selectEntitlement(store.getState())).toMatchObject({ active: true, plan: "monthly" });
+  });
+});
+
+describe("a pending purchase", () => {
+  const INACTIVE_ENTITLEMENT = { active: false, plan: null, expiresAt: null };
+  let service;
+
+  beforeEach(async () => {
+    service = await startService();
+    subscriptionService.faults.purchaseErrorCode = "purchasePending";
+    await service.purchasePlan("annual");
+  });
+
+  test("outlasts a relaunch when the store cannot list it", async () => {
+    await startService();
+
+    expect(getStatus()).toBe("pending");
+  });
+
+  test("lasts beyond 24 h while the store lists it", async () => {
+    subscriptionService.getEntitlement = async () => ({ ...INACTIVE_ENTITLEMENT, isPending: true });
+
+    await clock.advanceTime(48 * HOUR_MS);
+    await enterForeground();
+
+    expect(getStatus()).toBe("pending");
+  });
+
+  test("ends when the store stops listing it", async () => {
+    subscriptionService.getEntitlement = async () => ({
+      ...INACTIVE_ENTITLEMENT,
+      isPending: false,
+    });
+
+    await enterForeground();
+
+    expect(getStatus()).toBe("none");
+  });
+
+  test("ends when it is approved", async () => {
+    await subscriptionService.activateSubscription("annual");
+    await clock.advanceTime(0);
+
+    expect(getStatus()).toBe("active");
+  });
+
+  test("ends when the racer dismisses it", () => {
+    service.dismissPendingPurchase();
+
+    expect(getStatus()).toBe("none");
   });
 });

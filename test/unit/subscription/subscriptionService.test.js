@@ -78,18 +78,34 @@ describe("getEntitlement", () => {
     expect(await service.getEntitlement()).toEqual({ active: true, plan: "annual", expiresAt });
   });
 
-  test.each([{ state: "pending" }, { state: "inactive" }, { productId: "other" }])(
-    "is inactive for a purchase with %j",
-    async (overrides) => {
-      const { service } = createHarness({ purchases: [buildPurchase(overrides)] });
+  test.each([
+    [{ state: "pending" }, true],
+    [{ state: "inactive" }, false],
+    [{ productId: "other" }, false],
+  ])("is inactive for a purchase with %j", async (overrides, isPending) => {
+    const { service } = createHarness({ purchases: [buildPurchase(overrides)] });
 
-      expect(await service.getEntitlement()).toEqual({
-        active: false,
-        plan: null,
-        expiresAt: null,
-      });
-    },
-  );
+    expect(await service.getEntitlement()).toEqual({
+      active: false,
+      plan: null,
+      expiresAt: null,
+      isPending,
+    });
+  });
+
+  test("on iOS, an empty list is inactive once the store has responded", async () => {
+    const { service, billing } = createHarness({ platform: "ios" });
+    billing.getProducts.mockResolvedValue([{ productId: "slipline.annual" }]);
+
+    expect(await service.getEntitlement()).toEqual({ active: false, plan: null, expiresAt: null });
+  });
+
+  test("on iOS, an empty list is rejected on a network without internet access", async () => {
+    const { service, billing } = createHarness({ platform: "ios" });
+    billing.getProducts.mockRejectedValue(createNativeError("ERR_UNREACHABLE"));
+
+    await expect(service.getEntitlement()).rejects.toHaveProperty("code", "storeUnreachable");
+  });
 
   test("uses the purchase that expires last", async () => {
     const { service } = createHarness({
