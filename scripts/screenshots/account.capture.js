@@ -43,6 +43,9 @@ test("sign-in with a code", async ({ app, capture, server, email }) => {
   await app.pressButton("Email me a code");
   await app.waitForText("Check your email");
   await capture("account-code");
+  await app.pressButton("Back");
+  await capture("account-code-sent");
+  await app.pressButton("Enter my code");
   await app.fillField("6-digit code", "042917");
   await app.waitForText(/That code is wrong/);
   await capture("account-code-wrong");

@@ -1,21 +1,27 @@
-import { useState } from "react";
 import { useSelector } from "react-redux";
 import { useServices } from "../contexts/ServicesContext";
+import { getSentCodeAgeMs } from "../services/account/sentCode";
 import { selectAccount } from "../store/accountSlice";
 import { useGuardedMutation } from "./useGuardedMutation";
-import { useSecondsUntil } from "./useNow";
+import { useNow, useSecondsUntil } from "./useNow";
 
 const RESEND_DELAY_MS = 30_000;
 
 const useAccountService = () => useServices().accountService;
 
-/** Returns { status, email }, where status is "signedOut", "signedIn" or "expired". */
+/** Returns the Account that accountSlice.js describes. */
 export const useAccount = () => useSelector(selectAccount);
 
 export const useIsSignInAvailable = () => useAccountService().isAvailable;
 
 export const useRequestCode = () =>
   useGuardedMutation({ mutationFn: useAccountService().requestCode });
+
+export const useEnsureCode = () =>
+  useGuardedMutation({ mutationFn: useAccountService().ensureCode });
+
+/** Returns the age in ms of the unexpired code that was sent to `email`, or null without one. */
+export const useSentCodeAgeMs = (email) => getSentCodeAgeMs(useAccount(), email, useNow());
 
 export const useSignIn = () => useGuardedMutation({ mutationFn: useAccountService().signIn });
 
@@ -24,13 +30,9 @@ export const useSignOut = () => useAccountService().signOut;
 export const useDeleteAccount = () =>
   useGuardedMutation({ mutationFn: useAccountService().deleteAccount });
 
-/** Counts down, from mount or restartCountdown, to when another code may be requested. */
-export const useResendCountdown = () => {
+/** Counts down the seconds until another code may be requested for `email`. */
+export const useResendCountdown = (email) => {
   const { clock } = useServices();
-  const computeDeadline = () => clock.getMonotonicMs() + RESEND_DELAY_MS;
-  const [deadlineMs, setDeadlineMs] = useState(computeDeadline);
-  return {
-    remainingSeconds: useSecondsUntil(deadlineMs),
-    restartCountdown: () => setDeadlineMs(computeDeadline()),
-  };
+  const ageMs = useSentCodeAgeMs(email) ?? RESEND_DELAY_MS;
+  return useSecondsUntil(clock.getMonotonicMs() + RESEND_DELAY_MS - ageMs);
 };

@@ -83,6 +83,21 @@ test("a new code can be requested after 30 s", async () => {
   expect(server.requests.map(({ body }) => body)).toEqual([{ email: EMAIL }, { email: EMAIL }]);
 });
 
+test("returning to the code screen sends no second code", async () => {
+  const { server } = await renderWithServer();
+  await requestCode(EMAIL);
+  await pressButton("Back");
+
+  await pressButton("Enter my code");
+  await fillField("6-digit code", "042917");
+
+  expect(await findText("Signed in")).toBeOnTheScreen();
+  expect(server.requests.map(({ route }) => route)).toEqual([
+    "POST /auth/request-code",
+    "POST /auth/verify",
+  ]);
+});
+
 test("a timeout is explained and keeps the typed email", async () => {
   const { server } = await renderWithServer();
   server.setResponse("POST /auth/request-code", NO_RESPONSE);
@@ -147,4 +162,18 @@ test("a 401 asks for sign-in again and blocks no recording", async () => {
   await pressButton("Drag");
   await pressButton("Start");
   expect(await findText("Armed — launch when ready")).toBeOnTheScreen();
+});
+
+test("the request to sign in again can be dismissed", async () => {
+  const { server, services, signIn } = await renderWithServer();
+  await signIn();
+  server.setResponse("GET /auth/session", INVALID_TOKEN);
+  await runTask(() => services.appLifecycle.setActive(true));
+  await openTab("Driver");
+  await pressButton("Account, Sign in again");
+
+  await pressButton("Stay signed out");
+
+  expect(await findLabel("Sign in")).toBeOnTheScreen();
+  expect(screen.queryByText("Sign in again")).not.toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { SignedInView } from "./SignedInView";
 import { SignInView } from "./SignInView";
 
 export const AccountScreen = ({ navigation }) => {
-  const { status, email } = useAccount();
+  const { status, email, sentCode } = useAccount();
   const isSignInAvailable = useIsSignInAvailable();
 
   const handleCodeSent = (params) => navigation.navigate(ROUTES.signInCode, params);
@@ -27,7 +27,7 @@ export const AccountScreen = ({ navigation }) => {
   }
   return (
     <SignInView
-      initialEmail={email ?? ""}
+      initialEmail={sentCode?.email ?? email ?? ""}
       isExpired={status === "expired"}
       onCodeSent={handleCodeSent}
       onBack={navigation.goBack}

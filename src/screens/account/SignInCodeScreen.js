@@ -23,14 +23,14 @@ import { RequestError } from "./RequestError";
 const CODE_FORM_SCHEMA = yup.object({ code: CODE_SCHEMA });
 const PASSWORD_FORM_SCHEMA = CODE_FORM_SCHEMA.shape({ password: PASSWORD_SCHEMA });
 
-/** Verifies the code that was just emailed. With a password, this also sets or resets it. */
+/** Verifies the code that was last emailed. With a password, this also sets or resets it. */
 export const SignInCodeScreen = ({ navigation, route }) => {
   const { email, isPasswordRequired } = route.params;
   const [isSettingPassword, setIsSettingPassword] = useState(isPasswordRequired);
   const showToast = useToast();
   const signIn = useSignIn();
   const codeRequest = useRequestCode();
-  const { remainingSeconds, restartCountdown } = useResendCountdown();
+  const remainingSeconds = useResendCountdown(email);
   const { control, handleSubmit, resetField, setError, setFocus } = useForm({
     defaultValues: { code: "", password: "" },
     resolver: yupResolver(isSettingPassword ? PASSWORD_FORM_SCHEMA : CODE_FORM_SCHEMA),
@@ -60,7 +60,6 @@ export const SignInCodeScreen = ({ navigation, route }) => {
 
   const handleCodeResent = () => {
     resetField("code");
-    restartCountdown();
     showToast({ text: "New code sent" });
   };
 
@@ -111,7 +110,7 @@ export const SignInCodeScreen = ({ navigation, route }) => {
       <Notice
         icon="email-fast"
         title="Check your email"
-        message={`We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+        message={`Enter the newest code sent to ${email}. A code works for ${CODE_LIFETIME_MINUTES} minutes.`}
       >
         <TextButton
           label={

@@ -1,6 +1,6 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import * as yup from "yup";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -8,7 +8,7 @@ import { FormField } from "../../components/FormField";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
-import { useRequestCode, useSignIn } from "../../hooks/useAccount";
+import { useEnsureCode, useSentCodeAgeMs, useSignIn, useSignOut } from "../../hooks/useAccount";
 import { EMAIL_SCHEMA, PASSWORD_SCHEMA } from "../../services/account/accountRules.mjs";
 import { describeAccountError } from "./accountErrorTexts";
 import { PasswordField } from "./PasswordField";
@@ -32,21 +32,27 @@ const EXPIRED_NOTICE = {
 
 export const SignInView = ({ initialEmail, isExpired, onCodeSent, onBack }) => {
   const [isUsingPassword, setIsUsingPassword] = useState(false);
-  const codeRequest = useRequestCode();
+  const codeRequest = useEnsureCode();
   const signIn = useSignIn();
-  const { control, getValues, handleSubmit, setError, setFocus, trigger } = useForm({
+  const signOut = useSignOut();
+  const { control, handleSubmit, setError, setFocus, trigger } = useForm({
     defaultValues: { email: initialEmail, password: "" },
     resolver: yupResolver(isUsingPassword ? PASSWORD_FORM_SCHEMA : EMAIL_FORM_SCHEMA),
   });
+  const typedEmail = EMAIL_SCHEMA.cast(useWatch({ control, name: "email" }));
+  const hasSentCode = useSentCodeAgeMs(typedEmail) !== null;
   const isBusy = codeRequest.isPending || signIn.isPending;
   const error = codeRequest.error ?? signIn.error;
+
+  const openCodeScreen = (email) => {
+    codeRequest.reset();
+    onCodeSent({ email, isPasswordRequired: isUsingPassword });
+  };
 
   const requestCode = (email) => {
     if (isBusy) return;
     signIn.reset();
-    codeRequest.mutate(email, {
-      onSuccess: () => onCodeSent({ email, isPasswordRequired: isUsingPassword }),
-    });
+    codeRequest.mutate(email, { onSuccess: () => openCodeScreen(email) });
   };
 
   const handleSignInError = (signInError) => {
@@ -67,7 +73,7 @@ export const SignInView = ({ initialEmail, isExpired, onCodeSent, onBack }) => {
 
   const handleForgotPassword = async () => {
     const isEmailValid = await trigger("email", { shouldFocus: true });
-    if (isEmailValid) requestCode(EMAIL_SCHEMA.cast(getValues("email")));
+    if (isEmailValid) requestCode(typedEmail);
   };
 
   const handleToggleMethod = () => {
@@ -76,11 +82,17 @@ export const SignInView = ({ initialEmail, isExpired, onCodeSent, onBack }) => {
     setIsUsingPassword(!isUsingPassword);
   };
 
+  const handleStaySignedOut = () => {
+    signOut();
+    onBack();
+  };
+
+  const codeLabel = hasSentCode ? "Enter my code" : "Email me a code";
   const footer = (
     <>
       {error && <RequestError error={error} />}
       <Button
-        label={isUsingPassword ? "Sign in" : "Email me a code"}
+        label={isUsingPassword ? "Sign in" : codeLabel}
         isBusy={isBusy}
         onPress={handleContinue}
       />
@@ -89,7 +101,13 @@ export const SignInView = ({ initialEmail, isExpired, onCodeSent, onBack }) => {
 
   return (
     <Screen title="Sign in" footer={footer} onBack={onBack}>
-      <Notice {...(isExpired ? EXPIRED_NOTICE : WELCOME_NOTICE)} />
+      {isExpired ? (
+        <Notice {...EXPIRED_NOTICE}>
+          <TextButton label="Stay signed out" isDisabled={isBusy} onPress={handleStaySignedOut} />
+        </Notice>
+      ) : (
+        <Notice {...WELCOME_NOTICE} />
+      )}
       <Card>
         <FormField
           control={control}
@@ -117,6 +135,13 @@ export const SignInView = ({ initialEmail, isExpired, onCodeSent, onBack }) => {
               onPress={handleForgotPassword}
             />
           </PasswordField>
+        )}
+        {/* The email can arrive although the response was lost, or before the limit was reached. */}
+        {codeRequest.isError && (
+          <TextButton
+            label="I already have a code"
+            onPress={() => openCodeScreen(codeRequest.variables)}
+          />
         )}
       </Card>
       <TextButton

@@ -11,7 +11,7 @@ import { Screen } from "../../components/Screen";
 import { Spinner } from "../../components/Spinner";
 import { SPACING } from "../../constants/theme";
 import { useToast } from "../../contexts/ToastContext";
-import { useDeleteAccount, useRequestCode, useSignOut } from "../../hooks/useAccount";
+import { useDeleteAccount, useEnsureCode, useSignOut } from "../../hooks/useAccount";
 import { describeAccountError } from "./accountErrorTexts";
 
 const ActionRow = ({ icon, color, title, isBusy = false, ...props }) => (
@@ -33,7 +33,7 @@ export const SignedInView = ({ email, onCodeSent, onBack }) => {
   const [openModal, setOpenModal] = useState(null);
   const showToast = useToast();
   const signOut = useSignOut();
-  const codeRequest = useRequestCode();
+  const codeRequest = useEnsureCode();
   const deletion = useDeleteAccount();
   const isBusy = codeRequest.isPending || deletion.isPending;
 

@@ -1,6 +1,13 @@
-import { endSession, expireSession, selectAccount, startSession } from "../../store/accountSlice";
+import {
+  endSession,
+  expireSession,
+  recordSentCode,
+  selectAccount,
+  startSession,
+} from "../../store/accountSlice";
 import { reportDefect } from "../crashReports/errorReporting";
 import { createAccountApi } from "./accountApi";
+import { getSentCodeAgeMs } from "./sentCode";
 
 const TOKEN_KEY = "slipline.sessionToken";
 
@@ -16,19 +23,30 @@ export const createAccountService = ({
 }) => {
   const api = createAccountApi({ fetch, apiUrl: config.apiUrl, clock });
   const isAvailable = Boolean(config.apiUrl);
+  let sessionNumber = 0;
 
   const getAccount = () => selectAccount(store.getState());
 
   const handleBackgroundError = (error) => reportDefect(crashReporter, error);
 
+  /** A failure is retried at the next launch. */
+  const deleteToken = () => secureStorage.deleteItemAsync(TOKEN_KEY).catch(handleBackgroundError);
+
+  const clearSession = async () => {
+    sessionNumber += 1;
+    await deleteToken();
+    store.dispatch(endSession());
+  };
+
   const sendWithToken = async (sendRequest) => {
-    const account = getAccount();
+    const requestSessionNumber = sessionNumber;
     try {
       return await sendRequest(await secureStorage.getItemAsync(TOKEN_KEY));
     } catch (error) {
       // A late 401 says nothing about a session that started after the request.
-      const isSameSession = getAccount() === account;
-      if (error.details?.status === 401 && isSameSession) store.dispatch(expireSession());
+      if (requestSessionNumber !== sessionNumber) throw error;
+      if (error.code === "accountDeleted") await clearSession();
+      else if (error.details?.status === 401) store.dispatch(expireSession());
       throw error;
     }
   };
@@ -39,18 +57,22 @@ export const createAccountService = ({
     }
   };
 
-  /** A failure is retried at the next launch. */
-  const deleteToken = () => secureStorage.deleteItemAsync(TOKEN_KEY).catch(handleBackgroundError);
+  const requestCode = async (email) => {
+    await api.requestCode(email);
+    store.dispatch(recordSentCode({ email, sentAt: clock.getEpochMs() }));
+  };
 
-  const clearSession = async () => {
-    await deleteToken();
-    store.dispatch(endSession());
+  /** Keeps an unexpired code, because a new one replaces it and counts towards the hourly limit. */
+  const ensureCode = async (email) => {
+    if (getSentCodeAgeMs(getAccount(), email, clock.getEpochMs()) === null)
+      await requestCode(email);
   };
 
   /** `credentials` is { email, code }, { email, password }, or all three to set the password. */
   const signIn = async (credentials) => {
     const { token } = await api.verifyCredentials(credentials);
     await secureStorage.setItemAsync(TOKEN_KEY, token);
+    sessionNumber += 1;
     store.dispatch(startSession(credentials.email));
   };
 
@@ -71,5 +93,5 @@ export const createAccountService = ({
   checkSession();
   appLifecycle.onActiveChange((isActive) => isActive && checkSession());
 
-  return { isAvailable, requestCode: api.requestCode, signIn, signOut, deleteAccount };
+  return { isAvailable, requestCode, ensureCode, signIn, signOut, deleteAccount };
 };

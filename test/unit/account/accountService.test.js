@@ -219,3 +219,57 @@ test.each([
 
   expect(app.getAccount().status).toBe(status);
 });
+
+test("an account that was deleted elsewhere is signed out", async () => {
+  const app = await launchSignedInApp();
+  app.server.setResponse("GET /auth/session", { status: 401, json: { error: "accountDeleted" } });
+
+  await app.enterForeground();
+
+  expect(app.getAccount()).toEqual({ status: "signedOut", email: null });
+  expect(await app.readToken()).toBeNull();
+});
+
+describe("ensureCode", () => {
+  const countCodeRequests = ({ server }) =>
+    server.requests.filter(({ route }) => route === "POST /auth/request-code").length;
+
+  const launchAppWithCode = async () => {
+    const app = await launchApp();
+    await app.service.ensureCode(EMAIL);
+    await flushTasks();
+    return app;
+  };
+
+  test.each([
+    [9, 1],
+    [10, 2],
+  ])(
+    "after %d minutes and a relaunch, makes a total of %d requests",
+    async (ageMinutes, expectedCount) => {
+      const app = await launchApp(await launchAppWithCode());
+      await jest.advanceTimersByTimeAsync(ageMinutes * 60_000);
+
+      await app.service.ensureCode(EMAIL);
+
+      expect(countCodeRequests(app)).toBe(expectedCount);
+    },
+  );
+
+  test("sends a code to another email", async () => {
+    const app = await launchAppWithCode();
+
+    await app.service.ensureCode("sam@example.com");
+
+    expect(countCodeRequests(app)).toBe(2);
+  });
+
+  test("replaces a code that was used", async () => {
+    const app = await launchAppWithCode();
+    await app.service.signIn(CREDENTIALS);
+
+    await app.service.ensureCode(EMAIL);
+
+    expect(countCodeRequests(app)).toBe(2);
+  });
+});
