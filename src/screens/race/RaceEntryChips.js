@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { OptionsModal } from "../../components/OptionsModal";
@@ -63,12 +63,11 @@ export const RaceEntryChips = () => {
 
   if (!isLoaded) return <View style={{ height: MIN_TOUCH_SIZE }} />;
   return (
-    <Row gap={SPACING.sm}>
+    <Row gap={SPACING.sm} style={styles.chips}>
       <EntryChip
         title="Driver"
         icon="racing-helmet"
         addLabel="Add driver"
-
         options={drivers.map((option) => ({ value: option.id, label: formatDriverName(option) }))}
         value={driver?.id}
         onChange={activation.mutate}
@@ -78,7 +77,6 @@ export const RaceEntryChips = () => {
         title="Vehicle"
         icon="car-sports"
         addLabel="Add vehicle"
-
         options={vehicles.map((option) => ({
           value: option.id,
           label: option.name,
@@ -91,3 +89,6 @@ export const RaceEntryChips = () => {
     </Row>
   );
 };
+
+// On one line, a long name would shrink the other chip in proportion, down to a single letter.
+const styles = StyleSheet.create({ chips: { flexWrap: "wrap", rowGap: SPACING.sm } });
