@@ -13,6 +13,7 @@ import { Pill } from "../Pill";
 import { RingGauge } from "../RingGauge";
 import { Row } from "../Row";
 import { StartingTree } from "../StartingTree";
+import { DragStripScene } from "./DragStripScene";
 
 const EXAMPLE_LAMPS = {
   preStage: true,
@@ -37,14 +38,19 @@ const LabelledTile = ({ icon, color, label }) => (
 );
 
 export const ModesIllustration = () => (
-  <Card style={styles.card}>
-    <Row gap={0} style={styles.wrapping}>
-      {Object.values(RUN_MODES).map((mode) => (
-        <View key={mode.label} style={styles.third}>
-          <LabelledTile {...mode} />
+  <Card style={styles.modes}>
+    <DragStripScene />
+    {Object.values(RUN_MODES).map(({ icon, color, label, description }) => (
+      <Row key={label}>
+        <IconTile icon={icon} color={color} />
+        <View style={styles.modeText}>
+          <AppText variant="label">{label}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            {description}
+          </AppText>
         </View>
-      ))}
-    </Row>
+      </Row>
+    ))}
   </Card>
 );
 
@@ -101,7 +107,8 @@ const styles = StyleSheet.create({
     borderColor: THEME_COLORS.dark.separator,
   },
   wrapping: { flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.lg },
-  third: { width: "33%", alignSelf: "flex-start" },
+  modes: { gap: SPACING.md },
+  modeText: { flex: 1 },
   tile: { alignItems: "center", gap: SPACING.sm },
   steps: { justifyContent: "space-evenly" },
 });

@@ -10,10 +10,7 @@ export const TUTORIAL_PAGES = [
   {
     title: "Five ways to run",
     Illustration: ModesIllustration,
-    paragraphs: [
-      "Drag times 6, 66 and 132 ft. Test & Tune shows what a setup change gained. Race adds the tree, Head-to-Head a second phone, and Speed Run finds top speed.",
-      "Recording needs a RaceBox Micro or Mini S on your RC car, and a subscription.",
-    ],
+    paragraphs: ["Recording needs a RaceBox Micro or Mini S on your RC car, and a subscription."],
   },
   {
     title: "Stage the car",

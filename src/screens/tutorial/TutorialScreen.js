@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -21,6 +21,7 @@ import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnounce
 
 const SWIPE_DISTANCE = 50;
 const ENTRY_OFFSET = 120;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const PageDots = ({ pageIndex, onSelect }) => {
   const { colors } = useAppearance();
@@ -49,6 +50,18 @@ const PageDots = ({ pageIndex, onSelect }) => {
   );
 };
 
+/** Replaces Next, and so starts disabled: the second tap of a double tap would close the tutorial. */
+const DoneButton = ({ onPress }) => {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return <Button label="Done" isDisabled={!isEnabled} onPress={onPress} />;
+};
+
 export const TutorialScreen = ({ navigation }) => {
   const { tutorialPage: pageIndex, setPreferences } = usePreferences();
   const offset = useSharedValue(0);
@@ -66,6 +79,8 @@ export const TutorialScreen = ({ navigation }) => {
     const startOffset = isOtherPage ? Math.sign(index - pageIndex) * ENTRY_OFFSET : offset.get();
     offset.set(withSequence(withTiming(startOffset, { duration: 0 }), withTiming(0, EASE_MOTION)));
   };
+
+  const handleNextPage = () => handleSelectPage(pageIndex + 1);
 
   const handleDone = () => {
     navigation.goBack();
@@ -90,9 +105,12 @@ export const TutorialScreen = ({ navigation }) => {
     <>
       <PageDots pageIndex={pageIndex} onSelect={handleSelectPage} />
       {isLastPage ? (
-        <Button label="Done" onPress={handleDone} />
+        <DoneButton onPress={handleDone} />
       ) : (
-        <Button label="Skip page" onPress={() => handleSelectPage(pageIndex + 1)} />
+        <Row>
+          <TextButton label="Skip page" style={styles.skipButton} onPress={handleNextPage} />
+          <Button label="Next" style={styles.nextButton} onPress={handleNextPage} />
+        </Row>
       )}
     </>
   );
@@ -124,5 +142,7 @@ export const TutorialScreen = ({ navigation }) => {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACING.md },
   centered: { alignItems: "center", justifyContent: "center" },
+  skipButton: { flexShrink: 1, paddingHorizontal: SPACING.md },
+  nextButton: { flexGrow: 1 },
   dot: { width: 10, height: 10, borderRadius: RADII.pill },
 });
