@@ -32,7 +32,7 @@ test("a Drag pass", async ({ app, page, capture }) => {
   await openSlip(app);
   await capture("slip-drag");
   await app.pressButton("Notes");
-  await app.fillField("Surface, prep, weather, how it felt", "Cool asphalt, light prep.");
+  await app.fillField("Weather, how it felt, what to try", "Cool asphalt, light prep.");
   await capture("slip-notes");
   await app.pressButton("Save notes");
   await app.pressButton("Delete");

@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { DATABASE_QUERY_KEY, useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
 import { describeSaveError } from "../utils/storageErrors";
+import { useGuardedMutation } from "./useGuardedMutation";
 
 const PENDING_QUERY = { data: undefined, isPending: true, isSuccess: false, isError: false };
 
@@ -24,7 +25,7 @@ export const useDatabaseQuery = (key, load, options) => {
 export const useDatabaseMutation = (write) => {
   const { database, crashReporter } = useServices();
   const showToast = useToast();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: (input) => database.write((transaction) => write(transaction, input)),
     onError: (error) => {
       crashReporter.recordFailure("save", error);

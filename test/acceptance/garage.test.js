@@ -53,7 +53,7 @@ test("the timeslip of a deleted vehicle keeps its name and setup", async () => {
   await findText("Your garage is empty");
 
   await openTimeslip();
-  expect(screen.getByText(/^Alex #42 · Blue Nova · .* 25 Hz$/)).toBeOnTheScreen();
+  expect(await findLabel("Alex #42, Blue Nova")).toBeOnTheScreen();
   expect(screen.getByLabelText("Gearing: 23/84")).toBeOnTheScreen();
 });
 
@@ -74,7 +74,7 @@ test("the timeslip of a deleted driver keeps the name", async () => {
   await findLabel(/^Jo, active/);
   expect(screen.queryByText("Alex")).not.toBeOnTheScreen();
   await openTimeslip();
-  expect(screen.getByText(/^Alex #42 · Blue Nova · .* 25 Hz$/)).toBeOnTheScreen();
+  expect(await findLabel("Alex #42, Blue Nova")).toBeOnTheScreen();
 });
 
 test("deleting the active driver is disabled, with the reason", async () => {

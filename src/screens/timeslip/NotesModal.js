@@ -26,7 +26,7 @@ export const NotesModal = ({ run, onClose }) => {
       onClose={handleSave}
     >
       <TextField
-        label="Surface, prep, weather, how it felt"
+        label="Weather, how it felt, what to try"
         multiline
         autoFocus
         value={text}

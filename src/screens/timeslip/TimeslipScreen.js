@@ -13,9 +13,9 @@ import { useNow } from "../../hooks/useNow";
 import { useRunAgain } from "../../hooks/useRunAgain";
 import { useDeleteRuns, useTimeslip } from "../../hooks/useRuns";
 import { formatDateTime, formatDriverName, joinDetails } from "../../utils/formatting";
+import { PassDetails } from "./details/PassDetails";
 import { NotesModal } from "./NotesModal";
 import { PassSlip } from "./PassSlip";
-import { SetupCard } from "./SetupCard";
 import { SpeedRunSlip } from "./SpeedRunSlip";
 
 export const TimeslipScreen = ({ navigation, route }) => {
@@ -75,7 +75,7 @@ export const TimeslipScreen = ({ navigation, route }) => {
         <SpeedRunSlip timeslip={query.data} />
       )}
       <DeferredContent>
-        <SetupCard run={run} runDescription={runDescription} />
+        <PassDetails run={run} />
         {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
       </DeferredContent>
       {modalName === "notes" && <NotesModal run={run} onClose={handleCloseModal} />}

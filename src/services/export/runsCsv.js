@@ -1,9 +1,13 @@
 import { format } from "date-fns/format";
 import { RUN_MODES, TREE_TYPES } from "../../constants/runs";
+import { RUN_TAGS } from "../../constants/runTags";
 import { SETUP_FIELDS } from "../../constants/setupFields";
 import { MARKS } from "../../constants/timing";
+import { SURFACES } from "../../constants/tracks";
 import { formatShortResult } from "../headToHead/raceResult";
+import { isCountedRun } from "../runs/runResults";
 import { findSplit } from "../runs/splits";
+import { formatTrackName } from "../tracks/trackTexts";
 
 const createColumn = (header, getValue) => ({ header, getValue });
 
@@ -49,6 +53,17 @@ export const listRunColumns = (units) => {
       createColumn(csvHeader, (run) => run.setup[key]),
     ),
     createColumn("Setup notes", (run) => run.setup.notes),
+    createColumn("Track", (run) => run.track && formatTrackName(run.track)),
+    createColumn("Surface", (run) => SURFACES[run.surface]?.label),
+    createDecimalColumn(
+      `Track temperature (${units.temperatureScale.label})`,
+      1,
+      (run) => run.trackTemperatureC,
+      units.temperatureScale.convertFromCelsius,
+    ),
+    createSecondsColumn("Track slip ET", (run) => run.beamElapsedMs),
+    createColumn("Tags", (run) => run.tags.map((tag) => RUN_TAGS[tag].label).join(", ")),
+    createColumn("Counted", isCountedRun),
     createColumn("Run notes", (run) => run.notes),
     createColumn("Run ID", (run) => run.id),
   ];

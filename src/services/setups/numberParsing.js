@@ -4,7 +4,7 @@ const GRAMS_PER_POUND = 453.59237;
 const GRAMS_PER_OUNCE = GRAMS_PER_POUND / 16;
 
 /** "2", "2.14", "2,14" or ".5". */
-const DECIMAL = "(\\d+(?:[.,]\\d*)?|[.,]\\d+)";
+export const DECIMAL = "(\\d+(?:[.,]\\d*)?|[.,]\\d+)";
 const GRAMS = "(?:g|gr|grams?)?";
 const KILOGRAMS = "(?:kgs?|kilos?|kilograms?)";
 const POUNDS = "(?:lbs?|pounds?)";
@@ -27,9 +27,10 @@ const GROUPED_GRAMS_PATTERN = new RegExp(`^(\\d{1,2})[.,'’ ](\\d{3}(?:[.,]\\d{
 
 const TOOTH_COUNT_PATTERN = new RegExp(`^${DECIMAL}[ -]?(?:t|tooth|teeth)?$`);
 
-const normalizeText = (text) => text.normalize("NFKC").trim().replace(/\s+/g, " ").toLowerCase();
+export const normalizeText = (text) =>
+  text.normalize("NFKC").trim().replace(/\s+/g, " ").toLowerCase();
 
-const parseDecimal = (text) => Number(text.replace(",", "."));
+export const parseDecimal = (text) => Number(text.replace(",", "."));
 
 /** Parses "23", "23T" or "23,0 teeth". Returns NaN for other text. */
 export const parseToothCount = (text) => {

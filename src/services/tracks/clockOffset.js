@@ -5,6 +5,11 @@ import { listBeamPasses } from "../storage/trackRepository";
 /** Only the newest passes count, because a track can move or replace its beams. */
 const MAX_BEAM_PASS_COUNT = 30;
 
+/** Rollout and the height of the beams explain up to about a tenth of a second. */
+const UNKNOWN_OFFSET_TOLERANCE_MS = 150;
+const MIN_TOLERANCE_MS = 50;
+const TOLERANCE_SPREAD_FACTOR = 4;
+
 /**
  * @typedef {object} ClockOffset How a track's beams differ from Slipline: beam ET − Slipline's ET.
  * @property {number} passCount Counted passes with a beam ET.
@@ -21,4 +26,16 @@ export const getTrackClockOffset = async (reader, trackId, { omittedRunId } = {}
   const passCount = offsetsMs.length;
   if (passCount < MIN_BEAM_PASS_COUNT) return { passCount, meanMs: null, spreadMs: null };
   return { passCount, meanMs: mean(offsetsMs), spreadMs: deviation(offsetsMs) };
+};
+
+/**
+ * plausible = |beam ET − Slipline's ET − mean| ≤ max(50 ms, 4 × spread), with the ClockOffset of the
+ * track's other passes. While that is unknown: |beam ET − Slipline's ET| ≤ 150 ms.
+ */
+export const isBeamTimePlausible = ({ beamElapsedMs, finishElapsedMs }, { meanMs, spreadMs }) => {
+  const offsetMs = beamElapsedMs - finishElapsedMs;
+  if (meanMs === null) return Math.abs(offsetMs) <= UNKNOWN_OFFSET_TOLERANCE_MS;
+  return (
+    Math.abs(offsetMs - meanMs) <= Math.max(MIN_TOLERANCE_MS, TOLERANCE_SPREAD_FACTOR * spreadMs)
+  );
 };

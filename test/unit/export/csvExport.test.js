@@ -64,6 +64,28 @@ test.each([
   expect(rows).toMatchObject([expectedRow]);
 });
 
+test("a row holds the track, its name as text, and the racer's corrections", async () => {
+  await phone.connection.execAsync("UPDATE tracks SET name = '=Mill Road'");
+  await updateRun(runIds.redLight, {
+    surface: "prepped",
+    trackTemperatureC: 30,
+    beamElapsedMs: 2131,
+    tags: ["spun", "lifted"],
+    isExcluded: true,
+  });
+
+  expect(await exportRows({ runIds: [runIds.redLight] })).toMatchObject([
+    {
+      Track: "'=Mill Road",
+      Surface: "Prepped",
+      "Track temperature (°F)": "86",
+      "Track slip ET (s)": "2.131",
+      Tags: "Spun, Lifted",
+      Counted: "false",
+    },
+  ]);
+});
+
 test("a negative reaction stays an unquoted number", async () => {
   expect(await exportText({ runIds: [runIds.redLight] })).toContain(",Pro,-0.12,true,");
 });
