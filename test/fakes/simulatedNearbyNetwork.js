@@ -17,6 +17,7 @@ export const createSimulatedNearbyNetwork = ({
     /** { role, name } while advertising or discovering. */
     search: null,
     pendingDeliveries: [],
+    extraLatencyMs: 0,
   }));
   let isConnected = false;
   let accessErrorCode = null;
@@ -27,7 +28,9 @@ export const createSimulatedNearbyNetwork = ({
   /** Each timeout runs the oldest delivery, so the order holds whatever the latencies. */
   const scheduleDelivery = (sender, deliver) => {
     sender.pendingDeliveries.push(deliver);
-    const latencyMs = Math.round(minLatencyMs + getRandom() * (maxLatencyMs - minLatencyMs));
+    const latencyMs =
+      sender.extraLatencyMs +
+      Math.round(minLatencyMs + getRandom() * (maxLatencyMs - minLatencyMs));
     sender.lastDeliveryMs = Math.max(
       sender.lastDeliveryMs ?? -Infinity,
       clock.getMonotonicMs() + latencyMs,
@@ -93,6 +96,10 @@ export const createSimulatedNearbyNetwork = ({
     dropConnection: ({ isSilent = false } = {}) => {
       isConnected = false;
       if (!isSilent) phones.forEach((sender) => sendEvent(sender, { type: "disconnected" }));
+    },
+    /** Delays everything that each phone sends by its entry of extraLatenciesMs. */
+    setExtraLatencies: (extraLatenciesMs) => {
+      for (const phone of phones) phone.extraLatencyMs = extraLatenciesMs[phone.index];
     },
     /** interceptor({ senderIndex, message, text, deliverText }) decides what arrives; null resets. */
     setInterceptor: (interceptor) => {

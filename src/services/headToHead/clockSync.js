@@ -2,7 +2,7 @@ import { least } from "d3-array";
 import { CodedError } from "../../utils/CodedError";
 
 const ROUND_TRIP_COUNT = 5;
-const PING_TIMEOUT_MS = 1500;
+export const PING_TIMEOUT_MS = 1500;
 
 /** Answers the peer's clockPing messages, and measures the peer's clock with its own. */
 export const createClockSync = ({ send, onMessage, clock }) => {
@@ -31,13 +31,13 @@ export const createClockSync = ({ send, onMessage, clock }) => {
     });
 
   /**
-   * Resolves to the peer's monotonic clock minus this phone's, in ms. The error is at most half of a
-   * round trip, so the shortest one is used.
+   * Resolves to { clockOffsetMs, roundTripMs }. The offset is the peer's monotonic clock minus this
+   * phone's. Its error is at most half of the round trip, so the shortest one is used.
    */
   const measureClockOffset = async () => {
     const roundTrips = [];
     while (roundTrips.length < ROUND_TRIP_COUNT) roundTrips.push(await measureRoundTrip());
-    return least(roundTrips, ({ roundTripMs }) => roundTripMs).clockOffsetMs;
+    return least(roundTrips, ({ roundTripMs }) => roundTripMs);
   };
 
   onMessage(({ type, pingId }) => {

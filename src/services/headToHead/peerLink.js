@@ -11,7 +11,7 @@ import { decodeMessage, encodeMessage } from "./peerMessages";
  * @property {(peerId: string) => void} invite
  * @property {(peerId: string) => void} accept
  * @property {(message: object) => void} send Delivery is not confirmed.
- * @property {() => Promise<number>} ping Resolves to the peer's monotonic clock minus this one, in ms.
+ * @property {() => Promise<{ clockOffsetMs: number, roundTripMs: number }>} ping See clockSync.js.
  * @property {() => void} close
  * @property {(listener: Function) => Function} onPeersChange Every { peerId, name } in range.
  * @property {(listener: Function) => Function} onInvitation

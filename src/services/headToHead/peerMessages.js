@@ -1,9 +1,10 @@
 import * as yup from "yup";
 import { TREE_TYPES } from "../../constants/runs";
+import { PING_TIMEOUT_MS } from "./clockSync";
 import { LANES } from "./raceResult";
 import { RACER_SCHEMA, RUN_SUMMARY_SCHEMA } from "./runSummary";
 
-const PROTOCOL_VERSION = 1;
+const PROTOCOL_VERSION = 2;
 const MAX_MESSAGE_LENGTH = 4096;
 
 const ID_SCHEMA = yup.string().uuid().required();
@@ -40,6 +41,7 @@ const FIELDS_BY_TYPE = {
     sessionId: ID_SCHEMA,
     greenMonotonicMs: NUMBER_SCHEMA,
     clockOffsetMs: NUMBER_SCHEMA,
+    roundTripMs: NUMBER_SCHEMA.min(0).max(PING_TIMEOUT_MS),
     greenAt: INTEGER_SCHEMA,
   },
   treeAck: { sessionId: ID_SCHEMA, greenAt: INTEGER_SCHEMA },

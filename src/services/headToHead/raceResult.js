@@ -30,6 +30,9 @@ export const getLocalLane = ({ isHost, laneHost }) =>
 
 export const hasRedLight = (summary) => summary.reactionMs !== null && summary.reactionMs < 0;
 
+const isFinisher = ({ greenToFinishMs, disqualification }) =>
+  greenToFinishMs !== null && !disqualification;
+
 /** Returns the left and the right lane of an h2hSessions record: { lane, isLocal, racer, summary }. */
 const listLanes = (session) => {
   const peerSummary = session.state === "complete" ? session.peerRunSummary : null;
@@ -71,7 +74,7 @@ export const decideRace = (session) => {
   if (lanes.some(({ summary }) => summary.status === "failed")) return buildResult("failedRun");
   if (lanes.some(({ summary }) => hasRedLight(summary))) return decideByRedLight(lanes);
 
-  const finishers = lanes.filter(({ summary }) => summary.greenToFinishMs !== null);
+  const finishers = lanes.filter(({ summary }) => isFinisher(summary));
   if (finishers.length === 0) return buildResult("noFinisher");
   if (finishers.length === 1) return buildResult("onlyFinisher", finishers[0]);
   return decideByFinish(lanes);
@@ -86,10 +89,17 @@ export const getRaceResult = (session) => {
 
 const isTooClose = ({ reason }) => reason === "tooClose" || reason === "equalRedLights";
 
+const DISQUALIFICATION_TEXTS = { noLaunch: "never launched", notStraight: "did not run straight" };
+
+const describeNonFinisher = ({ racer, summary }) =>
+  `${racer?.name} ${DISQUALIFICATION_TEXTS[summary?.disqualification] ?? "did not finish"}`;
+
 /** Returns the slip's { headline, detail }, which are the same on both phones. */
 export const describeRaceResult = (result) => {
   const { lanes, reason, winner, marginMs } = result;
-  const loserName = lanes.find((lane) => lane !== winner).racer?.name;
+  const loser = lanes.find((lane) => lane !== winner);
+  const loserName = loser.racer?.name;
+  const hasDisqualification = lanes.some(({ summary }) => summary?.disqualification);
   const detailsByReason = {
     firstToFinish: `First by ${formatDuration(marginMs)}`,
     holeshot: `Holeshot · first by ${formatDuration(marginMs)}`,
@@ -97,8 +107,10 @@ export const describeRaceResult = (result) => {
     redLight: `${loserName} went red`,
     earlierRedLight: `Both went red · ${loserName} left first`,
     equalRedLights: "Both went red at the same moment",
-    onlyFinisher: `${loserName} did not finish`,
-    noFinisher: "Neither car finished",
+    onlyFinisher: describeNonFinisher(loser),
+    noFinisher: hasDisqualification
+      ? lanes.map(describeNonFinisher).join(" · ")
+      : "Neither car finished",
     failedRun: "A pass could not be downloaded in time",
     notReceived: "The race ended before both phones had saved it",
   };
@@ -120,13 +132,15 @@ export const formatShortResult = (session) => {
 /** Repeats the racer's own ET, because this announcement can interrupt that of the run. */
 export const buildResultAnnouncement = (session) => {
   const result = getRaceResult(session);
-  const { winner, marginMs } = result;
-  const headline = winner?.isLocal ? "You win" : describeRaceResult(result).headline;
+  const { reason, winner, marginMs } = result;
+  const description = describeRaceResult(result);
+  const headline = winner?.isLocal ? "You win" : description.headline;
   const margin = winner && marginMs !== null ? ` by ${formatSeconds(marginMs)}` : "";
+  const cause = reason === "onlyFinisher" ? ` ${description.detail}.` : "";
   const elapsedMs = findFinishSplit(session.localRunSummary)?.elapsedMs;
   const localResult = elapsedMs ? ` You ran ${formatSeconds(elapsedMs)}.` : "";
   return {
-    text: `${headline}${margin}.${localResult}`,
+    text: `${headline}${margin}.${cause}${localResult}`,
     haptic: winner?.isLocal ? "success" : "warning",
   };
 };

@@ -1,7 +1,9 @@
 import { createStateMachine } from "../../utils/stateMachine";
 import { createTimer } from "../../utils/timer";
 import { reportFailure } from "../crashReports/errorReporting";
+import { hasTreeRun } from "../recording/recordingStates";
 import { createSession, updateSession } from "../storage/sessionRepository";
+import { createLaunchTimeout } from "./launchTimeout";
 import { saveAbortedSession, saveCompleteSession } from "./sessionRecords";
 import {
   hasSessionEnded,
@@ -84,7 +86,8 @@ export const createRaceSession = ({
   const endSession = (eventName, abortReason = null) => {
     if (!machine.sendEvent(eventName, { abortReason })) return;
     timer.cancelTimeout();
-    tree.cancelAttempt();
+    tree.cancelTimers();
+    launchTimeout.cancelTimeout();
     exchange.stopResending();
     peerLink.close();
     closeAfterRun();
@@ -123,6 +126,8 @@ export const createRaceSession = ({
     onTreeFailed: () => abortSession("treeFailed"),
   });
 
+  const launchTimeout = createLaunchTimeout({ recordingService, liveFeed, clock });
+
   const exchange = createSummaryExchange({
     sessionId,
     database,
@@ -146,7 +151,13 @@ export const createRaceSession = ({
     if (message.sessionId === sessionId && !hasEnded()) messageHandlers[message.type]?.(message);
   };
 
+  const handleRunProgress = (recordingState) => {
+    tree.handleLampsChange(recordingState.lamps);
+    if (machine.isInState("racing") && hasTreeRun(recordingState)) launchTimeout.startTimeout();
+  };
+
   const handleRunEnd = (runOutcome, saveError) => {
+    launchTimeout.cancelTimeout();
     machine.updateState(saveError ? { runOutcome, saveError } : { runOutcome });
     if (!hasTimeslip({ runOutcome }))
       abortSession(runOutcome === "saveFailed" ? "saveFailed" : "cancelled");
@@ -156,9 +167,9 @@ export const createRaceSession = ({
 
   const handleRecordingChange = () => {
     if (isRunActive(machine.getState())) {
-      const { lamps, outcome, saveError } = recordingService.getState();
-      if (outcome === null) tree.handleLampsChange(lamps);
-      else handleRunEnd(outcome, saveError);
+      const recordingState = recordingService.getState();
+      if (recordingState.outcome === null) handleRunProgress(recordingState);
+      else handleRunEnd(recordingState.outcome, recordingState.saveError);
     }
     closeAfterRun();
   };
@@ -197,11 +208,14 @@ export const createRaceSession = ({
     }
   };
 
-  /** After green or red, the recording decides: a pass that it holds still counts in the race. */
+  /** After green or red the run counts in the race, with or without a pass: leaving avoids no loss. */
   const cancelRace = () => {
-    const { green, red } = recordingService.getState().lamps;
     const wasRunActive = isRunActive(machine.getState());
-    if (!wasRunActive || !(green || red)) abortSession("cancelled");
+    if (wasRunActive && machine.isInState("racing") && hasTreeRun(recordingService.getState())) {
+      recordingService.stopRun();
+      return;
+    }
+    abortSession("cancelled");
     if (wasRunActive) recordingService.cancelRun();
   };
 

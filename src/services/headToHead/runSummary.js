@@ -7,6 +7,9 @@ const MAX_DURATION_MS = 86_400_000;
 const MAX_SPEED_KMH = 2000;
 const MAX_ACCEL_G = 1000;
 
+/** The quality reasons for which a run loses a race, whatever its time. */
+const DISQUALIFICATIONS = ["noLaunch", "notStraight"];
+
 const NAME_SCHEMA = yup.string().max(MAX_NAME_LENGTH);
 const DURATION_SCHEMA = yup.number().integer().min(-MAX_DURATION_MS).max(MAX_DURATION_MS);
 
@@ -34,6 +37,8 @@ export const RUN_SUMMARY_SCHEMA = yup
     racer: RACER_SCHEMA.required(),
     status: yup.string().oneOf(["saved", "failed"]).required(),
     quality: yup.string().oneOf(Object.keys(RUN_QUALITIES)).required(),
+    // Absent from the summaries that version 1 stored.
+    disqualification: yup.string().oneOf(DISQUALIFICATIONS).nullable(),
     reactionMs: DURATION_SCHEMA.nullable().defined(),
     greenToFinishMs: DURATION_SCHEMA.nullable().defined(),
     peakAccelG: yup.number().min(0).max(MAX_ACCEL_G).required(),
@@ -62,11 +67,23 @@ const computeGreenToFinishMs = ({ greenAt, timingStartAt, splits }) =>
     ? null
     : Math.round(timingStartAt + findFinishSplit({ splits }).elapsedMs - greenAt);
 
+/**
+ * greenToStartMs = greenToFinishMs − ET, all in whole ms, so that the slip's sum is exact.
+ * It is the time from green to the ET's origin, or null for a run without an ET.
+ */
+export const computeGreenToStartMs = (summary) => {
+  const finishSplit = findFinishSplit(summary);
+  return finishSplit && summary.greenToFinishMs !== null
+    ? summary.greenToFinishMs - finishSplit.elapsedMs
+    : null;
+};
+
 /** Returns one lane of a dual slip from a getRunDetails result. It holds no samples or positions. */
 export const buildRunSummary = (run) => ({
   racer: buildRacer(run),
   status: run.status,
   quality: run.quality,
+  disqualification: DISQUALIFICATIONS.find((reason) => run.qualityReasons.includes(reason)) ?? null,
   reactionMs: run.reactionMs,
   greenToFinishMs: computeGreenToFinishMs(run),
   peakAccelG: run.stats.peakAccelG,

@@ -1,12 +1,8 @@
 import { createTimer } from "../../utils/timer";
 import { getCountdownDurationMs } from "../recording/treeSchedule";
+import { buildHostSchedule, computeAckTimeoutMs, deriveGuestSchedule } from "./greenSchedule";
+import { createLaneStatusExchange } from "./laneStatusExchange";
 
-const TREE_ACK_TIMEOUT_MS = 800;
-/** Exceeds TREE_ACK_TIMEOUT_MS, so that a guest learns of a timeout before its first amber. */
-const MIN_START_DELAY_MS = 1200;
-const START_DELAY_RANGE_MS = 800;
-/** How far the guest's clocks may disagree with a treeStart message that it accepts. */
-const CLOCK_TOLERANCE_MS = 500;
 const MAX_FAILURE_COUNT = 3;
 
 /**
@@ -30,8 +26,6 @@ export const createSharedTree = ({
 }) => {
   const countdownDurationMs = getCountdownDurationMs(pairing.treeType);
   const ackTimer = createTimer(clock);
-  let sentStatus = { revision: 0, lamps: null };
-  let receivedRevision = 0;
   /** The host's current attempt to start the tree. It gains `schedule` when treeStart is sent. */
   let attempt = null;
   let failureCount = 0;
@@ -66,20 +60,23 @@ export const createSharedTree = ({
     onGreenScheduled();
   };
 
-  const sendTreeStart = (clockOffsetMs) => {
-    const delayMs = MIN_START_DELAY_MS + Math.round(getRandom() * START_DELAY_RANGE_MS);
-    const greenMonotonicMs = clock.getMonotonicMs() + delayMs + countdownDurationMs;
-    const greenAt = liveFeed.convertToLoggerTime(greenMonotonicMs);
-    attempt.schedule = { greenMonotonicMs, greenAt };
-    ackTimer.startTimeout(handleFailedAttempt, TREE_ACK_TIMEOUT_MS);
-    sendMessage({ type: "treeStart", ...attempt.schedule, clockOffsetMs });
+  const sendTreeStart = ({ clockOffsetMs, roundTripMs }) => {
+    attempt.schedule = buildHostSchedule({
+      roundTripMs,
+      countdownDurationMs,
+      liveFeed,
+      clock,
+      getRandom,
+    });
+    ackTimer.startTimeout(handleFailedAttempt, computeAckTimeoutMs(roundTripMs));
+    sendMessage({ type: "treeStart", ...attempt.schedule, clockOffsetMs, roundTripMs });
   };
 
   const startAttempt = () => {
     const startedAttempt = { schedule: null };
     attempt = startedAttempt;
     measureClockOffset().then(
-      (clockOffsetMs) => attempt === startedAttempt && sendTreeStart(clockOffsetMs),
+      (measurement) => attempt === startedAttempt && sendTreeStart(measurement),
       () => attempt === startedAttempt && handleFailedAttempt(),
     );
   };
@@ -96,37 +93,22 @@ export const createSharedTree = ({
     if (!areBothStaged && isInState("staged", "racing")) returnToStaging("opponentUnstaged");
   };
 
-  const handleLampsChange = ({ preStage, stage, red }) => {
-    const lamps = { preStage, stage, red };
-    if (JSON.stringify(lamps) === JSON.stringify(sentStatus.lamps)) return;
-    sentStatus = { revision: sentStatus.revision + 1, lamps };
-    sendMessage({ type: "laneStatus", ...sentStatus });
-    updateStaging();
-  };
+  const laneStatus = createLaneStatusExchange({
+    clock,
+    sendMessage,
+    onLocalChange: updateStaging,
+    onOpponentChange: (lamps) => {
+      onOpponentLamps(lamps);
+      updateStaging();
+    },
+  });
 
-  const handleLaneStatus = ({ revision, lamps }) => {
-    if (revision <= receivedRevision) return;
-    receivedRevision = revision;
-    onOpponentLamps(lamps);
-    updateStaging();
-  };
-
-  /** Requires time for the whole countdown, and the same green on this phone's own logger clock. */
-  const isScheduleValid = ({ greenMonotonicMs, greenAt }) => {
-    const delayMs = greenMonotonicMs - countdownDurationMs - clock.getMonotonicMs();
-    const loggerErrorMs = liveFeed.convertToLoggerTime(greenMonotonicMs) - greenAt;
-    return (
-      delayMs >= 0 &&
-      delayMs <= MIN_START_DELAY_MS + START_DELAY_RANGE_MS + CLOCK_TOLERANCE_MS &&
-      Math.abs(loggerErrorMs) <= CLOCK_TOLERANCE_MS
-    );
-  };
-
-  const handleTreeStart = ({ greenMonotonicMs, clockOffsetMs, greenAt }) => {
-    const schedule = { greenMonotonicMs: greenMonotonicMs + clockOffsetMs, greenAt };
-    if (pairing.isHost || !isInState("staged") || !isScheduleValid(schedule)) return;
+  const handleTreeStart = (treeStart) => {
+    if (pairing.isHost || !isInState("staged")) return;
+    const schedule = deriveGuestSchedule({ treeStart, countdownDurationMs, liveFeed, clock });
+    if (schedule === null) return;
     scheduleGreen(schedule);
-    sendMessage({ type: "treeAck", greenAt });
+    sendMessage({ type: "treeAck", greenAt: schedule.greenAt });
   };
 
   const handleTreeAck = ({ greenAt }) => {
@@ -134,10 +116,13 @@ export const createSharedTree = ({
   };
 
   return {
-    handleLampsChange,
-    cancelAttempt,
+    handleLampsChange: laneStatus.reportLamps,
+    cancelTimers: () => {
+      cancelAttempt();
+      laneStatus.stopResending();
+    },
     messageHandlers: {
-      laneStatus: handleLaneStatus,
+      laneStatus: laneStatus.handleMessage,
       treeStart: handleTreeStart,
       treeAck: handleTreeAck,
     },

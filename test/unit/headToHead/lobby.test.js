@@ -65,7 +65,7 @@ test("a withdrawn invitation disappears from the host's lobby", async () => {
 test("both phones report another protocol version", async () => {
   const { racers, clock, network, inviteHost } = await createRaceHarness();
   network.setInterceptor(({ message, deliverText }) =>
-    deliverText(JSON.stringify({ ...message, version: 2 })),
+    deliverText(JSON.stringify({ ...message, version: 1 })),
   );
 
   await inviteHost();

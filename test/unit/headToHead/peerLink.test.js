@@ -2,7 +2,7 @@ import { createPeerLink } from "../../../src/services/headToHead/peerLink";
 import { createEmitter } from "../../../src/utils/emitter";
 import { createVirtualClock } from "../../fakes/virtualClock";
 
-const HEARTBEAT_TEXT = '{"version":1,"type":"heartbeat"}';
+const HEARTBEAT_TEXT = '{"version":2,"type":"heartbeat"}';
 
 const createConnectedLink = async () => {
   const events = createEmitter();

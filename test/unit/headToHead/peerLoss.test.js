@@ -26,12 +26,12 @@ const LOSSES = cross(MESSAGE_KEYS, ["before", "after"], (messageKey, timing) => 
   seed: getRandom(),
 }));
 
-/** Returns a function that names each delivery as in MESSAGE_KEYS. */
+/** Returns a function that names each delivery as in MESSAGE_KEYS. A resent laneStatus keeps its name. */
 const createMessageCounter = () => {
   const counts = {};
   return ({ senderIndex, message }) => {
     const prefix = `${ROLES[senderIndex]} ${message.type}`;
-    counts[prefix] = (counts[prefix] ?? 0) + 1;
+    counts[prefix] = message.revision ?? (counts[prefix] ?? 0) + 1;
     return `${prefix} ${counts[prefix]}`;
   };
 };

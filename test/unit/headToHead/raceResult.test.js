@@ -49,6 +49,21 @@ test.each([
     ["Alex wins", "Sam did not finish", "Won vs Sam"],
   ],
   [
+    "a run that did not run straight loses, although it was first",
+    { local: { disqualification: "notStraight" }, peer: { elapsedMs: 2500 } },
+    ["Sam wins", "Alex did not run straight", "Lost vs Sam"],
+  ],
+  [
+    "a car that never launched loses",
+    { peer: { ...INCOMPLETE, reactionMs: null, disqualification: "noLaunch" } },
+    ["Alex wins", "Sam never launched", "Won vs Sam"],
+  ],
+  [
+    "a run that did not run straight does not beat an incomplete one",
+    { local: { disqualification: "notStraight" }, peer: INCOMPLETE },
+    ["No result", "Alex did not run straight · Sam did not finish", "No result vs Sam"],
+  ],
+  [
     "two incomplete runs give no result",
     { local: INCOMPLETE, peer: INCOMPLETE },
     ["No result", "Neither car finished", "No result vs Sam"],

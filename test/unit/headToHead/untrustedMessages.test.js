@@ -7,7 +7,7 @@ const OTHER_SESSION_ID = "7d0f6a52-3c1b-4e8e-b0a4-5b1f2f6c9e10";
 
 const encodeSummary = (summaryFields, messageFields) =>
   JSON.stringify({
-    version: 1,
+    version: 2,
     type: "runSummary",
     sessionId: OTHER_SESSION_ID,
     summary: { ...buildSummary(), ...summaryFields },
@@ -22,7 +22,7 @@ const listInvalidTexts = (sessionId) => {
     null: "null",
     "an array": "[1]",
     "no version": '{"type":"heartbeat"}',
-    "an unknown type": '{"version":1,"type":"constructor"}',
+    "an unknown type": '{"version":2,"type":"constructor"}',
     "a null summary": encodeSummary({}, { sessionId, summary: null }),
     "a number as text": encodeFields({ reactionMs: "150" }),
     "an infinite number": encodeFields({ peakAccelG: "x" }).replace('"x"', "1e999"),
@@ -109,7 +109,7 @@ describe("a race", () => {
 
   test("ignores a treeAck, runSummary or saveAck that arrives before the tree", async () => {
     const records = await runRace(({ message, text, deliverText }) => {
-      if (message.type === "laneStatus") {
+      if (message.type === "laneStatus" && !message.lamps.stage) {
         deliverText(JSON.stringify({ ...message, type: "treeAck", greenAt: 0 }));
         deliverText(encodeSummary({}, { sessionId: message.sessionId }));
         deliverText(JSON.stringify({ ...message, type: "saveAck" }));
@@ -135,7 +135,7 @@ describe("a race", () => {
       deliverText(encodeSummary());
       for (const type of ["saveAck", "leave"])
         deliverText(
-          JSON.stringify({ version: 1, type, sessionId: OTHER_SESSION_ID, reason: "cancelled" }),
+          JSON.stringify({ version: 2, type, sessionId: OTHER_SESSION_ID, reason: "cancelled" }),
         );
       deliverText(text);
     });
