@@ -30,14 +30,22 @@ const buildSamples = ({ mode, fault, model, launchAt, getRandom }) => {
 };
 
 /** Simulates one run and times it. Returns its `fields`, which are run columns, and its `analysis`. */
-export const simulateRun = ({ mode, fault, reactionMs, model, startedAt, getRandom }) => {
+export const simulateRun = ({
+  mode,
+  fault,
+  treeType = "sportsman",
+  reactionMs,
+  model,
+  startedAt,
+  getRandom,
+}) => {
   const greenAt = startedAt + LAUNCH_DELAY_MS;
   const launchAt = greenAt + (reactionMs ?? randomInt.source(getRandom)(60, 260)());
   const fields = {
     mode,
     startedAt,
     ...(RUN_MODES[mode].hasTree && {
-      treeType: "sportsman",
+      treeType,
       treeStartAt: greenAt - TREE_DURATION_MS,
       greenAt,
     }),

@@ -4,19 +4,20 @@ import { createRecord, updateRecord } from "../../src/services/storage/records";
 import { getRunDetails } from "../../src/services/storage/runRepository";
 import { H2H_SESSIONS, RUNS } from "../../src/services/storage/tables";
 import { simulateRun } from "./demoRuns";
-import { DEMO_OPPONENT } from "./seasonPlan";
+import { DEMO_OPPONENTS } from "./seasonPlan";
 
-const simulateOpponentSummary = (options) => {
-  const { fields, analysis } = simulateRun({ ...options, mode: "h2h", model: DEMO_OPPONENT.model });
-  return buildRunSummary({ ...DEMO_OPPONENT, ...fields, ...analysis, status: "saved" });
+const simulateOpponentSummary = (opponent, options) => {
+  const { fields, analysis } = simulateRun({ ...options, mode: "h2h", model: opponent.model });
+  return buildRunSummary({ ...opponent, ...fields, ...analysis, status: "saved" });
 };
 
 /** Gives a saved Head-to-Head run its session, which the fault "peerLost" leaves aborted. */
 export const insertDemoSession = async (
   transaction,
-  { runId, fault, opponentReactionMs, getRandom },
+  { runId, fault, opponentKey = "sam", opponentReactionMs, getRandom },
 ) => {
   const run = await getRunDetails(transaction, runId);
+  const opponent = DEMO_OPPONENTS[opponentKey];
   const isComplete = fault !== "peerLost";
   const opponentOptions = { startedAt: run.startedAt, reactionMs: opponentReactionMs, getRandom };
   const session = await createRecord(transaction, H2H_SESSIONS, {
@@ -26,9 +27,9 @@ export const insertDemoSession = async (
     laneHost: "left",
     state: isComplete ? "saving" : "aborted",
     localSaved: true,
-    opponent: buildRacer(DEMO_OPPONENT),
+    opponent: buildRacer(opponent),
     localRunSummary: buildRunSummary(run),
-    peerRunSummary: isComplete ? simulateOpponentSummary(opponentOptions) : null,
+    peerRunSummary: isComplete ? simulateOpponentSummary(opponent, opponentOptions) : null,
   });
   if (isComplete) await saveCompleteSession(transaction, session.id);
   await updateRecord(transaction, RUNS, runId, { h2hSessionId: session.id });

@@ -22,6 +22,8 @@ const LONG_NAMES = {
   Alex: "Maximiliana Featherstonehaugh-Wolverston",
   Jo: "Josephine Vandenberghe-Castellanos-Ortiz",
   Sam: "Samuel Bartholomew Okonkwo-Lindqvist Jr.",
+  Riley: "Riley Papadopoulos-Throckmorton the Last",
+  "Gold Rush": "Gold Rush Twin Motor Street Outlaw Coupe",
   "Black Widow": "Black Widow No Prep Heads Up Bracket Car",
   "Blue Nova": "Midnight Widowmaker Outlaw Pro Mod Mk II",
   "Red Arrow": "Crimson Thunderbolt Streamliner Mark III",

@@ -46,10 +46,17 @@ export const DEMO_VEHICLES = {
   },
 };
 
-export const DEMO_OPPONENT = {
-  driver: { name: "Sam", racingNumber: "7" },
-  vehicle: { name: "Black Widow" },
-  model: { peakG: 2.62, topSpeedMps: 45 },
+export const DEMO_OPPONENTS = {
+  sam: {
+    driver: { name: "Sam", racingNumber: "7" },
+    vehicle: { name: "Black Widow" },
+    model: { peakG: 2.62, topSpeedMps: 45 },
+  },
+  riley: {
+    driver: { name: "Riley", racingNumber: "MW-888" },
+    vehicle: { name: "Gold Rush" },
+    model: { peakG: 2.45, topSpeedMps: 44 },
+  },
 };
 
 const createRunStep = (driverKey, vehicleKey) => (mode, options) => ({
@@ -62,6 +69,10 @@ const runNova = createRunStep("alex", "nova");
 const runArrow = createRunStep("alex", "arrow");
 const runHornet = createRunStep("jo", "hornet");
 const repeatStep = (count, step) => Array(count).fill(step);
+const practiceTree = (treeType, reactionsMs) =>
+  reactionsMs.map((reactionMs) => runNova("race", { treeType, reactionMs }));
+const raceRiley = (reactionMs, opponentReactionMs) =>
+  runNova("h2h", { opponentKey: "riley", treeType: "pro", reactionMs, opponentReactionMs });
 const changeSetup = (vehicleKey, setupValues, model) => ({ vehicleKey, setupValues, model });
 
 /** Blue Nova's setups are, in order: first, quicker, slower, quicker, the same and barely tried. */
@@ -72,7 +83,8 @@ export const DEMO_RACE_DAYS = [
       runNova("drag", { notes: "First outing of the season. Cold, dusty asphalt." }),
       ...repeatStep(3, runNova("drag")),
       ...repeatStep(3, runHornet("drag")),
-      runNova("race"),
+      ...practiceTree("sportsman", [244]),
+      ...practiceTree("instant", [352, 318]),
       runHornet("race", { reactionMs: -64 }),
       runHornet("race"),
     ],
@@ -83,7 +95,9 @@ export const DEMO_RACE_DAYS = [
       changeSetup("nova", { pinion: 24, tire: "Soft belted" }, { peakG: 2.56, topSpeedMps: 43 }),
       ...repeatStep(3, runNova("testTune")),
       runNova("testTune", { fault: "sampleGap", notes: "Ran the lane beside the trees." }),
-      ...repeatStep(2, runNova("race")),
+      ...practiceTree("sportsman", [206, 222]),
+      ...practiceTree("pro", [268]),
+      raceRiley(281, 122),
       ...repeatStep(2, runArrow("speedRun")),
     ],
   },
@@ -104,7 +118,9 @@ export const DEMO_RACE_DAYS = [
       changeSetup("nova", { pinion: 24, battery: "2S 8200 mAh" }, { peakG: 2.6, topSpeedMps: 44 }),
       ...repeatStep(3, runNova("drag")),
       ...repeatStep(2, runHornet("race")),
-      runNova("race"),
+      ...practiceTree("instant", [296]),
+      raceRiley(192, 214),
+      raceRiley(168, 187),
       runNova("h2h", { reactionMs: 204, opponentReactionMs: 131 }),
       runNova("h2h", { reactionMs: 152, opponentReactionMs: -27 }),
       runNova("h2h", { fault: "peerLost" }),

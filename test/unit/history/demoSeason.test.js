@@ -26,12 +26,18 @@ test("the season has each kind of bad run", () => {
   );
 });
 
-test("the season has a win, a loss and an aborted race", () => {
+test("the season has wins and losses against two opponents, and an aborted race", () => {
   const sessions = runs.map((run) => run.session).filter(Boolean);
 
   expect(new Set(sessions.map(formatShortResult))).toEqual(
-    new Set(["Won vs Sam", "Lost vs Sam", "No result vs Sam"]),
+    new Set(["Won vs Sam", "Lost vs Sam", "No result vs Sam", "Won vs Riley", "Lost vs Riley"]),
   );
+});
+
+test.each(["sportsman", "pro", "instant"])("Alex has a trend on the %s tree", (treeType) => {
+  const starts = runs.filter((run) => run.driver.name === "Alex" && run.treeType === treeType);
+
+  expect(starts.length).toBeGreaterThanOrEqual(3);
 });
 
 test("Blue Nova's setups get every verdict", async () => {
