@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EASE_MOTION, RADII, SPACING } from "../constants/theme";
 import { useAppearance } from "../contexts/AppearanceContext";
+import { useSheetRegistration } from "../hooks/useOpenSheets";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -16,6 +17,7 @@ const Sheet = ({ title, footer, onClose, children }) => {
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
+  useSheetRegistration();
   useEffect(() => offset.set(withTiming(0, EASE_MOTION)), [offset]);
 
   return (

@@ -1,11 +1,8 @@
 import { useEffect, useId, useLayoutEffect } from "react";
 import { useServices } from "../contexts/ServicesContext";
-import { getActiveDriver } from "../services/storage/driverRepository";
-import { listVehicles } from "../services/storage/vehicleRepository";
 import { useGuardedMutation } from "./useGuardedMutation";
 import { useObservable } from "./useObservable";
 import { usePreferences } from "./usePreferences";
-import { findSelectedVehicle } from "./useRaceEntry";
 
 export const useRecordingState = (select) => useObservable(useServices().recordingService, select);
 
@@ -18,19 +15,14 @@ export const useRecordingActions = () => {
   return { stopRun, cancelRun, deferDownload };
 };
 
-/** mutate({ mode }) arms a run for the current driver, vehicle and tree. */
-export const useArmRun = () => {
-  const { recordingService, database } = useServices();
-  const { treeType, selectedVehicleId } = usePreferences();
-
-  // Reads the database, because a cached driver can be outdated just after Run again.
-  const armRun = async ({ mode }) => {
-    const driver = await database.read(getActiveDriver);
-    const vehicle = findSelectedVehicle(await database.read(listVehicles), selectedVehicleId);
-    await recordingService.armRun({ mode, driverId: driver.id, vehicleId: vehicle.id, treeType });
-  };
-
-  return useGuardedMutation({ mutationFn: armRun });
+/** mutate({ mode }) arms a run for the driver and vehicle, with the selected tree. */
+export const useArmRun = ({ driver, vehicle }) => {
+  const { recordingService } = useServices();
+  const { treeType } = usePreferences();
+  return useGuardedMutation({
+    mutationFn: ({ mode }) =>
+      recordingService.armRun({ mode, driverId: driver.id, vehicleId: vehicle.id, treeType }),
+  });
 };
 
 export const useExternalRecordings = () => {

@@ -26,7 +26,8 @@ const findNextRouteName = async (services, { mode, isRepeat }) => {
 
 /**
  * Navigates to the first unmet prerequisite of a run: entitlement, driver, vehicle, logger, preflight.
- * Each screen receives the route parameter `runRequest`: { mode, isRepeat }.
+ * Each screen receives the route parameter `runRequest`: { mode }, and for Run again also
+ * { isRepeat, driverId, vehicleId, h2hSessionId }.
  */
 export const useRunPrerequisites = () => {
   const services = useServices();

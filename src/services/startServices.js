@@ -80,6 +80,7 @@ export const startServices = async (adapters) => {
     preflightService,
     entitlementService,
     database,
+    store,
     appLifecycle,
     crashReporter,
     clock,

@@ -1,5 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { PreflightChecks } from "../../components/connected/recording/PreflightChecks";
 import { StartControls } from "../../components/connected/recording/StartControls";
 import { TreeTypeRow } from "../../components/connected/recording/TreeTypeRow";
@@ -7,15 +8,16 @@ import { QuickSetupCard } from "../../components/connected/setup/QuickSetupCard"
 import { Screen } from "../../components/Screen";
 import { ROUTES } from "../../constants/routes";
 import { RUN_MODES } from "../../constants/runs";
+import { SPACING } from "../../constants/theme";
 import { useToast } from "../../contexts/ToastContext";
-import { useRaceEntry } from "../../hooks/useRaceEntry";
+import { useRequestedEntry } from "../../hooks/useRaceEntry";
 import { useArmRun, useKeepAwake } from "../../hooks/useRecording";
 import { joinDetails } from "../../utils/formatting";
 
 export const PreflightScreen = ({ navigation, route }) => {
   const { mode, isRepeat } = route.params.runRequest;
-  const { vehicle } = useRaceEntry();
-  const arming = useArmRun();
+  const { isLoaded, driver, vehicle } = useRequestedEntry();
+  const arming = useArmRun({ driver, vehicle });
   const showToast = useToast();
   useKeepAwake();
 
@@ -31,13 +33,18 @@ export const PreflightScreen = ({ navigation, route }) => {
   return (
     <Screen
       title="Preflight"
-      subtitle={joinDetails(RUN_MODES[mode].label, vehicle?.name)}
-      footer={<StartControls mode={mode} arming={arming} isRepeat={isRepeat} />}
+      subtitle={joinDetails(RUN_MODES[mode].label, driver?.name, vehicle?.name)}
+      footer={isLoaded && <StartControls mode={mode} arming={arming} isRepeat={isRepeat} />}
       onBack={navigation.goBack}
     >
-      {RUN_MODES[mode].hasTree && <TreeTypeRow />}
-      {RUN_MODES[mode].isTuning && vehicle && <QuickSetupCard vehicle={vehicle} />}
-      <PreflightChecks />
+      {/* A sheet opened now would vanish with this screen, and miss the run. */}
+      <View style={[styles.content, { pointerEvents: arming.isPending ? "none" : "auto" }]}>
+        {RUN_MODES[mode].hasTree && <TreeTypeRow />}
+        {RUN_MODES[mode].isTuning && vehicle && <QuickSetupCard vehicle={vehicle} />}
+        <PreflightChecks />
+      </View>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

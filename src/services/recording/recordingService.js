@@ -30,6 +30,7 @@ export const createRecordingService = ({
   preflightService,
   entitlementService,
   database,
+  store,
   appLifecycle,
   crashReporter,
   clock,
@@ -48,6 +49,8 @@ export const createRecordingService = ({
     preflightService,
     entitlementService,
     database,
+    store,
+    crashReporter,
     clock,
   });
   const downloader = createRunDownloader({
@@ -148,6 +151,7 @@ export const createRecordingService = ({
     activeRun.writer.saveArmedAt(run.armedAt);
     machine.sendEvent("arm", { run, isLinkUp: usableLoggerId === run.loggerId });
     await loggerLink.startRecording();
+    preparation.selectEntry(run);
     if (isInState("arming"))
       armingTimer.startTimeout(handleRecordingStarted, RECORDING_START_DELAY_MS);
   };

@@ -1,6 +1,9 @@
 import { RUN_MODES } from "../../constants/runs";
+import { updatePreferences } from "../../store/preferencesSlice";
 import { CodedError } from "../../utils/CodedError";
+import { reportFailure } from "../crashReports/errorReporting";
 import { isLoggerSetUp } from "../logger/setupChecklist";
+import { activateDriver } from "../storage/driverRepository";
 import { createArmedRun } from "./runLifecycle";
 
 /** The steps between Start and the command that starts onboard recording. */
@@ -10,6 +13,8 @@ export const createRunPreparation = ({
   preflightService,
   entitlementService,
   database,
+  store,
+  crashReporter,
   clock,
 }) => {
   const getLoggerTime = () => loggerService.liveFeed.convertToLoggerTime(clock.getMonotonicMs());
@@ -42,5 +47,13 @@ export const createRunPreparation = ({
     return { ...storedRun, armedAt: getLoggerTime() };
   };
 
-  return { assertPrerequisites, prepareRun };
+  /** Makes an armed run's driver and vehicle the selected ones. */
+  const selectEntry = ({ driverId, vehicleId }) => {
+    store.dispatch(updatePreferences({ selectedVehicleId: vehicleId }));
+    database
+      .write((transaction) => activateDriver(transaction, driverId))
+      .catch((error) => reportFailure(crashReporter, "save", error));
+  };
+
+  return { assertPrerequisites, prepareRun, selectEntry };
 };

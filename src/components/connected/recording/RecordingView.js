@@ -12,7 +12,7 @@ import { RunProgress } from "./RunProgress";
 
 /** Armed, Recording, Out of range and Downloading. `state` is the recording service's. */
 export const RecordingView = ({ state, onCancel }) => {
-  const { vehicle } = useRaceEntry();
+  const { driver, vehicle } = useRaceEntry(state.run);
   return (
     <Screen footer={<RunControls state={state} onCancel={onCancel} />}>
       <Row style={styles.header}>
@@ -25,10 +25,11 @@ export const RecordingView = ({ state, onCancel }) => {
           variant="detail"
           color="secondaryText"
           align="right"
-          numberOfLines={1}
+          numberOfLines={2}
+          maxScale={1.1}
           style={styles.entry}
         >
-          {joinDetails(RUN_MODES[state.run.mode].label, vehicle?.name)}
+          {joinDetails(RUN_MODES[state.run.mode].label, driver?.name, vehicle?.name)}
         </AppText>
       </Row>
       <View style={styles.progress}>

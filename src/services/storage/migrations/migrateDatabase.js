@@ -5,6 +5,7 @@ import { storeDerivedFacts } from "./002-storeDerivedFacts";
 import { addRunCorrections } from "./003-addRunCorrections";
 import { addTracks } from "./004-addTracks";
 import { addCustomSettings } from "./005-addCustomSettings";
+import { addRecordingBounds } from "./006-addRecordingBounds";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   addRunCorrections,
   addTracks,
   addCustomSettings,
+  addRecordingBounds,
 ];
 
 /** Applies each pending migration in its own transaction. */
