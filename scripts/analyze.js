@@ -10,7 +10,11 @@ const analyzeFile = async (relativePath) => {
     await openDiskFile(resolve(process.env.INIT_CWD ?? "", relativePath)),
   );
   const analyses = await analyzeLog(log, "drag");
-  return analyses.map((analysis) => convertResult(analysis, { altitudeUnit: log.altitudeUnit }));
+  for (const { launchAt, qualityReasons } of analyses.filter(({ isUntimed }) => isUntimed))
+    console.error(`The run at launchAt=${launchAt} cannot be timed: reason=${qualityReasons[0]}`);
+  return analyses
+    .filter(({ isUntimed }) => !isUntimed)
+    .map((analysis) => convertResult(analysis, { altitudeUnit: log.altitudeUnit }));
 };
 
 analyzeFile(process.argv[2]).then(

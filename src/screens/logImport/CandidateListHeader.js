@@ -31,7 +31,8 @@ export const CandidateListHeader = ({ search, mode, selection, caption }) => {
     );
   }
   if (!search.isSuccess) return null;
-  if (search.result.length === 0)
+  const timedCount = search.result.filter(({ status }) => status !== "untimed").length;
+  if (timedCount === 0)
     return (
       <MessageState
         icon="timer-off-outline"
@@ -43,7 +44,7 @@ export const CandidateListHeader = ({ search, mode, selection, caption }) => {
 
   return (
     <View>
-      <SectionHeader title={`${formatRunCount(search.result.length)} found`}>
+      <SectionHeader title={`${formatRunCount(timedCount)} found`}>
         {selectableCandidates.length > 1 && (
           <TextButton
             label={areAllSelected ? "Select none" : "Select all"}

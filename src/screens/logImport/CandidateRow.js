@@ -7,11 +7,14 @@ import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { formatDateTime } from "../../utils/formatting";
 import { describeCandidateResult, describeCandidateStatus, IMPORT_MODES } from "./importTexts";
+import { isSelectable } from "./useCandidateSelection";
+
+const STATUS_ICONS = { saved: "check", untimed: "timer-off-outline" };
 
 /** `timeOffsetMs` is null while the log has no date. */
 export const CandidateRow = ({ candidate, number, timeOffsetMs, nowMs, isSelected, onChange }) => {
   const { units } = useAppearance();
-  const isSaved = candidate.status === "saved";
+  const isDisabled = !isSelectable(candidate);
   const { figure, caption, details } = describeCandidateResult(candidate, units);
   const status = describeCandidateStatus(candidate);
   const title =
@@ -26,10 +29,10 @@ export const CandidateRow = ({ candidate, number, timeOffsetMs, nowMs, isSelecte
         role="checkbox"
         aria-label={[title, figure, caption, status?.text].filter(Boolean).join(", ")}
         aria-checked={isSelected}
-        isDisabled={isSaved}
+        isDisabled={isDisabled}
         leading={
           <Icon
-            name={isSaved ? "check" : checkboxIcon}
+            name={STATUS_ICONS[candidate.status] ?? checkboxIcon}
             color={isSelected ? "blue" : "secondaryText"}
             size={26}
           />
@@ -41,7 +44,7 @@ export const CandidateRow = ({ candidate, number, timeOffsetMs, nowMs, isSelecte
             <AppText
               variant="section"
               weight="bold"
-              color={isSaved ? "secondaryText" : "text"}
+              color={isDisabled ? "secondaryText" : "text"}
               isNumeric
             >
               {figure}

@@ -12,7 +12,13 @@ const FORMATS = [
     icon: "satellite-variant",
     color: "blue",
     title: "RaceBox",
-    subtitle: "A session exported as CSV",
+    subtitle: "A track or drag session, as CSV or VBO",
+  },
+  {
+    icon: "file-document-outline",
+    color: "purple",
+    title: "Dragy and VBOX",
+    subtitle: "A log exported as VBO",
   },
   { icon: "speedometer", color: "orange", title: "RT Pro", subtitle: "A run exported as CSV" },
   {

@@ -1,5 +1,5 @@
 import { MAX_LOG_ROW_COUNT, MAX_LOG_SIZE_MB } from "../../constants/logImport";
-import { RUN_MODES, RUN_QUALITIES } from "../../constants/runs";
+import { QUALITY_REASONS, RUN_MODES, RUN_QUALITIES } from "../../constants/runs";
 import { findFinishSplit } from "../../services/runs/splits";
 import {
   formatAccelG,
@@ -46,7 +46,7 @@ export const describeReadError = ({ code, details }) => {
       return {
         title: "This isn't a log Slipline knows",
         message:
-          "It has no time and speed columns. Choose a CSV from RaceBox or RT Pro, or the samples of a timeslip.",
+          "It has no time and speed columns. Choose a VBO file, a CSV from RaceBox or RT Pro, or the samples of a timeslip.",
       };
     case "logEmpty":
       return {
@@ -71,7 +71,7 @@ export const describeReadError = ({ code, details }) => {
     default:
       return {
         title: "This file couldn't be opened",
-        message: "Check that it is a CSV (UTF-8) file and is downloaded to this phone.",
+        message: "Check that it is a CSV or VBO file and is downloaded to this phone.",
       };
   }
 };
@@ -96,17 +96,20 @@ export const describeCandidateResult = ({ mode, analysis: { splits, stats } }, u
     caption: units.formatSpeedWithUnit(finishSplit?.speedKmh ?? stats.maxSpeedKmh),
     details: firstSplit
       ? `${firstSplit.distanceFt}\u00A0ft in ${formatDuration(firstSplit.elapsedMs)}`
-      : `Ended at ${distanceText}`,
+      : `Covered ${distanceText}`,
   };
 };
 
 /** Returns { text, color }, or null for a new run of good quality. */
-export const describeCandidateStatus = ({ mode, status, analysis: { quality } }) => {
+export const describeCandidateStatus = ({ mode, status, analysis }) => {
   if (status === "saved") return { text: "Already saved", color: "green" };
   if (status === "savedInOtherMode")
     return { text: IMPORT_MODES[mode].otherModeText, color: "green" };
   if (status === "slow") return { text: "Slow. The drive back?", color: "orange" };
-  return quality === "good" ? null : { text: RUN_QUALITIES[quality].label, color: "orange" };
+  if (analysis.quality === "good") return null;
+
+  const label = status === "untimed" ? "Can't be timed" : RUN_QUALITIES[analysis.quality].label;
+  return { text: `${label}. ${QUALITY_REASONS[analysis.qualityReasons[0]]}`, color: "orange" };
 };
 
 /** Returns what the racer must do before importing, or null. */

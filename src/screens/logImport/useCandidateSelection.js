@@ -1,10 +1,12 @@
 import { useState } from "react";
 
-/** New candidates start selected; saved ones cannot be selected. */
+export const isSelectable = ({ status }) => status !== "saved" && status !== "untimed";
+
+/** New candidates start selected. */
 export const useCandidateSelection = (candidates) => {
   const [overridesById, setOverridesById] = useState({});
 
-  const selectableCandidates = candidates.filter(({ status }) => status !== "saved");
+  const selectableCandidates = candidates.filter(isSelectable);
   const selectedCandidates = selectableCandidates.filter(
     ({ id, status }) => overridesById[id] ?? status === "new",
   );

@@ -1,30 +1,27 @@
-import { bisector } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
-import { analyzePasses } from "../timing/analyzePasses";
-import { analyzeRun } from "../timing/analyzeRun";
-import { convertSpeeds } from "./logUnits";
-
-const timeBisector = bisector((sample) => sample.tMs);
-
-const analyzeRecording = (samples, mode) =>
-  RUN_MODES[mode].hasSplits
-    ? analyzePasses(samples)
-    : [analyzeRun({ mode, samples })].filter((analysis) => analysis.hasPass);
+import { analyzeRecordedPasses } from "./recordedPasses";
+import { analyzeRecordedSpeedRun } from "./recordedSpeedRun";
 
 /**
- * Resolves to an analyzeRun result, with its recordingIndex, for each pass (mode "drag") or each
- * recording with a pass (mode "speedRun"). Times and altitudes are still the log's own.
+ * Resolves to an Analysis, with its recordingIndex, for each pass (mode "drag") or each recording
+ * with a pass (mode "speedRun"), and to an UntimedRun for each pass that cannot be timed. Times and
+ * altitudes are still the log's own.
  */
-export const analyzeLog = async ({ recordings, speedUnit }, mode, reportProgress) => {
+export const analyzeLog = async (log, mode, reportProgress) => {
+  const { recordings, speedUnit, hasRunNumbers } = log;
+  const analyzeRecording = RUN_MODES[mode].hasSplits
+    ? analyzeRecordedPasses
+    : analyzeRecordedSpeedRun;
+
   const analyses = [];
-  for (const [index, recording] of recordings.entries()) {
-    const samples = convertSpeeds(recording, speedUnit);
-    await reportProgress?.(index / recordings.length);
-    for (const analysis of analyzeRecording(samples, mode)) {
-      analyses.push({ ...analysis, recordingIndex: index });
-      const fraction = timeBisector.left(samples, analysis.launchAt) / samples.length;
-      await reportProgress?.((index + fraction) / recordings.length);
-    }
+  for (const [recordingIndex, samples] of recordings.entries()) {
+    const recordingAnalyses = await analyzeRecording(samples, {
+      speedUnit,
+      isDeclaredRun: hasRunNumbers,
+      reportProgress: (fraction) =>
+        reportProgress?.((recordingIndex + fraction) / recordings.length),
+    });
+    for (const analysis of recordingAnalyses) analyses.push({ ...analysis, recordingIndex });
   }
   return analyses;
 };

@@ -6,7 +6,7 @@ import { convertResult, convertSamples } from "./conversion";
 import { resolveSetupId } from "./historicalSetup";
 import { findSavedStatus } from "./savedRuns";
 
-const SAMPLE_BATCH_SIZE = 2000;
+const SAMPLE_BATCH_SIZE = 500;
 
 /** Inserts the samples in batches, because a Speed Run can hold hours of them. */
 const saveCandidate = async (

@@ -1,17 +1,26 @@
 import { IS_FINISHED_RUN } from "./runConditions";
 
-/** Lists { id, mode, launchAt, timingStartAt } of finished runs. The bounds are in logger time. */
+/** Lists { runId, mode } of finished runs. The bounds are in logger time. */
 export const listRunsLaunchedBetween = (reader, startAt, endAt) =>
   reader.getAll(
-    `SELECT id, mode, launchAt, timingStartAt FROM runs INDEXED BY runsByLaunch
+    `SELECT id AS runId, mode FROM runs INDEXED BY runsByLaunch
      WHERE launchAt BETWEEN ? AND ? AND ${IS_FINISHED_RUN}`,
     [startAt, endAt],
   );
 
-/** Lists { id, mode } of the runs with importKey whose top speed is within toleranceKmh. */
-export const listRunsWithImportKey = (reader, { importKey, maxSpeedKmh, toleranceKmh }) =>
+/** Lists { runId, mode, launchAt } of the runs with importKey whose launch sample has that speed. */
+export const listRunsWithImportKey = (reader, { importKey, launchSpeedMps, toleranceMps }) =>
   reader.getAll(
-    `SELECT id, mode FROM runs JOIN runStats ON runId = id
-     WHERE importKey = ? AND ABS(maxSpeedKmh - ?) <= ?`,
-    [importKey, maxSpeedKmh, toleranceKmh],
+    `SELECT runId, mode, launchAt FROM runs INDEXED BY runsByImportKey
+     CROSS JOIN samples ON runId = id AND tMs = launchAt
+     WHERE importKey = ? AND ABS(speedMs - ?) <= ?`,
+    [importKey, launchSpeedMps, toleranceMps],
   );
+
+/** Lists { tMs, speedMs } of the run's samples between two logger times. */
+export const listSpeedsBetween = (reader, { runId, startAt, endAt }) =>
+  reader.getAll("SELECT tMs, speedMs FROM samples WHERE runId = ? AND tMs BETWEEN ? AND ?", [
+    runId,
+    startAt,
+    endAt,
+  ]);

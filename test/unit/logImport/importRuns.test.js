@@ -8,6 +8,7 @@ import {
   convertToDecimalCommas,
   formatRaceBoxCsv,
   formatRtProCsv,
+  formatVbo,
   LOG_START_AT,
   parseLogText,
   TIME_FORMATTERS,
@@ -20,6 +21,7 @@ import {
   buildRestLeg,
   buildSpeedRunSamples,
   sampleLegs,
+  shiftSamples,
 } from "../../fixtures/samples";
 
 const HOUR_MS = 3_600_000;
@@ -27,10 +29,10 @@ const SAMPLES = buildSessionSamples([2.6, 2.2]);
 const RACEBOX_CSV = formatRaceBoxCsv(SAMPLES);
 const RT_PRO_CSV = formatRtProCsv(SAMPLES);
 
-let database, clock, garage;
+let database, connection, clock, garage;
 
 beforeEach(async () => {
-  ({ database, clock } = await openTestDatabase());
+  ({ database, connection, clock } = await openTestDatabase());
   garage = await insertGarage(database);
 });
 
@@ -131,6 +133,10 @@ describe("creates no duplicate for", () => {
   test.each([
     ["the same file", RACEBOX_CSV],
     ["a re-saved copy", convertToDecimalCommas(RACEBOX_CSV)],
+    [
+      "a VBO export, whose times begin at a whole second",
+      formatVbo(shiftSamples(SAMPLES.slice(18), -720)),
+    ],
     ["a copy without its first rows", formatRaceBoxCsv(SAMPLES.slice(50))],
     [
       "an export in mph and elapsed seconds",
@@ -146,6 +152,19 @@ describe("creates no duplicate for", () => {
     await importText(text);
 
     expect(await listAllRuns(database)).toHaveLength(2);
+  });
+
+  test.each([
+    ["a dated", RACEBOX_CSV],
+    ["an undated", RT_PRO_CSV],
+  ])("%s log whose runs were timed by another method", async (_, text) => {
+    await importText(text, { timeOffsetMs: text === RT_PRO_CSV ? LOG_START_AT : 0 });
+    await connection.execAsync(`
+      UPDATE splits SET elapsedMs = elapsedMs - 50, speedKmh = speedKmh - 2;
+      UPDATE runStats SET maxSpeedKmh = maxSpeedKmh - 2, peakAccelG = 9;
+      UPDATE runs SET timingStartAt = timingStartAt + 50;`);
+
+    expect(await listStatuses(text)).toEqual(["saved", "saved"]);
   });
 
   test("an undated log that is given another date", async () => {
@@ -185,6 +204,14 @@ test("another car's pass with the same launch time is not a duplicate", async ()
   await importText(formatPassCsv({ peakG: 2.6 }));
 
   expect(await listStatuses(formatPassCsv({ peakG: 2.58 }))).toEqual(["new"]);
+});
+
+test("the whole pass is not a duplicate of a copy that was cut short", async () => {
+  const samples = buildPassSamples({ launchAt: LOG_START_AT });
+  const firstSamples = samples.filter(({ tMs }) => tMs < LOG_START_AT + 2000);
+  await importText(formatRaceBoxCsv(firstSamples));
+
+  expect(await listStatuses(formatRaceBoxCsv(samples))).toEqual(["new"]);
 });
 
 describe("setup", () => {

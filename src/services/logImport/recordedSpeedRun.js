@@ -1,0 +1,64 @@
+import { extent, max, minIndex, sum } from "d3-array";
+import { analyzeRun } from "../timing/analyzeRun";
+import { convertSpeeds } from "./logUnits";
+
+// A long recording is analysed in parts, so that no step blocks the screen. Consecutive parts share
+// one sample, so that their distances add up.
+const MIN_PART_SAMPLE_COUNT = 2000;
+const MAX_PART_SAMPLE_COUNT = 4000;
+
+/** Ends a part at its slowest sample, where a cut does not change the smoothed acceleration. */
+const findPartEndIndex = (samples, startIndex) => {
+  if (samples.length - startIndex <= MAX_PART_SAMPLE_COUNT) return samples.length - 1;
+  const firstIndex = startIndex + MIN_PART_SAMPLE_COUNT;
+  const lastSamples = samples.slice(firstIndex, startIndex + MAX_PART_SAMPLE_COUNT);
+  return firstIndex + minIndex(lastSamples, (sample) => sample.speedMs);
+};
+
+const combineStats = (parts, altitudesM) => {
+  const [minAltitudeM, maxAltitudeM] = extent(altitudesM);
+  return {
+    maxSpeedKmh: max(parts, ({ stats }) => stats.maxSpeedKmh),
+    peakAccelG: max(parts, ({ stats }) => stats.peakAccelG),
+    elevationChangeM: minAltitudeM === undefined ? null : maxAltitudeM - minAltitudeM,
+    distanceM: sum(parts, ({ stats }) => stats.distanceM),
+  };
+};
+
+/** The parts in which the car ran decide the grade, and the worst of them sets it. */
+const combineGrades = (passParts) => ({
+  quality: (passParts.find(({ quality }) => quality !== "good") ?? passParts[0]).quality,
+  qualityReasons: [...new Set(passParts.flatMap((part) => part.qualityReasons))],
+});
+
+/** Resolves to an array with the recording's Speed Run Analysis, or an empty one without a pass. */
+export const analyzeRecordedSpeedRun = async (samples, { speedUnit, reportProgress }) => {
+  const parts = [];
+  const storedSamples = [];
+  const altitudesM = [];
+  let startIndex = 0;
+  while (startIndex < samples.length - 1) {
+    await reportProgress(startIndex / samples.length);
+    const endIndex = findPartEndIndex(samples, startIndex);
+    const partSamples = convertSpeeds(samples.slice(startIndex, endIndex + 1), speedUnit);
+    const part = analyzeRun({ mode: "speedRun", samples: partSamples });
+
+    const lastStoredAt = storedSamples.at(-1)?.tMs ?? -Infinity;
+    storedSamples.push(...part.samples.filter(({ tMs }) => tMs > lastStoredAt));
+    altitudesM.push(...extent(part.samples, (sample) => sample.altM));
+    parts.push(part);
+    startIndex = endIndex;
+  }
+
+  const passParts = parts.filter((part) => part.hasPass);
+  if (passParts.length === 0) return [];
+  return [
+    {
+      ...passParts[0],
+      ...combineGrades(passParts),
+      timingStartAt: parts[0].timingStartAt,
+      stats: combineStats(parts, altitudesM),
+      samples: storedSamples,
+    },
+  ];
+};
