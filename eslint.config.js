@@ -125,5 +125,8 @@ module.exports = defineConfig([
     files: ["*.config.js", "dev/**", "plugins/**", "scripts/**", "server/**", "test/**"],
     languageOptions: { globals: globals.node },
   },
-  { files: ["test/unit/**", "test/acceptance/**"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["test/unit/**", "test/acceptance/**", "test/integration/**"],
+    languageOptions: { globals: globals.jest },
+  },
 ]);

@@ -35,7 +35,10 @@ const createPlatformProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/test/acceptance/**/*.test.js", "<rootDir>/test/unit/adapters/*.test.js"],
+  testMatch: [
+    "<rootDir>/test/{acceptance,integration}/**/*.test.js",
+    "<rootDir>/test/unit/adapters/*.test.js",
+  ],
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/acceptance/setup.js"],

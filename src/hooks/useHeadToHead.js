@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { buildRematchOptions } from "../services/headToHead/lobby";
+import { hasOpenRun } from "../services/headToHead/sessionStates";
 import { getRematchSession } from "../services/storage/sessionRepository";
 import { useDatabaseQuery } from "./useDatabase";
 import { useObservable } from "./useObservable";
@@ -25,6 +26,17 @@ export const useHeadToHeadActions = () => {
     cancelRace,
     leaveRace,
   };
+};
+
+/** The screen cannot be closed with an open run, so an unmount then is a remount of the whole app. */
+export const useLeaveRaceOnClose = () => {
+  const { headToHeadService } = useServices();
+  useEffect(
+    () => () => {
+      if (!hasOpenRun(headToHeadService.getState().session)) headToHeadService.leaveRace();
+    },
+    [headToHeadService],
+  );
 };
 
 export const useArmHeadToHeadRun = () =>

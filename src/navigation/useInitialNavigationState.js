@@ -3,16 +3,18 @@ import { ROUTES } from "../constants/routes";
 import { useServices } from "../contexts/ServicesContext";
 import { selectPreferences } from "../store/preferencesSlice";
 
-/** Opens the tutorial on the first launch, and a run that outlived a crashed screen. */
+/** Opens the tutorial on the first launch, and a run that outlived a remount or a crashed screen. */
 export const useInitialNavigationState = () => {
-  const { store, recordingService } = useServices();
+  const { store, recordingService, headToHeadService } = useServices();
 
   const [initialState] = useState(() => {
     const { run, stateName } = recordingService.getState();
     const routes = [{ name: ROUTES.tabs }];
     if (!selectPreferences(store.getState()).hasSeenTutorial)
       routes.push({ name: ROUTES.tutorial });
-    if (stateName !== "idle" && run !== null) routes.push({ name: ROUTES.recording });
+    if (headToHeadService.getState().session !== null)
+      routes.push({ name: ROUTES.headToHead, params: { runRequest: { mode: "h2h" } } });
+    else if (stateName !== "idle" && run !== null) routes.push({ name: ROUTES.recording });
     return { routes };
   });
 

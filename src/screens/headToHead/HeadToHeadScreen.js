@@ -4,10 +4,15 @@ import { getOutcomeToast } from "../../components/recording/outcomeToasts";
 import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
 import { useAnnouncer } from "../../hooks/useAnnouncements";
-import { useHeadToHeadActions, useRaceSession, useRematch } from "../../hooks/useHeadToHead";
+import {
+  useHeadToHeadActions,
+  useLeaveRaceOnClose,
+  useRaceSession,
+  useRematch,
+} from "../../hooks/useHeadToHead";
 import { useKeepAwake } from "../../hooks/useRecording";
 import { buildResultAnnouncement } from "../../services/headToHead/raceResult";
-import { hasTimeslip, isRunActive } from "../../services/headToHead/sessionStates";
+import { hasOpenRun, hasTimeslip, isRunActive } from "../../services/headToHead/sessionStates";
 import { AbortedView } from "./AbortedView";
 import { describeAbort } from "./abortTexts";
 import { LobbyView } from "./LobbyView";
@@ -50,18 +55,17 @@ const useSessionEnd = (session, navigation) => {
 
 export const HeadToHeadScreen = ({ navigation, route }) => {
   const session = useRaceSession();
-  const { cancelRace, leaveRace } = useHeadToHeadActions();
+  const { cancelRace } = useHeadToHeadActions();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
-  const hasOpenRun = session !== null && session.runId !== null && !session.isClosed;
   useKeepAwake();
   useRematch(route.params.runRequest);
 
   // Android's back button acts as Cancel or Stop waiting.
-  usePreventRemove(hasOpenRun, () =>
+  usePreventRemove(hasOpenRun(session), () =>
     session.stateName === "saving" ? setIsConfirmingStop(true) : cancelRace(),
   );
   useSessionEnd(session, navigation);
-  useEffect(() => leaveRace, [leaveRace]);
+  useLeaveRaceOnClose();
 
   if (session === null) return <LobbyView />;
   if (isRunActive(session)) return <RaceView session={session} onCancel={cancelRace} />;

@@ -38,4 +38,8 @@ export const hasSessionEnded = ({ stateName }) =>
 
 export const isRunActive = ({ runId, runOutcome }) => runId !== null && runOutcome === null;
 
+/** Whether this phone has armed a run for a session that has not closed. `session` can be null. */
+export const hasOpenRun = (session) =>
+  session !== null && session.runId !== null && !session.isClosed;
+
 export const hasTimeslip = ({ runOutcome }) => runOutcome === "saved" || runOutcome === "failed";
