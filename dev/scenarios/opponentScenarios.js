@@ -2,10 +2,11 @@ const OPPONENT_INDEX = 1;
 
 /** Each scenario replaces the previous one, and lasts until another is chosen. */
 const createOpponentScenario =
-  ({ accessErrorCode = null, interceptMessage, ...behavior }) =>
+  ({ accessErrorCode = null, extraLatenciesMs = [0, 0], interceptMessage, ...behavior }) =>
   ({ opponent: { network, setBehavior } }) => {
     setBehavior(behavior);
     network.setAccessError(accessErrorCode);
+    network.setExtraLatencies(extraLatenciesMs);
     network.setInterceptor(interceptMessage && ((delivery) => interceptMessage(delivery, network)));
   };
 
@@ -20,6 +21,16 @@ const createDisconnectScenario = (type) =>
         : delivery.deliverText(delivery.text),
   });
 
+/** Loses the first copy of each laneStatus, in both directions. */
+const createLaneStatusInterceptor = () => {
+  const seenKeys = new Set();
+  return ({ senderIndex, message, text, deliverText }) => {
+    const key = `${senderIndex}:${message.sessionId}:${message.revision}`;
+    if (message.type !== "laneStatus" || seenKeys.has(key)) deliverText(text);
+    else seenKeys.add(key);
+  };
+};
+
 export const OPPONENT_SCENARIOS = {
   "Normal opponent": createOpponentScenario({}),
   "Nobody nearby": createOpponentScenario({ isAbsent: true }),
@@ -31,6 +42,7 @@ export const OPPONENT_SCENARIOS = {
       deliverText(JSON.stringify({ ...message, version: message.version + 1 })),
   }),
   "Opponent never stages": createOpponentScenario({ isNeverReady: true }),
+  "Opponent never launches": createOpponentScenario({ pass: { behavior: "stationary" } }),
   "Opponent goes red": createOpponentScenario({ pass: { isRedLight: true } }),
   "Opponent ends short": createOpponentScenario({ pass: { behavior: "short" } }),
   "Opponent is stranded": createOpponentScenario({ pass: { behavior: "stranded" } }),
@@ -38,6 +50,10 @@ export const OPPONENT_SCENARIOS = {
     pass: { behavior: "stranded" },
     interceptMessage: (delivery) =>
       delivery.message.type !== "saveAck" && delivery.deliverText(delivery.text),
+  }),
+  "600 ms delay one way": createOpponentScenario({ extraLatenciesMs: [600, 0] }),
+  "Lamp messages get lost": createOpponentScenario({
+    interceptMessage: createLaneStatusInterceptor(),
   }),
   "Disconnects while staging": createDisconnectScenario("laneStatus"),
   "Disconnects before acknowledging": createDisconnectScenario("saveAck"),

@@ -100,17 +100,3 @@ test("a first driver and the settings", async ({ app, capture, names }) => {
     await app.pressButton("Close");
   }
 });
-
-test("a season's drivers", async ({ app, capture }) => {
-  await loadDemoSeason(app);
-  await app.openTab("Driver");
-  await app.waitForText("Active");
-  await capture("driver-tab");
-  await app.pressButton(/best light/);
-  await capture("driver-profile");
-  await app.pressButton("Edit driver");
-  await capture("driver-editor");
-  await app.pressButton("Back");
-  await app.pressButton("Delete driver");
-  await capture("driver-delete", { maxPageCount: 1 });
-});

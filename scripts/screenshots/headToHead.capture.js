@@ -105,3 +105,39 @@ test("a joined Head-to-Head race that is never acknowledged", async ({ app, capt
   await captureWhilePaused("Saving on both phones…", "h2h-saving");
   await captureWhilePaused("not received", "h2h-slip-not-received");
 });
+
+test.describe("a race with a fault", () => {
+  const startRace = async (app, scenarios) => {
+    for (const scenario of scenarios) await app.runScenario(scenario);
+    await app.pressButton("Host");
+    await app.pressButton("Accept");
+    await app.setClockSpeed(TREE_CLOCK_SPEED);
+    await app.pressButton("Start");
+  };
+
+  test("an opponent who never launches", async ({ app, capture }) => {
+    await startRace(app, ["Opponent never launches"]);
+    await app.waitForText("Sam never launched");
+    await capture("h2h-slip-no-launch");
+  });
+
+  test("a slow link, then lost lamp messages", async ({ app, capture }) => {
+    await startRace(app, ["600 ms delay one way"]);
+    await app.waitForText("Saved on both phones");
+    await capture("h2h-slip-slow-link", { maxPageCount: 1 });
+    await app.runScenario("Lamp messages get lost");
+    await app.pressButton("Run again");
+    await app.findButton("Cancel").waitFor();
+    await app.waitForText("Saved on both phones");
+    await app.pressButton("Share");
+    await capture("h2h-share");
+  });
+
+  test("a pass that arrives after the race", async ({ app, page, capture }) => {
+    await startRace(app, ["Stranded for 70 s"]);
+    await pauseWhen(page, "state.lamps.green", TREE_CLOCK_SPEED);
+    await app.setClockSpeed(5);
+    await app.waitForText("Your pass arrived after the race");
+    await capture("h2h-slip-recovered");
+  });
+});

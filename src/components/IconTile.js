@@ -5,7 +5,7 @@ import { createTint } from "../utils/colors";
 import { Icon } from "./Icon";
 
 /** An icon, or `children`, on a tint of its color. */
-export const IconTile = ({ icon, color = "blue", size = 44, children }) => {
+export const IconTile = ({ icon, color = "blue", size = 44, style, children }) => {
   const { colors } = useAppearance();
   const borderRadius = size > 56 ? RADII.card : RADII.chip;
   return (
@@ -13,6 +13,7 @@ export const IconTile = ({ icon, color = "blue", size = 44, children }) => {
       style={[
         styles.tile,
         { width: size, height: size, borderRadius, backgroundColor: createTint(colors[color]) },
+        style,
       ]}
     >
       {children ?? <Icon name={icon} color={color} size={Math.round(size * 0.55)} />}

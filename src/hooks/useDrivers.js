@@ -2,11 +2,10 @@ import {
   activateDriver,
   createDriver,
   deleteDriver,
-  getDriverProfile,
   listDrivers,
-  listDriverSummaries,
   updateDriver,
 } from "../services/storage/driverRepository";
+import { getDriverProfile, listDriverSummaries } from "../services/storage/driverStatsRepository";
 import { useDatabaseMutation, useDatabaseQuery } from "./useDatabase";
 
 export const useDrivers = () => useDatabaseQuery(["drivers"], listDrivers);

@@ -68,6 +68,7 @@ test("the timeslip of a deleted driver keeps the name", async () => {
   await pressButton("Back");
 
   await pressButton(/^Alex #42\./);
+  await pressButton("Edit driver");
   await pressButton("Delete driver");
   await pressButton("Delete driver");
 
@@ -82,6 +83,7 @@ test("deleting the active driver is disabled, with the reason", async () => {
   await openTab("Driver");
 
   await pressButton(/^Alex #42, active/);
+  await pressButton("Edit driver");
 
   expect(await findText(/set another as active first/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Delete driver" })).toBeDisabled();

@@ -6,6 +6,7 @@ import {
   hasRedLight,
 } from "../../services/headToHead/raceResult";
 import { getRunGrade } from "../../services/runs/runResults";
+import { estimateLongestWordEm } from "../../utils/textWidth";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { Icon } from "../Icon";
@@ -13,8 +14,17 @@ import { Pill } from "../Pill";
 import { LaneCards } from "./LaneCards";
 import { LaneTable } from "./LaneTable";
 
+const DISQUALIFICATION_PILLS = {
+  noLaunch: { label: "No launch", color: "orange" },
+  notStraight: { label: "Not straight", color: "orange" },
+};
+
+/** A headline with a wider word than this would break it at the title size on a small phone. */
+const MAX_TITLE_WORD_EM = 9.5;
+
 const ResultCard = ({ result }) => {
   const { headline, detail } = describeRaceResult(result);
+  const variant = estimateLongestWordEm(headline) > MAX_TITLE_WORD_EM ? "heading" : "title";
   return (
     <Card style={styles.result}>
       <View style={styles.centered}>
@@ -24,7 +34,7 @@ const ResultCard = ({ result }) => {
           <Icon name="flag-checkered" color="secondaryText" size={40} />
         )}
       </View>
-      <AppText role="heading" variant="title" align="center" maxScale={1.1}>
+      <AppText role="heading" variant={variant} weight="bold" align="center" maxScale={1.1}>
         {headline}
       </AppText>
       <AppText variant="detail" color="secondaryText" align="center">
@@ -37,7 +47,7 @@ const ResultCard = ({ result }) => {
 /** The pills have no icons, so that they fit half of a small phone's width. */
 const renderBadges = ({ summary }) => {
   if (!summary) return <Pill label="not received" color="orange" />;
-  const { label, color } = getRunGrade(summary);
+  const { label, color } = DISQUALIFICATION_PILLS[summary.disqualification] ?? getRunGrade(summary);
   return (
     <>
       {hasRedLight(summary) && <Pill label="RED" color="red" />}

@@ -1,19 +1,23 @@
-import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../constants/theme";
+import { max } from "d3-array";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { SPACING, TEXT_VARIANTS } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { formatDriverName } from "../../utils/formatting";
+import { estimateLongestWordEm } from "../../utils/textWidth";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
-import { Row } from "../Row";
 
-const LaneCard = ({ lane, racer, isHighlighted, children }) => {
+const MAX_TEXT_SCALE = 1.1;
+const CARD_PADDING = 10;
+const BORDER_WIDTH = 1.5;
+
+const LaneCard = ({ lane, racer, isHighlighted, isStacked, children }) => {
   const { colors } = useAppearance();
-  const textProps = { align: lane, maxScale: 1.1, numberOfLines: 3 };
+  const textProps = { align: lane, maxScale: MAX_TEXT_SCALE };
+  const borderColor = isHighlighted ? colors.green : colors.card;
   return (
-    <Card
-      accessible
-      style={[styles.card, { borderColor: isHighlighted ? colors.green : colors.card }]}
-    >
+    <Card accessible style={[styles.card, !isStacked && styles.halfCard, { borderColor }]}>
       <View>
         <AppText variant="caption" color="secondaryText" {...textProps}>
           {lane.toUpperCase()} LANE
@@ -30,26 +34,47 @@ const LaneCard = ({ lane, racer, isHighlighted, children }) => {
   );
 };
 
-/** Both racers, side by side. `lanes` holds { lane, racer }; `winner` is one of them. */
-export const LaneCards = ({ lanes, winner, renderBadges }) => (
-  <Row style={styles.row}>
-    {lanes.map((entry) => (
-      <LaneCard key={entry.lane} {...entry} isHighlighted={entry === winner}>
-        {renderBadges(entry)}
-      </LaneCard>
-    ))}
-  </Row>
-);
+/** Returns the width, in points at the default text size, that a racer's longest word needs. */
+const estimateWordWidth = (racer) =>
+  Math.max(
+    estimateLongestWordEm(formatDriverName(racer)) * TEXT_VARIANTS.label.size,
+    estimateLongestWordEm(racer.vehicleName) * TEXT_VARIANTS.detail.size,
+  );
+
+/**
+ * Both racers side by side, or stacked when half of the width would break a word.
+ * `lanes` holds { lane, racer }; `winner` is one of them.
+ */
+export const LaneCards = ({ lanes, winner, renderBadges }) => {
+  const { fontScale } = useAppearance();
+  const screenContentWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const { width, handleLayout } = useLayoutSize({ width: screenContentWidth });
+
+  const halfCardTextWidth = (width - SPACING.md) / 2 - 2 * (CARD_PADDING + BORDER_WIDTH);
+  const wordWidth = max(lanes, ({ racer }) => (racer ? estimateWordWidth(racer) : 0));
+  const isStacked = wordWidth * Math.min(fontScale, MAX_TEXT_SCALE) > halfCardTextWidth;
+
+  return (
+    <View style={isStacked ? styles.stack : styles.row} onLayout={handleLayout}>
+      {lanes.map((entry) => (
+        <LaneCard
+          key={entry.lane}
+          {...entry}
+          isHighlighted={entry === winner}
+          isStacked={isStacked}
+        >
+          {renderBadges(entry)}
+        </LaneCard>
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  row: { alignItems: "stretch" },
-  card: {
-    flex: 1,
-    minWidth: 0,
-    justifyContent: "space-between",
-    borderWidth: 1.5,
-    padding: SPACING.md - 2,
-  },
-  badges: { alignItems: "flex-start", gap: SPACING.xs },
-  rightBadges: { alignItems: "flex-end" },
+  row: { flexDirection: "row", gap: SPACING.md },
+  stack: { gap: SPACING.sm },
+  card: { justifyContent: "space-between", borderWidth: BORDER_WIDTH, padding: CARD_PADDING },
+  halfCard: { flex: 1, minWidth: 0 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  rightBadges: { justifyContent: "flex-end" },
 });

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import * as yup from "yup";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
@@ -5,10 +6,12 @@ import { DiscardModal } from "../../components/DiscardModal";
 import { FormField } from "../../components/FormField";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
-import { useDrivers, useSaveDriver } from "../../hooks/useDrivers";
+import { ROUTES } from "../../constants/routes";
+import { useDeleteDriver, useDrivers, useSaveDriver } from "../../hooks/useDrivers";
 import { useEditorForm } from "../../hooks/useEditorForm";
 import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { createTextSchema, NAME_SCHEMA } from "../../utils/formFields";
+import { DeleteDriverButton } from "./DeleteDriverButton";
 
 const MAX_RACING_NUMBER_LENGTH = 6;
 
@@ -20,7 +23,7 @@ const DRIVER_SCHEMA = yup.object({
   ),
 });
 
-const DriverForm = ({ driver, shouldActivate, onBack }) => {
+const DriverForm = ({ driver, shouldActivate, onDelete, onBack }) => {
   const { completePrerequisite } = useRunPrerequisites();
   const { control, discardPrompt, isSaving, submitForm } = useEditorForm({
     schema: DRIVER_SCHEMA,
@@ -52,6 +55,7 @@ const DriverForm = ({ driver, shouldActivate, onBack }) => {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {driver && <DeleteDriverButton driver={driver} onDelete={onDelete} />}
       <DiscardModal {...discardPrompt} />
     </Screen>
   );
@@ -59,10 +63,24 @@ const DriverForm = ({ driver, shouldActivate, onBack }) => {
 
 export const DriverEditorScreen = ({ navigation, route }) => {
   const query = useDrivers();
+  const deletion = useDeleteDriver();
   const { driverId, shouldActivate = false } = route.params ?? {};
   const driver = query.data?.find(({ id }) => id === driverId);
+  const isDeleted = deletion.isSuccess && !driver;
+
+  // Waits until the form has unmounted, because its discard prompt would block the navigation.
+  useEffect(() => {
+    if (isDeleted) navigation.popTo(ROUTES.tabs);
+  }, [isDeleted, navigation]);
 
   if (driverId && !driver)
     return <RecordFallbackScreen title="Driver" query={query} onBack={navigation.goBack} />;
-  return <DriverForm driver={driver} shouldActivate={shouldActivate} onBack={navigation.goBack} />;
+  return (
+    <DriverForm
+      driver={driver}
+      shouldActivate={shouldActivate}
+      onDelete={() => deletion.mutate(driverId)}
+      onBack={navigation.goBack}
+    />
+  );
 };

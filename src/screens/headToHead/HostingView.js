@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
-import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { TreeTypeRow } from "../../components/connected/recording/TreeTypeRow";
-import { MessageState } from "../../components/MessageState";
 import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { SPACING } from "../../constants/theme";
 import { useHeadToHeadActions, useLobby } from "../../hooks/useHeadToHead";
+import { buildRacer } from "../../services/headToHead/runSummary";
 import { formatDriverName } from "../../utils/formatting";
 import { LobbyScreenFrame } from "./LobbyScreenFrame";
+import { LobbyStatus } from "./LobbyStatus";
+import { MatchupCard } from "./MatchupCard";
 import { SearchStatus } from "./SearchStatus";
 
 const LANE_OPTIONS = [
@@ -31,26 +31,28 @@ export const HostingView = () => {
   );
 
   return (
-    <LobbyScreenFrame subtitle={`Hosting as ${formatDriverName(options.driver)}`} footer={footer}>
+    <LobbyScreenFrame subtitle="Hosting" footer={footer}>
       {joinRequest ? (
-        <MessageState
+        <LobbyStatus
           icon="sword-cross"
           color="green"
           title={`${formatDriverName(joinRequest.racer)} wants to race`}
-          message={joinRequest.racer.vehicleName}
+          message="Accept to go to the line."
         />
       ) : (
         <SearchStatus />
       )}
-      <Card>
-        <AppText variant="label">Your lane</AppText>
-        <SegmentedControl
-          label="Your lane"
-          options={LANE_OPTIONS}
-          value={options.laneHost}
-          onChange={setHostLane}
-        />
-      </Card>
+      <MatchupCard
+        localRacer={buildRacer(options)}
+        localLane={options.laneHost}
+        opponent={joinRequest?.racer}
+      />
+      <SegmentedControl
+        label="Your lane"
+        options={LANE_OPTIONS}
+        value={options.laneHost}
+        onChange={setHostLane}
+      />
       <TreeTypeRow />
     </LobbyScreenFrame>
   );

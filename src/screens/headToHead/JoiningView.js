@@ -6,8 +6,9 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { Spinner } from "../../components/Spinner";
 import { TextButton } from "../../components/TextButton";
 import { useHeadToHeadActions, useLobby } from "../../hooks/useHeadToHead";
-import { formatDriverName } from "../../utils/formatting";
+import { buildRacer } from "../../services/headToHead/runSummary";
 import { LobbyScreenFrame } from "./LobbyScreenFrame";
+import { MatchupCard } from "./MatchupCard";
 import { SearchStatus } from "./SearchStatus";
 
 const HostRow = ({ host, isInvited, onInvite }) => (
@@ -32,7 +33,7 @@ export const JoiningView = () => {
 
   return (
     <LobbyScreenFrame
-      subtitle={`Joining as ${formatDriverName(options.driver)}`}
+      subtitle="Joining"
       footer={<Button label="Cancel" variant="secondary" onPress={leaveRace} />}
     >
       {listedHosts.length === 0 ? (
@@ -52,6 +53,7 @@ export const JoiningView = () => {
           </ListCard>
         </>
       )}
+      <MatchupCard localRacer={buildRacer(options)} />
     </LobbyScreenFrame>
   );
 };

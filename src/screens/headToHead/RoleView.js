@@ -1,52 +1,83 @@
-import { Card } from "../../components/Card";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button";
 import { IconTile } from "../../components/IconTile";
+import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
-import { MessageState } from "../../components/MessageState";
-import { Notice } from "../../components/Notice";
+import { LoadingState } from "../../components/LoadingState";
+import { Row } from "../../components/Row";
 import { RUN_MODES } from "../../constants/runs";
 import { SPACING } from "../../constants/theme";
 import { useHeadToHeadActions } from "../../hooks/useHeadToHead";
-import { useRaceEntry } from "../../hooks/useRaceEntry";
-import { formatDriverName, joinDetails } from "../../utils/formatting";
+import { useRequestedEntry } from "../../hooks/useRaceEntry";
+import { buildRacer } from "../../services/headToHead/runSummary";
 import { LobbyScreenFrame } from "./LobbyScreenFrame";
+import { MatchupCard } from "./MatchupCard";
 
-const ROLES = [
-  { isHost: true, title: "Host", subtitle: "Pick the lanes and the tree", icon: "access-point" },
-  { isHost: false, title: "Join", subtitle: "Find a phone that is hosting", icon: "magnify" },
+const STEPS = [
+  {
+    icon: "cellphone-wireless",
+    color: "blue",
+    title: "One hosts, the other joins",
+    subtitle:
+      "iPhone with iPhone, Android with Android. Keep Wi-Fi and Bluetooth on; no signal is needed.",
+  },
+  {
+    icon: "traffic-light",
+    color: "green",
+    title: "Stage both cars",
+    subtitle:
+      "The host picks the lanes and the tree. Each racer needs a logger and a subscription.",
+  },
+  {
+    icon: "flag-checkered",
+    color: "red",
+    title: "First to 132 ft wins",
+    subtitle: "Both phones keep the same timeslip.",
+  },
 ];
 
 export const RoleView = () => {
-  const { driver, vehicle } = useRaceEntry();
+  const { driver, vehicle } = useRequestedEntry();
   const { findOpponent } = useHeadToHeadActions();
-  const { icon, color, description } = RUN_MODES.h2h;
-  const hasEntry = Boolean(driver && vehicle);
+
+  if (!driver || !vehicle) {
+    return (
+      <LobbyScreenFrame>
+        <LoadingState />
+      </LobbyScreenFrame>
+    );
+  }
+
+  const footer = (
+    <Row isSpread gap={SPACING.md}>
+      <Button
+        label="Join"
+        icon="magnify"
+        variant="secondary"
+        isLarge
+        style={styles.role}
+        onPress={() => findOpponent({ isHost: false })}
+      />
+      <Button
+        label="Host"
+        icon="access-point"
+        isLarge
+        style={styles.role}
+        onPress={() => findOpponent({ isHost: true })}
+      />
+    </Row>
+  );
 
   return (
-    <LobbyScreenFrame subtitle={hasEntry && joinDetails(formatDriverName(driver), vehicle.name)}>
-      <MessageState icon={icon} color={color} title={description} />
-      {ROLES.map((role) => (
-        <Card
-          key={role.title}
-          aria-label={role.title}
-          accessibilityHint={role.subtitle}
-          isDisabled={!hasEntry}
-          style={{ paddingVertical: SPACING.xs }}
-          onPress={() => findOpponent({ isHost: role.isHost })}
-        >
-          <ListRow
-            leading={<IconTile icon={role.icon} />}
-            title={role.title}
-            subtitle={role.subtitle}
-            hasChevron
-          />
-        </Card>
-      ))}
-      <Notice
-        icon="information"
-        color="secondaryText"
-        title="iPhone with iPhone, Android with Android"
-        message="Each racer needs a logger and a subscription. Keep Wi-Fi and Bluetooth on; no signal is needed."
-      />
+    <LobbyScreenFrame subtitle={RUN_MODES.h2h.description} footer={footer}>
+      <MatchupCard localRacer={buildRacer({ driver, vehicle })} />
+      <ListCard>
+        {STEPS.map(({ icon, color, ...texts }) => (
+          <ListRow key={icon} leading={<IconTile icon={icon} color={color} />} {...texts} />
+        ))}
+      </ListCard>
     </LobbyScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({ role: { flexGrow: 1 } });

@@ -1,9 +1,8 @@
 import { Platform } from "react-native";
 import { Button } from "../../components/Button";
-import { MessageState } from "../../components/MessageState";
-import { Spinner } from "../../components/Spinner";
 import { useLobby } from "../../hooks/useHeadToHead";
 import { useLinking } from "../../hooks/useLinking";
+import { LobbyStatus } from "./LobbyStatus";
 
 /** Says what the opponent must do, and after a while what else to check. */
 export const SearchStatus = () => {
@@ -15,13 +14,12 @@ export const SearchStatus = () => {
 
   if (!isSearchEmpty) {
     return (
-      <MessageState
+      <LobbyStatus
         icon="cellphone-wireless"
         title={options.isHost ? "Waiting for an opponent" : "Looking for a host"}
         message={instruction}
-      >
-        <Spinner />
-      </MessageState>
+        isBusy
+      />
     );
   }
 
@@ -31,14 +29,14 @@ export const SearchStatus = () => {
     ? "Both iPhones need Wi-Fi on, and Local Network allowed for Slipline."
     : "Both phones need Wi-Fi and Bluetooth on.";
   return (
-    <MessageState
+    <LobbyStatus
       icon="magnify-close"
       color="orange"
       title="Nobody nearby yet"
       message={`${instruction} ${requirement}`}
+      isBusy
     >
-      <Spinner />
       {isIos && <Button label="Open Settings" variant="secondary" onPress={openSettings} />}
-    </MessageState>
+    </LobbyStatus>
   );
 };

@@ -1,6 +1,6 @@
 import { setRunExcluded, setRunTag } from "../../../src/services/corrections/runCorrections";
 import { getHistoryPage } from "../../../src/services/history/historyQueries";
-import { getDriverProfile } from "../../../src/services/storage/driverRepository";
+import { getDriverProfile } from "../../../src/services/storage/driverStatsRepository";
 import { getTotalsSince } from "../../../src/services/storage/historyRepository";
 import { getBestRun } from "../../../src/services/storage/personalBests";
 import { createGarageHarness } from "../../fixtures/garageHarness";

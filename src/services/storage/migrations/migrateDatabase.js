@@ -6,6 +6,7 @@ import { addRunCorrections } from "./003-addRunCorrections";
 import { addTracks } from "./004-addTracks";
 import { addCustomSettings } from "./005-addCustomSettings";
 import { addRecordingBounds } from "./006-addRecordingBounds";
+import { indexCountedStarts } from "./007-indexCountedStarts";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   addTracks,
   addCustomSettings,
   addRecordingBounds,
+  indexCountedStarts,
 ];
 
 /** Applies each pending migration in its own transaction. */
