@@ -10,6 +10,7 @@ import { DRIVERS, H2H_SESSIONS, RUNS, VEHICLES } from "../../src/services/storag
 import { createVehicle, updateVehicle } from "../../src/services/storage/vehicleRepository";
 import { simulateRun } from "./demoRuns";
 import { insertDemoSession, renameRacers } from "./demoSessions";
+import { enterTrackDetails, moveToDemoTrack } from "./demoTracks";
 import { DEMO_DRIVERS, DEMO_RACE_DAYS, DEMO_VEHICLES } from "./seasonPlan";
 
 const SEED = 2027;
@@ -43,6 +44,7 @@ const scheduleSteps = (nowMs) =>
     const intervalMs = Math.min(STEP_INTERVAL_MS, (endAt - dayStart) / steps.length);
     return steps.map((step, index) => ({
       ...step,
+      ageDays,
       timestamp: Math.round(endAt - (steps.length - index - 0.7) * intervalMs),
     }));
   });
@@ -50,7 +52,7 @@ const scheduleSteps = (nowMs) =>
 const insertRun = async (transaction, { step, driver, vehicle, getRandom }) => {
   const { fields, analysis } = simulateRun({
     ...step,
-    model: vehicle.model,
+    model: { ...vehicle.model, ...step.model },
     startedAt: step.timestamp,
     getRandom,
   });
@@ -60,10 +62,13 @@ const insertRun = async (transaction, { step, driver, vehicle, getRandom }) => {
     vehicleId: vehicle.id,
     setupSnapshotId: vehicle.setup.id,
     notes: step.notes,
+    tags: step.tags,
+    isExcluded: step.isExcluded,
     status: "processing",
   });
   const failureReason = step.fault === "recordingMissing" ? step.fault : null;
-  await saveRunAnalysis(transaction, run, analysis, failureReason);
+  await saveRunAnalysis(transaction, run, moveToDemoTrack(analysis, step.ageDays), failureReason);
+  await enterTrackDetails(transaction, { runId: run.id, ageDays: step.ageDays });
   if (RUN_MODES[run.mode].hasOpponent)
     await insertDemoSession(transaction, { ...step, runId: run.id, getRandom });
 };

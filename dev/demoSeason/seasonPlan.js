@@ -133,8 +133,17 @@ export const DEMO_RACE_DAYS = [
       runArrow("speedRun", { notes: "Light tailwind. Still pulling at the end." }),
       changeSetup("nova", { weightGrams: 2140 }, { peakG: 2.6, topSpeedMps: 44 }),
       ...repeatStep(2, runNova("testTune")),
+      runNova("testTune", {
+        model: { driveLoss: { startMs: 500, durationMs: 350, fraction: 0.75 } },
+        tags: ["spun"],
+        isExcluded: true,
+      }),
       runHornet("drag", { fault: "sampleGap" }),
-      runNova("testTune", { fault: "endsShort", notes: "Wheelied and lifted." }),
+      runNova("testTune", {
+        fault: "endsShort",
+        tags: ["wheelie", "lifted"],
+        notes: "Wheelied and lifted.",
+      }),
       runNova("race", { reactionMs: -38 }),
       runNova("h2h", { reactionMs: 96, opponentReactionMs: 178 }),
       changeSetup("nova", { pinion: 23 }, { peakG: 2.76, topSpeedMps: 41 }),

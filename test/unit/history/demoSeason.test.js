@@ -1,6 +1,7 @@
 import { applyLongNames, loadDemoSeason } from "../../../dev/demoSeason/loadDemoSeason";
 import { getVehiclePage } from "../../../src/services/garage/garageQueries";
 import { formatShortResult } from "../../../src/services/headToHead/raceResult";
+import { getTrackClockOffset } from "../../../src/services/tracks/clockOffset";
 import { listAllRuns, openTestDatabase } from "../../fixtures/records";
 
 const NOW_MS = new Date("2027-01-09T00:05").getTime();
@@ -48,6 +49,22 @@ test("Blue Nova's setups get every verdict", async () => {
   expect(new Set(setupHistory.map((entry) => entry.comparison.verdict))).toEqual(
     new Set(["quicker", "slower", "withinVariation", "needsMorePasses"]),
   );
+});
+
+test("the season has two named tracks", () => {
+  expect(new Set(runs.map((run) => run.track.name))).toEqual(
+    new Set(["Mill Road", "Old Airfield"]),
+  );
+});
+
+test("Mill Road's beams have a known offset", async () => {
+  const { meanMs } = await database.read((reader) => getTrackClockOffset(reader, runs[0].trackId));
+
+  expect(meanMs).toBeGreaterThan(20);
+});
+
+test("the season has a spun pass that does not count", () => {
+  expect(runs.filter((run) => run.isExcluded)).toMatchObject([{ tags: ["spun"], quality: "good" }]);
 });
 
 test("the last of five race days is today, even just after midnight", () => {
