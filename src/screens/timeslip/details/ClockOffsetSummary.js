@@ -14,9 +14,9 @@ export const ClockOffsetSummary = ({ clockOffset }) => {
     );
     return (
       <AppText variant="detail" color="secondaryText">
-        Add the track's ET to{" "}
+        Add the track’s ET to{" "}
         {passCount === 0 ? `${MIN_BEAM_PASS_COUNT} counted passes` : missingSlips} to see how its
-        clocks differ from Slipline's.
+        clocks differ from Slipline’s.
       </AppText>
     );
   }
@@ -24,7 +24,7 @@ export const ClockOffsetSummary = ({ clockOffset }) => {
   return (
     <View accessible>
       <AppText variant="detail" weight="medium" color="secondaryText">
-        This track's clocks
+        This track’s clocks
       </AppText>
       <AppText variant="title" isNumeric>
         {formatClockOffset(clockOffset)}

@@ -82,7 +82,7 @@ export const TrackModal = ({ run, onClose }) => {
         autoCorrect={false}
       />
       <AppText variant="detail" color="secondaryText">
-        Conditions carry forward to the day's later passes, until you change them.
+        Conditions carry forward to the day’s later passes, until you change them.
       </AppText>
       {run.track && offsets && <ClockOffsetSummary clockOffset={offsets.clockOffset} />}
     </FormSheetModal>

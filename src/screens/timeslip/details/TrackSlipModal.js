@@ -15,8 +15,8 @@ import { formatDuration, formatSeconds } from "../../../utils/formatting";
 import { ClockOffsetSummary } from "./ClockOffsetSummary";
 
 const describeDoubt = (offsetMs, { meanMs }) =>
-  `That is ${formatDuration(Math.abs(offsetMs))} ${offsetMs < 0 ? "quicker" : "slower"} than Slipline's ET` +
-  `${meanMs === null ? "" : ", unlike this track's other slips"}. Is it this pass, in your lane, without the reaction?`;
+  `That is ${formatDuration(Math.abs(offsetMs))} ${offsetMs < 0 ? "quicker" : "slower"} than Slipline’s ET` +
+  `${meanMs === null ? "" : ", unlike this track’s other slips"}. Is it this pass, in your lane, without the reaction?`;
 
 export const TrackSlipModal = ({ run, onClose }) => {
   const update = useSetBeamTime();
@@ -59,7 +59,7 @@ export const TrackSlipModal = ({ run, onClose }) => {
             <FormField
               control={control}
               name="beamElapsedMs"
-              label="ET on the track's slip, s"
+              label="ET on the track’s slip, s"
               keyboardType="decimal-pad"
               autoFocus={run.beamElapsedMs === null}
             />
