@@ -1,7 +1,7 @@
 import { BlurView } from "expo-blur";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FLOATING_BAR, FLOATING_SHADOW, SPACING } from "../constants/theme";
+import { FLOATING_BAR, FLOATING_SHADOW, RADII, SPACING } from "../constants/theme";
 import { useAppearance } from "../contexts/AppearanceContext";
 import { applyOpacity } from "../utils/colors";
 import { AppText } from "./AppText";
@@ -15,13 +15,31 @@ const useBottomOffset = () => Math.max(useSafeAreaInsets().bottom + SPACING.xs, 
 /** The bottom padding with which scrolling content clears the bar. */
 export const useFloatingBarClearance = () => useBottomOffset() + FLOATING_BAR.height + SPACING.lg;
 
-/** The tab bar and the action bars. `items` holds { icon, label, color } and Touchable's props. */
-export const FloatingBar = ({ items, role = "toolbar" }) => {
+const MainAction = ({ label, onPress }) => {
+  const { colors } = useAppearance();
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.mainAction, { backgroundColor: colors.filledButton }]}
+      onPress={onPress}
+    >
+      <AppText variant="label" weight="bold" color="onFilled" maxScale={1} numberOfLines={1}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+/**
+ * The tab bar and the action bars. `items` holds { icon, label, color } and Touchable's props.
+ * `mainAction`, { label, onPress }, is a filled button after them.
+ */
+export const FloatingBar = ({ items, mainAction, role = "toolbar" }) => {
   const { colors, scheme } = useAppearance();
   const bottom = useBottomOffset();
 
   return (
-    <View style={[styles.bar, { bottom }]}>
+    <View style={[styles.bar, mainAction && styles.wideBar, { bottom }]}>
       <BlurView intensity={40} tint={scheme} style={[StyleSheet.absoluteFill, styles.blur]} />
       <View
         role={role}
@@ -51,6 +69,7 @@ export const FloatingBar = ({ items, role = "toolbar" }) => {
             </AppText>
           </Touchable>
         ))}
+        {mainAction && <MainAction {...mainAction} />}
       </View>
     </View>
   );
@@ -65,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: FLOATING_BAR.radius,
     boxShadow: FLOATING_SHADOW,
   },
+  wideBar: { left: SPACING.sm, right: SPACING.sm },
   blur: { borderRadius: FLOATING_BAR.radius, overflow: "hidden" },
   items: {
     flex: 1,
@@ -75,4 +95,14 @@ const styles = StyleSheet.create({
   },
   item: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 2 },
   tab: { flexBasis: 0 },
+  mainAction: {
+    flexGrow: 3,
+    alignItems: "center",
+    justifyContent: "center",
+    marginVertical: 6,
+    marginLeft: SPACING.xs,
+    marginRight: 2,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.button,
+  },
 });

@@ -1,9 +1,7 @@
 import { useState } from "react";
-import { describeSaveError } from "../utils/storageErrors";
-import { AlertText } from "./AlertText";
 import { Button } from "./Button";
+import { DiscardPrompt } from "./DiscardPrompt";
 import { SheetModal } from "./SheetModal";
-import { TextButton } from "./TextButton";
 
 /**
  * A sheet that saves through `mutation` and guards unsaved input. Its footer holds the discard prompt
@@ -17,14 +15,7 @@ export const FormSheetModal = ({ saveLabel, mutation, isDirty, onSave, onClose, 
   const footer = (
     <>
       {(mutation.isError || (wasCloseBlocked && isDirty)) && (
-        <>
-          <AlertText color="text" weight="semibold" align="center">
-            {mutation.isError
-              ? describeSaveError(mutation.error)
-              : "Your changes aren't saved yet."}
-          </AlertText>
-          <TextButton label="Discard changes" color="red" onPress={onClose} />
-        </>
+        <DiscardPrompt saveError={mutation.error} onDiscard={onClose} />
       )}
       <Button label={saveLabel} isBusy={mutation.isPending} onPress={isDirty ? onSave : onClose} />
     </>

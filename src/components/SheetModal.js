@@ -8,10 +8,12 @@ import { useSheetRegistration } from "../hooks/useOpenSheets";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
+import { TextButton } from "./TextButton";
 
 const ENTRY_OFFSET = 120;
 
-const Sheet = ({ title, footer, onClose, children }) => {
+/** The modal of a sheet. It stays mounted while one SheetPage replaces another. */
+export const SheetFrame = ({ onClose, children }) => {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -43,34 +45,56 @@ const Sheet = ({ title, footer, onClose, children }) => {
             entryStyle,
           ]}
         >
-          <Row style={styles.header}>
-            <AppText role="heading" variant="section" maxScale={1.2} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {children}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
 };
 
+/** `action` is { label, onPress }. A page that isNested closes back to another page. */
+export const SheetPage = ({ title, action, footer, isNested = false, onClose, children }) => (
+  <>
+    <Row gap={SPACING.xs} style={[styles.header, isNested && styles.nestedHeader]}>
+      {isNested && <IconButton icon="chevron-left" label="Back" size={28} onPress={onClose} />}
+      <AppText
+        role="heading"
+        variant="section"
+        maxScale={1.2}
+        numberOfLines={action ? 2 : undefined}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action && <TextButton {...action} variant="detail" maxScale={1.1} />}
+      {!isNested && (
+        <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
+      )}
+    </Row>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+    {footer ? <View style={styles.footer}>{footer}</View> : null}
+  </>
+);
+
 /** A bottom sheet. iOS presents one modal at a time, so a sheet changes its content instead of opening another. */
 export const SheetModal = ({ isVisible = true, ...props }) =>
-  isVisible ? <Sheet {...props} /> : null;
+  isVisible ? (
+    <SheetFrame onClose={props.onClose}>
+      <SheetPage {...props} />
+    </SheetFrame>
+  ) : null;
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: "flex-end" },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: { paddingLeft: SPACING.xl, paddingRight: SPACING.sm, paddingTop: SPACING.md },
+  nestedHeader: { paddingLeft: SPACING.xs },
   title: { flex: 1, minWidth: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },

@@ -2,10 +2,18 @@ import { StyleSheet } from "react-native";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
-export const TextButton = ({ label, color = "blue", variant = "label", style, ...props }) => (
+export const TextButton = ({
+  label,
+  color = "blue",
+  variant = "label",
+  maxScale,
+  style,
+  ...props
+}) => (
   <Touchable style={[styles.button, style]} {...props}>
     <AppText
       variant={variant}
+      maxScale={maxScale}
       weight="semibold"
       color={props.isDisabled ? "secondaryText" : color}
       align="center"

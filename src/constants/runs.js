@@ -7,7 +7,7 @@
  * @property {boolean} hasTree Starts from a tree, and so has a reaction.
  * @property {boolean} hasSplits Is timed to 132 ft. Without splits, a run lasts until Stop.
  * @property {boolean} hasOpponent Belongs to a session, which schedules its green.
- * @property {boolean} isTuning Shows the setup before the pass, and its changes afterwards.
+ * @property {boolean} isTuning Its slip shows what the setup change gained.
  */
 
 /** @type {Record<string, RunMode>} */

@@ -5,12 +5,18 @@ import {
   listGarageVehicles,
   SETUP_PAGE_SIZE,
 } from "../services/garage/garageQueries";
+import { getTuneSheet } from "../services/garage/tuneSheetQueries";
+import {
+  createCustomSettings,
+  updateCustomSetting,
+} from "../services/storage/customSettingRepository";
 import {
   createVehicle,
   deleteVehicle,
   getVehicle,
   listVehicles,
   reuseSetup,
+  saveTune,
   updateVehicle,
 } from "../services/storage/vehicleRepository";
 import { useDatabaseMutation, useDatabaseQuery } from "./useDatabase";
@@ -44,6 +50,15 @@ export const useSaveVehicle = () =>
   useDatabaseMutation((transaction, values) =>
     values.id ? updateVehicle(transaction, values) : createVehicle(transaction, values),
   );
+
+export const useTuneSheet = (vehicleId) =>
+  useDatabaseQuery(["tuneSheet", vehicleId], (reader) => getTuneSheet(reader, vehicleId));
+
+export const useSaveTune = () => useDatabaseMutation(saveTune);
+
+export const useCreateSettings = () => useDatabaseMutation(createCustomSettings);
+
+export const useUpdateSetting = () => useDatabaseMutation(updateCustomSetting);
 
 export const useReuseSetup = () => useDatabaseMutation(reuseSetup);
 

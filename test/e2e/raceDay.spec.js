@@ -28,8 +28,9 @@ const tuneAndRun = async (app, pinion) => {
   await app.pressButton("Back");
   await app.pressButton("Test & Tune");
   await app.pressButton("Change setup");
+  await app.pressButton(/^Pinion: /);
   await app.fillField("Pinion", pinion);
-  await app.pressButton("Save setup");
+  await app.pressButton("Save");
   await app.pressButton("Start");
   await waitForSlip(app);
 };

@@ -45,7 +45,7 @@ const SetupInput = ({ control, field: { key, type, label, placeholder } }) => {
   );
 };
 
-/** The inputs of SETUP_SCHEMA. */
+/** The vehicle editor's inputs for SETUP_FIELDS. */
 export const SetupFields = ({ control }) =>
   SETUP_FIELDS.map((field) => (
     <Fragment key={field.key}>

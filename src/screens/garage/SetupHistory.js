@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Button } from "../../components/Button";
-import { QuickSetupModal } from "../../components/connected/setup/QuickSetupModal";
+import { TuneSheetModal } from "../../components/connected/setup/TuneSheetModal";
 import { SectionHeader } from "../../components/SectionHeader";
 import { TextButton } from "../../components/TextButton";
 import { useToast } from "../../contexts/ToastContext";
@@ -46,7 +46,7 @@ export const SetupHistory = ({ page, onLoadEarlier }) => {
       {hasEarlierSetups && (
         <Button label="Show earlier setups" variant="secondary" onPress={onLoadEarlier} />
       )}
-      {isEditing && <QuickSetupModal vehicle={vehicle} onClose={() => setIsEditing(false)} />}
+      {isEditing && <TuneSheetModal vehicleId={vehicle.id} onClose={() => setIsEditing(false)} />}
       {setupToReuse && (
         <ReuseSetupModal
           vehicle={vehicle}

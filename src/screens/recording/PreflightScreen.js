@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { PreflightChecks } from "../../components/connected/recording/PreflightChecks";
 import { StartControls } from "../../components/connected/recording/StartControls";
 import { TreeTypeRow } from "../../components/connected/recording/TreeTypeRow";
-import { QuickSetupCard } from "../../components/connected/setup/QuickSetupCard";
+import { TuneCard } from "../../components/connected/setup/TuneCard";
 import { Screen } from "../../components/Screen";
 import { ROUTES } from "../../constants/routes";
 import { RUN_MODES } from "../../constants/runs";
@@ -40,7 +40,7 @@ export const PreflightScreen = ({ navigation, route }) => {
       {/* A sheet opened now would vanish with this screen, and miss the run. */}
       <View style={[styles.content, { pointerEvents: arming.isPending ? "none" : "auto" }]}>
         {RUN_MODES[mode].hasTree && <TreeTypeRow />}
-        {RUN_MODES[mode].isTuning && vehicle && <QuickSetupCard vehicle={vehicle} />}
+        {vehicle && <TuneCard vehicleId={vehicle.id} />}
         <PreflightChecks />
       </View>
     </Screen>

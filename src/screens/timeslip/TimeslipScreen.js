@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ConfirmModal } from "../../components/ConfirmModal";
+import { TuneSheetModal } from "../../components/connected/setup/TuneSheetModal";
 import { DeferredContent } from "../../components/DeferredContent";
 import { FloatingBar } from "../../components/FloatingBar";
 import { IconButton } from "../../components/IconButton";
@@ -41,18 +42,26 @@ export const TimeslipScreen = ({ navigation, route }) => {
   );
   const actions = [
     { icon: "note-edit-outline", label: "Notes", onPress: () => setModalName("notes") },
-    { icon: "compare-horizontal", label: "Add to compare", onPress: () => addToCompare(run.id) },
+    {
+      icon: "compare-horizontal",
+      label: "Compare",
+      "aria-label": "Add to compare",
+      onPress: () => addToCompare(run.id),
+    },
     {
       icon: "export-variant",
       label: "Share",
       onPress: () => navigation.navigate(ROUTES.share, { runIds: [run.id] }),
     },
     {
-      icon: "restart",
-      label: "Run again",
-      onPress: () => runAgain(run),
+      icon: "tune-variant",
+      label: "Change",
+      "aria-label": "Change setup",
+      isDisabled: run.vehicle.deletedAt !== null,
+      onPress: () => setModalName("tune"),
     },
   ];
+  const handleRunAgain = () => runAgain(run);
 
   return (
     <Screen
@@ -65,7 +74,9 @@ export const TimeslipScreen = ({ navigation, route }) => {
           onPress={() => setModalName("delete")}
         />
       }
-      overlay={<FloatingBar items={actions} />}
+      overlay={
+        <FloatingBar items={actions} mainAction={{ label: "Run again", onPress: handleRunAgain }} />
+      }
       hasFloatingBar
       onBack={navigation.goBack}
     >
@@ -79,6 +90,13 @@ export const TimeslipScreen = ({ navigation, route }) => {
         {run.notes && <Notice icon="note-text-outline" title="Notes" message={run.notes} />}
       </DeferredContent>
       {modalName === "notes" && <NotesModal run={run} onClose={handleCloseModal} />}
+      {modalName === "tune" && (
+        <TuneSheetModal
+          vehicleId={run.vehicleId}
+          onClose={handleCloseModal}
+          onRun={handleRunAgain}
+        />
+      )}
       <ConfirmModal
         isVisible={modalName === "delete"}
         title="Delete this run?"

@@ -1,7 +1,5 @@
 import { SETUP_FIELDS } from "../../constants/setupFields";
-
-export const normalizeLabel = (text) =>
-  text.normalize("NFKC").trim().replace(/\s+/g, " ").toLowerCase();
+import { normalizeText } from "./numberParsing";
 
 /** Returns `text`, or else the first of "text (2)", "text (3)", … for which isTaken is false. */
 export const findUnusedText = (text, isTaken) => {
@@ -15,7 +13,7 @@ export const findUnusedText = (text, isTaken) => {
  * added on two phones is one setting after a restore.
  */
 export const buildSettingKey = ({ type, unit, label }, existingSettings) =>
-  findUnusedText(normalizeLabel(`${type}:${unit ?? ""}:${label}`), (key) =>
+  findUnusedText(normalizeText(`${type}:${unit ?? ""}:${label}`), (key) =>
     existingSettings.some((setting) => setting.key === key),
   );
 

@@ -7,7 +7,7 @@ const UNSET_TEXT = "not set";
 const GROUP_KEYS = Object.keys(SETUP_GROUPS);
 const UNSPACED_UNITS = ["%", "°", "T"];
 
-export const isCustomField = ({ key }) => !SETUP_FIELDS.some((field) => field.key === key);
+const isCustomField = ({ key }) => !SETUP_FIELDS.some((field) => field.key === key);
 
 export const isNumericField = ({ type }) => type !== "text";
 
@@ -25,11 +25,15 @@ export const selectSetupValues = (setup) => ({
   customValues: normalizeCustomValues(setup.customValues),
 });
 
-/** Returns a copy of `setup` in which `field` has `value`. Null clears the field. */
-export const applySetupValue = (setup, field, value) =>
-  isCustomField(field)
-    ? { ...setup, customValues: { ...setup.customValues, [field.key]: value } }
-    : { ...setup, [field.key]: value };
+/** Returns the values of `setup` after `changes`, which holds { field, value }. Null clears a field. */
+export const applySetupChanges = (setup, changes) => {
+  const values = selectSetupValues(setup);
+  for (const { field, value } of changes) {
+    if (isCustomField(field)) values.customValues[field.key] = value;
+    else values[field.key] = value;
+  }
+  return selectSetupValues(values);
+};
 
 /** Returns a string that is equal for snapshots of one vehicle with equal values; null if unknown. */
 export const getSetupKey = (setup) =>
@@ -54,6 +58,10 @@ export const formatFieldValue = (field, value, missingText = MISSING_VALUE) => {
   const separator = UNSPACED_UNITS.includes(field.unit) ? "" : "\u00A0";
   return formatBareValue(field, value) + (field.unit ? separator + field.unit : "");
 };
+
+/** Formats a number as "32%" or "1.10": with its unit only where that takes no extra room. */
+export const formatCompactValue = (field, value) =>
+  formatBareValue(field, value) + (UNSPACED_UNITS.includes(field.unit) ? field.unit : "");
 
 export const formatSetupValue = (setup, field, missingText) =>
   formatFieldValue(field, getSetupValue(setup, field), missingText);

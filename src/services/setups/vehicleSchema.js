@@ -2,7 +2,7 @@ import * as yup from "yup";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "../../constants/runs";
 import { mapSetupFields } from "../../constants/setupFields";
 import { createNumberSchema, createTextSchema, NAME_SCHEMA } from "../../utils/formFields";
-import { parseToothCount, parseWeightGrams } from "./numberParsing";
+import { parseSettingNumber, parseToothCount, parseWeightGrams } from "./numberParsing";
 
 const MIN_TOOTH_COUNT = 5;
 const MAX_TOOTH_COUNT = 200;
@@ -10,6 +10,7 @@ const MAX_TOOTH_COUNT = 200;
 const MIN_WEIGHT_GRAMS = 100;
 const MAX_WEIGHT_GRAMS = 50_000;
 const MAX_PART_LENGTH = 80;
+const MAX_SETTING_MAGNITUDE = 999_999;
 
 const TOOTH_RANGE_MESSAGE = `Use ${MIN_TOOTH_COUNT} to ${MAX_TOOTH_COUNT} teeth.`;
 
@@ -34,7 +35,21 @@ const SCHEMAS_BY_FIELD_TYPE = {
   text: createTextSchema(MAX_PART_LENGTH),
 };
 
-export const SETUP_SCHEMA = yup.object(mapSetupFields(({ type }) => SCHEMAS_BY_FIELD_TYPE[type]));
+const createSettingNumberSchema = (field) => {
+  const rangeMessage = "That number is too large.";
+  return createNumberSchema(
+    (text) => parseSettingNumber(text, field),
+    field.unit
+      ? `Enter a number in ${field.unit}, like 4 or 4.5.`
+      : "Enter a number, like 4 or 4.5.",
+  )
+    .min(-MAX_SETTING_MAGNITUDE, rangeMessage)
+    .max(MAX_SETTING_MAGNITUDE, rangeMessage);
+};
+
+/** Returns the schema of the text that is typed for a SetupField. */
+export const getFieldSchema = (field) =>
+  SCHEMAS_BY_FIELD_TYPE[field.type] ?? createSettingNumberSchema(field);
 
 export const VEHICLE_SCHEMA = yup
   .object({
@@ -42,7 +57,7 @@ export const VEHICLE_SCHEMA = yup
     class: createTextSchema(MAX_NAME_LENGTH),
     notes: createTextSchema(MAX_NOTES_LENGTH),
   })
-  .concat(SETUP_SCHEMA);
+  .shape(mapSetupFields(getFieldSchema));
 
 /** Returns the tooth count that `text` would save, or null when it is blank or invalid. */
 export const readToothCount = (text) =>

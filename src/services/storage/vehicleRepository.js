@@ -1,4 +1,4 @@
-import { isSameSetup, selectSetupValues } from "../setups/setupValues";
+import { applySetupChanges, isSameSetup, selectSetupValues } from "../setups/setupValues";
 import { createRecord, getRecord, selectRecords, updateRecord } from "./records";
 import { deleteRunOwner } from "./runOwners";
 import { selectFirstSetup, selectSetups } from "./setupRepository";
@@ -80,6 +80,12 @@ export const updateVehicle = async (transaction, { id, ...values }) => {
   await updateRecord(transaction, VEHICLES, id, selectVehicleFields(values));
   await createSnapshotIfChanged(transaction, id, values);
   return getVehicle(transaction, id);
+};
+
+/** Applies `changes`, which holds { field, value }, to the vehicle's current setup. */
+export const saveTune = async (transaction, { vehicleId, changes }) => {
+  const currentSetup = await getCurrentSetup(transaction, vehicleId);
+  return updateVehicle(transaction, { ...applySetupChanges(currentSetup, changes), id: vehicleId });
 };
 
 /** Copies an earlier snapshot into a new current one, so that the history stays in date order. */

@@ -1,0 +1,30 @@
+import { MAX_CUSTOM_SETTING_COUNT, SETUP_GROUPS } from "../../constants/setupFields";
+import { COMMON_UNITS } from "../../constants/starterSettings";
+import { formatFieldValue, isNumericField } from "../../services/setups/setupValues";
+import { joinDetails } from "../../utils/formatting";
+import { describeSaveError } from "../../utils/storageErrors";
+
+export const SETTING_LIMIT_TEXT = `A tune sheet holds up to ${MAX_CUSTOM_SETTING_COUNT} of your own settings.`;
+
+export const describeSettingError = (error) =>
+  error.code === "tooManySettings"
+    ? `${SETTING_LIMIT_TEXT} Hide one first.`
+    : describeSaveError(error);
+
+export const describeUnit = ({ unit }) => COMMON_UNITS.get(unit)?.name ?? unit;
+
+/** Returns "ESC · steps of 2%". */
+export const describeDefinition = (field) =>
+  joinDetails(
+    SETUP_GROUPS[field.groupKey],
+    isNumericField(field) ? `steps of ${formatFieldValue(field, field.step)}` : "text",
+  );
+
+/** Returns "Was 36% · best 32%", without the parts whose value is null. */
+export const describeFieldHistory = (field, { previousValue, bestValue }) => {
+  const bestLabel = previousValue === null ? "Best" : "best";
+  return joinDetails(
+    previousValue !== null && `Was ${formatFieldValue(field, previousValue)}`,
+    bestValue !== null && `${bestLabel} ${formatFieldValue(field, bestValue)}`,
+  );
+};

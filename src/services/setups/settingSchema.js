@@ -1,0 +1,44 @@
+import * as yup from "yup";
+import { CUSTOM_SETTING_TYPES, SETUP_GROUPS } from "../../constants/setupFields";
+import { createNumberSchema, createTextSchema, NAME_SCHEMA } from "../../utils/formFields";
+import { normalizeText, parseSettingNumber } from "./numberParsing";
+
+const MAX_UNIT_LENGTH = 8;
+const MAX_STEP = 10_000;
+
+export const hasFieldWithLabel = (fields, label) =>
+  fields.some((field) => normalizeText(field.label) === normalizeText(label));
+
+/** Returns the schema of a setting's definition, whose label must differ from those of otherFields. */
+export const createSettingSchema = (otherFields) =>
+  yup.object({
+    label: NAME_SCHEMA.test(
+      "isUnique",
+      "This vehicle already has a setting with that name. It may be hidden.",
+      (label) => !label || !hasFieldWithLabel(otherFields, label),
+    ),
+    type: yup.string().oneOf(CUSTOM_SETTING_TYPES).required(),
+    groupKey: yup.string().oneOf(Object.keys(SETUP_GROUPS)).required(),
+    unit: yup.mixed().when("type", ([type]) =>
+      type === "text"
+        ? yup
+            .mixed()
+            .transform(() => null)
+            .nullable()
+        : createTextSchema(MAX_UNIT_LENGTH),
+    ),
+    step: yup.mixed().when(["type", "unit"], ([type, unit]) =>
+      type === "text"
+        ? yup
+            .mixed()
+            .transform(() => null)
+            .nullable()
+        : createNumberSchema(
+            (text) => parseSettingNumber(text, { unit }),
+            "Enter a step, like 1 or 0.25.",
+          )
+            .required("Enter a step, like 1 or 0.25.")
+            .positive("Use a step above 0.")
+            .max(MAX_STEP, `Use a step of at most ${MAX_STEP}.`),
+    ),
+  });
