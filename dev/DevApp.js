@@ -1,27 +1,38 @@
 import { useCallback, useState } from "react";
+import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "../src/App";
 import { AppearanceProvider } from "../src/contexts/AppearanceContext";
-import { createDevEnvironment } from "./devEnvironment";
+import { createHardwareCheckService } from "./hardwareCheck/hardwareCheckService";
 import { ScenarioPanel } from "./ScenarioPanel";
 
-const environment = createDevEnvironment();
+/** The context is global for the console and the screenshot scripts, and so outlives a remount. */
+const getScenarioContext = (environment, services) => {
+  if (globalThis.slipline?.services !== services) {
+    environment.onServicesStart?.(services);
+    const hardwareCheck = createHardwareCheckService({
+      services,
+      transport: environment.diagnosticTransport,
+      phoneDescription: `${Platform.OS} ${Platform.Version}`,
+    });
+    globalThis.slipline = { ...environment, services, hardwareCheck };
+  }
+  return globalThis.slipline;
+};
 
-export const DevApp = () => {
+/** `environment` holds the `adapters`, a `diagnosticTransport` and whatever its scenarios control. */
+export const DevApp = ({ environment, scenarioSections }) => {
   const [scenarioContext, setScenarioContext] = useState(null);
 
-  const handleStartup = useCallback(({ services }) => {
-    if (!services) return;
-    environment.driver.followRecording(services.recordingService);
-    // Global for the browser console and the screenshot scripts.
-    globalThis.slipline = { ...environment, services };
-    setScenarioContext(globalThis.slipline);
-  }, []);
+  const handleStartup = useCallback(
+    ({ services }) => services && setScenarioContext(getScenarioContext(environment, services)),
+    [environment],
+  );
 
   return (
     <SafeAreaProvider>
       <AppearanceProvider>
-        <ScenarioPanel context={scenarioContext} />
+        <ScenarioPanel context={scenarioContext} sections={scenarioSections} />
       </AppearanceProvider>
       <App adapters={environment.adapters} onStartup={handleStartup} />
     </SafeAreaProvider>

@@ -8,25 +8,10 @@ import { Touchable } from "../src/components/Touchable";
 import { RADII, SPACING } from "../src/constants/theme";
 import { useAppearance } from "../src/contexts/AppearanceContext";
 import { joinDetails } from "../src/utils/formatting";
-import { DATA_SCENARIOS } from "./scenarios/dataScenarios";
-import { INSTALLATION_SCENARIOS } from "./scenarios/installationScenarios";
-import { LOGGER_SCENARIOS } from "./scenarios/loggerScenarios";
-import { OPPONENT_SCENARIOS } from "./scenarios/opponentScenarios";
-import { PASS_SCENARIOS } from "./scenarios/passScenarios";
-import { STORE_SCENARIOS } from "./scenarios/storeScenarios";
-
-/** Each section maps a label to a function of the dev environment and its `services`. */
-const SECTIONS = {
-  Data: DATA_SCENARIOS,
-  Installation: INSTALLATION_SCENARIOS,
-  "Next pass": PASS_SCENARIOS,
-  Logger: LOGGER_SCENARIOS,
-  Opponent: OPPONENT_SCENARIOS,
-  "App store": STORE_SCENARIOS,
-};
+import { HardwareCheckSection } from "./hardwareCheck/HardwareCheckSection";
 
 /** A strip above the app, clear of its controls, that opens the list of scenarios. */
-export const ScenarioPanel = ({ context }) => {
+export const ScenarioPanel = ({ context, sections }) => {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
@@ -57,7 +42,7 @@ export const ScenarioPanel = ({ context }) => {
         </AppText>
       </Touchable>
       <SheetModal isVisible={isOpen} title="Scenarios" onClose={() => setIsOpen(false)}>
-        {Object.entries(SECTIONS).map(([title, scenarios]) => (
+        {Object.entries(sections).map(([title, scenarios]) => (
           <Fragment key={title}>
             <AppText variant="label" color="secondaryText">
               {title}
@@ -75,6 +60,7 @@ export const ScenarioPanel = ({ context }) => {
             </View>
           </Fragment>
         ))}
+        {context && <HardwareCheckSection hardwareCheck={context.hardwareCheck} />}
       </SheetModal>
     </View>
   );

@@ -11,6 +11,7 @@ import { createFakeLoggerLink } from "../test/fakes/fakeLoggerLink";
 import { createFakeRouteMap } from "../test/fakes/fakeRouteMap";
 import { createFakeSecureStorage } from "../test/fakes/memoryStorage";
 import { createSimulatedRaceBox } from "../test/fakes/raceBox/simulatedRaceBox";
+import { createSimulatedRadio } from "../test/fakes/raceBox/simulatedRadio";
 import { devConfig } from "./devConfig";
 import { createDevFiles } from "./devFiles";
 import { createFakeSubscriptionService } from "./fakeSubscriptionService";
@@ -74,12 +75,20 @@ export const createDevEnvironment = () => {
     await reloadAppAsync();
   };
 
+  const driver = createSimulatedDriver({ car: raceBox.car, clock });
+
   return {
     adapters,
+    diagnosticTransport: createSimulatedRadio({
+      raceBoxes: [raceBox],
+      clock,
+      getRandom: Math.random,
+    }),
+    onServicesStart: ({ recordingService }) => driver.followRecording(recordingService),
     clock,
     raceBox,
     unsupportedRaceBox,
-    driver: createSimulatedDriver({ car: raceBox.car, clock }),
+    driver,
     opponent,
     resetInstallation,
   };

@@ -3,7 +3,12 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { captureRef } from "react-native-view-shot";
 
-const MIME_TYPES = { csv: "text/csv", json: "application/json", png: "image/png" };
+const MIME_TYPES = {
+  csv: "text/csv",
+  json: "application/json",
+  png: "image/png",
+  txt: "text/plain",
+};
 
 /** Each directory holds only its latest file, so that large backups do not accumulate. */
 const resetCacheDirectory = (name) => {

@@ -1,0 +1,3 @@
+const devConfig = require("../app.config");
+
+module.exports = { ...devConfig, platforms: ["ios", "android"] };
