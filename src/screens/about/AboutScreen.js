@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { BrandMark } from "../../components/BrandMark";
 import { LegalLinks } from "../../components/connected/LegalLinks";
@@ -6,6 +6,14 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { SPACING } from "../../constants/theme";
 import { useBuildConfig } from "../../hooks/useBuildConfig";
+
+const PHONE_BACKUP_MESSAGE = [
+  "If it's on, it holds your runs with their GPS positions, your cars and your drivers.",
+  "On a new phone you choose your settings and sign in again, and Slipline rechecks your subscription.",
+  Platform.OS === "android" && "Google stops backing up at 25 MB, so keep a backup file too.",
+]
+  .filter(Boolean)
+  .join(" ");
 
 export const AboutScreen = ({ navigation }) => {
   const { appVersion } = useBuildConfig();
@@ -25,8 +33,14 @@ export const AboutScreen = ({ navigation }) => {
       <Notice
         icon="shield-lock"
         color="green"
-        title="Your runs stay on this phone"
-        message="They leave it only when you share, export, back up or race Head-to-Head."
+        title="Your runs are stored on this phone"
+        message="Slipline sends them only when you share, export, back up or race Head-to-Head."
+      />
+      <Notice
+        icon="cloud-upload"
+        color="purple"
+        title="Your phone's own backup"
+        message={PHONE_BACKUP_MESSAGE}
       />
       <LegalLinks />
       <AppText variant="caption" color="secondaryText" align="center">

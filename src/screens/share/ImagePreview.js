@@ -4,8 +4,8 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { IMAGE_WIDTH } from "./ShareFrame";
 
-/** Scales and rounds a ShareFrame for the screen. The view at viewRef keeps its full size and corners. */
-export const ImagePreview = ({ viewRef, children }) => {
+/** Scales and rounds a ShareFrame for the screen. */
+export const ImagePreview = ({ children }) => {
   const { colors } = useAppearance();
   const { width: windowWidth } = useWindowDimensions();
   const { height, handleLayout } = useLayoutSize();
@@ -19,10 +19,8 @@ export const ImagePreview = ({ viewRef, children }) => {
   };
 
   return (
-    <View style={[styles.preview, scaledStyle]} onLayout={handleLayout}>
-      <View ref={viewRef} collapsable={false} testID="sharedImage">
-        {children}
-      </View>
+    <View style={[styles.preview, scaledStyle]} testID="sharedImage" onLayout={handleLayout}>
+      {children}
     </View>
   );
 };

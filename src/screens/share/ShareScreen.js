@@ -6,6 +6,7 @@ import { Notice } from "../../components/Notice";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
 import { Screen } from "../../components/Screen";
 import { useExportSamples, useShareContent, useShareImage } from "../../hooks/useShare";
+import { CaptureTarget } from "./CaptureTarget";
 import { ComparisonImage } from "./ComparisonImage";
 import { ImagePreview } from "./ImagePreview";
 import { SlipImage } from "./SlipImage";
@@ -28,6 +29,7 @@ export const ShareScreen = ({ navigation, route }) => {
   }
 
   const { runs, timeslip } = query.data;
+  const image = timeslip ? <SlipImage timeslip={timeslip} /> : <ComparisonImage runs={runs} />;
   // Android rejects a second share while one is open.
   const isExporting = samplesExport.isCreating || samplesExport.isSharing;
   const footer = (
@@ -47,10 +49,13 @@ export const ShareScreen = ({ navigation, route }) => {
   );
 
   return (
-    <Screen title="Share" footer={footer} onBack={navigation.goBack}>
-      <ImagePreview viewRef={viewRef}>
-        {timeslip ? <SlipImage timeslip={timeslip} /> : <ComparisonImage runs={runs} />}
-      </ImagePreview>
+    <Screen
+      title="Share"
+      footer={footer}
+      overlay={<CaptureTarget viewRef={viewRef}>{image}</CaptureTarget>}
+      onBack={navigation.goBack}
+    >
+      <ImagePreview>{image}</ImagePreview>
       <AppText variant="detail" color="secondaryText" align="center">
         The image shows no location, setup or notes.
       </AppText>
