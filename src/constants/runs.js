@@ -76,8 +76,10 @@ export const QUALITY_REASONS = {
   finishNotReached: "The pass ended before 132 ft.",
   noPass: "The car was only carried or rolled.",
   notStraight: "The car did not run straight to 132 ft.",
+  slowedDown:
+    "The car slowed right down, and the log has no positions to show that it ran straight.",
   rollingStart: "The car was already rolling when it launched.",
-  implausibleSpeed: "The logger reported speeds that the car cannot have had.",
+  implausibleSpeed: "The speed jumped suddenly, from a satellite error or a crash.",
   tooFewSamples: "The logger recorded too little data.",
   sampleGap: "The logger lost the satellites for a moment during the run.",
   poorAccuracy: "Satellite accuracy was worse than 1.5 m.",

@@ -1,11 +1,11 @@
-import { bisector } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
-import { MARKS, STORED_MARGIN_MS } from "../../constants/timing";
+import { MARKS } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
-import { findMovements, hasPrecedingSample, selectTimedMovement } from "./movements";
+import { findMovements, selectTimedMovement } from "./movements";
 import { gradeQuality } from "./quality";
+import { selectPassSegment, selectSpeedRunSegment } from "./segments";
 import { measureStats } from "./stats";
-import { buildPassTrace, hasReachedFinish, interpolatePoint } from "./trace";
+import { interpolatePoint } from "./trace";
 import {
   convertIntervalToRateHz,
   measureSampleIntervalMs,
@@ -15,7 +15,7 @@ import {
 /**
  * @typedef {object} Analysis The result of analyzeRun. Timestamps are UTC ms on the logger's clock.
  * @property {number | null} launchAt The launch sample's tMs.
- * @property {number | null} timingStartAt The origin of elapsedMs, between two samples.
+ * @property {number | null} timingStartAt The origin of elapsedMs. It can precede launchAt by 0.1 s.
  * @property {number | null} reactionMs launchAt − greenAt.
  * @property {boolean} redLight
  * @property {"good" | "degraded" | "incomplete"} quality
@@ -29,8 +29,6 @@ import {
 
 const MIN_SAMPLE_COUNT = 20;
 
-const timeBisector = bisector((sample) => sample.tMs);
-
 const measureSplits = (trace) =>
   MARKS.map(({ distanceFt, distanceM }) => {
     const point = interpolatePoint(trace, "distanceM", distanceM);
@@ -40,40 +38,6 @@ const measureSplits = (trace) =>
       speedKmh: point.speedMs * KMH_PER_MPS,
     };
   });
-
-// A segment is the part of a recording that a run consists of: its time origin, the trace of a pass,
-// the samples that are graded (timedSamples) and stored, and what makes it incomplete.
-
-const selectSpeedRunSegment = (samples, movement) => ({
-  timingStartAt: samples[0]?.tMs,
-  timedSamples: samples,
-  storedSamples: samples,
-  incompleteReasons: movement ? [] : ["noLaunch"],
-});
-
-const selectPassSegment = (samples, movement, launchAt) => {
-  if (!movement)
-    return { trace: [], timedSamples: [], storedSamples: [], incompleteReasons: ["noLaunch"] };
-
-  const trace = buildPassTrace(samples, movement);
-  const endAt = trace.at(-1).tMs;
-  return {
-    trace,
-    timingStartAt: trace[0].tMs,
-    timedSamples: samples.slice(
-      movement.launchIndex - (hasPrecedingSample(samples, movement.launchIndex) ? 1 : 0),
-      timeBisector.left(samples, endAt) + 1,
-    ),
-    storedSamples: samples.slice(
-      timeBisector.left(samples, launchAt - STORED_MARGIN_MS),
-      timeBisector.left(samples, endAt + STORED_MARGIN_MS) + 1,
-    ),
-    incompleteReasons: [
-      !movement.isLaunchRecorded && "launchNotRecorded",
-      !hasReachedFinish(trace) && "finishNotReached",
-    ].filter(Boolean),
-  };
-};
 
 /** Returns the Analysis of one movement of validSamples, without a reaction. */
 export const analyzeMovement = ({
@@ -90,6 +54,7 @@ export const analyzeMovement = ({
     timedSamples,
     storedSamples,
     incompleteReasons,
+    motionReasons,
   } = hasSplits
     ? selectPassSegment(validSamples, movement, launchAt)
     : selectSpeedRunSegment(validSamples, movement);
@@ -99,7 +64,7 @@ export const analyzeMovement = ({
     launchAt,
     reactionMs: null,
     redLight: false,
-    ...gradeQuality({ timedSamples, intervalMs, incompleteReasons }),
+    ...gradeQuality({ timedSamples, intervalMs, incompleteReasons, motionReasons }),
     sampleRateHz: convertIntervalToRateHz(intervalMs),
     splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
     stats: measureStats(hasSplits ? trace : timedSamples),

@@ -34,7 +34,7 @@ const measureQuality = (samples) => {
 };
 
 /** A log without accuracy values or positions has totals of zero, which pass their checks. */
-const listDegradedReasons = (samples, intervalMs) => {
+const listSignalReasons = (samples, intervalMs) => {
   const { maxGapMs, accuracySumM, accuracyCount, speedDistanceM, positionDistanceM } =
     measureQuality(samples);
   const mismatchM = Math.abs(positionDistanceM - speedDistanceM);
@@ -46,8 +46,8 @@ const listDegradedReasons = (samples, intervalMs) => {
 };
 
 /** Returns the grade and its reasons, which are keys of QUALITY_REASONS. */
-export const gradeQuality = ({ timedSamples, intervalMs, incompleteReasons }) => {
-  const degradedReasons = listDegradedReasons(timedSamples, intervalMs);
+export const gradeQuality = ({ timedSamples, intervalMs, incompleteReasons, motionReasons }) => {
+  const degradedReasons = [...motionReasons, ...listSignalReasons(timedSamples, intervalMs)];
   const qualityReasons = [...incompleteReasons, ...degradedReasons];
 
   if (incompleteReasons.length > 0) return { quality: "incomplete", qualityReasons };

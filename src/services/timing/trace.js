@@ -4,6 +4,7 @@ import { FINISH_MARK, LAUNCH_SPEED_MPS } from "../../constants/timing";
 import { computeFraction, interpolateLinear } from "../../utils/interpolation";
 import { computeSmoothedAccelerationG } from "./acceleration";
 import { computeIntervalDistanceM } from "./distance";
+import { fuseLaunch } from "./launchFusion";
 import { findMovements, hasPrecedingSample, selectTimedMovement } from "./movements";
 
 // A trace is an array of points: { tMs, elapsedMs, distanceM, speedMs, accelG, altM, lat, lon }.
@@ -50,22 +51,44 @@ export const interpolatePoint = (trace, key, value) => {
   return index === 0 ? trace[0] : interpolateBetween(trace[index - 1], trace[index], key, value);
 };
 
-/** Traces a movement from where speed crosses LAUNCH_SPEED_MPS to the finish mark or its own end. */
-export const buildPassTrace = (samples, { launchIndex, endIndex, isLaunchRecorded }) => {
-  const trace = [];
-  if (isLaunchRecorded) {
-    // Without a sample at rest, the first interval is extrapolated backwards.
-    const firstIndex = hasPrecedingSample(samples, launchIndex) ? launchIndex - 1 : launchIndex;
-    const interval = [createPoint(samples, firstIndex), createPoint(samples, firstIndex + 1)];
-    trace.push(interpolateBetween(...interval, "speedMs", LAUNCH_SPEED_MPS));
-  }
-  for (let index = launchIndex; index <= endIndex; index += 1) {
+/** Without a sample at rest, the first interval is extrapolated backwards. */
+const createGnssOrigin = (samples, launchIndex) => {
+  const firstIndex = hasPrecedingSample(samples, launchIndex) ? launchIndex - 1 : launchIndex;
+  const interval = [createPoint(samples, firstIndex), createPoint(samples, firstIndex + 1)];
+  return interpolateBetween(...interval, "speedMs", LAUNCH_SPEED_MPS);
+};
+
+/** Continues the trace with samples[startIndex], up to the finish mark or endAt. */
+const extendTrace = (trace, { samples, startIndex, endAt }) => {
+  for (let index = startIndex; index < samples.length && samples[index].tMs <= endAt; index += 1) {
     appendPoint(trace, createPoint(samples, index));
     if (trace.at(-1).distanceM >= FINISH_MARK.distanceM) {
       return [...trace.slice(0, -1), interpolatePoint(trace, "distanceM", FINISH_MARK.distanceM)];
     }
   }
   return trace;
+};
+
+const buildFusedTrace = ({ samples, originAt }, endAt) => {
+  const startIndex = samples.findIndex(({ tMs }) => tMs > originAt);
+  const interval = [createPoint(samples, startIndex - 1), createPoint(samples, startIndex)];
+  const origin = { ...interpolateBetween(...interval, "tMs", originAt), speedMs: LAUNCH_SPEED_MPS };
+  return extendTrace([origin], { samples, startIndex, endAt });
+};
+
+/**
+ * Traces a movement from where speed crosses LAUNCH_SPEED_MPS to the finish mark or its own end. This
+ * is the one speed curve of a pass: its splits, peak G and charts are all read from it.
+ */
+export const buildPassTrace = (samples, movement) => {
+  const { launchIndex: startIndex, endAt, isLaunchRecorded } = movement;
+  if (!isLaunchRecorded) return extendTrace([], { samples, startIndex, endAt });
+
+  const gnssOrigin = createGnssOrigin(samples, startIndex);
+  const fusedLaunch = fuseLaunch(samples, movement, gnssOrigin.tMs);
+  return fusedLaunch
+    ? buildFusedTrace(fusedLaunch, endAt)
+    : extendTrace([gnssOrigin], { samples, startIndex, endAt });
 };
 
 /** Traces every sample, with time and distance counted from the first. */

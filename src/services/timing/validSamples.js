@@ -17,6 +17,7 @@ import { computeAccelerationG } from "./acceleration";
 
 /** A real RC launch reaches 9 G between two samples. */
 const SPIKE_THRESHOLD_G = 15;
+const MAX_EXCURSION_MS = 1000;
 
 const isUsable = (sample) =>
   sample.hasFix !== false &&
@@ -24,35 +25,52 @@ const isUsable = (sample) =>
   Number.isFinite(sample.speedMs) &&
   sample.speedMs >= 0;
 
-/** At either end of a log only one neighbour exists, so one impossible rise is enough. */
-const isSpeedSpike = (previousSample, sample, nextSample) => {
-  const inboundG = previousSample ? computeAccelerationG(previousSample, sample) : 0;
-  const outboundG = nextSample ? computeAccelerationG(sample, nextSample) : 0;
-  if (!previousSample) return outboundG < -SPIKE_THRESHOLD_G;
-  if (!nextSample) return inboundG > SPIKE_THRESHOLD_G;
-  return (
-    Math.abs(inboundG) > SPIKE_THRESHOLD_G &&
-    Math.abs(outboundG) > SPIKE_THRESHOLD_G &&
-    Math.sign(inboundG) !== Math.sign(outboundG)
+/** Returns 1 for an impossible rise of speed, −1 for an impossible fall, and otherwise 0. */
+const getJumpSign = (previousSample, sample) => {
+  const accelerationG = computeAccelerationG(previousSample, sample);
+  return Math.abs(accelerationG) > SPIKE_THRESHOLD_G ? Math.sign(accelerationG) : 0;
+};
+
+/** Returns the index after the excursion that begins at startIndex, or -1 when speed does not return. */
+const findExcursionEndIndex = (samples, startIndex, jumpSign) => {
+  const latestAt = samples[startIndex].tMs + MAX_EXCURSION_MS;
+  for (let index = startIndex + 1; index < samples.length; index += 1) {
+    if (samples[index].tMs > latestAt) return -1;
+    if (getJumpSign(samples[index - 1], samples[index]) === -jumpSign) return index;
+  }
+  return jumpSign > 0 ? samples.length : -1;
+};
+
+/** An excursion lies between two opposite jumps. At either end of a log, only one of them shows. */
+const dropExcursions = (samples) => {
+  let keptSamples = [];
+  let index = 0;
+  while (index < samples.length) {
+    const sample = samples[index];
+    const jumpSign = keptSamples.length > 0 ? getJumpSign(keptSamples.at(-1), sample) : 0;
+    const endIndex = jumpSign === 0 ? -1 : findExcursionEndIndex(samples, index, jumpSign);
+    if (endIndex !== -1) {
+      index = endIndex;
+      continue;
+    }
+    if (jumpSign < 0 && sample.tMs - samples[0].tMs <= MAX_EXCURSION_MS) keptSamples = [];
+    keptSamples.push(sample);
+    index += 1;
+  }
+  return keptSamples;
+};
+
+/** Returns the samples in time order, less those without a fix, duplicates and speed excursions. */
+export const selectValidSamples = (samples) =>
+  dropExcursions(
+    samples
+      .filter(isUsable)
+      .sort((first, second) => first.tMs - second.tMs)
+      .filter(
+        (sample, index, sortedSamples) =>
+          index === 0 || sample.tMs !== sortedSamples[index - 1].tMs,
+      ),
   );
-};
-
-/** Returns the samples in time order, less those without a fix, duplicates and speed spikes. */
-export const selectValidSamples = (samples) => {
-  const uniqueSamples = samples
-    .filter(isUsable)
-    .sort((first, second) => first.tMs - second.tMs)
-    .filter(
-      (sample, index, sortedSamples) => index === 0 || sample.tMs !== sortedSamples[index - 1].tMs,
-    );
-
-  const validSamples = [];
-  uniqueSamples.forEach((sample, index) => {
-    if (!isSpeedSpike(validSamples.at(-1), sample, uniqueSamples[index + 1]))
-      validSamples.push(sample);
-  });
-  return validSamples;
-};
 
 /** Returns the median interval, or null for fewer than two samples. */
 export const measureSampleIntervalMs = (samples) => {

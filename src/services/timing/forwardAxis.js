@@ -1,0 +1,60 @@
+import { median, sum } from "d3-array";
+import { interpolateLinear } from "../../utils/interpolation";
+
+/**
+ * @typedef {object} ForwardAxis How the logger sits in the car. Vectors are [x, y, z] in its axes.
+ * @property {number[]} zeroG The accelerometer at rest: gravity plus bias.
+ * @property {number[]} forward A unit vector.
+ */
+
+const AXIS_KEYS = ["accelXG", "accelYG", "accelZG"];
+/**
+ * Windows in ms from the launch sample. The accelerometer moves up to 200 ms before that sample, and
+ * the car may have been in the racer's hand a moment earlier, so the rest window is short.
+ */
+const REST_WINDOW_MS = [-480, -160];
+const LAUNCH_WINDOW_MS = [0, 500];
+const MIN_WINDOW_SAMPLE_COUNT = 3;
+
+export const hasAcceleration = (sample) => AXIS_KEYS.some((key) => Number.isFinite(sample[key]));
+
+const measureMedianVector = (samples, launchAt, [startMs, endMs]) => {
+  const windowSamples = samples.filter(
+    (sample) =>
+      sample.tMs >= launchAt + startMs && sample.tMs <= launchAt + endMs && hasAcceleration(sample),
+  );
+  if (windowSamples.length < MIN_WINDOW_SAMPLE_COUNT) return null;
+  return AXIS_KEYS.map((key) => median(windowSamples, (sample) => sample[key] ?? 0));
+};
+
+/**
+ * Returns the ForwardAxis, or null when the accelerometer is absent or dead. What the launch adds to
+ * the reading at rest points forward, however the logger is mounted.
+ */
+export const measureForwardAxis = (samples, launchAt) => {
+  const zeroG = measureMedianVector(samples, launchAt, REST_WINDOW_MS);
+  const launchG = measureMedianVector(samples, launchAt, LAUNCH_WINDOW_MS);
+  if (zeroG === null || launchG === null) return null;
+
+  const changeG = launchG.map((value, axis) => value - zeroG[axis]);
+  const magnitudeG = Math.hypot(...changeG);
+  return magnitudeG === 0 ? null : { zeroG, forward: changeG.map((value) => value / magnitudeG) };
+};
+
+/** forwardG = (reading − zeroG) · forward */
+export const computeForwardG = (sample, { zeroG, forward }) =>
+  sum(AXIS_KEYS, (key, axis) => ((sample[key] ?? 0) - zeroG[axis]) * forward[axis]);
+
+/**
+ * Returns the acceleration along the ground, in G. A rising nose leaks gravity into forwardG, but not
+ * into the reading's magnitude, which in turn is noise below 1 G. So the two are blended:
+ *
+ *   m = √(|reading|² − |zeroG|²)      groundG = f + (m − f) · f² / (f² + 1)      f: forwardG
+ */
+export const computeGroundG = (sample, axis) => {
+  const forwardG = computeForwardG(sample, axis);
+  if (forwardG <= 0) return forwardG;
+  const excessG2 = sum(AXIS_KEYS, (key, index) => (sample[key] ?? 0) ** 2 - axis.zeroG[index] ** 2);
+  const magnitudeG = Math.sqrt(Math.max(excessG2, 0));
+  return interpolateLinear(forwardG, magnitudeG, forwardG ** 2 / (forwardG ** 2 + 1));
+};
