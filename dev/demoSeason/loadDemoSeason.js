@@ -7,10 +7,11 @@ import { createDriver, updateDriver } from "../../src/services/storage/driverRep
 import { createRecord, selectRecords } from "../../src/services/storage/records";
 import { saveRunAnalysis } from "../../src/services/storage/runRepository";
 import { DRIVERS, H2H_SESSIONS, RUNS, VEHICLES } from "../../src/services/storage/tables";
-import { createVehicle, updateVehicle } from "../../src/services/storage/vehicleRepository";
+import { updateVehicle } from "../../src/services/storage/vehicleRepository";
 import { simulateRun } from "./demoRuns";
 import { insertDemoSession, renameRacers } from "./demoSessions";
 import { enterTrackDetails, moveToDemoTrack } from "./demoTracks";
+import { changeDemoSetup, createDemoVehicle } from "./demoVehicles";
 import { DEMO_DRIVERS, DEMO_RACE_DAYS, DEMO_VEHICLES } from "./seasonPlan";
 
 const SEED = 2027;
@@ -85,16 +86,15 @@ const insertSeason = async (transaction) => {
   const vehicles = {};
   for (const [key, values] of Object.entries(DEMO_DRIVERS))
     drivers[key] = await createDriver(garageTransaction, values);
-  for (const [key, { values, model }] of Object.entries(DEMO_VEHICLES))
-    vehicles[key] = { ...(await createVehicle(garageTransaction, values)), model };
+  for (const [key, { model, ...plan }] of Object.entries(DEMO_VEHICLES))
+    vehicles[key] = { ...(await createDemoVehicle(garageTransaction, plan)), model };
 
   for (const step of steps) {
     const { driverKey, vehicleKey, setupValues, model, timestamp } = step;
     const stepTransaction = backdateTransaction(timestamp);
     const vehicle = vehicles[vehicleKey];
     if (setupValues) {
-      const values = { id: vehicle.id, ...setupValues };
-      vehicles[vehicleKey] = { ...(await updateVehicle(stepTransaction, values)), model };
+      vehicles[vehicleKey] = { ...(await changeDemoSetup(stepTransaction, vehicle, step)), model };
     } else {
       await insertRun(stepTransaction, { step, driver: drivers[driverKey], vehicle, getRandom });
     }

@@ -3,7 +3,10 @@ export const DEMO_DRIVERS = {
   jo: { name: "Jo", racingNumber: "11" },
 };
 
-/** `model` holds the createPassModel options that the vehicle's setup produces. */
+/**
+ * `settingValues` adds starter settings, by label. `model` holds the createPassModel options that the
+ * vehicle's setup produces.
+ */
 export const DEMO_VEHICLES = {
   nova: {
     values: {
@@ -15,6 +18,15 @@ export const DEMO_VEHICLES = {
       tire: "Medium",
       battery: "2S 6000 mAh",
       motor: "3.5T",
+      notes: "Rear diff rebuilt before the season. Check the wheelie bar screws after every night.",
+    },
+    settingValues: {
+      "Launch power": 32,
+      "Ramp time": 1.1,
+      "Turbo timing": 20,
+      Slipper: 4.5,
+      "Wheelie bar": 3,
+      "Tire prep": "Two coats",
     },
     model: { peakG: 2.44, topSpeedMps: 41 },
   },
@@ -74,8 +86,16 @@ const practiceTree = (treeType, reactionsMs) =>
 const raceRiley = (reactionMs, opponentReactionMs) =>
   runNova("h2h", { opponentKey: "riley", treeType: "pro", reactionMs, opponentReactionMs });
 const changeSetup = (vehicleKey, setupValues, model) => ({ vehicleKey, setupValues, model });
+const setLaunchPower = (percent, peakG) => ({
+  ...changeSetup("nova", {}, { peakG, topSpeedMps: 44 }),
+  settingValues: { "Launch power": percent },
+});
+const testLaunchPower = (percent, peakG) => [
+  setLaunchPower(percent, peakG),
+  ...repeatStep(3, runNova("testTune")),
+];
 
-/** Blue Nova's setups are, in order: first, quicker, slower, quicker, the same and barely tried. */
+/** Blue Nova changes its gearing between race days, and sweeps its launch power within one. */
 export const DEMO_RACE_DAYS = [
   {
     ageDays: 35,
@@ -117,6 +137,11 @@ export const DEMO_RACE_DAYS = [
     steps: [
       changeSetup("nova", { pinion: 24, battery: "2S 8200 mAh" }, { peakG: 2.6, topSpeedMps: 44 }),
       ...repeatStep(3, runNova("drag")),
+      ...testLaunchPower(28, 2.36),
+      ...testLaunchPower(30, 2.49),
+      ...testLaunchPower(34, 2.5),
+      ...testLaunchPower(36, 2.25),
+      setLaunchPower(32, 2.6),
       ...repeatStep(2, runHornet("race")),
       ...practiceTree("instant", [296]),
       raceRiley(192, 214),

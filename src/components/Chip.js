@@ -10,16 +10,18 @@ export const Chip = ({
   icon,
   label,
   isActive = false,
+  isOnCard = false,
   trailingIcon = isActive ? "close" : "chevron-down",
   ...props
 }) => {
   const { colors } = useAppearance();
+  const backgroundColor = isOnCard ? colors.control : colors.card;
   return (
     <Touchable
       aria-label={label}
       style={[
         styles.chip,
-        { backgroundColor: colors.card, borderColor: isActive ? colors.blue : colors.card },
+        { backgroundColor, borderColor: isActive ? colors.blue : backgroundColor },
       ]}
       {...props}
     >

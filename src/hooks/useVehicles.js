@@ -1,5 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { useReducer } from "react";
+import { useReducer, useState } from "react";
 import {
   getVehiclePage,
   listGarageVehicles,
@@ -31,18 +31,20 @@ export const useVehicle = (vehicleId) =>
     gcTime: 0,
   });
 
-/** Returns the getVehiclePage query, and a function that extends its setup history by one page. */
+/** Returns the getVehiclePage query, and functions that extend its setup history and pick its track. */
 export const useVehiclePage = (vehicleId) => {
   const [setupLimit, loadEarlierSetups] = useReducer(
     (limit) => limit + SETUP_PAGE_SIZE,
     SETUP_PAGE_SIZE,
   );
+  // An object, because a null trackId (passes without a track) differs from no choice.
+  const [trackChoice, setTrackChoice] = useState({});
   const query = useDatabaseQuery(
-    ["vehiclePage", vehicleId, setupLimit],
-    (reader) => getVehiclePage(reader, { vehicleId, setupLimit }),
+    ["vehiclePage", vehicleId, setupLimit, trackChoice],
+    (reader) => getVehiclePage(reader, { vehicleId, setupLimit, ...trackChoice }),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
-  return { query, loadEarlierSetups };
+  return { query, loadEarlierSetups, selectTrack: (trackId) => setTrackChoice({ trackId }) };
 };
 
 /** Creates the vehicle, or updates it when the values include an id. */

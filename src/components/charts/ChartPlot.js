@@ -5,7 +5,7 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { AXIS_FONT_SIZE } from "./chartGeometry";
 
 const ChartSeries = ({
-  series: { color, dashPattern, points, hasDots, linePath, areaPath },
+  series: { color, dashPattern, points, hasDots, isLineHidden, linePath, areaPath },
   scaleX,
   scaleY,
 }) => {
@@ -20,15 +20,17 @@ const ChartSeries = ({
         </LinearGradient>
       </Defs>
       {areaPath && <Path d={areaPath} fill={`url(#${gradientId})`} />}
-      <Path
-        d={linePath}
-        fill="none"
-        stroke={colors[color]}
-        strokeWidth={2.5}
-        strokeDasharray={dashPattern}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      {!isLineHidden && (
+        <Path
+          d={linePath}
+          fill="none"
+          stroke={colors[color]}
+          strokeWidth={2.5}
+          strokeDasharray={dashPattern}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      )}
       {hasDots &&
         points.map((point) => (
           <Circle

@@ -32,7 +32,8 @@ const ChartCursor = ({ geometry: { scaleX, scaleY, bounds, series }, cursor }) =
 };
 
 /**
- * `series`: [{ key, color, points: [{ x, y, color? }], hasFill?, hasDots?, dashPattern? }], not empty.
+ * `series`: [{ key, color, points: [{ x, y, color? }], hasFill?, hasDots?, dashPattern?,
+ * isLineHidden? }], not empty.
  * `xTicks`: [{ value, label }] in ascending order, or else automatic ticks labelled with `xUnit`.
  * `cursor`: { x, values }, with one y value or null for each series.
  * `series` and `xTicks` must be memoized. `summary` is what a screen reader says.

@@ -30,6 +30,7 @@ const GroupChoice = ({ control }) => {
               aria-checked={isSelected}
               label={label}
               isActive={isSelected}
+              isOnCard
               trailingIcon={isSelected ? "radiobox-marked" : "radiobox-blank"}
               onPress={() => field.onChange(groupKey)}
             />

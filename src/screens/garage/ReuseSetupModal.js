@@ -2,11 +2,11 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { SetupChangeList } from "../../components/setup/SetupChangeList";
 import { SheetModal } from "../../components/SheetModal";
-import { listSetupChanges } from "../../services/setups/setupValues";
+import { isSameSetup } from "../../services/setups/setupValues";
 
 /** Lists what to change on the vehicle to return to `setup`, and asks before making it current. */
 export const ReuseSetupModal = ({ vehicle, setup, onConfirm, onClose }) => {
-  if (listSetupChanges(vehicle.setup, setup).length === 0) {
+  if (isSameSetup(vehicle.setup, setup)) {
     return (
       <SheetModal
         title="Already on this setup"

@@ -6,9 +6,11 @@ import { Pill } from "../../components/Pill";
 import { Row } from "../../components/Row";
 import { SetupChangeList } from "../../components/setup/SetupChangeList";
 import { SetupSummary } from "../../components/setup/SetupSummary";
+import { SnapshotNote } from "../../components/setup/SnapshotNote";
 import { TextButton } from "../../components/TextButton";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
+import { isSameSetup } from "../../services/setups/setupValues";
 import { formatDay, formatTimeOfDay } from "../../utils/formatting";
 import { describeSetupResults, describeVerdict } from "./setupTexts";
 
@@ -23,12 +25,14 @@ const SetupVerdict = ({ explanation, ...pillProps }) => (
   </View>
 );
 
-export const SetupHistoryCard = ({ entry, nowMs, isCurrent, hasVerdict, onReuse }) => {
+export const SetupHistoryCard = ({ entry, nowMs, isCurrent, consistencyMs, onReuse }) => {
   const { units } = useAppearance();
   const { setup, previousSetup } = entry;
   const dateText = `${formatDay(setup.createdAt, nowMs)}, ${formatTimeOfDay(setup.createdAt)}`;
+  const hasChanges = previousSetup !== null && !isSameSetup(previousSetup, setup);
+  const hasVerdict = entry.comparison !== null && (isCurrent || entry.countedPassCount > 0);
 
-  if (entry.isUnknown)
+  if (setup.isUnknown)
     return (
       <Notice
         icon="file-import-outline"
@@ -55,8 +59,11 @@ export const SetupHistoryCard = ({ entry, nowMs, isCurrent, hasVerdict, onReuse 
             />
           )}
         </Row>
-        {previousSetup ? (
-          <SetupChangeList previousSetup={previousSetup} currentSetup={setup} />
+        {hasChanges ? (
+          <>
+            <SetupChangeList previousSetup={previousSetup} currentSetup={setup} />
+            <SnapshotNote setup={setup} />
+          </>
         ) : (
           <SetupSummary setup={setup} />
         )}
@@ -64,7 +71,7 @@ export const SetupHistoryCard = ({ entry, nowMs, isCurrent, hasVerdict, onReuse 
       <AppText variant="detail" color="secondaryText">
         {describeSetupResults(entry, units)}
       </AppText>
-      {hasVerdict && <SetupVerdict {...describeVerdict(entry, isCurrent)} />}
+      {hasVerdict && <SetupVerdict {...describeVerdict(entry, { isCurrent, consistencyMs })} />}
     </Card>
   );
 };

@@ -1,16 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../components/Button";
-import { ListCard } from "../../components/ListCard";
 import { MetricTiles } from "../../components/MetricTiles";
 import { Notice } from "../../components/Notice";
-import { SettingsRow } from "../../components/SettingsRow";
 import { ROUTES } from "../../constants/routes";
-import { RUN_MODES } from "../../constants/runs";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { useNow } from "../../hooks/useNow";
 import { usePreferences } from "../../hooks/usePreferences";
-import { formatDay, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
-import { TrendCard } from "./TrendCard";
+import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
+import { EtPlotCard } from "./EtPlotCard";
 
 const listPassMetrics = ({ bestPass, bestTrapSpeedKmh, consistencyMs }, units) => [
   { label: "Best ET, s", value: formatSeconds(bestPass.finishElapsedMs), color: "green" },
@@ -29,13 +25,12 @@ const listSpeedRunMetrics = ({ bestSpeedRun }, units) => [
   },
 ];
 
-/** Personal bests, consistency and the ET trend of a getVehiclePage result. */
-export const VehicleResults = ({ page }) => {
+/** Personal bests, consistency and the ET plot of a getVehiclePage result. */
+export const VehicleResults = ({ page, onSelectTrack }) => {
   const navigation = useNavigation();
   const { units } = useAppearance();
   const { setPreferences } = usePreferences();
-  const nowMs = useNow();
-  const { vehicle, bestPass, bestSpeedRun, recentPasses } = page;
+  const { vehicle, bestPass, bestSpeedRun, tracks, trackPasses } = page;
 
   const handleOpenRun = (runId) => navigation.navigate(ROUTES.timeslip, { runId });
   const handleRace = () => {
@@ -47,8 +42,8 @@ export const VehicleResults = ({ page }) => {
     return (
       <Notice
         icon="chart-line"
-        title="No good passes yet"
-        message="Personal bests, consistency and the ET trend appear here."
+        title="No counted passes yet"
+        message="Personal bests, consistency and the ET plot appear here."
       >
         <Button label="Race this vehicle" icon="flag-checkered" onPress={handleRace} />
       </Notice>
@@ -60,29 +55,9 @@ export const VehicleResults = ({ page }) => {
   return (
     <>
       <MetricTiles metrics={metrics} />
-      {recentPasses.length > 1 && (
-        <TrendCard passes={recentPasses} bestRunId={bestPass.id} onOpenRun={handleOpenRun} />
+      {(trackPasses.length > 1 || tracks.length > 1) && (
+        <EtPlotCard page={page} onSelectTrack={onSelectTrack} onOpenRun={handleOpenRun} />
       )}
-      <ListCard>
-        {bestPass && (
-          <SettingsRow
-            icon="trophy"
-            color="green"
-            label="Quickest pass"
-            value={formatDay(bestPass.startedAt, nowMs)}
-            onPress={() => handleOpenRun(bestPass.id)}
-          />
-        )}
-        {bestSpeedRun && (
-          <SettingsRow
-            icon={RUN_MODES.speedRun.icon}
-            color={RUN_MODES.speedRun.color}
-            label="Fastest Speed Run"
-            value={units.formatSpeedWithUnit(bestSpeedRun.resultSpeedKmh)}
-            onPress={() => handleOpenRun(bestSpeedRun.id)}
-          />
-        )}
-      </ListCard>
     </>
   );
 };

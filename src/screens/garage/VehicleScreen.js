@@ -9,6 +9,8 @@ import { SETUP_FIELDS } from "../../constants/setupFields";
 import { useDeleteVehicle, useVehiclePage } from "../../hooks/useVehicles";
 import { formatSetupValue } from "../../services/setups/setupValues";
 import { joinDetails } from "../../utils/formatting";
+import { BestRunLinks } from "./BestRunLinks";
+import { CurrentTune } from "./CurrentTune";
 import { SetupHistory } from "./SetupHistory";
 import { VehicleResults } from "./VehicleResults";
 
@@ -16,7 +18,7 @@ const WEIGHT_FIELD = SETUP_FIELDS.find(({ key }) => key === "weightGrams");
 
 export const VehicleScreen = ({ navigation, route }) => {
   const { vehicleId } = route.params;
-  const { query, loadEarlierSetups } = useVehiclePage(vehicleId);
+  const { query, loadEarlierSetups, selectTrack } = useVehiclePage(vehicleId);
   const deletion = useDeleteVehicle();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -36,7 +38,9 @@ export const VehicleScreen = ({ navigation, route }) => {
       hasFloatingBar
       onBack={navigation.goBack}
     >
-      <VehicleResults page={query.data} />
+      <VehicleResults page={query.data} onSelectTrack={selectTrack} />
+      <CurrentTune vehicle={vehicle} />
+      <BestRunLinks page={query.data} />
       <SetupHistory page={query.data} onLoadEarlier={loadEarlierSetups} />
       <TextButton
         label="Delete vehicle"

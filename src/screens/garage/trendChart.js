@@ -31,6 +31,6 @@ export const buildTrendChart = (passes, bestRunId) => {
   return {
     xTicks,
     series: [{ key: "elapsedTime", color: "blue", points, hasFill: true, hasDots: true }],
-    summary: `Chart of the last ${passes.length} good passes, from ${firstTime} s to ${lastTime} s, with ${formatCount(xTicks.length, "setup change")}.`,
+    summary: `Chart of the last ${passes.length} counted passes, from ${firstTime} s to ${lastTime} s, with ${formatCount(xTicks.length, "setup change")}.`,
   };
 };

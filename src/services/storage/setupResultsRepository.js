@@ -1,29 +1,65 @@
 import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN, IS_FINISHED_RUN } from "./runConditions";
 import { buildSameSetupFilter, getSetupsById } from "./setupRepository";
 
-/** Returns the newest good passes, oldest first, each with its `setup`. */
-export const listRecentPasses = async (reader, vehicleId, limit) => {
-  const passes = await reader.getAll(
-    `SELECT id, startedAt, finishElapsedMs, setupSnapshotId FROM runs INDEXED BY recentPasses
-     WHERE ${IS_COUNTED_PASS} AND vehicleId = ? ORDER BY startedAt DESC LIMIT ?`,
-    [vehicleId, limit],
-  );
+const PASS_COLUMNS = "id, startedAt, trackId, finishElapsedMs, setupSnapshotId";
+
+const attachSetups = async (reader, passes) => {
   const setups = await getSetupsById(
     reader,
     passes.map((pass) => pass.setupSnapshotId),
   );
-  return passes.map((pass) => ({ ...pass, setup: setups.get(pass.setupSnapshotId) })).reverse();
+  return passes.map((pass) => ({ ...pass, setup: setups.get(pass.setupSnapshotId) }));
 };
 
-export const getSetupResults = async (reader, setup) => {
-  const { goodTimesJson, ...totals } = await reader.getFirst(
-    `SELECT COUNT(*) AS passCount,
-       json_group_array(finishElapsedMs) FILTER (WHERE ${IS_COUNTED_PASS}) AS goodTimesJson,
-       MAX(resultSpeedKmh) FILTER (WHERE ${IS_COUNTED_SPEED_RUN}) AS bestSpeedRunKmh
-     FROM runs INDEXED BY runsBySetup WHERE setupSnapshotId = ? AND ${IS_FINISHED_RUN}`,
-    [setup.id],
+/** Returns the vehicle's newest counted passes, oldest first, each with its `setup`. */
+export const listRecentPasses = async (reader, vehicleId, limit) => {
+  const passes = await reader.getAll(
+    `SELECT ${PASS_COLUMNS} FROM runs INDEXED BY recentPasses
+     WHERE ${IS_COUNTED_PASS} AND vehicleId = ? ORDER BY startedAt DESC LIMIT ?`,
+    [vehicleId, limit],
   );
-  return { ...totals, goodTimesMs: JSON.parse(goodTimesJson) };
+  return attachSetups(reader, passes.reverse());
+};
+
+/** As listRecentPasses, at one track. A null trackId selects the passes without a track. */
+export const listTrackPasses = async (reader, { vehicleId, trackId, limit }) => {
+  const passes = await reader.getAll(
+    `SELECT ${PASS_COLUMNS} FROM runs INDEXED BY runsByVehicleTrack
+     WHERE ${IS_COUNTED_PASS} AND vehicleId = ? AND trackId IS ? ORDER BY startedAt DESC LIMIT ?`,
+    [vehicleId, trackId, limit],
+  );
+  return attachSetups(reader, passes.reverse());
+};
+
+/**
+ * Returns { id, name, createdAt } of each track at which the vehicle has a counted pass, most recent
+ * first. Passes without a track give an entry whose id is null.
+ */
+export const listPassTracks = (reader, vehicleId) =>
+  reader.getAll(
+    `SELECT id, name, createdAt, (
+       SELECT startedAt FROM runs INDEXED BY runsByVehicleTrack
+       WHERE ${IS_COUNTED_PASS} AND vehicleId = ? AND trackId IS candidates.id
+       ORDER BY startedAt DESC LIMIT 1
+     ) AS lastPassAt
+     FROM (SELECT id, name, createdAt FROM tracks UNION ALL SELECT NULL, NULL, NULL) AS candidates
+     WHERE lastPassAt IS NOT NULL ORDER BY lastPassAt DESC`,
+    [vehicleId],
+  );
+
+/** Returns the id of the newest earlier snapshot with other values and a counted pass, or null. */
+export const getBaselineSetupId = async (reader, setup) => {
+  if (setup.isUnknown) return null;
+  const { condition, parameters } = buildSameSetupFilter(setup);
+  const baseline = await reader.getFirst(
+    `SELECT id FROM setupSnapshots INDEXED BY setupSnapshotsByVehicle
+     WHERE vehicleId = ? AND isUnknown = 0 AND createdAt < ? AND NOT (${condition})
+       AND EXISTS (SELECT 1 FROM runs INDEXED BY runsBySetup
+         WHERE setupSnapshotId = setupSnapshots.id AND ${IS_COUNTED_PASS})
+     ORDER BY createdAt DESC LIMIT 1`,
+    [setup.vehicleId, setup.createdAt, ...parameters],
+  );
+  return baseline?.id ?? null;
 };
 
 /**

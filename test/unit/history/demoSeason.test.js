@@ -1,5 +1,6 @@
 import { applyLongNames, loadDemoSeason } from "../../../dev/demoSeason/loadDemoSeason";
 import { getVehiclePage } from "../../../src/services/garage/garageQueries";
+import { buildSettingSweep, findSweptField } from "../../../src/services/garage/settingSweep";
 import { formatShortResult } from "../../../src/services/headToHead/raceResult";
 import { getTrackClockOffset } from "../../../src/services/tracks/clockOffset";
 import { listAllRuns, openTestDatabase } from "../../fixtures/records";
@@ -49,6 +50,16 @@ test("Blue Nova's setups get every verdict", async () => {
   expect(new Set(setupHistory.map((entry) => entry.comparison.verdict))).toEqual(
     new Set(["quicker", "slower", "withinVariation", "needsMorePasses"]),
   );
+});
+
+test("Blue Nova's launch power was swept over five values, of which 32% is quickest", async () => {
+  const { vehicleId } = runs.find((run) => run.vehicle.name === "Blue Nova");
+  const { trackPasses } = await database.read((reader) => getVehiclePage(reader, { vehicleId }));
+
+  const { points, quickest } = buildSettingSweep(trackPasses, findSweptField(trackPasses));
+
+  expect(points.map(({ value }) => value)).toEqual([28, 30, 32, 34, 36]);
+  expect(quickest.value).toBe(32);
 });
 
 test("the season has two named tracks", () => {

@@ -1,40 +1,34 @@
 import { useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
-import { Card } from "../../components/Card";
 import { LineChart } from "../../components/charts/LineChart";
-import { Row } from "../../components/Row";
 import { SettingsRow } from "../../components/SettingsRow";
-import { SPACING } from "../../constants/theme";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime, formatDuration, formatPassCount } from "../../utils/formatting";
 import { buildTrendChart } from "./trendChart";
 
-/** Charts two or more passes. Touching the chart selects one, whose timeslip can then be opened. */
-export const TrendCard = ({ passes, bestRunId, onOpenRun }) => {
+const TREND_PASS_COUNT = 20;
+
+/** Plots the newest passes in order. Touching the chart selects one, whose timeslip can then be opened. */
+export const TrendPlot = ({ passes: trackPasses, bestRunId, onOpenRun }) => {
   const nowMs = useNow();
   const [selectedRunId, setSelectedRunId] = useState(null);
+  const passes = useMemo(() => trackPasses.slice(-TREND_PASS_COUNT), [trackPasses]);
   const chart = useMemo(() => buildTrendChart(passes, bestRunId), [bestRunId, passes]);
 
   const selectedIndex = passes.findIndex(({ id }) => id === selectedRunId);
   const selectedPass = passes[selectedIndex];
 
   return (
-    <Card style={styles.card}>
-      <Row isSpread>
-        <AppText role="heading" variant="label">
-          132 ft time, s
-        </AppText>
-        <AppText variant="detail" color="secondaryText">
-          Last {formatPassCount(passes.length)}
-        </AppText>
-      </Row>
+    <>
       <LineChart
         {...chart}
         includesZero={false}
         cursor={selectedPass && { x: selectedIndex, values: [selectedPass.finishElapsedMs / 1000] }}
         onCursorChange={(x) => setSelectedRunId(passes[Math.round(x)].id)}
       />
+      <AppText variant="detail" color="secondaryText">
+        132 ft time in seconds, over the last {formatPassCount(passes.length)} counted here.
+      </AppText>
       {selectedPass && (
         <SettingsRow
           icon="receipt-text-outline"
@@ -44,8 +38,6 @@ export const TrendCard = ({ passes, bestRunId, onOpenRun }) => {
           onPress={() => onOpenRun(selectedPass.id)}
         />
       )}
-    </Card>
+    </>
   );
 };
-
-const styles = StyleSheet.create({ card: { paddingBottom: SPACING.sm } });
