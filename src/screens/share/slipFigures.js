@@ -1,14 +1,17 @@
-import { isSpeedRun } from "../../services/runs/runResults";
+import { getMeasuredStats, isSpeedRun } from "../../services/runs/runResults";
 import { findFinishSplit } from "../../services/runs/splits";
-import { formatAccelG, formatSeconds } from "../../utils/formatting";
+import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
+
+const formatOptional = (value, formatValue) =>
+  value === null ? MISSING_VALUE : formatValue(value);
 
 /** The ET, or the maximum speed of a run without splits. */
-export const buildMainFigure = ({ splits, stats }, units) => {
-  const finish = findFinishSplit({ splits });
+export const buildMainFigure = (run, units) => {
+  const finish = findFinishSplit(run);
   if (!finish)
     return {
       label: "Max speed",
-      value: units.formatSpeed(stats.maxSpeedKmh),
+      value: formatOptional(getMeasuredStats(run).maxSpeedKmh, units.formatSpeed),
       unit: units.speedLabel,
     };
   return {
@@ -27,10 +30,10 @@ export const listSplitFigures = ({ splits }, units) =>
   }));
 
 export const listStatFigures = (run, units) => {
-  const { peakAccelG, distanceM, elevationChangeM } = run.stats;
+  const { peakAccelG, distanceM, elevationChangeM } = getMeasuredStats(run);
   const buildLengthFigure = (label, lengthM) => ({
     label,
-    value: units.formatLength(lengthM),
+    value: formatOptional(lengthM, units.formatLength),
     unit: units.lengthLabel,
   });
   return [
@@ -40,7 +43,7 @@ export const listStatFigures = (run, units) => {
       unit: "s",
       color: run.redLight ? "red" : "text",
     },
-    { label: "Peak G", value: formatAccelG(peakAccelG) },
+    { label: "Peak G", value: formatOptional(peakAccelG, formatAccelG) },
     run.splits.length === 0 && buildLengthFigure("Distance", distanceM),
     isSpeedRun(run) &&
       elevationChangeM !== null &&

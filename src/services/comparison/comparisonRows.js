@@ -1,7 +1,7 @@
 import { max, min } from "d3-array";
 import { MARKS } from "../../constants/timing";
 import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
-import { isSpeedRun } from "../runs/runResults";
+import { getMeasuredStats, isSpeedRun } from "../runs/runResults";
 import { findFinishSplit, findSplit } from "../runs/splits";
 import { getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
 
@@ -59,15 +59,16 @@ export const buildResultRows = (runs, units) => {
       defineTimeRow(`${distanceFt} ft`, (run) => findSplit(run, distanceFt)?.elapsedMs),
     ),
     defineSpeedRow("Trap", (run) => findFinishSplit(run)?.speedKmh),
-    areSplitsMissing && defineSpeedRow("Top", (run) => run.stats?.maxSpeedKmh),
+    areSplitsMissing && defineSpeedRow("Top", (run) => getMeasuredStats(run).maxSpeedKmh),
     {
       label: "Peak G",
-      getValue: (run) => run.stats?.peakAccelG,
+      getValue: (run) => getMeasuredStats(run).peakAccelG,
       formatValue: formatAccelG,
       selectBest: max,
     },
-    areSplitsMissing && defineLengthRow("Distance", (run) => run.stats?.distanceM),
-    runs.every(isSpeedRun) && defineLengthRow("Elevation", (run) => run.stats?.elevationChangeM),
+    areSplitsMissing && defineLengthRow("Distance", (run) => getMeasuredStats(run).distanceM),
+    runs.every(isSpeedRun) &&
+      defineLengthRow("Elevation", (run) => getMeasuredStats(run).elevationChangeM),
   ];
   return buildRows(runs, definitions.filter(Boolean));
 };

@@ -5,7 +5,7 @@ import { SETUP_FIELDS } from "../../constants/setupFields";
 import { MARKS } from "../../constants/timing";
 import { SURFACES } from "../../constants/tracks";
 import { formatShortResult } from "../headToHead/raceResult";
-import { isCountedRun } from "../runs/runResults";
+import { getMeasuredStats, isCountedRun } from "../runs/runResults";
 import { findSplit } from "../runs/splits";
 import { formatTrackName } from "../tracks/trackTexts";
 
@@ -44,10 +44,10 @@ export const listRunColumns = (units) => {
       createSecondsColumn(`${distanceFt} ft time`, (run) => findSplit(run, distanceFt)?.elapsedMs),
       createSpeedColumn(`${distanceFt} ft speed`, (run) => findSplit(run, distanceFt)?.speedKmh),
     ]),
-    createSpeedColumn("Max speed", (run) => run.stats.maxSpeedKmh),
-    createDecimalColumn("Peak acceleration (G)", 2, (run) => run.stats.peakAccelG),
-    createLengthColumn("Elevation change", (run) => run.stats.elevationChangeM),
-    createLengthColumn("Distance", (run) => run.stats.distanceM),
+    createSpeedColumn("Max speed", (run) => getMeasuredStats(run).maxSpeedKmh),
+    createDecimalColumn("Peak acceleration (G)", 2, (run) => getMeasuredStats(run).peakAccelG),
+    createLengthColumn("Elevation change", (run) => getMeasuredStats(run).elevationChangeM),
+    createLengthColumn("Distance", (run) => getMeasuredStats(run).distanceM),
     createColumn("Head-to-Head result", (run) => run.session && formatShortResult(run.session)),
     ...SETUP_FIELDS.map(({ key, label, csvHeader = label }) =>
       createColumn(csvHeader, (run) => run.setup[key]),

@@ -19,10 +19,20 @@ export const getRunWarning = (run) => {
   return grade === RUN_QUALITIES.good ? null : grade;
 };
 
+const UNMEASURED_STATS = {
+  maxSpeedKmh: null,
+  peakAccelG: null,
+  elevationChangeM: null,
+  distanceM: null,
+};
+
+/** Returns the run's stats. A run without a moving sample stores zeros, which become null here. */
+export const getMeasuredStats = ({ stats }) => (stats?.maxSpeedKmh > 0 ? stats : UNMEASURED_STATS);
+
 /** Returns { value, unit }: a pass's ET, or a Speed Run's top speed. */
 export const getRunResult = (run, units) => {
   if (!isSpeedRun(run)) return { value: formatSeconds(run.finishElapsedMs), unit: "s" };
-  const value = run.resultSpeedKmh === null ? MISSING_VALUE : units.formatSpeed(run.resultSpeedKmh);
+  const value = run.resultSpeedKmh > 0 ? units.formatSpeed(run.resultSpeedKmh) : MISSING_VALUE;
   return { value, unit: units.speedLabel };
 };
 

@@ -42,6 +42,12 @@ test("each finished run is one row, oldest first", async () => {
   expect(rows.map((row) => row.Mode)).toEqual(["Speed Run", "Drag", "Race"]);
 });
 
+test("a failed run without samples has blanks in place of measurements", async () => {
+  expect(await exportRows({ runIds: [runIds.failed] })).toMatchObject([
+    { "Max speed (mph)": "", "Peak acceleration (G)": "", "Distance (ft)": "" },
+  ]);
+});
+
 test("a row holds the local time and the setup that the run used", async () => {
   expect(await exportRows({ runIds: [runIds.redLight] })).toMatchObject([
     { Date: "2027-01-09", "Local time": "06:00:00", "Pinion (teeth)": "23", "Weight (g)": "2140" },
