@@ -13,7 +13,10 @@ export const useCreateBackup = () => {
   const { setPreferences } = usePreferences();
   return useSharedFileTask(
     ({ services, reportProgress }) => createBackup(services, reportProgress),
-    { onShared: () => setPreferences({ lastBackupAt: clock.getEpochMs() }) },
+    {
+      isButtonReplaced: true,
+      onShared: () => setPreferences({ lastBackupAt: clock.getEpochMs() }),
+    },
   );
 };
 
@@ -22,8 +25,10 @@ export const useRestore = () => {
   const validation = useFileTask(({ services, input: file, reportProgress }) =>
     previewRestore(services, file, reportProgress),
   );
-  const merge = useFileTask(({ services, input: preview, reportProgress }) =>
-    restoreBackup(services, preview, reportProgress),
+  const merge = useFileTask(
+    ({ services, input: preview, reportProgress }) =>
+      restoreBackup(services, preview, reportProgress),
+    { isButtonReplaced: true },
   );
 
   const picker = useFilePicker(validation.startTask);

@@ -10,7 +10,8 @@ export const useExportSummary = (runIds) =>
 
 export const useExportRuns = (runIds) => {
   const { units } = useAppearance();
-  return useSharedFileTask(({ services, reportProgress }) =>
-    createRunsCsv(services, { runIds, units, reportProgress }),
+  return useSharedFileTask(
+    ({ services, reportProgress }) => createRunsCsv(services, { runIds, units, reportProgress }),
+    { isButtonReplaced: true },
   );
 };

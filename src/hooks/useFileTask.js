@@ -1,19 +1,32 @@
 import { useEffect, useId, useRef, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
+import { waitForDelay } from "../utils/async";
 import { createProgressReporter } from "../utils/progressReporter";
 import { useGuardedMutation } from "./useGuardedMutation";
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Runs runTask({ services, input, reportProgress }) on startTask(input), with the screen awake.
  * cancelTask and unmounting both cancel it; a cancelled task has no `error`.
+ *
+ * `isButtonReplaced` marks a task whose progress screen takes the place of the button that starts
+ * it. That screen stays, with Cancel disabled, until the second tap of a double tap has passed.
  */
-export const useFileTask = (runTask) => {
+export const useFileTask = (runTask, { isButtonReplaced = false } = {}) => {
   const services = useServices();
   const keepAwakeTag = useId();
   const abortControllerRef = useRef(null);
   const [fraction, setFraction] = useState(0);
+  const [isCancelDisabled, setIsCancelDisabled] = useState(isButtonReplaced);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  const waitForSecondTap = async () => {
+    setIsCancelDisabled(true);
+    await waitForDelay(services.clock, DOUBLE_TAP_INTERVAL_MS);
+    setIsCancelDisabled(false);
+  };
 
   const mutation = useGuardedMutation({
     mutationFn: async (input) => {
@@ -24,9 +37,11 @@ export const useFileTask = (runTask) => {
         onProgress: setFraction,
       });
       const releaseScreen = services.feedback.keepScreenAwake(keepAwakeTag);
+      const secondTapDelay = isButtonReplaced ? waitForSecondTap() : null;
       try {
         return await runTask({ services, input, reportProgress });
       } finally {
+        await secondTapDelay;
         releaseScreen();
       }
     },
@@ -37,6 +52,7 @@ export const useFileTask = (runTask) => {
     isRunning: mutation.isPending,
     isSuccess: mutation.isSuccess,
     fraction,
+    isCancelDisabled,
     result: mutation.data,
     error: mutation.error?.code === "cancelled" ? null : mutation.error,
     startTask: mutation.mutate,
@@ -46,8 +62,8 @@ export const useFileTask = (runTask) => {
 };
 
 /** A file task whose resulting output file then opens in the share sheet. */
-export const useSharedFileTask = (createFile, { onShared } = {}) => {
-  const creation = useFileTask(createFile);
+export const useSharedFileTask = (createFile, { isButtonReplaced, onShared } = {}) => {
+  const creation = useFileTask(createFile, { isButtonReplaced });
   const sharing = useFileTask(({ input: file }) => file.share());
 
   const startTask = (input) => {
@@ -62,6 +78,7 @@ export const useSharedFileTask = (createFile, { onShared } = {}) => {
     isSharing: sharing.isRunning,
     isSuccess: sharing.isSuccess,
     fraction: creation.fraction,
+    isCancelDisabled: creation.isCancelDisabled,
     error: creation.error ?? sharing.error,
     startTask,
     cancelTask: creation.cancelTask,

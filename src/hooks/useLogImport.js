@@ -44,4 +44,7 @@ export const useImportCandidates = ({ log, speedUnit, mode }) => {
 };
 
 export const useImportRuns = () =>
-  useFileTask(({ services, input, reportProgress }) => importRuns(services, input, reportProgress));
+  useFileTask(
+    ({ services, input, reportProgress }) => importRuns(services, input, reportProgress),
+    { isButtonReplaced: true },
+  );

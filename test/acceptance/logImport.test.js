@@ -1,5 +1,10 @@
-import { screen } from "@testing-library/react-native";
-import { buildSessionSamples, formatRaceBoxCsv, TIME_FORMATTERS } from "../fixtures/logFiles";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import {
+  buildSessionSamples,
+  formatRaceBoxCsv,
+  formatVbo,
+  TIME_FORMATTERS,
+} from "../fixtures/logFiles";
 import { listAllRuns } from "../fixtures/records";
 import { buildPassSamples } from "../fixtures/samples";
 import {
@@ -11,6 +16,7 @@ import {
   renderApp,
   renderAppReadyToRace,
   runTask,
+  waitUntil,
 } from "./renderApp";
 
 const SAMPLES = buildSessionSamples([2.6, 2.2]);
@@ -63,6 +69,18 @@ test("asks for the date and the speed unit that a log leaves open", async () => 
   const [run] = await listRuns(services);
   expect(new Date(run.startedAt).toISOString()).toMatch(/^2026-08-16T00:30/);
   expect(run.stats.maxSpeedKmh).toBeCloseTo(113.5, 0);
+});
+
+test("a double tap imports once, and reports that import", async () => {
+  await openLogFile(formatVbo(SAMPLES));
+  const button = await waitUntil(() => screen.queryByRole("button", { name: "Import 2 passes" }));
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(await findText(/passes imported/)).toHaveTextContent("2 passes imported");
 });
 
 test("refuses a log whose times have lost their fractions, with that reason", async () => {

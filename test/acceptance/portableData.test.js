@@ -5,6 +5,7 @@ import { dumpRecords, insertRacingHistory } from "../fixtures/racingHistory";
 import { insertGarage, insertRun, listAllRuns } from "../fixtures/records";
 import { buildPassSamples, buildSpeedRunSamples } from "../fixtures/samples";
 import {
+  advanceTime,
   findLabel,
   findText,
   openTab,
@@ -105,6 +106,17 @@ test("Cancel returns a restore to its preview and saves nothing", async () => {
 
   expect(await findText("Ready to merge")).toBeOnTheScreen();
   expect(await listAllRuns(services.database)).toEqual([]);
+});
+
+test("the second tap of a double tap neither cancels a restore nor hides its result", async () => {
+  const { services } = await renderApp();
+  await previewBackup(services, readVersion1Fixture("backup.json"));
+
+  await pressButton("Restore backup");
+  await advanceTime(200);
+
+  expect(screen.getByRole("button", { name: /^(Cancel|Finishing…)$/ })).toBeDisabled();
+  expect(await findText("Backup restored")).toBeOnTheScreen();
 });
 
 test("a Speed Run's coordinates are in its samples CSV and not in its image", async () => {

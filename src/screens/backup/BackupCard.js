@@ -51,7 +51,7 @@ export const BackupCard = ({ backup, hasData }) => {
             label="Create backup"
             icon="export-variant"
             isBusy={backup.isSharing}
-            onPress={backup.startTask}
+            onPress={() => backup.startTask()}
           />
         )}
       </MessageState>

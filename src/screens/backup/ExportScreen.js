@@ -93,7 +93,7 @@ export const ExportScreen = ({ navigation, route }) => {
       label="Export CSV"
       icon="export-variant"
       isBusy={csvExport.isSharing}
-      onPress={csvExport.startTask}
+      onPress={() => csvExport.startTask()}
     />
   );
 

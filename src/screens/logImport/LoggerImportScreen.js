@@ -36,7 +36,7 @@ export const LoggerImportScreen = ({ navigation }) => {
           title="The download stopped"
           message="Everything is still on the logger. Move closer and try again."
         >
-          <Button label="Try again" onPress={download.startTask} />
+          <Button label="Try again" onPress={() => download.startTask()} />
         </MessageState>
       ) : (
         <MessageState
