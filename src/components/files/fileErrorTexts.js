@@ -1,4 +1,8 @@
-import { MAX_BACKUP_BYTES } from "../../services/backup/backupFormat";
+import {
+  MAX_BACKUP_BYTES,
+  MAX_NESTING_DEPTH,
+  MAX_RECORD_BYTES,
+} from "../../services/backup/backupFormat";
 import { formatCount } from "../../utils/formatting";
 import { describeWriteRemedy, isStorageFullError } from "../../utils/storageErrors";
 
@@ -12,6 +16,22 @@ const RECORD_NOUNS = {
   h2hSessions: "Head-to-Head race",
   runs: "run",
 };
+
+/** By the first part of a field's path. Other fields have no name that a racer would know. */
+const FIELD_NOUNS = {
+  name: "name",
+  notes: "notes",
+  samples: "GPS data",
+  splits: "split times",
+  stats: "speed and distance",
+  startedAt: "date",
+  createdAt: "date",
+  reactionMs: "reaction",
+  redLight: "reaction",
+  opponent: "opponent",
+};
+
+const describeField = (path) => FIELD_NOUNS[path.split(/[.[]/)[0]] ?? "details";
 
 const describeRecord = ({ collectionName, recordNumber }) =>
   `${RECORD_NOUNS[collectionName]} ${recordNumber}`;
@@ -43,9 +63,15 @@ const DESCRIBERS_BY_CODE = {
     message: "The end of the file is missing. Download or copy it again.",
   }),
   backupMalformed: () => describeDamage("Part of it is garbled, or isn't saved as UTF-8 JSON."),
-  backupInvalidHeader: ({ field }) => describeDamage(`Its “${field}” is missing or invalid.`),
+  backupInvalidHeader: () => describeDamage("Its version, date or list of contents can't be read."),
+  backupTooDeep: () =>
+    describeDamage(`Its data is nested more than ${MAX_NESTING_DEPTH} levels deep.`),
+  backupRecordTooLarge: () =>
+    describeDamage(`One item in it is larger than ${MAX_RECORD_BYTES / 1e6}\u00A0MB.`),
   backupInvalidValue: (details) =>
-    describeDamage(`The “${details.field}” of ${describeRecord(details)} is missing or invalid.`),
+    describeDamage(
+      `The ${describeField(details.field)} of ${describeRecord(details)} can't be read.`,
+    ),
   backupDuplicateId: (details) =>
     describeDamage(`Its ${describeRecord(details)} repeats an earlier one.`),
   backupDanglingReference: (details) =>

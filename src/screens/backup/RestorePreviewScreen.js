@@ -3,7 +3,7 @@ import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useNow } from "../../hooks/useNow";
-import { formatDateTime } from "../../utils/formatting";
+import { formatCount, formatDateTime } from "../../utils/formatting";
 import { RestoreCountsCard } from "./RestoreCountsCard";
 
 export const RestorePreviewScreen = ({ preview, onConfirm, onClose }) => {
@@ -36,6 +36,14 @@ export const RestorePreviewScreen = ({ preview, onConfirm, onClose }) => {
           color="green"
           title="Nothing to restore"
           message="This phone already has everything in this backup."
+        />
+      )}
+      {preview.returningRunCount > 0 && (
+        <Notice
+          icon="delete-restore"
+          color="orange"
+          title="Deleted runs will return"
+          message={`The backup has ${formatCount(preview.returningRunCount, "run")} that this phone doesn't. Any that you deleted here will come back.`}
         />
       )}
       <RestoreCountsCard counts={preview.counts} />

@@ -31,6 +31,10 @@ export const BACKUP_SCHEMA_VERSION = 2;
 
 /** About 100,000 passes. */
 export const MAX_BACKUP_BYTES = 2e9;
+/** Holds a Speed Run of MAX_LOG_ROW_COUNT samples at full precision. */
+export const MAX_RECORD_BYTES = 64e6;
+/** A backup as written has 6 levels of objects and arrays. */
+export const MAX_NESTING_DEPTH = 16;
 
 /** The backup's arrays of records, by key. `references` maps a field to the collection of its id. */
 export const COLLECTIONS = {

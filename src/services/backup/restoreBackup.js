@@ -1,57 +1,76 @@
 import { sum } from "d3-array";
-import { deferForeignKeys, listMergeFields } from "../storage/backupRepository";
+import { deferForeignKeys } from "../storage/backupRepository";
 import { activateDriver, getActiveDriver, listAllDrivers } from "../storage/driverRepository";
-import { updateRecord, upsertRecord } from "../storage/records";
+import { getRecord, updateRecord, upsertRecord } from "../storage/records";
 import { deriveResultColumns, replaceRunData } from "../storage/runRepository";
 import { DRIVERS, RUNS } from "../storage/tables";
 import { reconcileTracks } from "../storage/trackRepository";
 import { COLLECTIONS, mapCollections } from "./backupFormat";
 import { readBackup } from "./readBackup";
+import { planRestore } from "./restorePlan";
 import { convertColumnsToSamples } from "./sampleColumns";
 import { validateBackup } from "./validateBackup";
 
-/** Returns, for each collection, a Map from id to the fields that classifyRecord compares. */
-const loadLocalIndex = async (reader) => {
-  const localIndex = {};
-  for (const [name, { table }] of Object.entries(COLLECTIONS)) {
-    const rows = await listMergeFields(reader, table);
-    localIndex[name] = new Map(rows.map((row) => [row.id, row]));
+/** The share of the progress bar that reading the file takes in a preview. */
+const VALIDATION_PROGRESS_FRACTION = 0.99;
+
+/** A deleted record that changes nothing on screen is not counted. */
+const countOutcomes = (entries, changes) => {
+  const counts = { new: 0, updated: 0, unchanged: 0 };
+  for (const { id, deletedAt } of entries.values()) {
+    const change = changes.get(id);
+    if (change && !change.isNew) counts.updated += 1;
+    else if (deletedAt == null) counts[change ? "new" : "unchanged"] += 1;
   }
-  return localIndex;
+  return counts;
 };
 
-/** Returns "new", "updated" or "unchanged". On equal updatedAt, the local record stays. */
-const classifyRecord = (localIndex, collectionName, record) => {
-  const localRecord = localIndex[collectionName].get(record.id);
-  if (!localRecord) return "new";
-  // A failed run holds partial data, so the saved copy of the same run wins at any updatedAt.
-  if (collectionName === "runs" && record.status !== localRecord.status)
-    return record.status === "saved" ? "updated" : "unchanged";
-  return record.updatedAt > localRecord.updatedAt ? "updated" : "unchanged";
-};
+/** A deleted run leaves no record, but the phone then still knows its vehicle. */
+const countReturningRuns = (recordIndex, plan) =>
+  [...recordIndex.runs.values()].filter(
+    ({ id, vehicleId }) => plan.runs.get(id)?.isNew && !plan.vehicles.get(vehicleId)?.isNew,
+  ).length;
 
 /**
- * Validates a picked file without writing. Resolves to { file, createdAt, counts, changeCount },
- * where `counts` holds { new, updated, unchanged } for each collection.
+ * Validates a picked file without writing. Resolves to { file, recordIndex, createdAt, counts,
+ * changeCount, returningRunCount }. `counts` holds { new, updated, unchanged } for each collection,
+ * and returningRunCount counts the new runs that may have been deleted from this phone.
  */
 export const previewRestore = async ({ database }, file, reportProgress) => {
-  const { createdAt, recordIndex } = await validateBackup(file, reportProgress);
-  const localIndex = await database.read(loadLocalIndex);
+  const { createdAt, recordIndex } = await validateBackup(file, (fraction) =>
+    reportProgress(fraction * VALIDATION_PROGRESS_FRACTION),
+  );
+  const plan = await database.read((reader) =>
+    planRestore(reader, recordIndex, () => reportProgress(VALIDATION_PROGRESS_FRACTION)),
+  );
 
-  const counts = mapCollections((name) => {
-    const collectionCounts = { new: 0, updated: 0, unchanged: 0 };
-    for (const entry of recordIndex[name].values())
-      collectionCounts[classifyRecord(localIndex, name, entry)] += 1;
-    return collectionCounts;
-  });
-  const changeCount = sum(Object.values(counts), (count) => count.new + count.updated);
-  return { file, createdAt, counts, changeCount };
+  const counts = mapCollections((name) => countOutcomes(recordIndex[name], plan[name]));
+  return {
+    file,
+    recordIndex,
+    createdAt,
+    counts,
+    changeCount: sum(Object.values(counts), (count) => count.new + count.updated),
+    returningRunCount: countReturningRuns(recordIndex, plan),
+  };
 };
 
 const writeRun = async (transaction, run) => {
   await upsertRecord(transaction, RUNS, { ...run, ...deriveResultColumns(run.mode, run) });
   const samples = convertColumnsToSamples(run.samples);
   await replaceRunData(transaction, run.id, { ...run, samples });
+};
+
+const applyChange = async (transaction, { table, normalizeRecord }, record, change) => {
+  const { isDataReplaced, fields } = change;
+  if (!isDataReplaced) {
+    const localRecord = await getRecord(transaction, table, fields.id);
+    await upsertRecord(transaction, table, { ...localRecord, ...fields });
+  } else if (table === RUNS) {
+    await writeRun(transaction, { ...record, ...fields });
+  } else {
+    await upsertRecord(transaction, table, normalizeRecord?.(record) ?? record);
+  }
 };
 
 /** Prefers the phone's active driver, then the backup's, then the oldest. */
@@ -73,18 +92,17 @@ const ensureOneActiveDriver = async (transaction, localDriverId) => {
 };
 
 /** Merges the file of a previewRestore result in one transaction. */
-export const restoreBackup = ({ database }, { file }, reportProgress) =>
+export const restoreBackup = ({ database }, { file, recordIndex }, reportProgress) =>
   database.write(async (transaction) => {
     // A run can precede its vehicle in the file.
     await deferForeignKeys(transaction);
-    const localIndex = await loadLocalIndex(transaction);
+    // The phone's records can have changed since the preview.
+    const plan = await planRestore(transaction, recordIndex, () => reportProgress(0));
     const localDriver = await getActiveDriver(transaction);
 
     const onRecord = async ({ collectionName, record }) => {
-      if (classifyRecord(localIndex, collectionName, record) === "unchanged") return;
-      const { table, normalizeRecord } = COLLECTIONS[collectionName];
-      if (collectionName === "runs") await writeRun(transaction, record);
-      else await upsertRecord(transaction, table, normalizeRecord?.(record) ?? record);
+      const change = plan[collectionName].get(record.id);
+      if (change) await applyChange(transaction, COLLECTIONS[collectionName], record, change);
     };
     await readBackup(file, { onRecord, reportProgress });
     await reconcileTracks(transaction);

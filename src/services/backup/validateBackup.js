@@ -1,11 +1,24 @@
 import { ValidationError } from "yup";
 import { CodedError } from "../../utils/CodedError";
+import { buildPassSignature } from "../runs/samePass";
 import { buildSettingId } from "../setups/customSettings";
 import { COLLECTION_NAMES, COLLECTIONS, mapCollections } from "./backupFormat";
 import { readBackup } from "./readBackup";
+import { ENTERED_FIELDS } from "./runMerge";
 
 // A record index holds, for each collection, a Map from id to the few fields that merging and the
 // reference checks need. It stays small, because it holds no samples.
+
+const INDEXED_FIELDS = [
+  "id",
+  "updatedAt",
+  "deletedAt",
+  "status",
+  "importKey",
+  "isUnknown",
+  "customValues",
+  ...ENTERED_FIELDS,
+];
 
 /** `recordNumber` counts from 1. */
 const createRecordError = (code, { collectionName, recordNumber }, details) =>
@@ -38,15 +51,9 @@ const indexRecord = (recordIndex, { collectionName, record }) => {
   if (entriesById.has(record.id))
     return createRecordError("backupDuplicateId", entry, { id: record.id });
 
-  for (const key of [
-    "id",
-    "updatedAt",
-    "status",
-    "isUnknown",
-    "customValues",
-    ...Object.keys(collection.references),
-  ])
-    entry[key] = record[key];
+  const keys = [...INDEXED_FIELDS, ...Object.keys(collection.references)];
+  for (const key of keys.filter((key) => key in record)) entry[key] = record[key];
+  if (collectionName === "runs") entry.passSignature = buildPassSignature(record, record.samples);
   entriesById.set(record.id, entry);
   return null;
 };

@@ -1,5 +1,6 @@
 import { IS_FINISHED_RUN } from "./runConditions";
-import { RUNS } from "./tables";
+
+const MERGE_COLUMNS = ["id", "updatedAt", "deletedAt", "status"];
 
 const FILTER_CLAUSES = {
   runs: `WHERE ${IS_FINISHED_RUN}`,
@@ -22,9 +23,11 @@ export const listBackupIds = async (reader, table) => {
   return rows.map((row) => row.id);
 };
 
-/** Lists { id, updatedAt } of every record in the table, and the status of a run. */
-export const listMergeFields = (reader, table) =>
-  reader.getAll(`SELECT id, updatedAt${table === RUNS ? ", status" : ""} FROM ${table.name}`);
+/** Lists those of the MERGE_COLUMNS that the table has, for every record. */
+export const listMergeFields = (reader, table) => {
+  const columns = MERGE_COLUMNS.filter((column) => table.columns.includes(column));
+  return reader.getAll(`SELECT ${columns.join(", ")} FROM ${table.name}`);
+};
 
 /** Checks foreign keys at the commit only. SQLite resets this when the transaction ends. */
 export const deferForeignKeys = (transaction) => transaction.run("PRAGMA defer_foreign_keys = ON");

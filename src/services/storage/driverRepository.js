@@ -1,6 +1,12 @@
 import { CodedError } from "../../utils/CodedError";
-import { createRecord, getRecord, selectFirstRecord, selectRecords, updateRecord } from "./records";
-import { deleteRunOwner } from "./runOwners";
+import {
+  createRecord,
+  getRecord,
+  selectFirstRecord,
+  selectRecords,
+  softDeleteRecord,
+  updateRecord,
+} from "./records";
 import { DRIVERS } from "./tables";
 
 export const listDrivers = (reader) =>
@@ -29,5 +35,5 @@ export const deleteDriver = async (transaction, driverId) => {
   const driver = await getRecord(transaction, DRIVERS, driverId);
   if (driver?.isActive)
     throw new CodedError("driverIsActive", `Cannot delete the active driverId=${driverId}`);
-  await deleteRunOwner(transaction, { table: DRIVERS, runColumn: "driverId", id: driverId });
+  await softDeleteRecord(transaction, DRIVERS, driverId);
 };

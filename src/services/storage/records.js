@@ -91,3 +91,7 @@ export const updateRecord = async (transaction, table, id, fields) => {
     [...values, transaction.timestamp, id, ...values],
   );
 };
+
+/** The row stays, so that old timeslips keep their names and a restore cannot bring it back. */
+export const softDeleteRecord = (transaction, table, id) =>
+  updateRecord(transaction, table, id, { deletedAt: transaction.timestamp });

@@ -1,6 +1,5 @@
 import { applySetupChanges, isSameSetup, selectSetupValues } from "../setups/setupValues";
-import { createRecord, getRecord, selectRecords, updateRecord } from "./records";
-import { deleteRunOwner } from "./runOwners";
+import { createRecord, getRecord, selectRecords, softDeleteRecord, updateRecord } from "./records";
 import { selectFirstSetup, selectSetups } from "./setupRepository";
 import { SETUP_SNAPSHOTS, VEHICLES } from "./tables";
 
@@ -93,4 +92,4 @@ export const reuseSetup = (transaction, setup) =>
   updateVehicle(transaction, { ...selectSetupValues(setup), id: setup.vehicleId });
 
 export const deleteVehicle = (transaction, vehicleId) =>
-  deleteRunOwner(transaction, { table: VEHICLES, runColumn: "vehicleId", id: vehicleId });
+  softDeleteRecord(transaction, VEHICLES, vehicleId);

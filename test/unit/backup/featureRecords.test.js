@@ -1,7 +1,6 @@
-import { listImportCandidates } from "../../../src/services/logImport/importCandidates";
-import { importRuns } from "../../../src/services/logImport/importRuns";
 import { createBackupHarness } from "../../fixtures/backupHarness";
-import { buildSessionSamples, formatRaceBoxCsv, parseLogText } from "../../fixtures/logFiles";
+import { buildSessionSamples, formatRaceBoxCsv } from "../../fixtures/logFiles";
+import { importLogText } from "../../fixtures/logImports";
 import { createRaceHarness } from "../../fixtures/raceHarness";
 import { dumpRecords } from "../../fixtures/racingHistory";
 import { insertGarage, openTestDatabase } from "../../fixtures/records";
@@ -29,15 +28,8 @@ test("a recorded Head-to-Head race is restored unchanged", async () => {
 
 test("an imported log is restored unchanged", async () => {
   const { database } = await openTestDatabase();
-  const log = await parseLogText(formatRaceBoxCsv(buildSessionSamples([2.6, 2.2])));
-  await importRuns(
-    { database, entitlementService: { isEntitled: () => true } },
-    {
-      ...(await insertGarage(database)),
-      candidates: await listImportCandidates({ database }, { log, mode: "drag" }),
-      conversion: { altitudeUnit: "m" },
-    },
-  );
+  const text = formatRaceBoxCsv(buildSessionSamples([2.6, 2.2]));
+  await importLogText(database, text, await insertGarage(database));
 
   const records = await restoreOnNewPhone(database);
 

@@ -1,6 +1,10 @@
+import { RUN_TAGS } from "../../../src/constants/runTags";
+import { SURFACES } from "../../../src/constants/tracks";
 import { restoreBackup } from "../../../src/services/backup/restoreBackup";
 import { listDrivers } from "../../../src/services/storage/driverRepository";
+import { updateRecord } from "../../../src/services/storage/records";
 import { getRunDetails, listSamples } from "../../../src/services/storage/runRepository";
+import { RUNS } from "../../../src/services/storage/tables";
 import { isStorageFullError } from "../../../src/utils/storageErrors";
 import {
   createBackupHarness,
@@ -88,6 +92,68 @@ test("an older saved copy replaces a failed run", async () => {
   await restoreEditedBackup();
 
   expect(await getRun(run.id)).toMatchObject({ status: "saved" });
+});
+
+describe("what the racer entered on a failed run", () => {
+  const ENTRIES = {
+    notes: "Spun off the line",
+    tags: [Object.keys(RUN_TAGS)[0]],
+    isExcluded: true,
+    surface: Object.keys(SURFACES)[0],
+    trackTemperatureC: 0,
+    beamElapsedMs: 2170,
+  };
+  let failedRun;
+
+  const updateRun = (fields) =>
+    phone.database.write((transaction) => updateRecord(transaction, RUNS, failedRun.id, fields));
+  const restoreCompleteCopy = (offsetMs, fields) => {
+    const { id, updatedAt } = failedRun;
+    backup.runs[3] = {
+      ...backup.runs[0],
+      id,
+      updatedAt: updatedAt + offsetMs,
+      notes: null,
+      ...fields,
+    };
+    return restoreEditedBackup();
+  };
+
+  beforeEach(() => {
+    failedRun = backup.runs[3];
+  });
+
+  test.each([
+    ["an older", -1],
+    ["a newer", 1e12],
+  ])("stays when %s complete copy replaces it", async (_, offsetMs) => {
+    await updateRun(ENTRIES);
+
+    await restoreCompleteCopy(offsetMs);
+
+    expect(await getRun(failedRun.id)).toMatchObject({ ...ENTRIES, status: "saved" });
+  });
+
+  test("includes a corrected driver", async () => {
+    const { driverId } = await insertGarage(phone.database, { driverName: "Kim" });
+    await updateRun({ driverId });
+
+    await restoreCompleteCopy(-1);
+
+    expect(await getRun(failedRun.id)).toMatchObject({ driver: { name: "Kim" }, status: "saved" });
+  });
+
+  test("reaches the phone's complete copy from a backup", async () => {
+    const run = editRecord(backup.runs[1], 1, {
+      status: "failed",
+      failureReason: "recordingMissing",
+      notes: "Bogged",
+    });
+
+    await restoreEditedBackup();
+
+    expect(await getRun(run.id)).toMatchObject({ notes: "Bogged", status: "saved" });
+  });
 });
 
 describe("exactly one driver is active", () => {

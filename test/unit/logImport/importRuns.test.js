@@ -1,6 +1,4 @@
 import { formatSamplesCsv } from "../../../src/services/export/samplesCsv";
-import { listImportCandidates } from "../../../src/services/logImport/importCandidates";
-import { importRuns } from "../../../src/services/logImport/importRuns";
 import { listSamples } from "../../../src/services/storage/runRepository";
 import { getCurrentSetup, updateVehicle } from "../../../src/services/storage/vehicleRepository";
 import {
@@ -10,9 +8,9 @@ import {
   formatRtProCsv,
   formatVbo,
   LOG_START_AT,
-  parseLogText,
   TIME_FORMATTERS,
 } from "../../fixtures/logFiles";
+import { importLogText, listTextCandidates } from "../../fixtures/logImports";
 import { insertGarage, insertRun, listAllRuns, openTestDatabase } from "../../fixtures/records";
 import {
   buildCreepLeg,
@@ -36,22 +34,10 @@ beforeEach(async () => {
   garage = await insertGarage(database);
 });
 
-const listCandidates = async (text, mode = "drag") =>
-  listImportCandidates({ database }, { log: await parseLogText(text), mode });
-
 const listStatuses = async (text, mode) =>
-  (await listCandidates(text, mode)).map(({ status }) => status);
+  (await listTextCandidates(database, text, { mode })).map(({ status }) => status);
 
-const importText = async (text, { mode, isEntitled = true, reportProgress, ...conversion } = {}) =>
-  importRuns(
-    { database, entitlementService: { isEntitled: () => isEntitled } },
-    {
-      ...garage,
-      candidates: await listCandidates(text, mode),
-      conversion: { altitudeUnit: "m", ...conversion },
-    },
-    reportProgress,
-  );
+const importText = (text, options) => importLogText(database, text, { ...garage, ...options });
 
 const formatPassCsv = (options) =>
   formatRaceBoxCsv(buildPassSamples({ launchAt: LOG_START_AT, ...options }));
