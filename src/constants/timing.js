@@ -1,3 +1,9 @@
+/**
+ * Raise it with any change that moves a time or a grade: stored runs are then re-timed.
+ * 1: GNSS speed alone. 2: the launch from both sensors, and grades for the car's motion.
+ */
+export const TIMING_VERSION = 2;
+
 export const STANDARD_GRAVITY_MPS2 = 9.80665;
 
 export const MARKS = [

@@ -7,6 +7,7 @@ import { createPreflightService } from "./logger/preflightService";
 import { createLoggerMemoryService } from "./recording/loggerMemoryService";
 import { createRecordingService } from "./recording/recordingService";
 import { failInterruptedRuns } from "./recording/runLifecycle";
+import { retimeStoredRuns } from "./runs/retimingService";
 import { openDatabase } from "./storage/database";
 import { createEntitlementService } from "./subscription/entitlementService";
 
@@ -109,6 +110,7 @@ export const startServices = async (adapters) => {
   });
 
   loggerService.reconnectLogger();
+  retimeStoredRuns({ database, clock, crashReporter });
   return Object.assign(
     {
       store,

@@ -22,6 +22,7 @@ const UPGRADES = {
       h2hSessions: (session) => ({ ...session, result: decideVersion1Race(session) }),
       runs: (run) => ({
         ...run,
+        timingVersion: 1,
         isExcluded: false,
         tags: [],
         trackId: null,

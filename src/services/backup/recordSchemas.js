@@ -159,6 +159,7 @@ export const RUN_SCHEMA = createRecordSchema({
   greenAt: allowNull(MILLISECONDS),
   launchAt: allowNull(MILLISECONDS),
   timingStartAt: allowNull(MILLISECONDS),
+  timingVersion: QUANTITY.integer(),
   reactionMs: allowNull(MILLISECONDS),
   redLight: BOOLEAN,
   quality: createEnumSchema(Object.keys(RUN_QUALITIES)),

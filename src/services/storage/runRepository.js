@@ -58,12 +58,12 @@ export const insertRunRecords = (transaction, table, runId, records) =>
     records.map((record) => ({ ...record, runId })),
   );
 
-/** Replaces the run's splits, stats and samples. `stats` may be null. */
+/** Replaces the run's splits, stats and samples. `stats` may be null; omitted samples stay. */
 export const replaceRunData = async (transaction, runId, { splits, stats, samples }) => {
   const recordsByTable = [
     [SPLITS, splits],
     [RUN_STATS, stats ? [stats] : []],
-    [SAMPLES, samples],
+    ...(samples ? [[SAMPLES, samples]] : []),
   ];
   for (const [table, records] of recordsByTable) {
     await transaction.run(`DELETE FROM ${table.name} WHERE runId = ?`, [runId]);

@@ -102,6 +102,7 @@ export const RUNS = defineTable("runs", {
     "greenAt",
     "launchAt",
     "timingStartAt",
+    "timingVersion",
     "reactionMs",
     "quality",
     "sampleRateHz",
@@ -117,7 +118,7 @@ export const RUNS = defineTable("runs", {
   ],
   booleanColumns: ["redLight", "isExcluded"],
   jsonColumns: ["qualityReasons", "tags"],
-  defaults: { tags: [] },
+  defaults: { timingVersion: 0, tags: [] },
 });
 
 export const SPLITS = defineTable("splits", {

@@ -1,5 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
-import { MARKS } from "../../constants/timing";
+import { MARKS, TIMING_VERSION } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
 import { findMovements, selectTimedMovement } from "./movements";
 import { gradeQuality } from "./quality";
@@ -16,6 +16,7 @@ import {
  * @typedef {object} Analysis The result of analyzeRun. Timestamps are UTC ms on the logger's clock.
  * @property {number | null} launchAt The launch sample's tMs.
  * @property {number | null} timingStartAt The origin of elapsedMs. It can precede launchAt by 0.1 s.
+ * @property {number} timingVersion
  * @property {number | null} reactionMs launchAt − greenAt.
  * @property {boolean} redLight
  * @property {"good" | "degraded" | "incomplete"} quality
@@ -69,6 +70,7 @@ export const analyzeMovement = ({
     splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
     stats: measureStats(hasSplits ? trace : timedSamples),
     timingStartAt,
+    timingVersion: TIMING_VERSION,
     hasPass: movement?.isPass ?? false,
     samples: storedSamples,
   };

@@ -6,6 +6,7 @@ import { computeSmoothedAccelerationG } from "./acceleration";
 import { computeIntervalDistanceM } from "./distance";
 import { fuseLaunch } from "./launchFusion";
 import { findMovements, hasPrecedingSample, selectTimedMovement } from "./movements";
+import { selectValidSamples } from "./validSamples";
 
 // A trace is an array of points: { tMs, elapsedMs, distanceM, speedMs, accelG, altM, lat, lon }.
 
@@ -100,9 +101,11 @@ export const buildLogTrace = (samples) => {
 
 /** Traces a run from its stored samples. The trace is empty when a drag run has no movement. */
 export const buildRunTrace = (mode, storedSamples) => {
-  if (!RUN_MODES[mode].hasSplits) return buildLogTrace(storedSamples);
-  const movement = selectTimedMovement(findMovements(storedSamples));
-  return movement ? buildPassTrace(storedSamples, movement) : [];
+  // A re-timed run keeps samples that the current method drops.
+  const samples = selectValidSamples(storedSamples);
+  if (!RUN_MODES[mode].hasSplits) return buildLogTrace(samples);
+  const movement = selectTimedMovement(findMovements(samples));
+  return movement ? buildPassTrace(samples, movement) : [];
 };
 
 export const hasReachedFinish = (trace) =>

@@ -7,6 +7,7 @@ import { addTracks } from "./004-addTracks";
 import { addCustomSettings } from "./005-addCustomSettings";
 import { addRecordingBounds } from "./006-addRecordingBounds";
 import { indexCountedStarts } from "./007-indexCountedStarts";
+import { addTimingVersion } from "./008-addTimingVersion";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
@@ -20,6 +21,7 @@ const MIGRATIONS = [
   addCustomSettings,
   addRecordingBounds,
   indexCountedStarts,
+  addTimingVersion,
 ];
 
 /** Applies each pending migration in its own transaction. */
