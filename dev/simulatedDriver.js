@@ -1,31 +1,25 @@
 import { RUN_MODES } from "../src/constants/runs";
-import {
-  buildPassLeg,
-  buildPassSamples,
-  buildRestLeg,
-  buildSpeedRunSamples,
-  sampleLegs,
-} from "../test/fixtures/samples";
+import { simulateDrive } from "../test/fakes/raceBox/simulatedCar";
+import { buildPassLegs, buildRestLeg, buildSpeedRunSamples } from "../test/fixtures/samples";
 
 const LAUNCH_DELAY_MS = 2000;
 
 const pickBetween = (minimum, maximum) => minimum + Math.random() * (maximum - minimum);
 
-const pickPassOptions = () => ({
-  peakG: pickBetween(2.6, 2.8),
-  noiseMps: 0.04,
-  skipProbability: 0.05,
-  seed: Math.random(),
-});
+/** `options` are buildPassLegs'. The car stands for standMs where it stops. */
+const simulateCarPass = (launchAt, { standMs = 0, ...options }) =>
+  simulateDrive(
+    [...buildPassLegs({ peakG: pickBetween(2.6, 2.8), ...options }), buildRestLeg(standMs)],
+    { launchAt, seed: Math.random(), slopePercent: options.slopePercent },
+  );
 
 /** Each returns the car's samples, given the time at which a normal pass would launch. */
 const BEHAVIORS = {
-  normal: (launchAt) => buildPassSamples({ ...pickPassOptions(), launchAt, hasDriveBack: true }),
-  short: (launchAt) => buildPassSamples({ ...pickPassOptions(), launchAt, brakeAtM: 5 }),
+  normal: (launchAt) => simulateCarPass(launchAt, { hasDriveBack: true }),
+  short: (launchAt) => simulateCarPass(launchAt, { brakeAtM: 5 }),
   degraded: (launchAt) =>
     BEHAVIORS.normal(launchAt).filter(({ tMs }) => tMs < launchAt + 900 || tMs > launchAt + 1150),
-  stranded: (launchAt) =>
-    sampleLegs([buildPassLeg(pickPassOptions()), buildRestLeg(70_000)], { startAt: launchAt }),
+  stranded: (launchAt) => simulateCarPass(launchAt, { standMs: 70_000 }),
   stationary: () => [],
 };
 

@@ -1,6 +1,18 @@
-import { buildSample, shiftSamples } from "../../fixtures/samples";
+import { alignLaunch, buildSample, shiftSamples } from "../../fixtures/samples";
+import { simulateLog } from "../../fixtures/simulation/simulateLog";
 
 const SAMPLE_INTERVAL_MS = 40;
+/** This logger reads at rest what buildSample does, so that a drive follows the parked car without a step. */
+const CAR_HARDWARE = {
+  mounting: { yawDeg: 0, pitchDeg: 0, rollDeg: 0 },
+  scale: 0.95,
+  biasG: [-0.04, 0.03, 0.05],
+  biasDps: [0, 0, 0],
+};
+
+/** Returns the car's realistic samples for the legs, with the launch sample at launchAt. */
+export const simulateDrive = (legs, { launchAt, seed, slopePercent }) =>
+  alignLaunch(simulateLog(legs, { seed, slopePercent, hardware: CAR_HARDWARE }), launchAt);
 
 /** The source of a simulated logger's samples: planned ones, or rest beside the phone. */
 export const createSimulatedCar = (clock) => {
