@@ -1,19 +1,30 @@
 import { useState } from "react";
+import { AlertText } from "./AlertText";
 import { Button } from "./Button";
 import { DiscardPrompt } from "./DiscardPrompt";
 import { SheetModal } from "./SheetModal";
 
 /**
  * A sheet that saves through `mutation` and guards unsaved input. Its footer holds the discard prompt
- * and the save error, because a sheet covers modals and toasts.
+ * and the save error, because a sheet covers modals and toasts. `problem` names invalid input
+ * that may be scrolled out of view.
  */
-export const FormSheetModal = ({ saveLabel, mutation, isDirty, onSave, onClose, ...props }) => {
+export const FormSheetModal = ({
+  saveLabel,
+  mutation,
+  problem,
+  isDirty,
+  onSave,
+  onClose,
+  ...props
+}) => {
   const [wasCloseBlocked, setWasCloseBlocked] = useState(false);
 
   const handleClose = () => (isDirty ? setWasCloseBlocked(true) : onClose());
 
   const footer = (
     <>
+      {problem ? <AlertText align="center">{problem}</AlertText> : null}
       {(mutation.isError || (wasCloseBlocked && isDirty)) && (
         <DiscardPrompt saveError={mutation.error} onDiscard={onClose} />
       )}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { listDrivers } from "../../src/services/storage/driverRepository";
+import { listVehicles } from "../../src/services/storage/vehicleRepository";
 import { insertGarage, insertRun, listAllRuns } from "../fixtures/records";
 import {
   fillField,
@@ -34,6 +35,20 @@ test("a double tap on Save creates one driver", async () => {
 
   await findLabel(/^Jo, active/);
   expect(await runTask(() => database.read(listDrivers))).toHaveLength(1);
+});
+
+test("a forgotten pinion change, entered on the slip, also becomes the current tune", async () => {
+  const database = await renderTimeslip();
+  await pressButton("Setup, 23/84");
+  await pressButton("Correct this setup");
+  await pressButton("Increase pinion");
+
+  await pressButton("Save correction");
+
+  expect(await findLabel("Setup, 24/84")).toBeOnTheScreen();
+  expect(await runTask(() => database.read(listVehicles))).toMatchObject([
+    { setup: { pinion: 24 } },
+  ]);
 });
 
 test("an implausible track slip is saved only after the racer confirms it", async () => {

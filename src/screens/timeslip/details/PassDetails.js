@@ -5,6 +5,7 @@ import { SettingsRow } from "../../../components/SettingsRow";
 import { TREE_TYPES } from "../../../constants/runs";
 import { useAppearance } from "../../../contexts/AppearanceContext";
 import { useNow } from "../../../hooks/useNow";
+import { useClockOffsets } from "../../../hooks/useTracks";
 import {
   formatGearing,
   formatSetupValue,
@@ -41,6 +42,7 @@ const describeSetup = (setup) => {
 export const PassDetails = ({ run }) => {
   const { units } = useAppearance();
   const nowMs = useNow();
+  const offsetsQuery = useClockOffsets(run);
   const [modalName, setModalName] = useState(null);
 
   const handleCloseModal = () => setModalName(null);
@@ -88,8 +90,16 @@ export const PassDetails = ({ run }) => {
           run.importKey && "Imported",
         )}
       </AppText>
-      {modalName === "track" && <TrackModal run={run} onClose={handleCloseModal} />}
-      {modalName === "trackSlip" && <TrackSlipModal run={run} onClose={handleCloseModal} />}
+      {modalName === "track" && (
+        <TrackModal
+          run={run}
+          clockOffset={offsetsQuery.data?.clockOffset}
+          onClose={handleCloseModal}
+        />
+      )}
+      {modalName === "trackSlip" && (
+        <TrackSlipModal run={run} offsetsQuery={offsetsQuery} onClose={handleCloseModal} />
+      )}
       {modalName === "setup" && <PassSetupModal run={run} onClose={handleCloseModal} />}
       {modalName === "entry" && <PassEntryModal run={run} onClose={handleCloseModal} />}
     </>

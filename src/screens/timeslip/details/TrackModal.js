@@ -6,7 +6,7 @@ import { FormSheetModal } from "../../../components/FormSheetModal";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { SURFACES } from "../../../constants/tracks";
 import { useAppearance } from "../../../contexts/AppearanceContext";
-import { useClockOffsets, useSaveTrackDetails } from "../../../hooks/useTracks";
+import { useSaveTrackDetails } from "../../../hooks/useTracks";
 import { createTrackSchema } from "../../../services/tracks/trackSchemas";
 import { formatBareTemperature } from "../../../services/tracks/trackTexts";
 import { ClockOffsetSummary } from "./ClockOffsetSummary";
@@ -16,10 +16,9 @@ const SURFACE_OPTIONS = [
   ...Object.entries(SURFACES).map(([value, { label }]) => ({ value, label })),
 ];
 
-export const TrackModal = ({ run, onClose }) => {
+export const TrackModal = ({ run, clockOffset, onClose }) => {
   const { units } = useAppearance();
   const update = useSaveTrackDetails();
-  const offsets = useClockOffsets(run).data;
   const {
     control,
     handleSubmit,
@@ -84,7 +83,7 @@ export const TrackModal = ({ run, onClose }) => {
       <AppText variant="detail" color="secondaryText">
         Conditions carry forward to the day’s later passes, until you change them.
       </AppText>
-      {run.track && offsets && <ClockOffsetSummary clockOffset={offsets.clockOffset} />}
+      {run.track && clockOffset && <ClockOffsetSummary clockOffset={clockOffset} />}
     </FormSheetModal>
   );
 };

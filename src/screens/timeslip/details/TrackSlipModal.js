@@ -8,7 +8,6 @@ import { FormField } from "../../../components/FormField";
 import { FormSheetModal } from "../../../components/FormSheetModal";
 import { QueryState } from "../../../components/QueryState";
 import { useSetBeamTime } from "../../../hooks/useCorrections";
-import { useClockOffsets } from "../../../hooks/useTracks";
 import { isBeamTimePlausible } from "../../../services/tracks/clockOffset";
 import { BEAM_TIME_SCHEMA } from "../../../services/tracks/trackSchemas";
 import { formatDuration, formatSeconds } from "../../../utils/formatting";
@@ -18,13 +17,13 @@ const describeDoubt = (offsetMs, { meanMs }) =>
   `That is ${formatDuration(Math.abs(offsetMs))} ${offsetMs < 0 ? "quicker" : "slower"} than Slipline’s ET` +
   `${meanMs === null ? "" : ", unlike this track’s other slips"}. Is it this pass, in your lane, without the reaction?`;
 
-export const TrackSlipModal = ({ run, onClose }) => {
+export const TrackSlipModal = ({ run, offsetsQuery, onClose }) => {
   const update = useSetBeamTime();
-  const offsetsQuery = useClockOffsets(run);
   const [questionedEntry, setQuestionedEntry] = useState(null);
   const {
     control,
     handleSubmit,
+    setFocus,
     formState: { isDirty },
   } = useForm({
     defaultValues: {
@@ -33,6 +32,7 @@ export const TrackSlipModal = ({ run, onClose }) => {
     resolver: yupResolver(BEAM_TIME_SCHEMA),
   });
   const text = useWatch({ control, name: "beamElapsedMs" });
+  const isQuestioned = questionedEntry?.text === text;
 
   const saveBeamTime = (beamElapsedMs) =>
     update.mutate({ runId: run.id, beamElapsedMs }, { onSuccess: onClose });
@@ -47,10 +47,10 @@ export const TrackSlipModal = ({ run, onClose }) => {
   return (
     <FormSheetModal
       title="Track slip"
-      saveLabel="Save ET"
+      saveLabel={isQuestioned ? "No, retype it" : "Save ET"}
       mutation={update}
       isDirty={isDirty}
-      onSave={handleSave}
+      onSave={isQuestioned ? () => setFocus("beamElapsedMs", { shouldSelect: true }) : handleSave}
       onClose={onClose}
     >
       <QueryState query={offsetsQuery}>
@@ -63,7 +63,7 @@ export const TrackSlipModal = ({ run, onClose }) => {
               keyboardType="decimal-pad"
               autoFocus={run.beamElapsedMs === null}
             />
-            {questionedEntry?.text === text ? (
+            {isQuestioned ? (
               <>
                 <AlertText color="orange">
                   {describeDoubt(
