@@ -44,7 +44,7 @@ const IMPORT_ZONES = [
   {
     target: ["./src/components/!(connected)/**", "./src/components/*.js"],
     from: "./src/hooks",
-    except: ["./useLayoutSize.js", "./useScreenReaderAnnouncement.js"],
+    except: ["./useLayoutSize.js", "./useOpenSheets.js", "./useScreenReaderAnnouncement.js"],
     message: "Components take props.",
   },
   {

@@ -16,7 +16,7 @@ const simulateCarPass = (launchAt, { standMs = 0, ...options }) =>
 /** Each returns the car's samples, given the time at which a normal pass would launch. */
 const BEHAVIORS = {
   normal: (launchAt) => simulateCarPass(launchAt, { hasDriveBack: true }),
-  short: (launchAt) => simulateCarPass(launchAt, { brakeAtM: 5 }),
+  short: (launchAt) => simulateCarPass(launchAt, { brakeAtM: 11 }),
   degraded: (launchAt) =>
     BEHAVIORS.normal(launchAt).filter(({ tMs }) => tMs < launchAt + 900 || tMs > launchAt + 1150),
   stranded: (launchAt) => simulateCarPass(launchAt, { standMs: 70_000 }),

@@ -8,6 +8,7 @@ import { isPersonalBest } from "../services/storage/personalBests";
 import { getRecord } from "../services/storage/records";
 import { RUNS } from "../services/storage/tables";
 import { selectPreferences } from "../store/preferencesSlice";
+import { formatCount } from "../utils/formatting";
 
 /** Returns announce({ text, haptic }). With the voice off, a screen reader still receives the text. */
 export const useAnnouncer = () => {
@@ -46,16 +47,28 @@ export const useRunAnnouncements = () => {
     [loggerMemoryService],
   );
 
-  useEffect(
-    () =>
+  useEffect(() => {
+    const unsubscribeFunctions = [
       loggerMemoryService.onDownloadDamaged(() =>
         showToast({
           tone: "error",
           text: "Part of the download was damaged. The logger keeps its copy.",
         }),
       ),
-    [loggerMemoryService, showToast],
-  );
+      loggerMemoryService.onFurtherRunsSaved((runCount) =>
+        showToast({
+          text: `The logger held ${formatCount(runCount, "more pass", "more passes")}, now in History.`,
+        }),
+      ),
+      loggerMemoryService.onFailedRunRemoved(() =>
+        showToast({
+          tone: "info",
+          text: "The logger held no pass, so the waiting run was removed.",
+        }),
+      ),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [loggerMemoryService, showToast]);
 
   useEffect(() => {
     let previousState = recordingService.getState();

@@ -6,7 +6,7 @@ import { hasOpenRun } from "../services/headToHead/sessionStates";
 import { getRematchSession } from "../services/storage/sessionRepository";
 import { useDatabaseQuery } from "./useDatabase";
 import { useObservable } from "./useObservable";
-import { useRaceEntry } from "./useRaceEntry";
+import { useRequestedEntry } from "./useRaceEntry";
 
 /** The state of the race session, or null until an opponent is paired. */
 export const useRaceSession = () =>
@@ -20,7 +20,7 @@ export const useLobby = () => {
 
 export const useHeadToHeadActions = () => {
   const { findOpponent, cancelRace, leaveRace } = useServices().headToHeadService;
-  const { driver, vehicle } = useRaceEntry();
+  const { driver, vehicle } = useRequestedEntry();
   return {
     findOpponent: (options) => findOpponent({ laneHost: "left", ...options, driver, vehicle }),
     cancelRace,
@@ -45,7 +45,7 @@ export const useArmHeadToHeadRun = () =>
 /** For a slip's Run again, opens the lobby once with the same opponent, role and lane. */
 export const useRematch = ({ isRepeat = false, h2hSessionId = null }) => {
   const { findOpponent } = useHeadToHeadActions();
-  const { isLoaded } = useRaceEntry();
+  const { isLoaded } = useRequestedEntry();
   const { data: session } = useDatabaseQuery(
     ["rematchSession", h2hSessionId],
     (reader) => getRematchSession(reader, h2hSessionId),

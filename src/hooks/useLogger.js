@@ -1,9 +1,12 @@
 import { useServices } from "../contexts/ServicesContext";
-import { isLoggerSetUp } from "../services/logger/setupChecklist";
+import { deriveLoggerStatus } from "../services/logger/loggerStatus";
 import { useGuardedMutation } from "./useGuardedMutation";
 import { useObservable } from "./useObservable";
 
 export const useLoggerState = (select) => useObservable(useServices().loggerService, select);
+
+/** A key of LOGGER_STATUSES. */
+export const useLoggerStatus = () => useLoggerState(deriveLoggerStatus);
 
 export const usePreflight = (select) => useObservable(useServices().preflightService, select);
 
@@ -26,8 +29,8 @@ export const useDownloadPendingRuns = () =>
 
 /** Whether the logger is configured and idle, and every preflight check passes. */
 export const useIsReadyToArm = () => {
-  const isSetUp = useLoggerState(isLoggerSetUp);
+  const isConnected = useLoggerStatus() === "connected";
   const isPassing = usePreflight((preflight) => preflight.isPassing);
   const isIdle = useLoggerMemory(({ activity }) => activity === "idle");
-  return isSetUp && isPassing && isIdle;
+  return isConnected && isPassing && isIdle;
 };

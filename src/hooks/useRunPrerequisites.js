@@ -2,17 +2,14 @@ import { StackActions, useNavigation, useRoute } from "@react-navigation/native"
 import { ROUTES } from "../constants/routes";
 import { RUN_MODES } from "../constants/runs";
 import { useServices } from "../contexts/ServicesContext";
-import { isLoggerSetUp } from "../services/logger/setupChecklist";
+import { deriveLoggerStatus } from "../services/logger/loggerStatus";
 import { getActiveDriver } from "../services/storage/driverRepository";
 import { listVehicles } from "../services/storage/vehicleRepository";
-import { selectPreferences } from "../store/preferencesSlice";
 
 /** A repeated run waits in preflight for a remembered logger, as after a battery swap. */
-const isLoggerAvailable = ({ loggerService, store }, isRepeat) => {
-  const loggerState = loggerService.getState();
-  const isReconnecting =
-    loggerState.logger === null && selectPreferences(store.getState()).rememberedLoggerId !== null;
-  return isLoggerSetUp(loggerState) || (isRepeat && isReconnecting);
+const isLoggerAvailable = ({ loggerService }, isRepeat) => {
+  const status = deriveLoggerStatus(loggerService.getState());
+  return status === "connected" || (isRepeat && !["notPaired", "needsSetup"].includes(status));
 };
 
 const findNextRouteName = async (services, { mode, isRepeat }) => {

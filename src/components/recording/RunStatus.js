@@ -5,6 +5,17 @@ import { FittedNumber } from "../FittedNumber";
 import { Icon } from "../Icon";
 import { FittedRing } from "./FittedRing";
 
+export const RunStatusText = ({ title, message }) => (
+  <View style={styles.text}>
+    <AppText role="heading" variant="largeTitle" maxScale={1.1} align="center">
+      {title}
+    </AppText>
+    <AppText color="secondaryText" maxScale={1.2} align="center">
+      {message}
+    </AppText>
+  </View>
+);
+
 /** One status that reads at arm's length: a ring around an icon or a figure, and a large title. */
 export const RunStatus = ({
   icon,
@@ -23,14 +34,7 @@ export const RunStatus = ({
         <Icon name={icon} color={color} size={84} />
       )}
     </FittedRing>
-    <View style={styles.text}>
-      <AppText role="heading" variant="largeTitle" maxScale={1.1} align="center">
-        {title}
-      </AppText>
-      <AppText color="secondaryText" maxScale={1.2} align="center">
-        {message}
-      </AppText>
-    </View>
+    <RunStatusText title={title} message={message} />
   </>
 );
 

@@ -1,4 +1,5 @@
 import { Button } from "../../components/Button";
+import { UnlockCard } from "../../components/connected/recording/UnlockCard";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { ROUTES } from "../../constants/routes";
@@ -7,7 +8,6 @@ import { useRunPrerequisites } from "../../hooks/useRunPrerequisites";
 import { isLoggerSetUp } from "../../services/logger/setupChecklist";
 import { NearbyLoggers } from "./NearbyLoggers";
 import { SetupChecklist } from "./SetupChecklist";
-import { UnlockCard } from "./UnlockCard";
 
 export const LoggerSetupScreen = ({ navigation, route }) => {
   const loggerState = useLoggerState();

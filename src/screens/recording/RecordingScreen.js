@@ -12,21 +12,21 @@ export const RecordingScreen = ({ navigation }) => {
   const state = useRecordingState();
   const { cancelRun } = useRecordingActions();
   const showToast = useToast();
-  const { outcome, saveError, run } = state;
+  const { outcome, stopCause, saveError, run } = state;
   useKeepAwake();
 
   // Android's back button acts as Cancel.
   usePreventRemove(outcome === null, () => cancelRun());
 
   useEffect(() => {
-    const toast = getOutcomeToast({ outcome, saveError });
+    const toast = getOutcomeToast({ outcome, stopCause, saveError });
     if (toast) {
       showToast(toast);
       navigation.goBack();
     } else if (outcome !== null) {
       navigation.replace(ROUTES.timeslip, { runId: run.id });
     }
-  }, [navigation, outcome, run.id, saveError, showToast]);
+  }, [navigation, outcome, run.id, saveError, showToast, stopCause]);
 
   if (isTreeVisible(state)) return <RaceTree state={state} onCancel={cancelRun} />;
   return <RecordingView state={state} onCancel={cancelRun} />;

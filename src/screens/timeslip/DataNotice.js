@@ -1,8 +1,9 @@
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
-import { QUALITY_REASONS } from "../../constants/runs";
+import { LOGGER_STATUSES } from "../../constants/loggerStatuses";
+import { QUALITY_REASONS, RUN_MODES } from "../../constants/runs";
 import { useToast } from "../../contexts/ToastContext";
-import { useDownloadPendingRuns, useLoggerState } from "../../hooks/useLogger";
+import { useDownloadPendingRuns, useLoggerState, useLoggerStatus } from "../../hooks/useLogger";
 
 const QUALITY_TITLES = {
   degraded: "Treat these numbers with care",
@@ -26,8 +27,21 @@ const FAILURE_TEXTS = {
   },
 };
 
+const describePendingRun = (run, loggerStatus) => {
+  const { title, remedy } = LOGGER_STATUSES[loggerStatus];
+  const isBlocked = !["connected", "needsSetup", "disconnected"].includes(loggerStatus);
+  const outlook =
+    run.launchAt === null
+      ? "No launch was seen. When the logger next connects, this slip completes if it holds a pass, and is removed if it doesn't."
+      : "This is only what arrived live. The run is still on the logger, and this slip completes by itself when the logger next connects.";
+  return isBlocked ? `${outlook} ${title}. ${remedy}` : outlook;
+};
+
 const PendingDownloadNotice = ({ run }) => {
-  const isLoggerConnected = useLoggerState(({ logger }) => logger?.id === run.loggerId);
+  const loggerStatus = useLoggerStatus();
+  const isLoggerConnected = useLoggerState(
+    ({ logger, isLocked }) => logger?.id === run.loggerId && !isLocked,
+  );
   const download = useDownloadPendingRuns();
   const showToast = useToast();
 
@@ -42,7 +56,7 @@ const PendingDownloadNotice = ({ run }) => {
       icon="download-off"
       color="red"
       title="The download didn't finish"
-      message="This is only what arrived live. The run is still on the logger, and this slip completes by itself when the logger next connects."
+      message={describePendingRun(run, loggerStatus)}
     >
       {isLoggerConnected && (
         <Button
@@ -56,11 +70,16 @@ const PendingDownloadNotice = ({ run }) => {
   );
 };
 
-/** Explains a failed, incomplete or degraded run. A good run needs no explanation. */
-export const DataNotice = ({ run }) => {
-  if (run.failureReason === "downloadFailed") return <PendingDownloadNotice run={run} />;
-  if (run.failureReason)
-    return <Notice icon="close-circle" color="red" {...FAILURE_TEXTS[run.failureReason]} />;
+const MissingReactionNotice = ({ run }) =>
+  RUN_MODES[run.mode].hasTree && run.greenAt === null && run.launchAt !== null ? (
+    <Notice
+      icon="traffic-light"
+      title="No reaction time"
+      message="The car left before the tree had started, so there was no green to time it from."
+    />
+  ) : null;
+
+const QualityNotice = ({ run }) => {
   if (run.quality === "good") return null;
 
   const reasons = run.qualityReasons.map((reason) => QUALITY_REASONS[reason]).join(" ");
@@ -71,5 +90,18 @@ export const DataNotice = ({ run }) => {
       title={QUALITY_TITLES[run.quality]}
       message={`${reasons} It does not count towards personal bests.`}
     />
+  );
+};
+
+/** Explains a failed, incomplete or degraded run, and a missing reaction. */
+export const DataNotice = ({ run }) => {
+  if (run.failureReason === "downloadFailed") return <PendingDownloadNotice run={run} />;
+  if (run.failureReason)
+    return <Notice icon="close-circle" color="red" {...FAILURE_TEXTS[run.failureReason]} />;
+  return (
+    <>
+      <QualityNotice run={run} />
+      <MissingReactionNotice run={run} />
+    </>
   );
 };

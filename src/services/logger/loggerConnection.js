@@ -1,6 +1,6 @@
 import { createTimer } from "../../utils/timer";
 import { createCommandChannel } from "./commandChannel";
-import { decodeSample, MESSAGE_IDS, SAMPLE_PAYLOAD_LENGTH } from "./messages";
+import { decodeSample, decodeStateChange, MESSAGE_IDS, SAMPLE_PAYLOAD_LENGTH } from "./messages";
 import { createPacketFramer } from "./packetFraming";
 
 /** A logger that loses power stays "connected" for seconds or longer, so silence closes the link. */
@@ -20,7 +20,8 @@ export const createLoggerConnection = ({
     clock,
   });
   const framer = createPacketFramer((messageId, payload) => {
-    if (messageId === MESSAGE_IDS.stateChange && !channel.isStreaming()) onRecordingChange();
+    if (messageId === MESSAGE_IDS.stateChange && !channel.isStreaming())
+      onRecordingChange(decodeStateChange(payload));
     else if (messageId !== MESSAGE_IDS.liveSample) channel.handlePacket(messageId, payload);
     else if (payload.length === SAMPLE_PAYLOAD_LENGTH) onSample(decodeSample(payload));
   });

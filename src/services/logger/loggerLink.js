@@ -20,7 +20,7 @@ import {
  * @property {(loggerId: string) => Promise<object>} connect Resolves to model, name and firmware.
  * @property {() => Promise<void>} disconnect
  * @property {(listener: Function) => Function} onSample Each live Sample, up to 25 a second.
- * @property {(listener: Function) => Function} onRecordingChange Onboard recording started or stopped.
+ * @property {(listener: Function) => Function} onRecordingChange Reports { isStopped } of onboard recording.
  * @property {(listener: Function) => Function} onDisconnect Also after a failed `connect`.
  * @property {() => Promise<object | null>} readGnssConfig
  * @property {(config: object) => Promise<void>} writeGnssConfig
@@ -97,7 +97,7 @@ export const createLoggerLink = ({ transport, clock }) => {
     }
   };
 
-  /** Resolves to null on firmware older than 3.3, which cannot report these settings. */
+  /** Resolves to null on a NACK. Firmware older than 3.3 may not answer at all: see hasGnssConfig. */
   const readGnssConfig = async () => {
     try {
       return decodeGnssConfig(await sendCommand(MESSAGE_IDS.gnssConfig));

@@ -11,3 +11,9 @@ export const findLoggerModel = (name) => LOGGER_MODELS.find(({ model }) => name?
 /** The Micro has no battery and reports its input voltage instead. */
 export const readPower = ({ hasBattery }, powerByte) =>
   hasBattery ? { percent: powerByte & 0x7f } : { volts: powerByte / 10 };
+
+/** Whether `firmware` ("major.minor") is 3.3 or later, and so knows the GNSS configuration message. */
+export const hasGnssConfig = ({ firmware }) => {
+  const [major, minor] = firmware.split(".").map((part) => parseInt(part, 10));
+  return major > 3 || (major === 3 && minor >= 3);
+};

@@ -6,6 +6,8 @@ import { createTimer } from "../../utils/timer";
 import { reportFailure } from "../crashReports/errorReporting";
 import { saveLogger } from "../storage/loggerRepository";
 import { createLiveFeed } from "./liveFeed";
+import { hasGnssConfig } from "./loggerModels";
+import { ACCESS_ERROR_CODES } from "./loggerStatus";
 import { createSecurityCodes } from "./securityCodes";
 import { CHECKLIST_ITEMS } from "./setupChecklist";
 
@@ -17,7 +19,8 @@ const DISCONNECTED_STATE = { logger: null, isLocked: false, gnssConfig: null, me
 
 /**
  * Keeps the remembered logger connected and exposes its settings. The state's `connectionError` is
- * the phone's own failure, such as a database error, that ended the last reconnection.
+ * the phone's own failure, such as a database error, that ended the last reconnection, and
+ * `accessErrorCode` is why Bluetooth cannot be used. deriveLoggerStatus reduces the state to one value.
  */
 export const createLoggerService = ({
   loggerLink,
@@ -27,17 +30,23 @@ export const createLoggerService = ({
   crashReporter,
   clock,
 }) => {
-  const state = createObservable({ ...DISCONNECTED_STATE, connectionError: null });
+  const state = createObservable({
+    ...DISCONNECTED_STATE,
+    isRemembered: selectPreferences(store.getState()).rememberedLoggerId !== null,
+    connectionError: null,
+    accessErrorCode: null,
+  });
   const liveFeed = createLiveFeed(clock);
   const securityCodes = createSecurityCodes({ loggerLink, secureStorage });
   const enqueueConnection = createTaskQueue();
   const reconnectTimer = createTimer(clock);
+  let unsubscribeFromAccess = null;
 
   const saveLoggerFields = (fields) =>
     database.write((transaction) => saveLogger(transaction, fields));
 
-  const readSettings = async () => ({
-    gnssConfig: await loggerLink.readGnssConfig(),
+  const readSettings = async (logger) => ({
+    gnssConfig: hasGnssConfig(logger) ? await loggerLink.readGnssConfig() : null,
     memoryStatus: await loggerLink.readRecordingStatus(),
   });
 
@@ -47,12 +56,14 @@ export const createLoggerService = ({
       const logger = { ...details, ...(await saveLoggerFields(details)) };
       if ((await loggerLink.readRecordingStatus()).isLocked)
         await securityCodes.unlockWithStoredCode(logger);
-      const settings = await readSettings();
+      const settings = await readSettings(logger);
       store.dispatch(updatePreferences({ rememberedLoggerId: loggerId }));
       state.updateState({
         logger,
         isLocked: settings.memoryStatus.isLocked,
+        isRemembered: true,
         connectionError: null,
+        accessErrorCode: null,
         ...settings,
       });
     } catch (error) {
@@ -61,8 +72,20 @@ export const createLoggerService = ({
     }
   };
 
+  /** The next attempt to connect can take 10 s to fail, so a change of access clears the code at once. */
+  const recordAccessError = (error) => {
+    const accessErrorCode = ACCESS_ERROR_CODES.includes(error.code) ? error.code : null;
+    if (accessErrorCode === state.getState().accessErrorCode) return;
+    state.updateState({ accessErrorCode });
+    // Subscribed only now, because the first use of Bluetooth prompts for it on iOS.
+    unsubscribeFromAccess ??= loggerLink.onAccessChange(() =>
+      state.updateState({ accessErrorCode: null }),
+    );
+  };
+
   /** A CodedError is the normal result while the car is out of range or switched off. */
   const handleReconnectError = (error) => {
+    recordAccessError(error);
     if (error instanceof CodedError) return;
     reportFailure(crashReporter, "connection", error);
     state.updateState({ connectionError: error });
@@ -90,6 +113,7 @@ export const createLoggerService = ({
 
   const forgetLogger = () => {
     store.dispatch(updatePreferences({ rememberedLoggerId: null }));
+    state.updateState({ isRemembered: false });
     return loggerLink.disconnect();
   };
 
@@ -111,12 +135,15 @@ export const createLoggerService = ({
 
     const ticks = Object.fromEntries(itemKeys.map((itemKey) => [itemKey, true]));
     const record = await saveLoggerFields({ id: logger.id, ...ticks });
-    state.updateState({ ...(await readSettings()), logger: { ...logger, ...record } });
+    state.updateState({ ...(await readSettings(logger)), logger: { ...logger, ...record } });
   };
 
   loggerLink.onSample(liveFeed.addSample);
   loggerLink.onDisconnect(() => {
-    if (state.getState().logger !== null) state.updateState(DISCONNECTED_STATE);
+    if (state.getState().logger !== null) {
+      state.updateState(DISCONNECTED_STATE);
+      loggerLink.requestAccess().catch(recordAccessError);
+    }
     reconnectTimer.startTimeout(reconnectLogger, RECONNECT_DELAY_MS);
   });
 

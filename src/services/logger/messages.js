@@ -15,6 +15,7 @@ export const MESSAGE_IDS = {
 };
 
 const FIX_3D = 3;
+const STOPPED_STATE = 0;
 const DATE_AND_TIME_VALID = 0b11;
 const RECORDING_CONFIG_LENGTH = 12;
 
@@ -72,6 +73,8 @@ export const decodeRecordingStatus = (payload) => {
     capacity: view.getUint32(8, true),
   };
 };
+
+export const decodeStateChange = ([state]) => ({ isStopped: state === STOPPED_STATE });
 
 export const decodeGnssConfig = ([dynamicModel, speed3dFlag, accuracyByte]) => ({
   dynamicModel,

@@ -3,8 +3,12 @@ import { CodedError } from "../../utils/CodedError";
 import { createEmitter } from "../../utils/emitter";
 import { createObservable } from "../../utils/observable";
 import { reportFailure } from "../crashReports/errorReporting";
-import { deleteAppRecordings, listAppRecordings } from "../storage/appRecordingRepository";
-import { findRecording } from "./recordingLookup";
+import {
+  deleteAppRecordings,
+  listAppRecordings,
+  updateLastSampleAt,
+} from "../storage/appRecordingRepository";
+import { findLastSampleAt, selectRecordings } from "./recordingLookup";
 import { finalizeRun } from "./runLifecycle";
 
 /** Ten minutes at 25 Hz. With less room, the memory could fill during a run. */
@@ -24,6 +28,8 @@ export const createLoggerMemoryService = ({
 }) => {
   const state = createObservable(IDLE_STATE);
   const savedRuns = createEmitter();
+  const furtherRuns = createEmitter();
+  const removedRuns = createEmitter();
   const damagedDownloads = createEmitter();
   const enqueueTask = createTaskQueue();
   const keptLoggerIds = new Set();
@@ -71,10 +77,14 @@ export const createLoggerMemoryService = ({
 
   const commitRun = async (appRecording, { samples, isDamaged }) => {
     try {
-      const isSaved = await database.write((transaction) =>
-        finalizeRun(transaction, { appRecording, samples, isDamaged, crashReporter }),
-      );
-      if (isSaved) savedRuns.emit(appRecording.runId);
+      const result = await database.write(async (transaction) => {
+        if (samples && appRecording.lastSampleAt === null)
+          await updateLastSampleAt(transaction, appRecording, findLastSampleAt(samples));
+        return finalizeRun(transaction, { appRecording, samples, isDamaged, crashReporter });
+      });
+      if (result.isSaved) savedRuns.emit(appRecording.runId);
+      if (result.furtherRunCount > 0) furtherRuns.emit(result.furtherRunCount);
+      if (result.isFailedRunRemoved) removedRuns.emit();
     } catch (error) {
       reportFailure(crashReporter, "save", error);
       throw new CodedError("saveFailed", `Could not commit runId=${appRecording.runId}`, {
@@ -96,9 +106,9 @@ export const createLoggerMemoryService = ({
     const { recordings, isDamaged } = await downloadRecordings();
     const externalRecordings = new Set(recordings);
     for (const appRecording of appRecordings) {
-      const samples = findRecording([...externalRecordings], appRecording.armedAt);
-      await commitRun(appRecording, { samples, isDamaged });
-      externalRecordings.delete(samples);
+      const ownRecordings = selectRecordings([...externalRecordings], appRecording);
+      await commitRun(appRecording, { samples: ownRecordings[0], isDamaged });
+      ownRecordings.forEach((samples) => externalRecordings.delete(samples));
     }
     const canErase = storedCount > 0 && externalRecordings.size === 0 && !isDamaged;
     return { loggerId, storedCount, canErase };
@@ -152,16 +162,32 @@ export const createLoggerMemoryService = ({
       keptLoggerIds.delete(loggerId);
     });
 
+  /** Resolves to every recording, each an array of samples. A logger that is recording may refuse. */
+  const readRunningRecordings = async () =>
+    (await enqueueLoggerTask(downloadRecordings)).recordings;
+
+  /** As readRunningRecordings, but stops a logger that refuses to download while it records. */
+  const readRecordings = () =>
+    readRunningRecordings().catch(async (error) => {
+      if (error.code !== "loggerRefused") throw error;
+      await enqueueLoggerTask(stopRecording);
+      return readRunningRecordings();
+    });
+
   return {
     getState: state.getState,
     subscribe: state.subscribe,
     onRunSaved: savedRuns.subscribe,
+    /** The listener receives how many further passes one recording held. */
+    onFurtherRunsSaved: furtherRuns.subscribe,
+    /** A failed run was removed, because its recording held no pass. */
+    onFailedRunRemoved: removedRuns.subscribe,
     onDownloadDamaged: damagedDownloads.subscribe,
     downloadPendingRuns,
     prepareForRun,
     eraseExternalRecordings,
     keepExternalRecordings: () => keptLoggerIds.add(loggerService.getUsableLoggerId()),
-    /** Resolves to every recording, each an array of samples. Onboard recording is left as it is. */
-    readRecordings: async () => (await enqueueLoggerTask(downloadRecordings)).recordings,
+    readRunningRecordings,
+    readRecordings,
   };
 };

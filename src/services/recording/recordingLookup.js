@@ -1,13 +1,29 @@
-/** Covers the command's round trip and the data gap that follows it. */
-const MAX_START_DELAY_MS = 10_000;
+/** Enabling onboard recording can leave this gap in the data. */
+export const START_GAP_MS = 1500;
+const START_TOLERANCE_MS = 1000;
 const CLOCK_TOLERANCE_MS = 500;
 
-/** Returns the downloaded recording (an array of samples) that began at armedAt, or undefined. */
-export const findRecording = (recordings, armedAt) =>
-  recordings.find((samples) => {
-    const firstTimedSample = samples.find((sample) => sample.tMs !== null);
-    if (!firstTimedSample) return false;
+const hasTime = (sample) => sample.tMs !== null;
 
-    const startDelayMs = firstTimedSample.tMs - armedAt;
-    return startDelayMs >= -CLOCK_TOLERANCE_MS && startDelayMs <= MAX_START_DELAY_MS;
-  });
+const beginsBetween = (samples, earliestAt, latestAt) => {
+  const firstSampleAt = samples.find(hasTime)?.tMs;
+  return firstSampleAt >= earliestAt && firstSampleAt <= latestAt;
+};
+
+export const findLastSampleAt = (samples) => samples.findLast(hasTime).tMs;
+
+/**
+ * Returns the downloaded recordings (arrays of samples) that belong to an AppRecording: the one that
+ * its start command began or, once it is committed, whatever an interrupted erase left of it.
+ */
+export const selectRecordings = (recordings, { armedAt, confirmedAt, stoppedAt, lastSampleAt }) => {
+  const earliestAt = armedAt - CLOCK_TOLERANCE_MS;
+  if (lastSampleAt)
+    return recordings.filter((samples) => beginsBetween(samples, earliestAt, lastSampleAt));
+
+  const latestAt = Math.min(
+    (confirmedAt ?? armedAt) + START_GAP_MS + START_TOLERANCE_MS,
+    stoppedAt ?? Infinity,
+  );
+  return recordings.filter((samples) => beginsBetween(samples, earliestAt, latestAt)).slice(0, 1);
+};

@@ -3,9 +3,9 @@ import { CodedError } from "../../utils/CodedError";
 import { createObservable } from "../../utils/observable";
 import { createStateMachine } from "../../utils/stateMachine";
 import { createTimer } from "../../utils/timer";
-import { reportDefect, reportFailure } from "../crashReports/errorReporting";
-import { createMissedPassCheck } from "./missedPassCheck";
-import { createPassTracker } from "./passTracker";
+import { reportDefect } from "../crashReports/errorReporting";
+import { createActiveRun } from "./activeRun";
+import { RECORDING_START_DELAY_MS } from "./onboardRecording";
 import {
   hasTreeRun,
   IDLE_RECORDING_STATE,
@@ -15,12 +15,6 @@ import {
 } from "./recordingStates";
 import { createRunDownloader, DOWNLOAD_RETRY_DURATION_MS } from "./runDownload";
 import { createRunPreparation } from "./runPreparation";
-import { createRunWriter } from "./runWriter";
-import { createSpeedRunTracker } from "./speedRunTracker";
-import { createStartingTree } from "./startingTree";
-
-/** Enabling onboard recording can leave a 1.5 s gap; the rest puts samples at rest before the launch. */
-const RECORDING_START_DELAY_MS = 1700;
 
 /** The recording state machine, whose events only this file sends. It outlives every screen. */
 export const createRecordingService = ({
@@ -51,7 +45,6 @@ export const createRecordingService = ({
     database,
     store,
     crashReporter,
-    clock,
   });
   const downloader = createRunDownloader({
     loggerService,
@@ -62,7 +55,6 @@ export const createRecordingService = ({
   });
   const armingTimer = createTimer(clock);
   const retryTimer = createTimer(clock);
-  /** The collaborators of the current run: { writer, tracker, tree, missedPassCheck }. */
   let activeRun = null;
   let usableLoggerId = null;
 
@@ -77,24 +69,26 @@ export const createRecordingService = ({
   };
 
   /** Without `isStopRequested`, the run is discarded if its recording holds no pass. */
-  const finishRun = async ({ isStopRequested = false } = {}) => {
+  const finishRun = async ({
+    isStopRequested = false,
+    isCancelled = false,
+    stopCause = null,
+  } = {}) => {
     const wasArmed = !isInState("arming");
-    if (!machine.sendEvent("finish", { isCheckingLogger: false })) return;
+    if (!machine.sendEvent("finish", { isCheckingLogger: false, stopCause })) return;
 
-    const { writer, tree, missedPassCheck } = activeRun;
     startRetryPeriod();
     armingTimer.cancelTimeout();
     retryTimer.cancelTimeout();
-    tree?.cancelNextStep();
-    missedPassCheck.cancelCheck();
-    writer.flushSamples();
-    writer.saveRunFields({ status: "processing" });
-    if (isStopRequested && wasArmed) writer.saveRecordingState("stopRequested");
+    activeRun.endRun({ wasArmed, isStopRequested, isCancelled });
 
-    const result = await downloader.downloadRun(getState().run, () => getState().retryDeadlineMs);
+    const result = await downloader.downloadRun(getState().run, {
+      isCancelled,
+      getDeadlineMs: () => getState().retryDeadlineMs,
+    });
     activeRun = null;
     machine.sendEvent("complete", result);
-    if (result.outcome === "failed") recoverRuns();
+    if (["failed", "cancelled"].includes(result.outcome)) recoverRuns();
   };
 
   const awaitLaunch = () => {
@@ -104,53 +98,45 @@ export const createRecordingService = ({
   };
 
   const handleRecordingStarted = () => {
-    activeRun.writer.saveRecordingState("armed");
+    activeRun.writer.saveRecordingFields({ state: "armed" });
     awaitLaunch();
     if (!getMode().hasSplits) machine.sendEvent("launch");
   };
 
-  const createTree = (run, writer) =>
-    createStartingTree({
-      run,
-      liveFeed: loggerService.liveFeed,
-      clock,
-      getRandom,
-      getRecordingState: getState,
-      saveRunFields: writer.saveRunFields,
-      onLampsChange: (lamps) => machine.updateState({ lamps }),
-      onStaged: (lamps) => machine.sendEvent("stage", { lamps }),
-      onCountdownStart: () => machine.sendEvent("countDown"),
-      onCountdownEnd: (lamps) => machine.sendEvent("ready", { lamps }),
-      onTreeStop: (treeStopReason) =>
-        machine.sendEvent("unstage", { lamps: UNLIT_LAMPS, treeStopReason }),
-    });
+  const treeListeners = {
+    onLampsChange: (lamps) => machine.updateState({ lamps }),
+    onStaged: (lamps) => machine.sendEvent("stage", { lamps }),
+    onCountdownStart: () => machine.sendEvent("countDown"),
+    onCountdownEnd: (lamps) => machine.sendEvent("ready", { lamps }),
+    onTreeStop: (treeStopReason) =>
+      machine.sendEvent("unstage", { lamps: UNLIT_LAMPS, treeStopReason }),
+  };
 
-  const createActiveRun = (run) => {
-    const { hasTree, hasSplits } = RUN_MODES[run.mode];
-    const writer = createRunWriter({ runId: run.id, database, crashReporter });
-    return {
-      writer,
-      tracker: hasSplits ? createPassTracker() : createSpeedRunTracker(),
-      tree: hasTree ? createTree(run, writer) : null,
-      missedPassCheck: createMissedPassCheck({
-        run,
-        liveFeed: loggerService.liveFeed,
-        loggerMemoryService,
-        crashReporter,
-        clock,
-        isLinkUp: () => getState().isLinkUp,
-        onRunOver: () => finishRun(),
-        onCheckEnd: () => machine.updateState({ isCheckingLogger: false }),
-      }),
-    };
+  const handleCheckingChange = (isCheckingLogger) => {
+    machine.updateState({ isCheckingLogger });
+    if (isCheckingLogger) activeRun.tree?.stopTree("linkLost");
   };
 
   const startRun = async (options) => {
     const run = await preparation.prepareRun(options);
-    activeRun = createActiveRun(run);
-    activeRun.writer.saveArmedAt(run.armedAt);
-    machine.sendEvent("arm", { run, isLinkUp: usableLoggerId === run.loggerId });
-    await loggerLink.startRecording();
+    activeRun = createActiveRun({
+      run,
+      loggerLink,
+      loggerService,
+      loggerMemoryService,
+      database,
+      appLifecycle,
+      crashReporter,
+      clock,
+      getRandom,
+      getRecordingState: getState,
+      treeListeners,
+      onCheckingChange: handleCheckingChange,
+      onRunOver: finishRun,
+    });
+    const { onboardRecording, problemMonitor } = activeRun;
+    machine.sendEvent("arm", { run, ...problemMonitor.getCondition() });
+    await onboardRecording.startRecording();
     preparation.selectEntry(run);
     if (isInState("arming"))
       armingTimer.startTimeout(handleRecordingStarted, RECORDING_START_DELAY_MS);
@@ -180,61 +166,49 @@ export const createRecordingService = ({
     finishRun();
   };
 
-  const handleSample = (sample) => {
-    const { isLinkUp, isCheckingLogger } = getState();
-    if (!isTracking() || !isLinkUp || !sample.hasFix || sample.tMs === null) return;
+  const handleLinkLoss = () => {
+    activeRun.problemMonitor.handleLinkLoss();
+    activeRun.writer.flushSamples();
+    if (isInState("staged")) activeRun.tree.stopTree("linkLost");
+    if (getMode().hasSplits && isInState("recording")) startRetryPeriod();
+  };
 
-    activeRun.writer.addSample(sample);
-    const progress = activeRun.tracker.addSample(sample);
+  const updateLoggerCondition = () => {
+    const { problemMonitor, onboardRecording, tree } = activeRun;
+    const { isLinkUp: wasLinkUp, loggerProblem: previousProblem } = getState();
+    const { isLinkUp, loggerProblem } = problemMonitor.getCondition();
+    if (loggerProblem === previousProblem) return;
+    const isCheckingLogger =
+      getState().isCheckingLogger && (isLinkUp || onboardRecording.isPaused());
+    machine.updateState({ isLinkUp, loggerProblem, isCheckingLogger });
+
+    if (isInState("downloading")) return;
+    if (wasLinkUp && !isLinkUp) handleLinkLoss();
+    if (!wasLinkUp && isLinkUp) onboardRecording.checkStatus();
+    if (loggerProblem === "noFix") tree?.stopTree("noFix");
+  };
+
+  const trackSample = (sample) => {
+    const progress = activeRun.trackSample(sample);
     readings.updateState(progress.readings);
-    activeRun.tree?.handleProgress(sample, progress, appLifecycle.isActive() && !isCheckingLogger);
-
     if (progress.isOver) finishRun();
     else if (progress.isUnderWay) machine.sendEvent("launch");
-    else if (isInState("recording") && !isCheckingLogger) awaitLaunch();
+    else if (isInState("recording") && !getState().isCheckingLogger) awaitLaunch();
   };
 
-  /** A loss of power, a full memory or the logger's button stops recording; a later pass would be lost. */
-  const finishIfRecordingStopped = async () => {
-    if (!isTracking()) return;
-    try {
-      if (!(await loggerLink.readRecordingStatus()).isRecording) finishRun();
-    } catch (error) {
-      reportFailure(crashReporter, "connection", error);
-    }
-  };
-
-  /** Live packets were missed, so only the logger's memory shows what happened meanwhile. */
-  const checkMissedEvents = () => {
-    if (!isTracking()) return;
-    finishIfRecordingStopped();
-    if (!getMode().hasSplits || activeRun.tracker.hasSeenPass() || getState().isCheckingLogger)
-      return;
-    machine.updateState({ isCheckingLogger: true });
-    activeRun.missedPassCheck.startCheck();
-  };
-
-  const handleLinkChange = (isLinkUp) => {
-    machine.updateState({ isLinkUp });
-    if (isLinkUp) {
-      checkMissedEvents();
-    } else if (!isInState("downloading")) {
-      activeRun.writer.flushSamples();
-      if (isInState("staged")) activeRun.tree.stopTree("linkLost");
-      if (getMode().hasSplits && isInState("recording")) startRetryPeriod();
-    }
+  /** The condition is updated last, so that "Armed" never shows before a check that the sample starts. */
+  const handleSample = (sample) => {
+    if (!activeRun || !getState().isLinkUp) return;
+    activeRun.problemMonitor.addSample(sample);
+    if (isTracking() && sample.hasFix && sample.tMs !== null) trackSample(sample);
+    updateLoggerCondition();
   };
 
   const handleLoggerChange = () => {
-    if (usableLoggerId === loggerService.getUsableLoggerId()) return;
+    const isNewConnection = usableLoggerId !== loggerService.getUsableLoggerId();
     usableLoggerId = loggerService.getUsableLoggerId();
-    if (activeRun) handleLinkChange(usableLoggerId === machine.getState().run.loggerId);
-    else recoverRuns();
-  };
-
-  const handleActiveChange = (isActive) => {
-    if (isActive) checkMissedEvents();
-    else activeRun?.tree?.stopTree("backgrounded");
+    if (activeRun) updateLoggerCondition();
+    else if (isNewConnection) recoverRuns();
   };
 
   loggerService.subscribe(handleLoggerChange);
@@ -246,8 +220,10 @@ export const createRecordingService = ({
       reportDefect(crashReporter, error);
     }
   });
-  loggerLink.onRecordingChange(finishIfRecordingStopped);
-  appLifecycle.onActiveChange(handleActiveChange);
+  loggerLink.onRecordingChange((change) => activeRun?.onboardRecording.handleStateChange(change));
+  appLifecycle.onActiveChange((isActive) => {
+    if (!isActive) activeRun?.tree?.stopTree("backgrounded");
+  });
 
   return {
     getState,
@@ -257,7 +233,7 @@ export const createRecordingService = ({
     armRun,
     stopRun: () => finishRun({ isStopRequested: true }),
     /** Discards the run only if its recording holds no pass; otherwise it acts as stopRun. */
-    cancelRun: () => finishRun(),
+    cancelRun: () => finishRun({ isCancelled: !readings.getState().hasLaunched }),
     deferDownload,
     scheduleGreen: (schedule) => activeRun?.tree?.scheduleGreen(schedule) ?? false,
     stopTree: (reason) => activeRun?.tree?.stopTree(reason),

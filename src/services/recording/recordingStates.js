@@ -24,6 +24,8 @@ export const IDLE_RECORDING_STATE = {
   /** The runs row, from arming until the next run is prepared. */
   run: null,
   isLinkUp: true,
+  /** Null, "noFix", "noData", or why the link is down: "otherLogger" or a key of LOGGER_STATUSES. */
+  loggerProblem: null,
   /** Whether the logger's memory is being searched for a pass that the live samples missed. */
   isCheckingLogger: false,
   lamps: UNLIT_LAMPS,
@@ -31,7 +33,12 @@ export const IDLE_RECORDING_STATE = {
   treeStopReason: null,
   /** Monotonic time at which download retries end. */
   retryDeadlineMs: null,
-  /** How `run` ended: "saved", "failed", "discarded" or "saveFailed". */
+  /** "loggerStopped" or "memoryFull" when the logger, not the racer or a pass, ended the run. */
+  stopCause: null,
+  /**
+   * How `run` ended: "saved", "failed", "discarded", "saveFailed", or "cancelled" without a link and
+   * without a launch seen, in which case the next connection discards or saves it.
+   */
   outcome: null,
   /** The cause of the outcome "saveFailed". */
   saveError: null,
@@ -42,7 +49,12 @@ export const ZERO_READINGS = {
   maxSpeedMps: 0,
   elapsedMs: 0,
   distanceM: 0,
+  splits: [],
+  reactionMs: null,
   hasMoved: false,
+  hasLaunched: false,
+  /** Whether a Speed Run's maximum lacks a period without live samples. */
+  hasGap: false,
 };
 
 /** A tree that reached green or red never runs again. */

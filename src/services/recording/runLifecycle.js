@@ -1,10 +1,12 @@
 import { greatest, max } from "d3-array";
+import { RUN_MODES } from "../../constants/runs";
 import { MAX_LIVE_GAP_MS } from "../../constants/timing";
 import { reportFailure } from "../crashReports/errorReporting";
-import { insertAppRecording } from "../storage/appRecordingRepository";
+import { insertAppRecording, listCancelledRunIds } from "../storage/appRecordingRepository";
 import { saveLogger } from "../storage/loggerRepository";
 import { createRecord, getRecord } from "../storage/records";
 import {
+  createAnalyzedRun,
   deleteRuns,
   listSamples,
   listUnfinishedRuns,
@@ -13,6 +15,8 @@ import {
 import { RUNS } from "../storage/tables";
 import { getCurrentSetup } from "../storage/vehicleRepository";
 import { analyzeRun } from "../timing/analyzeRun";
+import { analyzeRecording } from "./analyzeRecording";
+import { splitSamples } from "./sampleParts";
 
 /** Writes the run with status `recording`, before the logger is told to record. */
 export const createArmedRun = async (transaction, fields) => {
@@ -30,11 +34,10 @@ export const createArmedRun = async (transaction, fields) => {
 
 /** Distance cannot be summed across a lost link, so only one uninterrupted part is timed. */
 const selectFastestPart = (liveSamples) => {
-  const parts = [];
-  liveSamples.forEach((sample, index) => {
-    if (index === 0 || sample.tMs - liveSamples[index - 1].tMs > MAX_LIVE_GAP_MS) parts.push([]);
-    parts.at(-1).push(sample);
-  });
+  const parts = splitSamples(
+    liveSamples,
+    (previous, next) => next.tMs - previous.tMs > MAX_LIVE_GAP_MS,
+  );
   return greatest(parts, (samples) => max(samples, (sample) => sample.speedMs)) ?? [];
 };
 
@@ -55,9 +58,9 @@ const buildUntimedAnalysis = (samples) => {
 };
 
 /** Returns null when the analysis throws, so that a defect in timing cannot block the next run. */
-const tryAnalyzeRun = (run, samples, crashReporter) => {
+const tryAnalysis = (analyze, crashReporter) => {
   try {
-    return analyzeRun({ ...run, samples });
+    return analyze();
   } catch (error) {
     reportFailure(crashReporter, "save", error);
     return null;
@@ -70,47 +73,76 @@ export const failRun = async (transaction, { runId, failureReason, crashReporter
   if (!isAwaitingDownload(run)) return;
 
   const samples = selectFastestPart(await listSamples(transaction, runId));
-  const analysis = tryAnalyzeRun(run, samples, crashReporter) ?? buildUntimedAnalysis(samples);
+  const analysis =
+    tryAnalysis(() => analyzeRun({ ...run, samples }), crashReporter) ??
+    buildUntimedAnalysis(samples);
   await saveRunAnalysis(transaction, run, analysis, failureReason);
 };
 
 /** Fails the runs that were under way when the app was killed; they complete on the next connection. */
 export const failInterruptedRuns = async (transaction, crashReporter) => {
-  for (const { id } of await listUnfinishedRuns(transaction))
-    await failRun(transaction, { runId: id, failureReason: "downloadFailed", crashReporter });
+  const cancelledRunIds = await listCancelledRunIds(transaction);
+  for (const { id } of await listUnfinishedRuns(transaction)) {
+    if (!cancelledRunIds.includes(id))
+      await failRun(transaction, { runId: id, failureReason: "downloadFailed", crashReporter });
+  }
 };
 
+/** A further pass had no tree and no opponent, so in those modes it is saved as a Drag. */
+const saveFurtherPass = (transaction, run, analysis) => {
+  const { mode, driverId, vehicleId, setupSnapshotId, loggerId, startedAt, armedAt } = run;
+  const fields = { driverId, vehicleId, setupSnapshotId, loggerId };
+  return createAnalyzedRun(
+    transaction,
+    {
+      ...fields,
+      mode: RUN_MODES[mode].hasTree ? "drag" : mode,
+      startedAt: startedAt + analysis.launchAt - armedAt,
+    },
+    analysis,
+  );
+};
+
+const NOTHING_SAVED = { isSaved: false, furtherRunCount: 0, isFailedRunRemoved: false };
+
 /**
- * Saves, fails or discards the run of one appRecordings row. `samples` is its downloaded recording,
- * or undefined when the download does not hold it. Resolves to whether the run was saved now.
+ * Saves, fails or discards the run of one AppRecording. `samples` is its downloaded recording, or
+ * undefined when the download does not hold it. Resolves to what this call changed:
+ * { isSaved, furtherRunCount, isFailedRunRemoved }.
  */
 export const finalizeRun = async (
   transaction,
-  { appRecording: { runId, state }, samples, isDamaged, crashReporter },
+  { appRecording: { runId, state, stoppedAt, isCancelled }, samples, isDamaged, crashReporter },
 ) => {
   const run = await getRecord(transaction, RUNS, runId);
-  if (!isAwaitingDownload(run)) return false;
+  if (!isAwaitingDownload(run)) return NOTHING_SAVED;
 
-  if (!samples && state !== "arming") {
+  if (!samples && state !== "arming" && !isCancelled) {
     const failureReason = isDamaged ? "downloadDamaged" : "recordingMissing";
     await failRun(transaction, { runId, failureReason, crashReporter });
-    return false;
+    return NOTHING_SAVED;
   }
 
-  const recordedSamples = samples?.filter((sample) => sample.hasFix) ?? [];
-  const analysis = tryAnalyzeRun(run, recordedSamples, crashReporter);
-  if (analysis === null) {
-    await saveRunAnalysis(
-      transaction,
-      run,
-      buildUntimedAnalysis(recordedSamples),
-      "analysisFailed",
-    );
-    return false;
+  const recordedSamples = samples ?? [];
+  const result = tryAnalysis(
+    () => analyzeRecording({ run, samples: recordedSamples, stoppedAt }),
+    crashReporter,
+  );
+  if (result === null) {
+    const analysis = buildUntimedAnalysis(recordedSamples.filter((sample) => sample.hasFix));
+    await saveRunAnalysis(transaction, run, analysis, "analysisFailed");
+    return NOTHING_SAVED;
   }
 
-  const shouldSave = analysis.hasPass || state === "stopRequested";
-  if (shouldSave) await saveRunAnalysis(transaction, run, analysis);
+  const { analysis, furtherAnalyses } = result;
+  const isSaved = analysis.hasPass || analysis.reactionMs !== null || state === "stopRequested";
+  if (isSaved) await saveRunAnalysis(transaction, run, analysis);
   else await deleteRuns(transaction, [runId]);
-  return shouldSave;
+  for (const furtherAnalysis of furtherAnalyses)
+    await saveFurtherPass(transaction, run, furtherAnalysis);
+  return {
+    isSaved,
+    furtherRunCount: furtherAnalyses.length,
+    isFailedRunRemoved: !isSaved && run.status === "failed",
+  };
 };

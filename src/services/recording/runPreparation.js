@@ -15,10 +15,7 @@ export const createRunPreparation = ({
   database,
   store,
   crashReporter,
-  clock,
 }) => {
-  const getLoggerTime = () => loggerService.liveFeed.convertToLoggerTime(clock.getMonotonicMs());
-
   const assertPrerequisites = () => {
     if (!entitlementService.isEntitled())
       throw new CodedError("notEntitled", "Recording requires an active entitlement");
@@ -32,7 +29,7 @@ export const createRunPreparation = ({
   const prepareRun = async ({ mode, driverId, vehicleId, treeType, h2hSessionId }) => {
     const loggerId = loggerService.getUsableLoggerId();
     await loggerMemoryService.prepareForRun();
-    const storedRun = await database.write((transaction) =>
+    return database.write((transaction) =>
       createArmedRun(transaction, {
         mode,
         driverId,
@@ -40,11 +37,9 @@ export const createRunPreparation = ({
         h2hSessionId,
         loggerId,
         treeType: RUN_MODES[mode].hasTree ? treeType : null,
-        armedAt: getLoggerTime(),
+        armedAt: loggerService.liveFeed.getLoggerTime(),
       }),
     );
-    // A slow commit or a suspended app can delay the start beyond what findRecording accepts.
-    return { ...storedRun, armedAt: getLoggerTime() };
   };
 
   /** Makes an armed run's driver and vehicle the selected ones. */

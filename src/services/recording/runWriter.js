@@ -1,5 +1,5 @@
 import { reportFailure } from "../crashReports/errorReporting";
-import { updateAppRecordingState, updateArmedAt } from "../storage/appRecordingRepository";
+import { updateAppRecording, updateArmedAt } from "../storage/appRecordingRepository";
 import { updateRecord } from "../storage/records";
 import { insertRunRecords } from "../storage/runRepository";
 import { RUNS, SAMPLES } from "../storage/tables";
@@ -39,7 +39,7 @@ export const createRunWriter = ({ runId, database, crashReporter }) => {
       writeInBackground((transaction) => updateArmedAt(transaction, { id: runId, armedAt })),
     saveRunFields: (fields) =>
       writeInBackground((transaction) => updateRecord(transaction, RUNS, runId, fields)),
-    saveRecordingState: (state) =>
-      writeInBackground((transaction) => updateAppRecordingState(transaction, runId, state)),
+    saveRecordingFields: (fields) =>
+      writeInBackground((transaction) => updateAppRecording(transaction, runId, fields)),
   };
 };

@@ -1,6 +1,6 @@
 import { RUN_MODES } from "../../constants/runs";
 import { createTimer } from "../../utils/timer";
-import { UNLIT_LAMPS } from "./recordingStates";
+import { hasTreeRun, UNLIT_LAMPS } from "./recordingStates";
 import { computeAmberStep, getCountdownDurationMs } from "./treeSchedule";
 
 const PRE_STAGE_REST_MS = 500;
@@ -27,14 +27,12 @@ export const createStartingTree = ({
   getRandom,
   getRecordingState,
   saveRunFields,
-  onLampsChange,
-  onStaged,
-  onCountdownStart,
-  onCountdownEnd,
-  onTreeStop,
+  listeners: { onLampsChange, onStaged, onCountdownStart, onCountdownEnd, onTreeStop },
 }) => {
   let stagingSince = null;
   let treeStartAt = null;
+  /** The first launch after the countdown began, if a live sample showed it. */
+  let firstLaunchAt = null;
   /** { greenMonotonicMs, greenAt } while a green is scheduled or has been shown. */
   let schedule = null;
   const stepTimer = createTimer(clock);
@@ -54,6 +52,7 @@ export const createStartingTree = ({
     if (!isInState("staged", "countdown")) return;
     stepTimer.cancelTimeout();
     schedule = null;
+    firstLaunchAt = null;
     onTreeStop(treeStopReason);
   };
 
@@ -108,7 +107,7 @@ export const createStartingTree = ({
     stagingSince ??= sample.tMs;
     const stagingRestMs = Math.min(restDurationMs, sample.tMs - stagingSince);
     const preStage = stagingRestMs >= PRE_STAGE_REST_MS;
-    const isClockKnown = liveFeed.listFixedSamples().length >= MIN_CLOCK_SAMPLE_COUNT;
+    const isClockKnown = liveFeed.getClockSampleCount() >= MIN_CLOCK_SAMPLE_COUNT;
     if (stagingRestMs >= (isClockKnown ? STAGE_REST_MS : MAX_CLOCK_WAIT_MS)) stageCar(sample);
     else if (preStage !== getRecordingState().lamps.preStage)
       onLampsChange({ ...UNLIT_LAMPS, preStage });
@@ -121,13 +120,15 @@ export const createStartingTree = ({
     else if (!getRecordingState().lamps.red) onLampsChange(lamps);
   };
 
-  const handleProgress = (sample, { launchAt, restDurationMs }, canStage) => {
+  const handleProgress = (sample, { launchAt, isLaunchRecorded, restDurationMs }, canStage) => {
     if (isInState("staging") && canStage) updateStaging(sample, restDurationMs);
     else stagingSince = null;
 
     if (launchAt === null) return;
     if (isInState("staged")) stopTree("carMoved");
-    else if (schedule && launchAt < schedule.greenAt) showRedLight();
+    if (!schedule) return;
+    if (isLaunchRecorded) firstLaunchAt ??= launchAt;
+    if (launchAt < schedule.greenAt) showRedLight();
   };
 
   /** Replaces a Race's scheduled greenAt with the time of the frame that drew the green lamp. */
@@ -146,6 +147,9 @@ export const createStartingTree = ({
     scheduleGreen,
     stopTree,
     confirmGreenFrame,
+    /** Returns null until the tree has shown green or red. */
+    getTreeStartAt: () => (hasTreeRun(getRecordingState()) ? treeStartAt : null),
+    getReactionMs: () => (firstLaunchAt === null ? null : firstLaunchAt - schedule.greenAt),
     cancelNextStep: stepTimer.cancelTimeout,
   };
 };

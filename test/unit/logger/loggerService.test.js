@@ -1,3 +1,5 @@
+import { hasGnssConfig } from "../../../src/services/logger/loggerModels";
+import { deriveLoggerStatus } from "../../../src/services/logger/loggerStatus";
 import { isLoggerSetUp } from "../../../src/services/logger/setupChecklist";
 import { createRecordingHarness } from "../../fixtures/recordingHarness";
 
@@ -73,4 +75,45 @@ test("an accepted security code unlocks later connections", async () => {
   await swapBatteryAndReconnect(harness);
 
   expect(isLoggerSetUp(getLoggerState(harness))).toBe(true);
+});
+
+test("firmware before 3.3 is not sent the GNSS configuration message", async () => {
+  const harness = await createRecordingHarness({ raceBoxOptions: { firmware: "3.2" } });
+  harness.raceBox.faults.isGnssConfigUnanswered = true;
+
+  await swapBatteryAndReconnect(harness);
+
+  expect(deriveLoggerStatus(getLoggerState(harness))).toBe("connected");
+});
+
+test.each([
+  ["3.2", false],
+  ["3.3", true],
+  ["3.10", true],
+  ["4.0", true],
+  ["", false],
+])("for firmware %j, hasGnssConfig is %s", (firmware, isExpected) => {
+  expect(hasGnssConfig({ firmware })).toBe(isExpected);
+});
+
+test.each([
+  ["disconnected", ({ raceBox }) => raceBox.setPowered(false)],
+  ["bluetoothOff", ({ services }) => services.loggerLink.setAccessError("bluetoothOff")],
+  ["bluetoothDenied", ({ services }) => services.loggerLink.setAccessError("bluetoothDenied")],
+  ["notPaired", ({ services }) => services.loggerService.forgetLogger()],
+])("the logger's status becomes %s", async (status, causeStatus) => {
+  const harness = await createRecordingHarness();
+
+  causeStatus(harness);
+  await harness.clock.advanceTime(3000);
+
+  expect(deriveLoggerStatus(getLoggerState(harness))).toBe(status);
+});
+
+test("a locked logger has that status although every preflight check passes", async () => {
+  const harness = await createLockedHarness();
+
+  await harness.waitForPreflight();
+
+  expect(deriveLoggerStatus(getLoggerState(harness))).toBe("locked");
 });

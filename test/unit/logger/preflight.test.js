@@ -55,9 +55,19 @@ test.each([
 });
 
 test("samples that share an arrival time set the clock by the newest of them", () => {
-  const liveFeed = createLiveFeed({ getMonotonicMs: () => 500 });
+  const liveFeed = createLiveFeed({ getMonotonicMs: () => 500, getEpochMs: () => 0 });
 
   [9000, 9040, 9080].forEach((tMs) => liveFeed.addSample({ tMs, hasFix: true }));
 
   expect(liveFeed.convertToLoggerTime(600)).toBe(9180);
+});
+
+test("logger time includes a sleep that paused the phone's monotonic clock", () => {
+  let epochMs = 0;
+  const liveFeed = createLiveFeed({ getMonotonicMs: () => 500, getEpochMs: () => epochMs });
+  liveFeed.addSample({ tMs: 9000, hasFix: true });
+
+  epochMs = 60_000;
+
+  expect(liveFeed.getLoggerTime()).toBe(69_000);
 });

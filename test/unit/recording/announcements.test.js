@@ -26,17 +26,21 @@ test.each([
 test("a link lost during the ambers is not announced", () => {
   const state = { stateName: "countdown", run: { mode: "race" }, isLinkUp: true };
 
-  expect(describeRecordingChange(state, { ...state, isLinkUp: false })).toBeNull();
+  expect(
+    describeRecordingChange(state, { ...state, isLinkUp: false, loggerProblem: "disconnected" }),
+  ).toBeNull();
 });
 
 test("a run that ends without a pass is announced", () => {
   const state = { stateName: "idle", run: { mode: "drag" }, outcome: "discarded" };
 
-  expect(describeRecordingChange({ stateName: "downloading" }, state).text).toBe("Run cancelled.");
+  expect(describeRecordingChange({ stateName: "downloading", isLinkUp: true }, state).text).toBe(
+    "Run cancelled.",
+  );
 });
 
 test("a discarded Head-to-Head run is not announced", () => {
   const state = { stateName: "idle", run: { mode: "h2h" }, outcome: "discarded" };
 
-  expect(describeRecordingChange({ stateName: "downloading" }, state)).toBeNull();
+  expect(describeRecordingChange({ stateName: "downloading", isLinkUp: true }, state)).toBeNull();
 });

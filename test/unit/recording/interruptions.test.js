@@ -26,12 +26,7 @@ const STEPS = {
 };
 
 const INTERRUPTIONS = {
-  "the link drops": async ({ raceBox, clock }) => {
-    raceBox.faults.isRefusingConnections = true;
-    raceBox.dropLink();
-    await clock.advanceTime(12_000);
-    raceBox.faults.isRefusingConnections = false;
-  },
+  "the link drops": (harness) => harness.dropLink(12_000),
   "the app is killed": async (harness) => {
     harness.killApp();
     await harness.clock.advanceTime(12_000);

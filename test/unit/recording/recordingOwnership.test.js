@@ -42,6 +42,53 @@ test("a run does not take a recording that began a minute after its arming", asy
   expect(await harness.listRuns()).toMatchObject([{ failureReason: "recordingMissing" }]);
 });
 
+test.each([300, 1000, 3000, 8000])(
+  "a recording that the logger's button starts %i ms after arming is not erased",
+  async (delayMs) => {
+    const harness = await createRecordingHarness();
+    const { raceBox, services, clock, garage } = harness;
+    await harness.waitForPreflight();
+    await clock.waitForResult(services.recordingService.armRun({ mode: "drag", ...garage }));
+    await clock.advanceTime(100);
+    raceBox.pressRecordButton();
+    raceBox.faults.isRefusingConnections = true;
+    await clock.advanceTime(60);
+    raceBox.dropLink();
+    await clock.advanceTime(delayMs);
+
+    raceBox.pressRecordButton();
+    await clock.advanceTime(3000);
+    raceBox.faults.isRefusingConnections = false;
+    await harness.waitForState("idle");
+
+    await expect(harness.armRun()).rejects.toMatchObject({ code: "externalRecordings" });
+  },
+);
+
+test("what an interrupted erase leaves of a long recording is erased without asking", async () => {
+  const harness = await createRecordingHarness();
+  harness.raceBox.faults.eraseDropCount = 1;
+  await harness.armRun();
+  harness.raceBox.car.driveSamples(buildPassSamples({ restMs: 30_000 }));
+  await harness.waitForState("idle");
+
+  await harness.clock.advanceTime(6000);
+
+  expect(harness.raceBox.faults.eraseDropCount).toBe(0);
+  expect(harness.raceBox.memory.getRecordCount()).toBe(0);
+});
+
+test("recordings can be read from a logger that refuses a download while it records", async () => {
+  const { raceBox, services, clock } = await createRecordingHarness();
+  raceBox.faults.isDownloadRefusedWhileRecording = true;
+  raceBox.pressRecordButton();
+  await clock.advanceTime(3000);
+
+  const recordings = await clock.waitForResult(services.loggerMemoryService.readRecordings());
+
+  expect(recordings).toHaveLength(1);
+});
+
 describe("while another logger is connected", () => {
   const createHarnessOnOtherLogger = async () => {
     const clock = createVirtualClock();

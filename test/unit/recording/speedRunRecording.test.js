@@ -37,3 +37,25 @@ test("a speed spike does not raise the live maximum", async () => {
 
   expect(harness.services.recordingService.readings.getState().maxSpeedMps).toBeCloseTo(50.9, 0);
 });
+
+test("Stop out of range ends the run, although the logger then moves faster", async () => {
+  const harness = await startSpeedRun(buildSpeedRunSamples({ topSpeedMps: 20, brakeAtM: 100 }));
+  await harness.clock.advanceTime(20_000);
+
+  harness.services.recordingService.stopRun();
+  harness.raceBox.car.driveSamples(buildSpeedRunSamples());
+  await harness.dropLink(30_000);
+  await harness.waitForState("idle");
+
+  const [run] = await harness.listRuns();
+  expect(run.status).toBe("saved");
+  expect(run.resultSpeedKmh).toBeLessThanOrEqual(72);
+});
+
+test("the live maximum is marked as partial after a period out of range", async () => {
+  const harness = await startSpeedRun(buildSpeedRunSamples());
+
+  await harness.clock.advanceTime(34_000);
+
+  expect(harness.services.recordingService.readings.getState().hasGap).toBe(true);
+});

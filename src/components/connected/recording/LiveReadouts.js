@@ -23,7 +23,7 @@ const Readout = ({ label, value, unit }) => (
 /** The only component that a live sample re-renders. */
 export const LiveReadouts = ({ mode }) => {
   const { units } = useAppearance();
-  const { speedMps, maxSpeedMps, elapsedMs, distanceM } = useLiveReadings();
+  const { speedMps, maxSpeedMps, elapsedMs, distanceM, hasGap } = useLiveReadings();
   const { hasSplits, color: modeColor } = RUN_MODES[mode];
   // Red and green mean the tree's lamps on this screen, so those modes use blue.
   const color = hasSplits ? "blue" : modeColor;
@@ -51,7 +51,7 @@ export const LiveReadouts = ({ mode }) => {
         </>
       ) : (
         <Readout
-          label={`Max so far · ${Math.floor(elapsedMs / 1000)} s`}
+          label={`${hasGap ? "Max while in range" : "Max so far"} · ${Math.floor(elapsedMs / 1000)} s`}
           value={units.formatSpeed(maxSpeedMps * KMH_PER_MPS)}
           unit={units.speedLabel}
         />

@@ -1,21 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
-import { ROUTES } from "../../../constants/routes";
-import { useLoggerMemory, useLoggerState, usePreflight } from "../../../hooks/useLogger";
+import { useLoggerMemory, useLoggerStatus, usePreflight } from "../../../hooks/useLogger";
 import { useScreenReaderAnnouncement } from "../../../hooks/useScreenReaderAnnouncement";
-import { isLoggerSetUp } from "../../../services/logger/setupChecklist";
 import { MISSING_VALUE } from "../../../utils/formatting";
-import { describeWriteRemedy } from "../../../utils/storageErrors";
 import { AppText } from "../../AppText";
-import { Button } from "../../Button";
 import { Card } from "../../Card";
 import { FittedNumber } from "../../FittedNumber";
 import { Icon } from "../../Icon";
 import { ListCard } from "../../ListCard";
 import { ListRow } from "../../ListRow";
-import { Notice } from "../../Notice";
 import { ProgressBar } from "../../ProgressBar";
 import { getCheckTexts } from "../../recording/preflightTexts";
 import { RingGauge } from "../../RingGauge";
+import { LoggerProblem } from "./LoggerProblem";
 
 const ACTIVITY_TEXTS = {
   downloading: "Collecting an earlier pass",
@@ -55,60 +50,48 @@ const describeStatus = ({ checks, hasData, isPassing }) => {
     : getCheckTexts(checks.find((check) => !check.isPassing)).status;
 };
 
-/** The live summary and the five checks. */
-export const PreflightChecks = () => {
-  const navigation = useNavigation();
-  const preflight = usePreflight();
+const PreflightSummary = ({ preflight }) => {
   const { activity, progress } = useLoggerMemory();
-  const isSetUp = useLoggerState(isLoggerSetUp);
-  const connectionError = useLoggerState((loggerState) => loggerState.connectionError);
-
-  const { checks, hasData, isPassing } = preflight;
+  const { checks, isPassing } = preflight;
   const status = ACTIVITY_TEXTS[activity] ?? describeStatus(preflight);
   useScreenReaderAnnouncement(status);
   const passingCount = checks.filter((check) => check.isPassing).length;
 
   return (
-    <>
-      {!isSetUp && (
-        <Notice
-          icon="bluetooth-off"
-          color="orange"
-          title="Logger not connected"
-          message={
-            connectionError
-              ? describeWriteRemedy(connectionError)
-              : "It reconnects by itself once it has power and is close."
-          }
-        >
-          <Button
-            label="Logger Setup"
-            variant="secondary"
-            onPress={() => navigation.navigate(ROUTES.loggerSetup, { isFromPreflight: true })}
-          />
-        </Notice>
-      )}
-      <Card>
-        <RingGauge
-          size={150}
-          fraction={passingCount / checks.length}
-          color={isPassing ? "green" : "orange"}
-        >
-          <FittedNumber value={`${passingCount}/${checks.length}`} size={40} />
-          <AppText variant="caption" color="secondaryText" maxScale={1.2}>
-            checks pass
-          </AppText>
-        </RingGauge>
-        <AppText variant="label" align="center">
-          {status}
+    <Card>
+      <RingGauge
+        size={150}
+        fraction={passingCount / checks.length}
+        color={isPassing ? "green" : "orange"}
+      >
+        <FittedNumber value={`${passingCount}/${checks.length}`} size={40} />
+        <AppText variant="caption" color="secondaryText" maxScale={1.2}>
+          checks pass
         </AppText>
-        {activity !== "idle" && (
-          <ProgressBar label={ACTIVITY_TEXTS[activity]} fraction={progress} />
-        )}
-      </Card>
+      </RingGauge>
+      <AppText variant="label" align="center">
+        {status}
+      </AppText>
+      {activity !== "idle" && <ProgressBar label={ACTIVITY_TEXTS[activity]} fraction={progress} />}
+    </Card>
+  );
+};
+
+/** The five checks, under their live summary or whatever keeps the logger from being used. */
+export const PreflightChecks = () => {
+  const preflight = usePreflight();
+  const loggerStatus = useLoggerStatus();
+
+  return (
+    <>
+      {loggerStatus === "connected" ? (
+        <PreflightSummary preflight={preflight} />
+      ) : (
+        <LoggerProblem status={loggerStatus} />
+      )}
       <ListCard>
-        {checks.map((check) => (
-          <CheckRow key={check.id} check={check} hasData={hasData} />
+        {preflight.checks.map((check) => (
+          <CheckRow key={check.id} check={check} hasData={preflight.hasData} />
         ))}
       </ListCard>
     </>

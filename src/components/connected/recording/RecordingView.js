@@ -10,17 +10,19 @@ import { Screen } from "../../Screen";
 import { RunControls } from "./RunControls";
 import { RunProgress } from "./RunProgress";
 
+const describeActivity = ({ stateName, isCheckingLogger }) => {
+  if (stateName === "downloading") return { icon: "download", label: "Saving" };
+  if (isCheckingLogger) return { icon: "magnify", label: "Checking", color: "orange" };
+  return { icon: "record-circle", label: "Recording", color: "red" };
+};
+
 /** Armed, Recording, Out of range and Downloading. `state` is the recording service's. */
 export const RecordingView = ({ state, onCancel }) => {
   const { driver, vehicle } = useRaceEntry(state.run);
   return (
     <Screen footer={<RunControls state={state} onCancel={onCancel} />}>
       <Row style={styles.header}>
-        {state.stateName === "downloading" ? (
-          <Pill icon="download" label="Saving" />
-        ) : (
-          <Pill icon="record-circle" label="Recording" color="red" />
-        )}
+        <Pill {...describeActivity(state)} />
         <AppText
           variant="detail"
           color="secondaryText"

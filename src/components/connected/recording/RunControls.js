@@ -3,7 +3,8 @@ import { useLiveReadings, useRecordingActions } from "../../../hooks/useRecordin
 import { Button } from "../../Button";
 import { TextButton } from "../../TextButton";
 
-export const RunControls = ({ state: { stateName, run, isLinkUp, retryDeadlineMs }, onCancel }) => {
+export const RunControls = ({ state, onCancel }) => {
+  const { stateName, run, isLinkUp, isCheckingLogger, retryDeadlineMs } = state;
   const { stopRun, deferDownload } = useRecordingActions();
   const hasMoved = useLiveReadings((readings) => readings.hasMoved);
 
@@ -23,7 +24,7 @@ export const RunControls = ({ state: { stateName, run, isLinkUp, retryDeadlineMs
 
   return (
     <>
-      {hasMoved && <TextButton label="Stop and save" onPress={stopRun} />}
+      {hasMoved && !isCheckingLogger && <TextButton label="Stop and save" onPress={stopRun} />}
       <Button label="Cancel" variant="secondary" isLarge onPress={onCancel} />
     </>
   );

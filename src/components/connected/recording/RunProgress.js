@@ -1,25 +1,11 @@
 import { useState } from "react";
-import { OUT_OF_RANGE_MESSAGE } from "../../../constants/messages";
 import { useLoggerMemory } from "../../../hooks/useLogger";
-import { useSecondsUntil } from "../../../hooks/useNow";
-import { DOWNLOAD_RETRY_DURATION_MS } from "../../../services/recording/runDownload";
+import { describeRunWarning } from "../../../services/recording/runWarning";
 import { RunStatus } from "../../recording/RunStatus";
+import { LinkLossStatus } from "./LinkLossStatus";
 import { LiveReadouts } from "./LiveReadouts";
 
-const OUT_OF_RANGE = { icon: "car-connected", title: OUT_OF_RANGE_MESSAGE };
-
-const RetryStatus = ({ retryDeadlineMs }) => {
-  const secondsLeft = useSecondsUntil(retryDeadlineMs);
-  return (
-    <RunStatus
-      {...OUT_OF_RANGE}
-      fraction={(secondsLeft * 1000) / DOWNLOAD_RETRY_DURATION_MS}
-      message={`The run is safe on the logger. Waiting ${secondsLeft}\u00A0s more.`}
-    />
-  );
-};
-
-const DownloadStatus = () => {
+const DownloadStatus = ({ warning }) => {
   const [progress, setProgress] = useState(0);
   const liveProgress = useLoggerMemory((memory) =>
     memory.activity === "downloading" ? memory.progress : null,
@@ -32,23 +18,26 @@ const DownloadStatus = () => {
       figure={{ value: String(Math.round(progress * 100)), unit: "%" }}
       fraction={progress}
       isInstant
-      title="Downloading"
-      message="Keep the car close and switched on."
+      color={warning?.color}
+      title={warning?.title ?? "Downloading"}
+      message={
+        warning
+          ? `${warning.remedy} Slipline is downloading what it recorded.`
+          : "Keep the car close and switched on."
+      }
     />
   );
 };
 
 /** The centre of the recording screen, for every state that does not show the tree. */
-export const RunProgress = ({ state: { stateName, run, isLinkUp, retryDeadlineMs } }) => {
+export const RunProgress = ({ state }) => {
+  const { stateName, run, isLinkUp } = state;
+  const warning = describeRunWarning(state);
+
   if (stateName === "idle") return null;
-  if (!isLinkUp && retryDeadlineMs !== null)
-    return <RetryStatus retryDeadlineMs={retryDeadlineMs} />;
-  if (!isLinkUp) {
-    const nextStep =
-      stateName === "recording" ? "Tap Stop when the run is over." : "The run stays armed.";
-    return <RunStatus {...OUT_OF_RANGE} message={`The logger keeps recording. ${nextStep}`} />;
-  }
-  if (stateName === "downloading") return <DownloadStatus />;
+  if (!isLinkUp) return <LinkLossStatus state={state} warning={warning} />;
+  if (stateName === "downloading") return <DownloadStatus warning={warning} />;
+  if (warning) return <RunStatus {...warning} message={warning.remedy} />;
   if (stateName === "recording") return <LiveReadouts mode={run.mode} />;
   if (stateName === "armed") {
     return (
@@ -56,7 +45,7 @@ export const RunProgress = ({ state: { stateName, run, isLinkUp, retryDeadlineMs
         icon="flag-checkered"
         color="green"
         title="Armed — launch when ready"
-        message="The clock starts when the car does. Burnouts and carrying it to the line don't count."
+        message="The clock starts when the car does. Burnouts and getting to the line don't count."
       />
     );
   }

@@ -1,11 +1,12 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm } from "react-hook-form";
 import * as yup from "yup";
-import { Button } from "../../components/Button";
-import { FormField } from "../../components/FormField";
-import { Notice } from "../../components/Notice";
-import { NO_ANSWER_MESSAGE } from "../../constants/messages";
-import { useUnlockMemory } from "../../hooks/useLogger";
+import { LOGGER_STATUSES } from "../../../constants/loggerStatuses";
+import { NO_ANSWER_MESSAGE } from "../../../constants/messages";
+import { useUnlockMemory } from "../../../hooks/useLogger";
+import { Button } from "../../Button";
+import { FormField } from "../../FormField";
+import { Notice } from "../../Notice";
 
 const MAX_UINT32 = 0xffffffff;
 const INVALID_CODE_MESSAGE = "Enter the code, in digits only.";
@@ -39,7 +40,7 @@ export const UnlockCard = () => {
     <Notice
       icon="lock"
       color="orange"
-      title="The logger's memory is locked"
+      title={LOGGER_STATUSES.locked.title}
       message="Enter the security code that was set in the RaceBox app. Slipline remembers it."
     >
       <FormField

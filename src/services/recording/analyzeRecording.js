@@ -1,0 +1,101 @@
+import { RUN_MODES } from "../../constants/runs";
+import { MAX_LIVE_GAP_MS } from "../../constants/timing";
+import { analyzeMovement, analyzeRun } from "../timing/analyzeRun";
+import { computeHaversineDistanceM } from "../timing/distance";
+import { findMovements, isMoving, selectTimedMovement } from "../timing/movements";
+import { buildPassTrace } from "../timing/trace";
+import { measureSampleIntervalMs, selectValidSamples } from "../timing/validSamples";
+import { MIN_ATTEMPT_DISTANCE_M } from "./attempts";
+import { splitSamples } from "./sampleParts";
+
+/** Two intervals at the lowest sample rate that preflight accepts. */
+const MAX_LAUNCH_GAP_MS = 200;
+const MAX_START_OFFSET_M = 10;
+const MAX_DIRECTION_DIFFERENCE_RADIANS = Math.PI / 4;
+
+/** A logger may store nothing during a download. No launch or distance is timed across that gap. */
+const isStorageGap = (previousSample, sample) => {
+  const isLaunch = !isMoving(previousSample) && isMoving(sample);
+  return sample.tMs - previousSample.tMs > (isLaunch ? MAX_LAUNCH_GAP_MS : MAX_LIVE_GAP_MS);
+};
+
+/** Removes each drive back to `lineSample`, which would be timed if a gap hid the pass before it. */
+const removeDrivesBack = (samples, lineSample) => {
+  const measureOffsetM = (index) => computeHaversineDistanceM(lineSample, samples[index]);
+  const drivesBack = findMovements(samples).filter(
+    ({ launchIndex, endIndex }) =>
+      measureOffsetM(launchIndex) - measureOffsetM(endIndex) > MIN_ATTEMPT_DISTANCE_M,
+  );
+  return samples.filter(
+    ({ tMs }) => !drivesBack.some(({ launchAt, endAt }) => tMs >= launchAt && tMs < endAt),
+  );
+};
+
+/** Returns every Movement, with `samples`: the uninterrupted valid samples that its indexes refer to. */
+const listMovements = (recordedSamples) =>
+  splitSamples(recordedSamples, isStorageGap)
+    .map((part) => selectValidSamples(part))
+    .filter((part) => part.length > 0)
+    .map((part, index, parts) =>
+      index === 0 ? part : removeDrivesBack(part, parts[index - 1].at(-1)),
+    )
+    .flatMap((samples) => findMovements(samples).map((movement) => ({ ...movement, samples })));
+
+/** atan2(Δlon·cos(lat), Δlat) from the start to 132 ft, in radians clockwise from north. */
+const measureDirectionRadians = (pass) => {
+  const trace = buildPassTrace(pass.samples, pass);
+  const [start, finish] = [trace[0], trace.at(-1)];
+  const longitudeScale = Math.cos((start.lat * Math.PI) / 180);
+  return Math.atan2((finish.lon - start.lon) * longitudeScale, finish.lat - start.lat);
+};
+
+/** Without its launch, firstPass has no known start, so the direction alone decides. */
+const isOnSameTrack = (firstPass, pass) => {
+  const startOffsetM = computeHaversineDistanceM(
+    firstPass.samples[firstPass.launchIndex],
+    pass.samples[pass.launchIndex],
+  );
+  const differenceRadians = measureDirectionRadians(pass) - measureDirectionRadians(firstPass);
+  return (
+    (startOffsetM <= MAX_START_OFFSET_M || !firstPass.isLaunchRecorded) &&
+    Math.cos(differenceRadians) >= Math.cos(MAX_DIRECTION_DIFFERENCE_RADIANS)
+  );
+};
+
+const analyzeFurtherPasses = (movements, timedMovement) => {
+  const fullPasses = movements.filter(({ isFullPass }) => isFullPass);
+  const firstPass = timedMovement?.isFullPass ? timedMovement : fullPasses[0];
+  return fullPasses
+    .filter((pass) => pass !== timedMovement && isOnSameTrack(firstPass, pass))
+    .map((pass) =>
+      analyzeMovement({
+        mode: "drag",
+        validSamples: pass.samples,
+        intervalMs: measureSampleIntervalMs(pass.samples),
+        movement: pass,
+      }),
+    );
+};
+
+/**
+ * Times a run's downloaded recording. Returns { analysis, furtherAnalyses }: the run's Analysis, and
+ * one for each other full pass down the same track. A Speed Run ends at stoppedAt.
+ */
+export const analyzeRecording = ({ run, samples, stoppedAt }) => {
+  const timedSamples = samples.filter(({ tMs }) => tMs !== null);
+  if (!RUN_MODES[run.mode].hasSplits) {
+    const runSamples = timedSamples.filter(({ tMs }) => tMs <= (stoppedAt ?? Infinity));
+    return { analysis: analyzeRun({ ...run, samples: runSamples }), furtherAnalyses: [] };
+  }
+
+  const movements = listMovements(timedSamples);
+  const timedMovement = selectTimedMovement(
+    movements.filter(({ launchAt }) => launchAt >= (run.treeStartAt ?? -Infinity)),
+  );
+  // Without a movement to time, any that remains is a drive back.
+  const restSamples = timedSamples.filter((sample) => !isMoving(sample));
+  return {
+    analysis: analyzeRun({ ...run, samples: timedMovement?.samples ?? restSamples }),
+    furtherAnalyses: analyzeFurtherPasses(movements, timedMovement),
+  };
+};
