@@ -1,10 +1,10 @@
-import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { buildRematchOptions } from "../services/headToHead/lobby";
 import { hasOpenRun } from "../services/headToHead/sessionStates";
 import { getRematchSession } from "../services/storage/sessionRepository";
 import { useDatabaseQuery } from "./useDatabase";
+import { useGuardedMutation } from "./useGuardedMutation";
 import { useObservable } from "./useObservable";
 import { useRequestedEntry } from "./useRaceEntry";
 
@@ -40,7 +40,7 @@ export const useLeaveRaceOnClose = () => {
 };
 
 export const useArmHeadToHeadRun = () =>
-  useMutation({ mutationFn: useServices().headToHeadService.armRun });
+  useGuardedMutation({ mutationFn: useServices().headToHeadService.armRun });
 
 /** For a slip's Run again, opens the lobby once with the same opponent, role and lane. */
 export const useRematch = ({ isRepeat = false, h2hSessionId = null }) => {
