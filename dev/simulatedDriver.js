@@ -17,6 +17,7 @@ const simulateCarPass = (launchAt, { standMs = 0, ...options }) =>
 const BEHAVIORS = {
   normal: (launchAt) => simulateCarPass(launchAt, { hasDriveBack: true }),
   short: (launchAt) => simulateCarPass(launchAt, { brakeAtM: 11 }),
+  turning: (launchAt) => simulateCarPass(launchAt, { topSpeedMps: 10, driftM: 70 }),
   degraded: (launchAt) =>
     BEHAVIORS.normal(launchAt).filter(({ tMs }) => tMs < launchAt + 900 || tMs > launchAt + 1150),
   stranded: (launchAt) => simulateCarPass(launchAt, { standMs: 70_000 }),

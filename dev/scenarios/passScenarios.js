@@ -13,6 +13,7 @@ export const PASS_SCENARIOS = {
   "Replay a log file": replayLogFile,
   "Red light": ({ driver }) => driver.setNextPass({ isRedLight: true }),
   "Ends short": ({ driver }) => driver.setNextPass({ behavior: "short" }),
+  "Turns round": ({ driver }) => driver.setNextPass({ behavior: "turning" }),
   "Loses the satellites": ({ driver }) => driver.setNextPass({ behavior: "degraded" }),
   "Stranded for 70 s": ({ driver }) => driver.setNextPass({ behavior: "stranded" }),
   "Stays on the line": ({ driver }) => driver.setNextPass({ behavior: "stationary" }),

@@ -59,6 +59,7 @@ test("preflight problems", async ({ app, capture }) => {
 
 for (const [name, scenario] of Object.entries({
   incomplete: "Ends short",
+  crooked: "Turns round",
   degraded: "Loses the satellites",
   failed: "Stranded for 70 s",
 })) {

@@ -42,6 +42,8 @@ const measureWindows = (samples) =>
  */
 export const isRollingStart = (samples, launchAt) => {
   const windows = measureWindows(selectSinceRest(samples, launchAt));
+  if (windows.length === 0) return false;
+
   const peakG = max(windows, (window) => window.accelG);
   const topIndex = maxIndex(windows, (window) => window.speedMps);
   const lowSpeedMps = Math.min(PASS_SPEED_MPS, LOW_SPEED_RATIO * windows[topIndex].speedMps);

@@ -42,6 +42,14 @@ test.each([
   });
 });
 
+test("a pass that covers 132 ft within one gap is degraded", () => {
+  const gapSamples = Array.from({ length: 30 }, (_, index) =>
+    index < 20 ? { tMs: index * 40, speedMs: 0 } : { tMs: 1000 + index * 40, speedMs: 90 },
+  );
+
+  expect(analyzeRun({ mode: "drag", samples: gapSamples }).quality).toBe("degraded");
+});
+
 test.each(["drag", "speedRun"])("an empty recording is incomplete in mode %s", (mode) => {
   expect(analyzeRun({ mode, samples: [] }).quality).toBe("incomplete");
 });
