@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import Papa from "papaparse";
+import { saveTrackDetails } from "../../src/services/tracks/trackDetails";
 import { readVersion1Fixture } from "../fixtures/backupHarness";
 import { dumpRecords, insertRacingHistory } from "../fixtures/racingHistory";
 import { insertGarage, insertRun, listAllRuns } from "../fixtures/records";
@@ -119,12 +120,15 @@ test("the second tap of a double tap neither cancels a restore nor hides its res
   expect(await findText("Backup restored")).toBeOnTheScreen();
 });
 
-test("a Speed Run's coordinates are in its samples CSV and not in its image", async () => {
+test("a Speed Run's coordinates are in its samples CSV, and its image has neither them nor its track", async () => {
   const { services } = await renderApp();
   await runTask(async () => {
     const garage = await insertGarage(services.database);
     const samples = buildSpeedRunSamples({ intervalMs: 200 });
-    await insertRun(services.database, { ...garage, mode: "speedRun", samples });
+    const runId = await insertRun(services.database, { ...garage, mode: "speedRun", samples });
+    await services.database.write((transaction) =>
+      saveTrackDetails(transaction, { runId, name: "Mill Road" }),
+    );
   });
   await openTab("History");
   await pressButton("Select");
@@ -135,7 +139,7 @@ test("a Speed Run's coordinates are in its samples CSV and not in its image", as
 
   const image = within(screen.getByTestId("sharedImage"));
   expect(image.getByText("Slipline")).toBeOnTheScreen();
-  expect(image.queryByText(/35\.2|97\.4/)).toBeNull();
+  expect(image.queryByText(/35\.2|97\.4|Mill Road/)).toBeNull();
   expect(image.queryByLabelText(/route/i)).toBeNull();
   expect((await waitForSharedFile(services)).text).toContain(",35.2,-97.4,");
 });
