@@ -21,6 +21,7 @@ const createUnitSystem = ({
   kmhPerUnit,
   lengthLabel,
   metresPerUnit,
+  shortLengthDecimalCount,
   temperatureScale,
 }) => {
   const convertSpeed = (speedKmh) => speedKmh / kmhPerUnit;
@@ -38,6 +39,8 @@ const createUnitSystem = ({
     formatLength,
     formatSpeedWithUnit: (speedKmh) => `${formatSpeed(speedKmh)}\u00A0${speedLabel}`,
     formatLengthWithUnit: (lengthM) => `${formatLength(lengthM)}\u00A0${lengthLabel}`,
+    formatShortLengthWithUnit: (lengthM) =>
+      `${convertLength(lengthM).toFixed(shortLengthDecimalCount)}\u00A0${lengthLabel}`,
   };
 };
 
@@ -47,6 +50,7 @@ export const UNIT_SYSTEMS = {
     kmhPerUnit: KMH_PER_MPH,
     lengthLabel: "ft",
     metresPerUnit: METRES_PER_FOOT,
+    shortLengthDecimalCount: 0,
     temperatureScale: TEMPERATURE_SCALES.fahrenheit,
   }),
   metric: createUnitSystem({
@@ -54,6 +58,7 @@ export const UNIT_SYSTEMS = {
     kmhPerUnit: 1,
     lengthLabel: "m",
     metresPerUnit: 1,
+    shortLengthDecimalCount: 1,
     temperatureScale: TEMPERATURE_SCALES.celsius,
   }),
 };

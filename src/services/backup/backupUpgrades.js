@@ -23,6 +23,7 @@ const UPGRADES = {
       runs: (run) => ({
         ...run,
         timingVersion: 1,
+        events: [],
         isExcluded: false,
         tags: [],
         trackId: null,

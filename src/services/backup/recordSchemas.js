@@ -9,6 +9,7 @@ import {
 import { RUN_TAGS } from "../../constants/runTags";
 import { CUSTOM_SETTING_TYPES, mapSetupFields, SETUP_GROUPS } from "../../constants/setupFields";
 import { SURFACES } from "../../constants/tracks";
+import { EVENT_TYPES } from "../events/eventTexts";
 import { LANES, RESULT_REASONS } from "../headToHead/raceResult";
 import { RACER_SCHEMA, RUN_SUMMARY_SCHEMA } from "../headToHead/runSummary";
 import { areSplitsComplete } from "../runs/splits";
@@ -143,6 +144,20 @@ const STATS_SCHEMA = yup.object({
   distanceM: QUANTITY,
 });
 
+const requireForEventType = (type, schema) =>
+  yup.number().when("type", { is: type, then: () => schema });
+
+const EVENT_SCHEMA = yup.object({
+  type: createEnumSchema(Object.keys(EVENT_TYPES)),
+  startMs: QUANTITY,
+  endMs: QUANTITY,
+  startM: QUANTITY,
+  costMs: allowNull(QUANTITY),
+  peakDeg: requireForEventType("noseUp", QUANTITY),
+  peakMs: requireForEventType("noseUp", QUANTITY),
+  offsetM: requireForEventType("offLine", QUANTITY.min(-MAX_MAGNITUDE)),
+});
+
 export const RUN_SCHEMA = createRecordSchema({
   mode: createEnumSchema(Object.keys(RUN_MODES)),
   driverId: ID,
@@ -165,6 +180,7 @@ export const RUN_SCHEMA = createRecordSchema({
   quality: createEnumSchema(Object.keys(RUN_QUALITIES)),
   qualityReasons: yup.array(createEnumSchema(Object.keys(QUALITY_REASONS))).required(),
   sampleRateHz: QUANTITY,
+  events: yup.array(EVENT_SCHEMA.required()).required(),
   notes: allowNull(TEXT),
   importKey: allowNull(TEXT),
   isExcluded: BOOLEAN,

@@ -22,6 +22,7 @@
  * @property {string | null} quality
  * @property {string[] | null} qualityReasons
  * @property {number | null} sampleRateHz
+ * @property {import("../events/detectEvents").PassEvent[]} events Those of its Analysis.
  * @property {number} timingVersion The TIMING_VERSION that produced its results; 0 before any did.
  * @property {string | null} notes
  * @property {string | null} importKey The launch's offset in the log that it was imported from, in ms.

@@ -117,8 +117,8 @@ export const RUNS = defineTable("runs", {
     "updatedAt",
   ],
   booleanColumns: ["redLight", "isExcluded"],
-  jsonColumns: ["qualityReasons", "tags"],
-  defaults: { timingVersion: 0, tags: [] },
+  jsonColumns: ["qualityReasons", "events", "tags"],
+  defaults: { timingVersion: 0, events: [], tags: [] },
 });
 
 export const SPLITS = defineTable("splits", {

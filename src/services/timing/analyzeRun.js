@@ -1,6 +1,7 @@
 import { RUN_MODES } from "../../constants/runs";
 import { MARKS, TIMING_VERSION } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
+import { detectEvents } from "../events/detectEvents";
 import { findMovements, selectTimedMovement } from "./movements";
 import { gradeQuality } from "./quality";
 import { selectPassSegment, selectSpeedRunSegment } from "./segments";
@@ -24,6 +25,7 @@ import {
  * @property {number} sampleRateHz
  * @property {import("../runs/splits").Split[]} splits Empty when incomplete, and for a Speed Run.
  * @property {{ maxSpeedKmh: number, peakAccelG: number, elevationChangeM: number | null, distanceM: number }} stats
+ * @property {import("../events/detectEvents").PassEvent[]} events Empty for a Speed Run.
  * @property {boolean} hasPass Whether any movement qualified as a pass.
  * @property {import("./validSamples").Sample[]} samples The part of the recording to store.
  */
@@ -61,14 +63,18 @@ export const analyzeMovement = ({
     : selectSpeedRunSegment(validSamples, movement);
   if (validSamples.length < MIN_SAMPLE_COUNT) incompleteReasons.push("tooFewSamples");
 
+  const isTimed = hasSplits && incompleteReasons.length === 0;
   return {
     launchAt,
     reactionMs: null,
     redLight: false,
     ...gradeQuality({ timedSamples, intervalMs, incompleteReasons, motionReasons }),
     sampleRateHz: convertIntervalToRateHz(intervalMs),
-    splits: hasSplits && incompleteReasons.length === 0 ? measureSplits(trace) : [],
+    splits: isTimed ? measureSplits(trace) : [],
     stats: measureStats(hasSplits ? trace : timedSamples),
+    events: hasSplits
+      ? detectEvents({ samples: validSamples, intervalMs, movement, trace, isTimed })
+      : [],
     timingStartAt,
     timingVersion: TIMING_VERSION,
     hasPass: movement?.isPass ?? false,

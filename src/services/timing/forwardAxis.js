@@ -18,22 +18,26 @@ const MIN_WINDOW_SAMPLE_COUNT = 3;
 
 export const hasAcceleration = (sample) => AXIS_KEYS.some((key) => Number.isFinite(sample[key]));
 
-const measureMedianVector = (samples, launchAt, [startMs, endMs]) => {
+const measureMedianVector = (samples, launchAt, [startMs, endMs], keys) => {
   const windowSamples = samples.filter(
     (sample) =>
       sample.tMs >= launchAt + startMs && sample.tMs <= launchAt + endMs && hasAcceleration(sample),
   );
   if (windowSamples.length < MIN_WINDOW_SAMPLE_COUNT) return null;
-  return AXIS_KEYS.map((key) => median(windowSamples, (sample) => sample[key] ?? 0));
+  return keys.map((key) => median(windowSamples, (sample) => sample[key] ?? 0));
 };
+
+/** Returns the median of each of a sample's `keys` just before the launch, or null without such samples. */
+export const measureRestVector = (samples, launchAt, keys) =>
+  measureMedianVector(samples, launchAt, REST_WINDOW_MS, keys);
 
 /**
  * Returns the ForwardAxis, or null when the accelerometer is absent or dead. What the launch adds to
  * the reading at rest points forward, however the logger is mounted.
  */
 export const measureForwardAxis = (samples, launchAt) => {
-  const zeroG = measureMedianVector(samples, launchAt, REST_WINDOW_MS);
-  const launchG = measureMedianVector(samples, launchAt, LAUNCH_WINDOW_MS);
+  const zeroG = measureRestVector(samples, launchAt, AXIS_KEYS);
+  const launchG = measureMedianVector(samples, launchAt, LAUNCH_WINDOW_MS, AXIS_KEYS);
   if (zeroG === null || launchG === null) return null;
 
   const changeG = launchG.map((value, axis) => value - zeroG[axis]);

@@ -27,5 +27,6 @@ export const retimeRun = (run, samples) => {
     sampleRateHz,
     splits,
     stats,
+    events: analysis.events,
   };
 };

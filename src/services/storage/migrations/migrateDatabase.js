@@ -8,6 +8,7 @@ import { addCustomSettings } from "./005-addCustomSettings";
 import { addRecordingBounds } from "./006-addRecordingBounds";
 import { indexCountedStarts } from "./007-indexCountedStarts";
 import { addTimingVersion } from "./008-addTimingVersion";
+import { addPassEvents } from "./009-addPassEvents";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
@@ -22,6 +23,7 @@ const MIGRATIONS = [
   addRecordingBounds,
   indexCountedStarts,
   addTimingVersion,
+  addPassEvents,
 ];
 
 /** Applies each pending migration in its own transaction. */
