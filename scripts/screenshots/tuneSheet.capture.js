@@ -14,7 +14,9 @@ test("the tune sheet from a slip", async ({ app, capture }) => {
   await app.fillField("Slipper", "4 mm");
   await app.pressButton("Save and run");
   await capture("tune-sheet-error", FIRST_PAGE);
+  await app.pressButton(/^Slipper: /);
   await app.fillField("Slipper", "4 1/4");
+  await capture("tune-sheet-typing", FIRST_PAGE);
   await app.pressButton("Close");
   await capture("tune-sheet-unsaved", FIRST_PAGE);
   await app.pressButton("Rename or hide settings");

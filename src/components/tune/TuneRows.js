@@ -1,7 +1,6 @@
 import { SETUP_FIELDS } from "../../constants/setupFields";
 import { formatGearRatio, getSetupValue, isNumericField } from "../../services/setups/setupValues";
 import { readDraftField } from "../../services/setups/tuneDraft";
-import { joinDetails } from "../../utils/formatting";
 import { NumberSettingRow } from "./NumberSettingRow";
 import { SheetSection } from "./SheetSection";
 import { TextSettingRow } from "./TextSettingRow";
@@ -49,8 +48,9 @@ export const TuneRows = ({
         field={field}
         state={state}
         subtitle={
-          joinDetails(describeHistory({ recentChanges, bestSetup }, field, state), ratioText) ||
-          describeUnit(field)
+          [describeHistory({ recentChanges, bestSetup }, field, state), ratioText]
+            .filter(Boolean)
+            .join("\n") || describeUnit(field)
         }
         isErrorForced={isErrorForced}
         onChangeText={(text) => onChangeDraft((current) => ({ ...current, [field.key]: text }))}

@@ -1,6 +1,10 @@
 import { MAX_CUSTOM_SETTING_COUNT, SETUP_GROUPS } from "../../constants/setupFields";
 import { COMMON_UNITS } from "../../constants/starterSettings";
-import { formatFieldValue, isNumericField } from "../../services/setups/setupValues";
+import {
+  formatCompactValue,
+  formatFieldValue,
+  isNumericField,
+} from "../../services/setups/setupValues";
 import { joinDetails } from "../../utils/formatting";
 import { describeSaveError } from "../../utils/storageErrors";
 
@@ -24,7 +28,7 @@ export const describeDefinition = (field) =>
 export const describeFieldHistory = (field, { previousValue, bestValue }) => {
   const bestLabel = previousValue === null ? "Best" : "best";
   return joinDetails(
-    previousValue !== null && `Was ${formatFieldValue(field, previousValue)}`,
-    bestValue !== null && `${bestLabel} ${formatFieldValue(field, bestValue)}`,
+    previousValue !== null && `Was ${formatCompactValue(field, previousValue)}`,
+    bestValue !== null && `${bestLabel} ${formatCompactValue(field, bestValue)}`,
   );
 };

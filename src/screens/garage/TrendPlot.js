@@ -3,7 +3,7 @@ import { AppText } from "../../components/AppText";
 import { LineChart } from "../../components/charts/LineChart";
 import { SettingsRow } from "../../components/SettingsRow";
 import { useNow } from "../../hooks/useNow";
-import { formatDateTime, formatDuration, formatPassCount } from "../../utils/formatting";
+import { formatCount, formatDateTime, formatDuration } from "../../utils/formatting";
 import { buildTrendChart } from "./trendChart";
 
 const TREND_PASS_COUNT = 20;
@@ -27,7 +27,8 @@ export const TrendPlot = ({ passes: trackPasses, bestRunId, onOpenRun }) => {
         onCursorChange={(x) => setSelectedRunId(passes[Math.round(x)].id)}
       />
       <AppText variant="detail" color="secondaryText">
-        132 ft time in seconds, over the last {formatPassCount(passes.length)} counted here.
+        ET in seconds of the last {formatCount(passes.length, "counted pass", "counted passes")}{" "}
+        here.
       </AppText>
       {selectedPass && (
         <SettingsRow

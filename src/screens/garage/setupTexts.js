@@ -30,7 +30,7 @@ export const describeSetupResults = (entry, units) => {
   const countText = [
     runCount === MAX_SETUP_RUN_COUNT && "Last",
     formatPassCount(runCount),
-    entry.isPooled && "on these settings in all",
+    entry.isPooled && "in all on this setup",
     countedRunCount < runCount && `(${countedRunCount} counted)`,
   ];
   return joinDetails(

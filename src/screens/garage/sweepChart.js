@@ -1,16 +1,16 @@
 import { groups, min, pairs, sort } from "d3-array";
 import { formatCompactValue } from "../../services/setups/setupValues";
-import { formatPassCount } from "../../utils/formatting";
+import { formatCount, formatPassCount } from "../../utils/formatting";
 
 /** Of the smallest gap between two values: the width of a column of dots, and the side margins. */
 const COLUMN_WIDTH_RATIO = 0.24;
 const MARGIN_RATIO = 0.4;
 
+/** A pass that the sweep leaves out has no color, and is drawn as a small gray dot. */
 const getDotColor = ({ points, quickest }, pass) => {
   if (quickest?.passes.includes(pass)) return "green";
-  return points.length === 0 || points.some((point) => point.passes.includes(pass))
-    ? "blue"
-    : "inputBorder";
+  const isLeftOut = points.length > 0 && !points.some((point) => point.passes.includes(pass));
+  return isLeftOut ? undefined : "blue";
 };
 
 /** Returns the LineChart props for the ET of a SettingSweep's passes, in seconds, against the value. */
@@ -40,9 +40,15 @@ export const buildSweepChart = (sweep, field) => {
     xTicks: values.map((value) => ({ value, label: formatCompactValue(field, value) })),
     series: [
       { key: "margins", color: "blue", points: margins, isLineHidden: true },
-      { key: "passes", color: "blue", points: dots, isLineHidden: true, hasDots: true },
+      {
+        key: "passes",
+        color: "inputBorder",
+        points: sort(dots, (dot) => dot.color !== undefined),
+        isLineHidden: true,
+        hasDots: true,
+      },
       { key: "means", color: "secondaryText", points: means, dashPattern: [2, 6] },
     ].filter(({ points }) => points.length > 0),
-    summary: `Chart of ET by ${field.label}: ${formatPassCount(dots.length)} at ${values.length} values.`,
+    summary: `Chart of ET by ${field.label}: ${formatPassCount(dots.length)} at ${formatCount(values.length, "value")}.`,
   };
 };

@@ -9,7 +9,7 @@ import { getVehicle, listVehicles } from "../storage/vehicleRepository";
 import { getSetupHistory } from "./setupHistory";
 import { computeConsistencyMs } from "./setupStatistics";
 
-export const SETUP_PAGE_SIZE = 10;
+export const SETUP_PAGE_SIZE = 5;
 const CONSISTENCY_PASS_COUNT = 20;
 const PLOTTED_PASS_COUNT = 80;
 
@@ -32,11 +32,11 @@ export const listGarageVehicles = async (reader) => {
 };
 
 /** Returns { tracks, track, trackPasses }. Without a pass at trackId, it takes the most recent track. */
-const getPlottedPasses = async (reader, { vehicleId, trackId }) => {
-  const tracks = await listPassTracks(reader, vehicleId);
+const getPlottedPasses = async (reader, { vehicle, trackId }) => {
+  const tracks = await listPassTracks(reader, vehicle.id);
   const track = tracks.find(({ id }) => id === trackId) ?? tracks[0] ?? null;
   const trackPasses = track
-    ? await listTrackPasses(reader, { vehicleId, trackId: track.id, limit: PLOTTED_PASS_COUNT })
+    ? await listTrackPasses(reader, { vehicle, trackId: track.id, limit: PLOTTED_PASS_COUNT })
     : [];
   return { tracks, track, trackPasses };
 };
@@ -53,9 +53,9 @@ export const getVehiclePage = async (
     vehicle,
     ...(await getPersonalBests(reader, vehicleId)),
     consistencyMs: computeConsistencyMs(
-      await listRecentPasses(reader, vehicleId, CONSISTENCY_PASS_COUNT),
+      await listRecentPasses(reader, vehicle, CONSISTENCY_PASS_COUNT),
     ),
-    ...(await getPlottedPasses(reader, { vehicleId, trackId })),
-    ...(await getSetupHistory(reader, { vehicleId, setupLimit })),
+    ...(await getPlottedPasses(reader, { vehicle, trackId })),
+    ...(await getSetupHistory(reader, { vehicle, setupLimit })),
   };
 };

@@ -54,17 +54,17 @@ const listComparedPasses = async (reader, { setup, runs, baselinePasses }) => {
 };
 
 /** Returns a Map from the id of each of `setups` to its baseline Setup, or to undefined. */
-const getBaselines = async (reader, setups) => {
+const getBaselines = async (reader, vehicle, setups) => {
   const baselineIds = await Promise.all(setups.map((setup) => getBaselineSetupId(reader, setup)));
-  const baselinesById = await getSetupsById(reader, baselineIds);
+  const baselinesById = await getSetupsById(reader, baselineIds, vehicle.setup.settings);
   return new Map(setups.map((setup, index) => [setup.id, baselinesById.get(baselineIds[index])]));
 };
 
 /** Resolves to { setupHistory, hasEarlierSetups }, with a SetupHistoryEntry for the newest snapshots. */
-export const getSetupHistory = async (reader, { vehicleId, setupLimit }) => {
-  const setups = await listNewestSetups(reader, vehicleId, setupLimit + 1);
+export const getSetupHistory = async (reader, { vehicle, setupLimit }) => {
+  const setups = await listNewestSetups(reader, vehicle, setupLimit + 1);
   const listedSetups = setups.slice(0, setupLimit);
-  const baselines = await getBaselines(reader, listedSetups);
+  const baselines = await getBaselines(reader, vehicle, listedSetups);
 
   const runsBySetupId = new Map();
   for (const setup of [...listedSetups, ...baselines.values()]) {

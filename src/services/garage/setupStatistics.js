@@ -136,8 +136,10 @@ export const compareSetupPasses = (previousPasses, currentPasses) => {
  */
 export const computeConsistencyMs = (passes) => {
   const knownPasses = passes.filter(({ setup }) => !setup.isUnknown);
+  const setups = [...new Set(knownPasses.map(({ setup }) => setup))];
+  const keysBySetup = new Map(setups.map((setup) => [setup, getSetupKey(setup)]));
   const groupTimesMs = [
-    ...group(knownPasses, (pass) => `${pass.trackId}:${getSetupKey(pass.setup)}`).values(),
+    ...group(knownPasses, (pass) => `${pass.trackId}:${keysBySetup.get(pass.setup)}`).values(),
   ]
     .filter((groupPasses) => groupPasses.length >= MIN_VERDICT_PASS_COUNT)
     .map((groupPasses) => listTimesMs(groupPasses));

@@ -31,14 +31,13 @@ export const listRecentChanges = (setups) => {
 
 /** @returns {Promise<TuneSheet>} */
 export const getTuneSheet = async (reader, vehicleId) => {
+  const vehicle = await getVehicle(reader, vehicleId);
   const bestRun =
     (await getBestRun(reader, { vehicleId, mode: "drag" })) ??
     (await getBestRun(reader, { vehicleId, mode: "speedRun" }));
   return {
-    vehicle: await getVehicle(reader, vehicleId),
-    recentChanges: listRecentChanges(
-      await listNewestSetups(reader, vehicleId, SEARCHED_SETUP_COUNT),
-    ),
+    vehicle,
+    recentChanges: listRecentChanges(await listNewestSetups(reader, vehicle, SEARCHED_SETUP_COUNT)),
     bestSetup: bestRun && (await getSetup(reader, bestRun.setupSnapshotId)),
     otherVehicles: (await listVehicles(reader)).filter(({ id }) => id !== vehicleId),
   };

@@ -5,15 +5,16 @@ import { selectRecords } from "./records";
 import { SETUP_SNAPSHOTS } from "./tables";
 
 /**
- * `clauses` is the SQL that follows the table name.
+ * `clauses` is the SQL that follows the table name. When it selects one vehicle's snapshots, passing
+ * that vehicle's `settings` saves loading them again.
  *
  * @returns {Promise<import("../setups/setupTypes").Setup[]>}
  */
-export const selectSetups = async (reader, clauses, parameters) => {
+export const selectSetups = async (reader, clauses, parameters, settings) => {
   const snapshots = await selectRecords(reader, SETUP_SNAPSHOTS, clauses, parameters);
   const settingsByVehicleId = new Map();
   for (const vehicleId of new Set(snapshots.map((snapshot) => snapshot.vehicleId)))
-    settingsByVehicleId.set(vehicleId, await listCustomSettings(reader, vehicleId));
+    settingsByVehicleId.set(vehicleId, settings ?? (await listCustomSettings(reader, vehicleId)));
   return snapshots.map((snapshot) => ({
     ...snapshot,
     settings: settingsByVehicleId.get(snapshot.vehicleId),
@@ -25,11 +26,14 @@ export const selectFirstSetup = async (reader, clauses, parameters) =>
 
 export const getSetup = (reader, setupId) => selectFirstSetup(reader, "WHERE id = ?", [setupId]);
 
-/** Returns a Map from id to Setup. `setupIds` may repeat. */
-export const getSetupsById = async (reader, setupIds) => {
-  const setups = await selectSetups(reader, "WHERE id IN (SELECT value FROM json_each(?))", [
-    JSON.stringify([...new Set(setupIds)]),
-  ]);
+/** Returns a Map from id to Setup. `setupIds` may repeat, and `settings` is as for selectSetups. */
+export const getSetupsById = async (reader, setupIds, settings) => {
+  const setups = await selectSetups(
+    reader,
+    "WHERE id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify([...new Set(setupIds)])],
+    settings,
+  );
   return new Map(setups.map((setup) => [setup.id, setup]));
 };
 

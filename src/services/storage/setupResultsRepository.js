@@ -3,32 +3,33 @@ import { buildSameSetupFilter, getSetupsById } from "./setupRepository";
 
 const PASS_COLUMNS = "id, startedAt, trackId, finishElapsedMs, setupSnapshotId";
 
-const attachSetups = async (reader, passes) => {
+const attachSetups = async (reader, vehicle, passes) => {
   const setups = await getSetupsById(
     reader,
     passes.map((pass) => pass.setupSnapshotId),
+    vehicle.setup.settings,
   );
   return passes.map((pass) => ({ ...pass, setup: setups.get(pass.setupSnapshotId) }));
 };
 
-/** Returns the vehicle's newest counted passes, oldest first, each with its `setup`. */
-export const listRecentPasses = async (reader, vehicleId, limit) => {
+/** Returns a getVehicle result's newest counted passes, oldest first, each with its `setup`. */
+export const listRecentPasses = async (reader, vehicle, limit) => {
   const passes = await reader.getAll(
     `SELECT ${PASS_COLUMNS} FROM runs INDEXED BY recentPasses
      WHERE ${IS_COUNTED_PASS} AND vehicleId = ? ORDER BY startedAt DESC LIMIT ?`,
-    [vehicleId, limit],
+    [vehicle.id, limit],
   );
-  return attachSetups(reader, passes.reverse());
+  return attachSetups(reader, vehicle, passes.reverse());
 };
 
 /** As listRecentPasses, at one track. A null trackId selects the passes without a track. */
-export const listTrackPasses = async (reader, { vehicleId, trackId, limit }) => {
+export const listTrackPasses = async (reader, { vehicle, trackId, limit }) => {
   const passes = await reader.getAll(
     `SELECT ${PASS_COLUMNS} FROM runs INDEXED BY runsByVehicleTrack
      WHERE ${IS_COUNTED_PASS} AND vehicleId = ? AND trackId IS ? ORDER BY startedAt DESC LIMIT ?`,
-    [vehicleId, trackId, limit],
+    [vehicle.id, trackId, limit],
   );
-  return attachSetups(reader, passes.reverse());
+  return attachSetups(reader, vehicle, passes.reverse());
 };
 
 /**

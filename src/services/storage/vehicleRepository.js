@@ -18,12 +18,14 @@ export const getCurrentSetup = (reader, vehicleId) =>
 export const getUnknownSetup = (reader, vehicleId) =>
   selectFirstSetup(reader, "WHERE vehicleId = ? AND isUnknown = 1", [vehicleId]);
 
-/** The unknown setup comes last. */
-export const listNewestSetups = (reader, vehicleId, limit) =>
-  selectSetups(reader, "WHERE vehicleId = ? ORDER BY isUnknown, createdAt DESC LIMIT ?", [
-    vehicleId,
-    limit,
-  ]);
+/** `vehicle` is a getVehicle result. The unknown setup comes last. */
+export const listNewestSetups = (reader, vehicle, limit) =>
+  selectSetups(
+    reader,
+    "WHERE vehicleId = ? ORDER BY isUnknown, createdAt DESC LIMIT ?",
+    [vehicle.id, limit],
+    vehicle.setup.settings,
+  );
 
 const attachSetup = async (reader, vehicle) => ({
   ...vehicle,

@@ -72,7 +72,7 @@ test("a setup that is used again keeps its earlier passes", async () => {
   await garage.insertPasses([2150]);
 
   expect(await readCurrentCard()).toMatchObject({
-    results: "3 passes on these settings in all · best 2.130 s · avg 2.140 s",
+    results: "3 passes in all on this setup · best 2.130 s · avg 2.140 s",
     label: "0.060 s quicker",
   });
 });

@@ -45,7 +45,9 @@ test.each(["sportsman", "pro", "instant"])("Alex has a trend on the %s tree", (t
 test("Blue Nova's setups get every verdict", async () => {
   const { vehicleId } = runs.find((run) => run.vehicle.name === "Blue Nova");
 
-  const { setupHistory } = await database.read((reader) => getVehiclePage(reader, { vehicleId }));
+  const { setupHistory } = await database.read((reader) =>
+    getVehiclePage(reader, { vehicleId, setupLimit: 10 }),
+  );
 
   expect(new Set(setupHistory.map((entry) => entry.comparison.verdict))).toEqual(
     new Set(["quicker", "slower", "withinVariation", "needsMorePasses"]),

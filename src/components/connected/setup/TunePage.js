@@ -45,7 +45,7 @@ export const TunePage = ({
   const footer = (
     <>
       {wasSaveBlocked && invalidChange && (
-        <AlertText align="center">{`Not saved. Check ${invalidChange.field.label}.`}</AlertText>
+        <AlertText align="center">{`Not saved. ${invalidChange.field.label}: ${invalidChange.error}`}</AlertText>
       )}
       {(save.isError || isDiscardOffered) && (
         <DiscardPrompt saveError={save.error} onDiscard={onLeave} />
