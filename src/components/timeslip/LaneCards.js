@@ -12,6 +12,12 @@ const MAX_TEXT_SCALE = 1.1;
 const CARD_PADDING = 10;
 const BORDER_WIDTH = 1.5;
 
+const NON_BREAKING_HYPHEN = "\u2011";
+
+/** Keeps a racing number such as MW-888 on one line. */
+const formatLaneName = ({ name, racingNumber }) =>
+  formatDriverName({ name, racingNumber: racingNumber?.replaceAll("-", NON_BREAKING_HYPHEN) });
+
 const LaneCard = ({ lane, racer, isHighlighted, isStacked, children }) => {
   const { colors } = useAppearance();
   const textProps = { align: lane, maxScale: MAX_TEXT_SCALE };
@@ -23,7 +29,7 @@ const LaneCard = ({ lane, racer, isHighlighted, isStacked, children }) => {
           {lane.toUpperCase()} LANE
         </AppText>
         <AppText variant="label" weight="bold" {...textProps}>
-          {racer ? formatDriverName(racer) : "You"}
+          {racer ? formatLaneName(racer) : "You"}
         </AppText>
         <AppText variant="detail" color="secondaryText" {...textProps}>
           {racer?.vehicleName}
@@ -37,7 +43,7 @@ const LaneCard = ({ lane, racer, isHighlighted, isStacked, children }) => {
 /** Returns the width, in points at the default text size, that a racer's longest word needs. */
 const estimateWordWidth = (racer) =>
   Math.max(
-    estimateLongestWordEm(formatDriverName(racer)) * TEXT_VARIANTS.label.size,
+    estimateLongestWordEm(formatLaneName(racer)) * TEXT_VARIANTS.label.size,
     estimateLongestWordEm(racer.vehicleName) * TEXT_VARIANTS.detail.size,
   );
 

@@ -106,6 +106,6 @@ export const LaneTable = ({ lanes }) => {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  cell: { flex: 3 },
+  cell: { flex: 4 },
   label: { flex: 5 },
 });

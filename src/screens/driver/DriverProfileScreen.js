@@ -44,7 +44,7 @@ export const DriverProfileScreen = ({ navigation, route }) => {
       onBack={navigation.goBack}
     >
       <ListCard>
-        <DriverRow driver={driver} subtitle={describeActivity(driver)} badgeSize={56} />
+        <DriverRow driver={driver} subtitle={describeActivity(driver)} isLarge />
       </ListCard>
       <DriverStats profile={driver} />
       <ReactionCard trends={driver.reactionTrends} onOpenRun={handleOpenRun} />

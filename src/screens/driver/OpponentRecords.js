@@ -11,6 +11,7 @@ import { TextButton } from "../../components/TextButton";
 import { RUN_MODES } from "../../constants/runs";
 import { useNow } from "../../hooks/useNow";
 import { formatDate, formatDriverName, joinDetails } from "../../utils/formatting";
+import { RacerName } from "./RacerName";
 
 const PAGE_SIZE = 10;
 const BADGE_COLORS = ["red", "purple", "orange", "green"];
@@ -31,7 +32,7 @@ const OpponentRow = ({ record, color, onPress }) => {
       aria-label={`${formatDriverName(record)}: ${describeScore([record])}. ${subtitle}`}
       accessibilityHint="Opens the last timeslip"
       leading={<RacerBadge racingNumber={racingNumber} color={color} />}
-      title={name}
+      title={<RacerName name={name} />}
       subtitle={subtitle}
       trailing={
         <AppText variant="heading" weight="bold" isNumeric>

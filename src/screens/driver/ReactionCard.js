@@ -7,7 +7,6 @@ import { LineChart } from "../../components/charts/LineChart";
 import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { SettingsRow } from "../../components/SettingsRow";
-import { TREE_TYPES } from "../../constants/runs";
 import { useNow } from "../../hooks/useNow";
 import { formatDateTime, formatDuration } from "../../utils/formatting";
 import { buildReactionChart } from "./reactionChart";
@@ -56,15 +55,15 @@ const ReactionTrend = ({ starts, onOpenRun }) => {
   );
 };
 
-const NoTrend = ({ treeType, start }) => (
+const NoTrend = ({ start }) => (
   <View style={styles.noTrend}>
     <AppText variant="label" align="center">
       {start
         ? `One green light so far: ${formatDuration(start.reactionMs)}`
-        : `No counted green light on the ${TREE_TYPES[treeType].label} tree`}
+        : "No green lights on this tree yet"}
     </AppText>
     <AppText variant="detail" color="secondaryText" align="center">
-      The trend starts with two, from Race or Head-to-Head.
+      Two counted starts draw the trend.
     </AppText>
   </View>
 );
@@ -92,7 +91,7 @@ export const ReactionCard = ({ trends, onOpenRun }) => {
       {starts.length > 1 ? (
         <ReactionTrend starts={starts} onOpenRun={onOpenRun} />
       ) : (
-        <NoTrend treeType={treeType} start={starts[0]} />
+        <NoTrend start={starts[0]} />
       )}
     </Card>
   );

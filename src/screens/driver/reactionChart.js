@@ -1,6 +1,7 @@
 import { minIndex } from "d3-array";
+import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
-import { formatDate, formatDuration } from "../../utils/formatting";
+import { formatDuration } from "../../utils/formatting";
 
 const MAX_TICK_COUNT = 4;
 
@@ -8,7 +9,7 @@ const MAX_TICK_COUNT = 4;
 const listDayTicks = (starts, nowMs) => {
   const ticks = starts.flatMap(({ startedAt }, index) => {
     if (index > 0 && isSameDay(startedAt, starts[index - 1].startedAt)) return [];
-    const label = isSameDay(startedAt, nowMs) ? "Today" : formatDate(startedAt, nowMs);
+    const label = isSameDay(startedAt, nowMs) ? "Today" : format(startedAt, "MMM d");
     return { value: index, label };
   });
   const stride = Math.ceil(ticks.length / MAX_TICK_COUNT);

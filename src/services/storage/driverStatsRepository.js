@@ -77,19 +77,22 @@ const getReactionTrends = async (reader, driverId) => {
 };
 
 /**
- * Returns an OpponentRecord for each name and racing number, most recently raced first. Beside MAX,
- * SQLite takes the bare columns from the row that holds the maximum.
+ * Returns an OpponentRecord for each name and racing number, most recently raced first. The inner
+ * query groups by racer and vehicle, so that each name is parsed once. Beside MAX, SQLite takes the
+ * bare columns from the row that holds the maximum.
  */
 const listOpponentRecords = (reader, driverId) =>
   reader.getAll(
-    `SELECT name, racingNumber, SUM(isWin) AS winCount, SUM(NOT isWin) AS lossCount,
-       runId AS lastRunId, MAX(startedAt) AS lastRacedAt
+    `SELECT opponent ->> 'name' AS name, opponent ->> 'racingNumber' AS racingNumber,
+       SUM(wins) AS winCount, SUM(decidedRaces - wins) AS lossCount,
+       lastRunId, MAX(lastStartedAt) AS lastRacedAt
      FROM (
-       SELECT runs.id AS runId, startedAt,
-         opponent ->> 'name' AS name, opponent ->> 'racingNumber' AS racingNumber,
-         (result ->> 'winnerLane' = laneHost) = isHost AS isWin
+       SELECT opponent, COUNT(*) AS decidedRaces,
+         SUM((result ->> 'winnerLane' = laneHost) = isHost) AS wins,
+         runs.id AS lastRunId, MAX(startedAt) AS lastStartedAt
        FROM runs INDEXED BY runsByDriverMode JOIN h2hSessions ON h2hSessions.id = h2hSessionId
        WHERE driverId = ? AND mode = 'h2h' AND result ->> 'winnerLane' IS NOT NULL
+       GROUP BY opponent
      )
      GROUP BY name COLLATE NOCASE, racingNumber COLLATE NOCASE ORDER BY lastRacedAt DESC`,
     [driverId],

@@ -102,6 +102,13 @@ test("the record is by opponent, with the most recent one first", async () => {
   ]);
 });
 
+test("an opponent with two cars has one record", async () => {
+  await insertRace({ ...WIN, opponent: RILEY });
+  await insertRace({ ...LOSS, opponent: { ...RILEY, vehicleName: "Spare" } });
+
+  expect((await loadProfile()).opponentRecords).toMatchObject([{ winCount: 1, lossCount: 1 }]);
+});
+
 test.each([
   [true, "right"],
   [false, "left"],
