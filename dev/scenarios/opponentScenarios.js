@@ -1,3 +1,5 @@
+import { buildPassSamples } from "../../test/fixtures/samples";
+
 const OPPONENT_INDEX = 1;
 
 /** Each scenario replaces the previous one, and lasts until another is chosen. */
@@ -45,6 +47,9 @@ export const OPPONENT_SCENARIOS = {
   "Opponent never launches": createOpponentScenario({ pass: { behavior: "stationary" } }),
   "Opponent goes red": createOpponentScenario({ pass: { isRedLight: true } }),
   "Opponent ends short": createOpponentScenario({ pass: { behavior: "short" } }),
+  "Opponent veers off": createOpponentScenario({
+    pass: { logSamples: buildPassSamples({ restMs: 120, turnRadiansPerM: 0.03 }) },
+  }),
   "Opponent is stranded": createOpponentScenario({ pass: { behavior: "stranded" } }),
   "Slow and never acknowledges": createOpponentScenario({
     pass: { behavior: "stranded" },

@@ -121,6 +121,12 @@ test.describe("a race with a fault", () => {
     await capture("h2h-slip-no-launch");
   });
 
+  test("an opponent who veers off", async ({ app, capture }) => {
+    await startRace(app, ["Opponent veers off"]);
+    await app.waitForText("Sam did not run straight");
+    await capture("h2h-slip-not-straight", { maxPageCount: 2 });
+  });
+
   test("a slow link, then lost lamp messages", async ({ app, capture }) => {
     await startRace(app, ["600 ms delay one way"]);
     await app.waitForText("Saved on both phones");

@@ -6,7 +6,8 @@ import { ServicesProvider } from "../../src/contexts/ServicesContext";
 import { useDatabaseQuery } from "../../src/hooks/useDatabase";
 import { waitForDelay } from "../../src/utils/async";
 import { createEmitter } from "../../src/utils/emitter";
-import { advanceTime } from "./renderApp";
+import { insertGarage, insertRun } from "../fixtures/records";
+import { advanceTime, openTab, pressButton, pressControl, renderApp, runTask } from "./renderApp";
 
 const READ_DURATION_MS = 50;
 
@@ -55,4 +56,20 @@ test("a mounted component does not return to pending during a reload", async () 
   await renderDuringReload();
 
   expect(screen.getByText("first: no result")).toBeOnTheScreen();
+});
+
+test("a History filter chip does not say Deleted while its choices load", async () => {
+  const { database } = (await renderApp()).services;
+  await runTask(async () => insertRun(database, await insertGarage(database)));
+  await openTab("History");
+  await pressButton(/^(All d|D)rivers$/);
+  await pressControl("radio", /^Alex/);
+  await pressButton("Select");
+  await runTask(() => database.write(() => {}));
+  // A read that never ends keeps every later query pending.
+  database.read(() => new Promise(() => {}));
+
+  await pressButton("Done");
+
+  expect(screen.getByLabelText("Clear filter: Driver")).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ const listPassMeasures = (units) => [
   {
     label: "Peak G",
     isHigherBetter: true,
-    getValue: (summary) => summary.peakAccelG,
+    getValue: ({ peakAccelG }) => (peakAccelG > 0 ? peakAccelG : null),
     formatValue: formatAccelG,
   },
 ];

@@ -1,5 +1,6 @@
 import { PreflightChecks } from "../../components/connected/recording/PreflightChecks";
 import { StartControls } from "../../components/connected/recording/StartControls";
+import { TuneCard } from "../../components/connected/setup/TuneCard";
 import { Pill } from "../../components/Pill";
 import { LaneCards } from "../../components/timeslip/LaneCards";
 import { TREE_TYPES } from "../../constants/runs";
@@ -30,6 +31,7 @@ export const PairedView = ({ session: { pairing, opponentLamps } }) => {
           isLocal ? <Pill label="You" /> : <OpponentPill lamps={opponentLamps} />
         }
       />
+      <TuneCard vehicleId={pairing.vehicle.id} />
       <PreflightChecks />
     </LobbyScreenFrame>
   );

@@ -48,29 +48,27 @@ export const RoleView = () => {
     );
   }
 
-  const footer = (
-    <Row isSpread gap={SPACING.md}>
-      <Button
-        label="Join"
-        icon="magnify"
-        variant="secondary"
-        isLarge
-        style={styles.role}
-        onPress={() => findOpponent({ isHost: false })}
-      />
-      <Button
-        label="Host"
-        icon="access-point"
-        isLarge
-        style={styles.role}
-        onPress={() => findOpponent({ isHost: true })}
-      />
-    </Row>
-  );
-
+  // Host and Join are not in the footer, where the second tap of a double tap would cancel them.
   return (
-    <LobbyScreenFrame subtitle={RUN_MODES.h2h.description} footer={footer}>
+    <LobbyScreenFrame subtitle={RUN_MODES.h2h.description}>
       <MatchupCard localRacer={buildRacer({ driver, vehicle })} />
+      <Row isSpread gap={SPACING.md}>
+        <Button
+          label="Join"
+          icon="magnify"
+          variant="secondary"
+          isLarge
+          style={styles.role}
+          onPress={() => findOpponent({ isHost: false })}
+        />
+        <Button
+          label="Host"
+          icon="access-point"
+          isLarge
+          style={styles.role}
+          onPress={() => findOpponent({ isHost: true })}
+        />
+      </Row>
       <ListCard>
         {STEPS.map(({ icon, color, ...texts }) => (
           <ListRow key={icon} leading={<IconTile icon={icon} color={color} />} {...texts} />

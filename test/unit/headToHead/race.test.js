@@ -142,6 +142,20 @@ test("a red light shows on the opponent's tree and loses the race", async () => 
   expect(await readSlip(guest)).toMatchObject({ winnerLane: "right", reason: "redLight" });
 });
 
+test("a car that is first to 132 ft along a curve loses the race", async () => {
+  const { host, guest, startRace, waitUntilClosed } = await createRaceHarness();
+  host.buildPass = (greenShownAt) =>
+    buildPassSamples({ launchAt: greenShownAt + 120, turnRadiansPerM: 0.03 });
+
+  await startRace();
+  await waitUntilClosed();
+
+  expect(await readSlip(guest)).toMatchObject({
+    winnerLane: "right",
+    summaries: [{ disqualification: "notStraight" }, { disqualification: null }],
+  });
+});
+
 test("no amber lights on either phone while treeStart goes unacknowledged", async () => {
   const { racers, network, startRace, waitUntilClosed } = await createRaceHarness();
   const recordingStates = new Set();
