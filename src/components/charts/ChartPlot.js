@@ -1,8 +1,8 @@
 import { Fragment, memo, useId } from "react";
-import { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from "react-native-svg";
+import { Circle, Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from "react-native-svg";
 import { FONT_FAMILIES } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { AXIS_FONT_SIZE } from "./chartGeometry";
+import { AXIS_FONT_SIZE, BAND_OPACITY } from "./chartGeometry";
 
 const ChartSeries = ({
   series: { color, dashPattern, points, hasDots, isLineHidden, linePath, areaPath },
@@ -47,7 +47,7 @@ const ChartSeries = ({
 
 /** The grid, labels and lines. Memoized, so that moving the cursor renders none of them again. */
 export const ChartPlot = memo(function ChartPlot({
-  geometry: { bounds, xTicks, yTicks, series, scaleX, scaleY },
+  geometry: { bounds, bands, xTicks, yTicks, series, scaleX, scaleY },
 }) {
   const { colors } = useAppearance();
   const gridLine = { stroke: colors.separator, strokeDasharray: [3, 4] };
@@ -59,6 +59,18 @@ export const ChartPlot = memo(function ChartPlot({
 
   return (
     <G>
+      {bands.map(({ x, width, color }, index) => (
+        <Rect
+          key={index}
+          x={x}
+          y={bounds.top}
+          width={width}
+          height={bounds.bottom - bounds.top}
+          rx={4}
+          fill={colors[color]}
+          fillOpacity={BAND_OPACITY}
+        />
+      ))}
       {yTicks.map(({ y, label }) => (
         <Fragment key={label}>
           <Line {...gridLine} x1={bounds.left} x2={bounds.right} y1={y} y2={y} />

@@ -34,12 +34,14 @@ const ChartCursor = ({ geometry: { scaleX, scaleY, bounds, series }, cursor }) =
 /**
  * `series`: [{ key, color, points: [{ x, y, color? }], hasFill?, hasDots?, dashPattern?,
  * isLineHidden? }], not empty.
+ * `bands`: [{ startX, endX, color }], shaded behind the lines.
  * `xTicks`: [{ value, label }] in ascending order, or else automatic ticks labelled with `xUnit`.
  * `cursor`: { x, values }, with one y value or null for each series.
- * `series` and `xTicks` must be memoized. `summary` is what a screen reader says.
+ * `series`, `bands` and `xTicks` must be memoized. `summary` is what a screen reader says.
  */
 export const LineChart = ({
   series,
+  bands,
   xTicks,
   xUnit,
   includesZero = true,
@@ -50,8 +52,8 @@ export const LineChart = ({
 }) => {
   const { width, handleLayout } = useLayoutSize({ width: 256 });
   const geometry = useMemo(
-    () => buildChartGeometry({ series, xTicks, xUnit, includesZero, width, height }),
-    [height, includesZero, series, width, xTicks, xUnit],
+    () => buildChartGeometry({ series, bands, xTicks, xUnit, includesZero, width, height }),
+    [bands, height, includesZero, series, width, xTicks, xUnit],
   );
 
   const handleTouch = ({ x }) =>
