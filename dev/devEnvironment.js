@@ -15,6 +15,7 @@ import { createSimulatedRadio } from "../test/fakes/raceBox/simulatedRadio";
 import { devConfig } from "./devConfig";
 import { createDevFiles } from "./devFiles";
 import { createFakeSubscriptionService } from "./fakeSubscriptionService";
+import { createLoggerPersistence } from "./loggerPersistence";
 import { createSimulatedDriver } from "./simulatedDriver";
 import { createSimulatedOpponent } from "./simulatedOpponent";
 import { createSimulationClock } from "./simulationClock";
@@ -35,6 +36,7 @@ export const createDevEnvironment = () => {
     getRandom: Math.random,
   });
   const opponent = createSimulatedOpponent({ clock });
+  const loggerPersistence = createLoggerPersistence({ raceBox, storage: AsyncStorage });
   let connection = null;
 
   const adapters = {
@@ -56,6 +58,7 @@ export const createDevEnvironment = () => {
     },
     loggerLink,
     openDatabaseConnection: async () => {
+      await loggerPersistence.restoreLogger();
       connection = await openDatabaseConnection();
       // In a browser, SQLite needs this to use a write-ahead log as it does on a phone.
       await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE");
@@ -69,6 +72,7 @@ export const createDevEnvironment = () => {
 
   const resetInstallation = async () => {
     clock.setSpeed(0);
+    loggerPersistence.stopSaving();
     await connection.closeAsync();
     await deleteDatabaseAsync(DATABASE_NAME);
     await AsyncStorage.clear();

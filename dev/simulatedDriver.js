@@ -1,6 +1,16 @@
 import { RUN_MODES } from "../src/constants/runs";
 import { simulateDrive } from "../test/fakes/raceBox/simulatedCar";
-import { buildPassLegs, buildRestLeg, buildSpeedRunSamples } from "../test/fixtures/samples";
+import {
+  buildDriveToLineLeg,
+  buildRollingBurnoutLeg,
+  buildRoundTripLegs,
+} from "../test/fixtures/driving";
+import {
+  buildCreepLeg,
+  buildPassLegs,
+  buildRestLeg,
+  buildSpeedRunSamples,
+} from "../test/fixtures/samples";
 
 const LAUNCH_DELAY_MS = 2000;
 
@@ -13,6 +23,15 @@ const simulateCarPass = (launchAt, { standMs = 0, ...options }) =>
     { launchAt, seed: Math.random(), slopePercent: options.slopePercent },
   );
 
+const simulateLegs = (launchAt, legs) =>
+  simulateDrive([buildRestLeg(1000), ...legs, buildRestLeg(1000)], {
+    launchAt,
+    seed: Math.random(),
+  });
+
+const simulatePassAfter = (launchAt, leg) =>
+  simulateLegs(launchAt, [leg, ...buildPassLegs({ restMs: 5000, hasDriveBack: true })]);
+
 /** Each returns the car's samples, given the time at which a normal pass would launch. */
 const BEHAVIORS = {
   normal: (launchAt) => simulateCarPass(launchAt, { hasDriveBack: true }),
@@ -22,11 +41,18 @@ const BEHAVIORS = {
     BEHAVIORS.normal(launchAt).filter(({ tMs }) => tMs < launchAt + 900 || tMs > launchAt + 1150),
   stranded: (launchAt) => simulateCarPass(launchAt, { standMs: 70_000 }),
   stationary: () => [],
+  burnoutFirst: (launchAt) => simulatePassAfter(launchAt, buildRollingBurnoutLeg()),
+  driveToLine: (launchAt) => simulatePassAfter(launchAt, buildDriveToLineLeg()),
+  twoPassesOutOfRange: (launchAt) =>
+    simulateLegs(launchAt, [...buildRoundTripLegs(), ...buildRoundTripLegs({ peakG: 2.8 })]).map(
+      (sample) => ({ ...sample, phoneDistanceM: Infinity }),
+    ),
+  creep: (launchAt) => simulateLegs(launchAt, [buildCreepLeg()]),
 };
 
 /** Drives the simulated car whenever a run is armed, as a racer with a transmitter would. */
 export const createSimulatedDriver = ({ car, clock }) => {
-  /** { behavior } with a key of BEHAVIORS, { isRedLight }, or { logSamples }. */
+  /** { behavior } with a key of BEHAVIORS, or { logSamples }. `startStateName` launches early, in that recording state. */
   let nextPass = {};
 
   const drivePass = (mode, launchDelayMs) => {
@@ -48,9 +74,7 @@ export const createSimulatedDriver = ({ car, clock }) => {
     let drivenRunId = null;
     recordingService.subscribe(({ stateName, run, lamps }) => {
       const isDue =
-        stateName === "armed" ||
-        stateName === "recording" ||
-        (stateName === "countdown" && nextPass.isRedLight);
+        stateName === "armed" || stateName === "recording" || stateName === nextPass.startStateName;
       if (!isDue || run.id === drivenRunId) return;
       drivenRunId = run.id;
       clock.scheduleFrame(() =>

@@ -45,7 +45,7 @@ export const OPPONENT_SCENARIOS = {
   }),
   "Opponent never stages": createOpponentScenario({ isNeverReady: true }),
   "Opponent never launches": createOpponentScenario({ pass: { behavior: "stationary" } }),
-  "Opponent goes red": createOpponentScenario({ pass: { isRedLight: true } }),
+  "Opponent goes red": createOpponentScenario({ pass: { startStateName: "countdown" } }),
   "Opponent ends short": createOpponentScenario({ pass: { behavior: "short" } }),
   "Opponent veers off": createOpponentScenario({
     pass: { logSamples: buildPassSamples({ restMs: 120, turnRadiansPerM: 0.03 }) },

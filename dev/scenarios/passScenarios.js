@@ -11,7 +11,14 @@ const replayLogFile = async ({ driver, services }) => {
 
 export const PASS_SCENARIOS = {
   "Replay a log file": replayLogFile,
-  "Red light": ({ driver }) => driver.setNextPass({ isRedLight: true }),
+  "Red light": ({ driver }) => driver.setNextPass({ startStateName: "countdown" }),
+  "Creeps on the ambers": ({ driver }) =>
+    driver.setNextPass({ behavior: "creep", startStateName: "countdown" }),
+  "Leaves before the ambers": ({ driver }) => driver.setNextPass({ startStateName: "staged" }),
+  "Rolling burnout first": ({ driver }) => driver.setNextPass({ behavior: "burnoutFirst" }),
+  "Drives to the line": ({ driver }) => driver.setNextPass({ behavior: "driveToLine" }),
+  "Two passes out of range": ({ driver }) =>
+    driver.setNextPass({ behavior: "twoPassesOutOfRange" }),
   "Ends short": ({ driver }) => driver.setNextPass({ behavior: "short" }),
   "Turns round": ({ driver }) => driver.setNextPass({ behavior: "turning" }),
   "Loses the satellites": ({ driver }) => driver.setNextPass({ behavior: "degraded" }),

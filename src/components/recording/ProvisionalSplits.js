@@ -52,6 +52,6 @@ export const ProvisionalSplits = ({ reactionMs, splits }) => (
 );
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, marginBottom: SPACING.md },
-  row: { minHeight: 36 },
+  card: { gap: 0, marginBottom: SPACING.md },
+  row: { minHeight: 44, alignContent: "center" },
 });

@@ -113,6 +113,10 @@ export const createSimulatedMemory = ({ clock, faults, sendBytes, sendReply, dro
       capacity = records.length + freeRecordCount;
     },
     getCapacity: () => capacity,
+    listRecords: () => records,
+    replaceRecords: (newRecords) => {
+      records = newRecords;
+    },
     getRecordCount: () => records.length,
     getOperation: () => operation,
   };
