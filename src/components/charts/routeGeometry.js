@@ -1,8 +1,9 @@
 import { extent, greatest } from "d3-array";
 import { scaleLinear } from "d3-scale";
-import { computeHaversineDistanceM, hasPosition } from "../../services/timing/distance";
+import { hasPosition } from "../../services/timing/distance";
 import { isMoving } from "../../services/timing/movements";
 import { downsamplePoints } from "../../utils/downsampling";
+import { computeHaversineDistanceM } from "../../utils/haversine";
 
 const COLOR_STEP_COUNT = 24;
 const MIN_METRES_PER_PIXEL = 0.05;

@@ -1,5 +1,6 @@
+import { computeHaversineDistanceM } from "../../utils/haversine";
 import { fitLine } from "../../utils/lineFit";
-import { computeHaversineDistanceM, hasPosition } from "../timing/distance";
+import { hasPosition } from "../timing/distance";
 
 /**
  * @typedef {object} PassLine A pass from above, against the line of its first BASELINE_M.
@@ -34,7 +35,10 @@ export const measurePassLine = (trace) => {
   if (fixes.length === 0 || fixes.at(-1).distanceM < MIN_DISTANCE_M) return null;
 
   const points = fixes.map((fix) => projectPoint(fixes[0], fix));
-  const baseline = points.slice(0, points.findIndex(({ distanceM }) => distanceM >= BASELINE_M) + 1);
+  const baseline = points.slice(
+    0,
+    points.findIndex(({ distanceM }) => distanceM >= BASELINE_M) + 1,
+  );
   const getDistanceM = (point) => point.distanceM;
   const north = fitLine(baseline, getDistanceM, (point) => point.northM);
   const east = fitLine(baseline, getDistanceM, (point) => point.eastM);

@@ -1,11 +1,8 @@
 import { pairs, sum } from "d3-array";
 import { CodedError } from "../../utils/CodedError";
+import { computeHaversineDistanceM } from "../../utils/haversine";
 import { KMH_PER_MPH, KMH_PER_MPS, METRES_PER_FOOT } from "../../utils/units";
-import {
-  computeHaversineDistanceM,
-  computeIntervalDistanceM,
-  hasPosition,
-} from "../timing/distance";
+import { computeIntervalDistanceM, hasPosition } from "../timing/distance";
 
 const METRES_PER_NAUTICAL_MILE = 1852;
 

@@ -1,7 +1,7 @@
 import { RUN_MODES } from "../../constants/runs";
 import { MAX_LIVE_GAP_MS } from "../../constants/timing";
+import { computeHaversineDistanceM } from "../../utils/haversine";
 import { analyzeMovement, analyzeRun } from "../timing/analyzeRun";
-import { computeHaversineDistanceM } from "../timing/distance";
 import { findMovements, isMoving, selectTimedMovement } from "../timing/movements";
 import { buildPassTrace } from "../timing/trace";
 import { measureSampleIntervalMs, selectValidSamples } from "../timing/validSamples";

@@ -1,7 +1,7 @@
 import { MAX_LIVE_GAP_MS, PASS_DISTANCE_M } from "../../constants/timing";
 import { waitForDelay } from "../../utils/async";
+import { computeHaversineDistanceM } from "../../utils/haversine";
 import { reportFailure } from "../crashReports/errorReporting";
-import { computeHaversineDistanceM } from "../timing/distance";
 import { findMovements, measureRestDurationMs } from "../timing/movements";
 import { selectValidSamples } from "../timing/validSamples";
 import { isAttempt } from "./attempts";

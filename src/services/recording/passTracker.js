@@ -5,7 +5,7 @@ import {
   STANDARD_GRAVITY_MPS2,
   STORED_MARGIN_MS,
 } from "../../constants/timing";
-import { computeHaversineDistanceM } from "../timing/distance";
+import { computeHaversineDistanceM } from "../../utils/haversine";
 import { findMovements, measureRestDurationMs } from "../timing/movements";
 import { buildPassTrace, hasReachedFinish, interpolatePoint } from "../timing/trace";
 import { selectValidSamples } from "../timing/validSamples";

@@ -1,7 +1,7 @@
 import { least } from "d3-array";
 import { startOfDay } from "date-fns/startOfDay";
 import { TRACK_RADIUS_M } from "../../constants/tracks";
-import { computeHaversineDistanceM } from "../timing/distance";
+import { computeHaversineDistanceM } from "../../utils/haversine";
 import { createRecord, getRecord, selectRecords, updateRecord } from "./records";
 import { IS_COUNTED_PASS, IS_FINISHED_RUN } from "./runConditions";
 import { RUNS, TRACKS } from "./tables";

@@ -1,5 +1,6 @@
 import { MAX_HORIZONTAL_ACCURACY_M } from "../../constants/timing";
-import { computeHaversineDistanceM, computeIntervalDistanceM, hasPosition } from "./distance";
+import { computeHaversineDistanceM } from "../../utils/haversine";
+import { computeIntervalDistanceM, hasPosition } from "./distance";
 import { isMoving } from "./movements";
 
 const MAX_GAP_INTERVAL_COUNT = 2;

@@ -1,6 +1,7 @@
 import { pairs, sum } from "d3-array";
 import { PASS_SPEED_MPS } from "../../constants/timing";
-import { computeHaversineDistanceM, hasPosition } from "./distance";
+import { computeHaversineDistanceM } from "../../utils/haversine";
+import { hasPosition } from "./distance";
 
 /** Fixes closer together than this would add their noise to the path's length. */
 const MIN_CHORD_M = 2;

@@ -1,4 +1,4 @@
-import { computeHaversineDistanceM } from "../../timing/distance";
+import { computeHaversineDistanceM } from "../../../utils/haversine";
 
 const GROUPING_RADIUS_M = 200;
 
