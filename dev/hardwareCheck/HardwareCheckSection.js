@@ -13,7 +13,7 @@ const VERDICT_PILLS = {
 
 export const HardwareCheckSection = ({ hardwareCheck }) => {
   const state = useObservable(hardwareCheck);
-  const { isRunning, errorMessage } = state;
+  const { isRunning, isFillingMemory, errorMessage } = state;
   const results = listResults(state);
 
   return (
@@ -46,12 +46,20 @@ export const HardwareCheckSection = ({ hardwareCheck }) => {
       {!isRunning && results.length > 0 && (
         <Button label="Share the report" variant="secondary" onPress={hardwareCheck.shareReport} />
       )}
-      <Button
-        label="Check with a full memory"
-        variant="secondary"
-        isDisabled={isRunning}
-        onPress={() => hardwareCheck.startCheck({ isMemoryFilled: true })}
-      />
+      {isFillingMemory ? (
+        <Button
+          label="Stop filling the memory"
+          variant="secondary"
+          onPress={hardwareCheck.stopFillingMemory}
+        />
+      ) : (
+        <Button
+          label="Check with a full memory"
+          variant="secondary"
+          isDisabled={isRunning}
+          onPress={() => hardwareCheck.startCheck({ isFillingMemory: true })}
+        />
+      )}
     </>
   );
 };

@@ -6,7 +6,13 @@ import { runChecks } from "./runChecks";
 
 /** Its download takes about four seconds, which outlasts a reconnection. */
 const DEFAULT_RECORDING_MS = 120_000;
-const INITIAL_STATE = { isRunning: false, logger: null, results: {}, errorMessage: null };
+const INITIAL_STATE = {
+  isRunning: false,
+  isFillingMemory: false,
+  logger: null,
+  results: {},
+  errorMessage: null,
+};
 
 /** Returns the CheckResults so far, each with its title, in the order of the report. */
 export const listResults = ({ results }) =>
@@ -39,7 +45,9 @@ export const createHardwareCheckService = ({ services, transport, phoneDescripti
   const handleResult = (key, result) =>
     state.updateState({ results: { ...state.getState().results, [key]: result } });
 
-  const checkLogger = async ({ recordingMs = DEFAULT_RECORDING_MS, isMemoryFilled = false }) => {
+  const shouldFillMemory = () => state.getState().isFillingMemory;
+
+  const checkLogger = async (recordingMs) => {
     if (loggerService.getUsableLoggerId() === null)
       throw new Error("Connect and unlock a logger first.");
     if (!recordingService.isInState("idle") || loggerMemoryService.getState().activity !== "idle")
@@ -51,7 +59,7 @@ export const createHardwareCheckService = ({ services, transport, phoneDescripti
     await loggerService.forgetLogger();
     try {
       await link.connect();
-      await runChecks({ link, clock, recordingMs, isMemoryFilled, onResult: handleResult });
+      await runChecks({ link, clock, recordingMs, shouldFillMemory, onResult: handleResult });
     } finally {
       await link.disconnect();
       store.dispatch(updatePreferences({ rememberedLoggerId: logger.id }));
@@ -59,14 +67,19 @@ export const createHardwareCheckService = ({ services, transport, phoneDescripti
     }
   };
 
-  /** Records for options.recordingMs, and on to a full memory with isMemoryFilled. Never rejects. */
-  const startCheck = async (options = {}) => {
+  /** Records for recordingMs, and on to a full memory with isFillingMemory. Never rejects. */
+  const startCheck = async ({
+    recordingMs = DEFAULT_RECORDING_MS,
+    isFillingMemory = false,
+  } = {}) => {
     if (state.getState().isRunning) return;
-    state.updateState({ ...INITIAL_STATE, isRunning: true });
+    state.updateState({ ...INITIAL_STATE, isRunning: true, isFillingMemory });
     const allowScreenSleep = feedback.keepScreenAwake("hardwareCheck");
-    await checkLogger(options).catch((error) => state.updateState({ errorMessage: error.message }));
+    await checkLogger(recordingMs).catch((error) =>
+      state.updateState({ errorMessage: error.message }),
+    );
     allowScreenSleep();
-    state.updateState({ isRunning: false });
+    state.updateState({ isRunning: false, isFillingMemory: false });
   };
 
   const shareReport = async () => {
@@ -77,5 +90,11 @@ export const createHardwareCheckService = ({ services, transport, phoneDescripti
     await file.share();
   };
 
-  return { getState: state.getState, subscribe: state.subscribe, startCheck, shareReport };
+  return {
+    getState: state.getState,
+    subscribe: state.subscribe,
+    startCheck,
+    stopFillingMemory: () => state.updateState({ isFillingMemory: false }),
+    shareReport,
+  };
 };

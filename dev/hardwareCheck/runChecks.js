@@ -22,7 +22,7 @@ const FULL_MEMORY_POLL_INTERVAL_MS = 10_000;
  * Runs the checks on a connected diagnostic link, and calls onResult(key, CheckResult) for each.
  * Rejects when it cannot go on. The logger must be empty, because an erase clears the whole memory.
  */
-export const runChecks = async ({ link, clock, recordingMs, isMemoryFilled, onResult }) => {
+export const runChecks = async ({ link, clock, recordingMs, shouldFillMemory, onResult }) => {
   const measureDuration = async (task) => {
     const startMs = clock.getMonotonicMs();
     await task();
@@ -78,8 +78,10 @@ export const runChecks = async ({ link, clock, recordingMs, isMemoryFilled, onRe
 
   const checkFullMemory = async () => {
     const announcementCount = link.getAnnouncementCount();
-    while ((await link.readStatus()).isRecording)
+    while (shouldFillMemory() && (await link.readStatus()).isRecording)
       await waitForDelay(clock, FULL_MEMORY_POLL_INTERVAL_MS);
+    if (!shouldFillMemory()) return createSkip("The memory was not filled");
+
     const { storedCount, capacity } = await link.readStatus();
     const isAnnounced = link.getAnnouncementCount() > announcementCount;
     return createResult(
@@ -95,10 +97,7 @@ export const runChecks = async ({ link, clock, recordingMs, isMemoryFilled, onRe
     const result = await checkDownloadWhileRecording();
     const endAt = await readLoggerTime();
     onResult("downloadWhileRecording", result);
-    onResult(
-      "fullMemory",
-      isMemoryFilled ? await checkFullMemory() : createSkip("Only in the full-memory check"),
-    );
+    onResult("fullMemory", await checkFullMemory());
     return result.verdict === "pass" ? { startAt, endAt } : null;
   };
 

@@ -99,11 +99,20 @@ test.each([
     const { runCheck, raceBox } = await createCheckHarness({ faults: { isFullMemoryUnannounced } });
     raceBox.memory.limitFreeRecords(600);
 
-    const { results } = await runCheck({ ...SHORT_CHECK, isMemoryFilled: true });
+    const { results } = await runCheck({ ...SHORT_CHECK, isFillingMemory: true });
 
     expect(results.fullMemory.verdict).toBe(expectedVerdict);
   },
 );
+
+test("when filling the memory is stopped, the check goes on to the erase", async () => {
+  const { runCheck, check, clock } = await createCheckHarness();
+  clock.scheduleTimeout(check.stopFillingMemory, 30_000);
+
+  const { results } = await runCheck({ ...SHORT_CHECK, isFillingMemory: true });
+
+  expect(results).toMatchObject({ fullMemory: { verdict: "skip" }, erase: { verdict: "pass" } });
+});
 
 test("a logger that holds a recording is left as it is", async () => {
   const { runCheck, raceBox } = await createCheckHarness();
