@@ -8,6 +8,7 @@ test("a season's drivers", async ({ app, page, capture }) => {
   await app.waitForText("Active");
   await capture("driver-tab");
   await driverRows.first().click();
+  await app.waitForText("Best light");
   await capture("driver-profile");
   await app.chooseOption("Pro");
   await page.getByRole("img", { name: /reactions/ }).click();
@@ -26,6 +27,7 @@ test("a season's drivers", async ({ app, page, capture }) => {
   await app.pressButton("Edit driver");
   await app.fillField("Racing number", "MW-888");
   await app.pressButton("Save driver");
+  await page.getByLabel(/#MW-888\. .* race days/).waitFor();
   await capture("driver-profile-long-number", { maxPageCount: 1 });
   await app.pressButton("Edit driver");
   await app.fillField("Name", "An unsaved name");
