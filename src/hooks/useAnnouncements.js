@@ -4,9 +4,7 @@ import { useAppearance } from "../contexts/AppearanceContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
 import { describeRecordingChange, describeRunResult } from "../services/recording/announcements";
-import { isPersonalBest } from "../services/storage/personalBests";
-import { getRecord } from "../services/storage/records";
-import { RUNS } from "../services/storage/tables";
+import { getRankedRun } from "../services/timeslip/timeslipQueries";
 import { selectPreferences } from "../store/preferencesSlice";
 import { formatCount } from "../utils/formatting";
 
@@ -35,11 +33,8 @@ export const useRunAnnouncements = () => {
     const isRecovered = !recordingService.isInState("downloading");
     if (isRecovered) showToast({ text: "An earlier run was recovered from the logger." });
 
-    const result = await database.read(async (reader) => {
-      const run = await getRecord(reader, RUNS, runId);
-      return { run, isPersonalBest: await isPersonalBest(reader, run) };
-    });
-    announce(describeRunResult({ ...result, units }));
+    const rankedRun = await database.read((reader) => getRankedRun(reader, runId));
+    if (rankedRun) announce(describeRunResult(rankedRun, units));
   });
 
   useEffect(

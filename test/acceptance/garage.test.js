@@ -41,7 +41,7 @@ test("check 12: editing the pinion adds a snapshot, and an older run keeps the o
 
   expect(await findLabel("Pinion: from 23T to 24T, ratio 3.50")).toBeOnTheScreen();
   await openTimeslip();
-  expect(screen.getByLabelText("Gearing: 23/84")).toBeOnTheScreen();
+  expect(await findLabel(/^Setup, 23\/84/)).toBeOnTheScreen();
 });
 
 test("the timeslip of a deleted vehicle keeps its name and setup", async () => {
@@ -54,7 +54,7 @@ test("the timeslip of a deleted vehicle keeps its name and setup", async () => {
 
   await openTimeslip();
   expect(await findLabel("Alex #42, Blue Nova")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Gearing: 23/84")).toBeOnTheScreen();
+  expect(await findLabel(/^Setup, 23\/84/)).toBeOnTheScreen();
 });
 
 test("the timeslip of a deleted driver keeps the name", async () => {

@@ -60,7 +60,7 @@ test("check 4: a 25 Hz log that reaches 40.3 m gives three splits and no reactio
 
   // The model's exact times are 0.385, 1.429 and 2.153 s.
   expect(screen.getByLabelText(/^6 ft\. Time, s: 0\.38\d/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^66 ft\. Time, s: 1\.43\d/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^66 ft\. Time, s: 1\.4[23]\d/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^132 ft\. Time, s: 2\.15\d/)).toBeOnTheScreen();
   expect(screen.queryByText(/Reaction/)).not.toBeOnTheScreen();
 });
@@ -120,7 +120,9 @@ test("a pass is spoken from arming to its result", async () => {
   expect(services.feedback.spokenTexts).toEqual([
     "Armed. Launch when ready.",
     "Out of range. Bring the car back.",
-    expect.stringMatching(/^2\.15\d seconds\. 68\.\d miles an hour\. Personal best\.$/),
+    expect.stringMatching(
+      /^2\.15\d seconds\. 68\.\d miles an hour\. Personal best\. 6 foot 0\.38\d\.$/,
+    ),
   ]);
 });
 

@@ -1,34 +1,42 @@
+import { useState } from "react";
 import { DeferredContent } from "../../components/DeferredContent";
 import { MetricTiles } from "../../components/MetricTiles";
+import { Notice } from "../../components/Notice";
 import { SectionHeader } from "../../components/SectionHeader";
 import { DualSlip } from "../../components/timeslip/DualSlip";
-import { RUN_MODES } from "../../constants/runs";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { formatGearing } from "../../services/setups/setupValues";
-import { formatAccelG, formatSeconds } from "../../utils/formatting";
+import { getMeasuredStats } from "../../services/runs/runResults";
+import { describeFinding } from "../../services/timeslip/findings";
+import { listReferences } from "../../services/timeslip/references";
+import { formatAccelG, MISSING_VALUE } from "../../utils/formatting";
 import { DataNotice } from "./DataNotice";
 import { FrozenLaneNotice } from "./FrozenLaneNotice";
-import { LaunchCard } from "./LaunchCard";
+import { LineCard } from "./LineCard";
 import { PassChartCard } from "./PassChartCard";
+import { buildSlopeMetric } from "./slopeMetric";
 import { SplitsCard } from "./SplitsCard";
-import { TuneResultCard } from "./TuneResultCard";
 
-const listMetrics = ({ mode, reactionMs, redLight, finishElapsedMs, stats, setup }, units) => {
-  const gearing = formatGearing(setup);
+const listMetrics = ({ run, noseUpDeg, slopePercent }) => {
+  const { peakAccelG } = getMeasuredStats(run);
   return [
-    RUN_MODES[mode].hasTree
-      ? { label: "Reaction, s", value: formatSeconds(reactionMs), color: redLight ? "red" : "text" }
-      : { label: `Top ${units.speedLabel}`, value: units.formatSpeed(stats.maxSpeedKmh) },
-    { label: "Peak G", value: formatAccelG(stats.peakAccelG) },
-    finishElapsedMs === null
-      ? { label: `Distance, ${units.lengthLabel}`, value: units.formatLength(stats.distanceM) }
-      : gearing && { label: "Gearing", value: gearing },
-  ].filter(Boolean);
+    { label: "Peak G", value: peakAccelG === null ? MISSING_VALUE : formatAccelG(peakAccelG) },
+    {
+      label: "Nose up",
+      value: noseUpDeg === null ? MISSING_VALUE : `${Math.round(noseUpDeg)}°`,
+      color: run.events.some(({ type }) => type === "noseUp") ? "orange" : "text",
+    },
+    buildSlopeMetric(slopePercent),
+  ];
 };
 
 export const PassSlip = ({ timeslip }) => {
   const { units } = useAppearance();
-  const { run, trace, launchMotion, previousPass } = timeslip;
+  const [referenceKey, setReferenceKey] = useState(null);
+
+  const { run, trace, passLine } = timeslip;
+  const references = listReferences(timeslip);
+  const reference = references.find(({ key }) => key === referenceKey) ?? references[0];
+  const finding = describeFinding(timeslip, reference, units);
   return (
     <>
       {run.session && (
@@ -38,16 +46,34 @@ export const PassSlip = ({ timeslip }) => {
           <FrozenLaneNotice run={run} />
         </>
       )}
-      <SplitsCard timeslip={timeslip} />
+      <SplitsCard
+        timeslip={timeslip}
+        references={references}
+        reference={reference}
+        onSelectReference={setReferenceKey}
+      />
       <DataNotice run={run} />
-      {RUN_MODES[run.mode].isTuning && run.splits.length > 0 && (
-        <TuneResultCard run={run} previousPass={previousPass} />
+      {finding && (
+        <Notice
+          icon={finding.icon}
+          color={finding.color}
+          title={finding.title}
+          message={finding.message}
+        />
       )}
-      <MetricTiles metrics={listMetrics(run, units)} />
-      <DeferredContent>
-        {trace.length > 1 && <PassChartCard trace={trace} />}
-        {launchMotion && <LaunchCard launchMotion={launchMotion} />}
-      </DeferredContent>
+      {trace.length > 1 && (
+        <PassChartCard key={run.status} trace={trace} events={run.events} reference={reference} />
+      )}
+      <MetricTiles metrics={listMetrics(timeslip)} />
+      {passLine && (
+        <DeferredContent>
+          <LineCard
+            passLine={passLine}
+            events={run.events}
+            isTimed={run.finishElapsedMs !== null}
+          />
+        </DeferredContent>
+      )}
     </>
   );
 };

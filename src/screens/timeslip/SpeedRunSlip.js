@@ -54,7 +54,7 @@ const ChartAndRoute = ({ trace, fastestLabel }) => {
 
 export const SpeedRunSlip = ({ timeslip }) => {
   const { units } = useAppearance();
-  const { run, trace, previousBest } = timeslip;
+  const { run, trace, bestRun, isPersonalBest } = timeslip;
 
   return (
     <>
@@ -68,7 +68,8 @@ export const SpeedRunSlip = ({ timeslip }) => {
         <AppText variant="detail" color="secondaryText" align="center">
           {joinDetails(
             "Max speed",
-            previousBest && `last best ${units.formatSpeedWithUnit(previousBest.resultSpeedKmh)}`,
+            bestRun &&
+              `${isPersonalBest ? "previous best" : "best"} ${units.formatSpeedWithUnit(bestRun.resultSpeedKmh)}`,
           )}
         </AppText>
       </Card>

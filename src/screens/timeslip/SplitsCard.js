@@ -1,41 +1,127 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { DataTable } from "../../components/DataTable";
 import { FittedNumber } from "../../components/FittedNumber";
+import { SegmentedControl } from "../../components/SegmentedControl";
 import { RunBadges } from "../../components/timeslip/RunBadges";
-import { MARKS } from "../../constants/timing";
+import { RUN_MODES } from "../../constants/runs";
+import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
+import { getMainEventLabel } from "../../services/events/eventTexts";
+import { getMeasuredStats, getRunWarning } from "../../services/runs/runResults";
 import { findSplit } from "../../services/runs/splits";
-import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
-import { buildDifferenceCell } from "./splitCells";
+import {
+  formatDuration,
+  formatSeconds,
+  formatSignedSeconds,
+  joinDetails,
+  MISSING_VALUE,
+} from "../../utils/formatting";
 
-export const SplitsCard = ({ timeslip }) => {
+const COLORS_BY_SIGN = { [-1]: "green", 0: "secondaryText", 1: "orange" };
+
+const buildDifferenceCell = (split, referenceSplit) => {
+  if (!referenceSplit) return { value: MISSING_VALUE };
+  const lossMs = split.elapsedMs - referenceSplit.elapsedMs;
+  return { value: formatSignedSeconds(lossMs), color: COLORS_BY_SIGN[Math.sign(lossMs)] };
+};
+
+/** A gain on a pass that went wrong is no progress, so the table says what happened to that pass. */
+const describeReferenceProblem = ({ title, run }) => {
+  const problems = joinDetails(
+    getMainEventLabel(run),
+    getRunWarning(run)?.label,
+    run.isExcluded && "Not counted",
+  );
+  return problems && joinDetails(`${title}, ${formatDuration(run.finishElapsedMs)}`, problems);
+};
+
+const SplitTable = ({ run, reference }) => {
   const { units } = useAppearance();
-  const { run, previousBest } = timeslip;
-
-  const rows = MARKS.map(({ distanceFt }) => {
-    const split = findSplit(run, distanceFt);
-    const cells = [
-      { value: formatSeconds(split?.elapsedMs) },
-      { value: split ? units.formatSpeed(split.speedKmh) : MISSING_VALUE },
-    ];
-    if (previousBest) cells.push(buildDifferenceCell(split, findSplit(previousBest, distanceFt)));
-    return { label: `${distanceFt} ft`, cells };
-  });
-
+  const problemText = reference && describeReferenceProblem(reference);
+  const rows = run.splits.map((split) => ({
+    label: `${split.distanceFt} ft`,
+    cells: [
+      { value: formatSeconds(split.elapsedMs) },
+      { value: units.formatSpeed(split.speedKmh) },
+      reference && buildDifferenceCell(split, findSplit(reference.run, split.distanceFt)),
+    ].filter(Boolean),
+  }));
   return (
-    <Card>
-      <RunBadges timeslip={timeslip} />
-      {run.finishElapsedMs !== null && (
-        <FittedNumber value={formatSeconds(run.finishElapsedMs)} unit="s" size={72} />
-      )}
+    <>
       <DataTable
-        headers={[
-          "Time, s",
-          `Speed, ${units.speedLabel}`,
-          ...(previousBest ? ["vs last best"] : []),
-        ]}
+        headers={["Time, s", `Speed, ${units.speedLabel}`, reference?.label].filter(Boolean)}
         rows={rows}
       />
+      {problemText ? (
+        <AppText variant="caption" color="orange" align="center">
+          {problemText}
+        </AppText>
+      ) : null}
+    </>
+  );
+};
+
+const Reaction = ({ run: { reactionMs, redLight } }) => (
+  <AppText
+    aria-label={`Reaction, s: ${formatSeconds(reactionMs)}`}
+    variant="label"
+    color="secondaryText"
+    align="center"
+    isNumeric
+  >
+    Reaction{" "}
+    <AppText variant="label" weight="bold" color={redLight ? "red" : "text"} isNumeric>
+      {reactionMs === null ? MISSING_VALUE : formatDuration(reactionMs)}
+    </AppText>
+  </AppText>
+);
+
+const UntimedResult = ({ run }) => {
+  const { units } = useAppearance();
+  const { maxSpeedKmh, distanceM } = getMeasuredStats(run);
+  return (
+    <View accessible style={styles.untimed}>
+      <FittedNumber value="No ET" size={44} color="secondaryText" />
+      {maxSpeedKmh !== null && (
+        <AppText variant="detail" color="secondaryText" align="center">
+          Reached {units.formatSpeedWithUnit(maxSpeedKmh)} within{" "}
+          {units.formatLengthWithUnit(distanceM)}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+/** The ET and its splits, against the selected one of `references`. */
+export const SplitsCard = ({ timeslip, references, reference, onSelectReference }) => {
+  const { run } = timeslip;
+  const isTimed = run.finishElapsedMs !== null;
+  return (
+    <Card style={styles.card}>
+      <RunBadges timeslip={timeslip}>
+        {isTimed && references.length > 1 && (
+          <SegmentedControl
+            label="Compare with"
+            options={references.map(({ key, label }) => ({ value: key, label }))}
+            value={reference.key}
+            onChange={onSelectReference}
+          />
+        )}
+      </RunBadges>
+      {isTimed ? (
+        <FittedNumber value={formatSeconds(run.finishElapsedMs)} unit="s" size={72} />
+      ) : (
+        <UntimedResult run={run} />
+      )}
+      {RUN_MODES[run.mode].hasTree && <Reaction run={run} />}
+      {isTimed && <SplitTable run={run} reference={reference} />}
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.md },
+  untimed: { paddingVertical: SPACING.sm },
+});

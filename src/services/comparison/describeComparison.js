@@ -1,17 +1,8 @@
 import { maxIndex, sort } from "d3-array";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
-import { FINISH_MARK } from "../../constants/timing";
 import { formatDuration } from "../../utils/formatting";
 import { isSpeedRun } from "../runs/runResults";
-import { getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
-
-const describeSegment = ({ startFt, endFt }) => {
-  if (startFt === 0) return { name: "at the launch", range: `in the first ${endFt}\u00A0ft` };
-  return {
-    name: endFt === FINISH_MARK.distanceFt ? "at the top end" : "mid-track",
-    range: `between ${startFt} and ${endFt}\u00A0ft`,
-  };
-};
+import { describeSegment, getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
 
 const describeGain = ({ gainMs, leadMs, letter, range }) => {
   const [gain, lead] = [gainMs, leadMs].map(formatDuration);

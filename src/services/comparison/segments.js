@@ -1,4 +1,4 @@
-import { MARKS } from "../../constants/timing";
+import { FINISH_MARK, MARKS } from "../../constants/timing";
 import { findSplit } from "../runs/splits";
 
 export const isCompletePass = (run) => run.splits.length > 0;
@@ -10,6 +10,15 @@ export const listSegments = (runs) => {
     passes.every((run) => findSplit(run, distanceFt)),
   );
   return distancesFt.map((endFt, index) => ({ startFt: distancesFt[index - 1] ?? 0, endFt }));
+};
+
+/** Returns { name, range }, such as "mid-track" and "between 6 and 66 ft". */
+export const describeSegment = ({ startFt, endFt }) => {
+  if (startFt === 0) return { name: "at the launch", range: `in the first ${endFt}\u00A0ft` };
+  return {
+    name: endFt === FINISH_MARK.distanceFt ? "at the top end" : "mid-track",
+    range: `between ${startFt} and ${endFt}\u00A0ft`,
+  };
 };
 
 /** Returns the time that the run spent in the segment, or null when it has no splits. */

@@ -1,11 +1,10 @@
 import { sort } from "d3-array";
-import { PASS_SPEED_MPS } from "../../constants/timing";
 import { interpolatePoint } from "../timing/trace";
 import { buildDriveCurve } from "./driveCurve";
 import { findDriveLosses } from "./driveLoss";
 import { findLift } from "./lift";
 import { findOffLine, measurePassLine } from "./passLine";
-import { selectPassMotion } from "./passMotion";
+import { isLaunch, selectPassMotion } from "./passMotion";
 import { findNoseUp, measurePitch } from "./pitch";
 
 /**
@@ -20,8 +19,6 @@ import { findNoseUp, measurePitch } from "./pitch";
  * @property {number} [peakMs] noseUp: its time.
  * @property {number} [offsetM] offLine: how far right of its line the car ended; negative is left.
  */
-
-const MIN_TRACE_POINT_COUNT = 5;
 
 const createEvent = (
   type,
@@ -38,8 +35,7 @@ const createEvent = (
 
 /** Returns the PassEvents of one movement of the valid samples, in time order. isTimed: it has an ET. */
 export const detectEvents = ({ samples, intervalMs, movement, trace, isTimed }) => {
-  const isLaunch = movement?.isLaunchRecorded && movement.maxSpeedMps > PASS_SPEED_MPS;
-  if (!isLaunch || trace.length < MIN_TRACE_POINT_COUNT) return [];
+  if (!isLaunch(movement, trace)) return [];
 
   const motion = selectPassMotion(samples, movement, trace);
   const curve = buildDriveCurve(motion.samples, { ...motion, intervalMs });

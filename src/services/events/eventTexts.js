@@ -42,5 +42,10 @@ export const findMainEvent = ({ events }) =>
 /** Returns "Lost drive", "Lifted", "Nose up" or "Drifted", or null for a run without an event. */
 export const getMainEventLabel = (run) => EVENT_TYPES[findMainEvent(run)?.type]?.label ?? null;
 
+/** Returns each label of the events once. */
+export const listEventLabels = (events) => [
+  ...new Set(events.map(({ type }) => EVENT_TYPES[type].label)),
+];
+
 /** Returns, for example, "Lost drive at 0.52 s". */
 export const describeEvent = (event, units) => EVENT_TYPES[event.type].describe(event, units);

@@ -1,3 +1,4 @@
+import { PASS_SPEED_MPS } from "../../constants/timing";
 import { sliceByTime } from "../timing/sampleSearch";
 import { measureCarAxes } from "./carAxes";
 
@@ -15,8 +16,15 @@ const REST_MS = 600;
 const LEAD_MS = 160;
 /** Shows whether drive that fell just before the finish came back. */
 const LOOKAHEAD_MS = 300;
+const MIN_TRACE_POINT_COUNT = 5;
 
-/** Returns the PassMotion of a movement of the valid samples, whose trace has at least two points. */
+/** Whether a movement with this trace is a recorded launch and not a carry or a creep. */
+export const isLaunch = (movement, trace) =>
+  trace.length >= MIN_TRACE_POINT_COUNT &&
+  movement.isLaunchRecorded &&
+  movement.maxSpeedMps > PASS_SPEED_MPS;
+
+/** Returns the PassMotion of a movement of the valid samples for which isLaunch holds. */
 export const selectPassMotion = (samples, { launchAt, endAt }, trace) => {
   const originAt = trace[0].tMs;
   const lastAt = Math.min(trace.at(-1).tMs + LOOKAHEAD_MS, endAt);

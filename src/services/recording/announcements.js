@@ -1,5 +1,6 @@
 import { RUN_MODES } from "../../constants/runs";
 import { formatSeconds } from "../../utils/formatting";
+import { listPassSentences } from "../timeslip/spokenPass";
 import { describeRunWarning } from "./runWarning";
 
 // An announcement is { text, haptic }: what the racer hears and feels without looking at the phone.
@@ -60,7 +61,8 @@ export const describeRecordingChange = (previousState, state) => {
   return previousWarning && stateName === "staging" ? STAGING_ANNOUNCEMENT : null;
 };
 
-export const describeRunResult = ({ run, isPersonalBest, units }) => {
+export const describeRunResult = (rankedRun, units) => {
+  const { run, isPersonalBest } = rankedRun;
   const isComplete = run.quality !== "incomplete";
   const sentences = [
     run.redLight && "Red light",
@@ -71,6 +73,7 @@ export const describeRunResult = ({ run, isPersonalBest, units }) => {
     run.reactionMs !== null && !run.redLight && `Reaction ${formatSeconds(run.reactionMs)}`,
     run.quality === "degraded" && "The data was degraded",
     isPersonalBest && "Personal best",
+    ...listPassSentences(rankedRun, units),
   ];
   return {
     text: `${sentences.filter(Boolean).join(". ")}.`,

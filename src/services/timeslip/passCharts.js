@@ -15,18 +15,18 @@ export const PASS_AXES = {
   distance: { label: "Distance", key: "distanceM", divisor: 1, listTicks: listDistanceTicks },
 };
 
-const getX = (point, { key, divisor }) => point[key] / divisor;
+export const getAxisX = (point, { key, divisor }) => point[key] / divisor;
 
 /** Returns the trace's point at x, or null past its end. */
 export const getPointAtX = (trace, axis, x) =>
-  x === getX(trace.at(-1), axis)
+  x === getAxisX(trace.at(-1), axis)
     ? trace.at(-1)
     : interpolatePoint(trace, axis.key, x * axis.divisor);
 
 /** Returns a LineChart band for each PassEvent of the traced pass. */
 export const listEventBands = (events, trace, axis, color = "orange") => {
   const getEventX = (timeMs) =>
-    getX(interpolatePoint(trace, "elapsedMs", timeMs) ?? trace.at(-1), axis);
+    getAxisX(interpolatePoint(trace, "elapsedMs", timeMs) ?? trace.at(-1), axis);
   return events.map(({ startMs, endMs }) => ({
     startX: getEventX(startMs),
     endX: getEventX(endMs),
@@ -37,7 +37,7 @@ export const listEventBands = (events, trace, axis, color = "orange") => {
 /** getValue(point) may be null, where the line has ended. */
 const buildLine = (trace, axis, getValue) => ({
   points: trace
-    .map((point) => ({ x: getX(point, axis), y: getValue(point) }))
+    .map((point) => ({ x: getAxisX(point, axis), y: getValue(point) }))
     .filter(({ y }) => y !== null),
   getValueAt: (x) => {
     const point = getPointAtX(trace, axis, x);

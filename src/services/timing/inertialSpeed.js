@@ -4,7 +4,7 @@ import { computeFraction, interpolateLinear } from "../../utils/interpolation";
 import { computeGroundG, hasAcceleration, measureForwardAxis } from "./forwardAxis";
 import { CURVE_STEP_MS } from "./speedCurve";
 
-export const ONSET_G = 0.1;
+const ONSET_G = 0.1;
 /** Vibration makes G fall by less than this between two samples of a rising launch. */
 const MAX_FALL_G = 0.4;
 const MAX_STEADY_CHANGE_G = 0.04;

@@ -10,17 +10,22 @@ const GOOD_RUN = {
   reactionMs: null,
   finishElapsedMs: 2104,
   resultSpeedKmh: 115.5,
+  splits: [{ distanceFt: 6, elapsedMs: 381 }],
+  events: [],
 };
 
 test.each([
-  [{ reactionMs: 142 }, "2.104 seconds. 115.5 kilometers an hour. Reaction 0.142."],
-  [{ reactionMs: -120, redLight: true }, "Red light. 2.104 seconds. 115.5 kilometers an hour."],
+  [{ reactionMs: 142 }, "2.104 seconds. 115.5 kilometers an hour. Reaction 0.142. 6 foot 0.381."],
+  [
+    { reactionMs: -120, redLight: true },
+    "Red light. 2.104 seconds. 115.5 kilometers an hour. 6 foot 0.381.",
+  ],
   [{ finishElapsedMs: null }, "115.5 kilometers an hour."],
   [{ quality: "incomplete", finishElapsedMs: null, resultSpeedKmh: null }, "Run incomplete."],
 ])("a run with %j is announced as %j", (fields, expectedText) => {
-  expect(
-    describeRunResult({ run: { ...GOOD_RUN, ...fields }, units: UNIT_SYSTEMS.metric }).text,
-  ).toBe(expectedText);
+  expect(describeRunResult({ run: { ...GOOD_RUN, ...fields } }, UNIT_SYSTEMS.metric).text).toBe(
+    expectedText,
+  );
 });
 
 test("a link lost during the ambers is not announced", () => {
