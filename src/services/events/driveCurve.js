@@ -1,6 +1,6 @@
-import { greatest, mean, median, pairs, sum } from "d3-array";
-import { scaleLinear } from "d3-scale";
+import { bisectRight, greatest, mean, median, pairs, sum } from "d3-array";
 import { STANDARD_GRAVITY_MPS2 } from "../../constants/timing";
+import { computeFraction, interpolateLinear } from "../../utils/interpolation";
 import { computeForwardG, hasAcceleration } from "../timing/forwardAxis";
 
 /**
@@ -34,7 +34,11 @@ const convertToG = (changeMps, durationMs) =>
 
 /** meanG = (v(end) − v(start)) / (end − start) / g, over the part of the interval that has data. */
 const createDriveCurve = ({ timesMs, speedsMps, windowMs, noiseG }) => {
-  const getSpeedMps = scaleLinear(timesMs, speedsMps);
+  const getSpeedMps = (timeMs) => {
+    const index = bisectRight(timesMs, timeMs, 1, timesMs.length - 1);
+    const fraction = computeFraction(timesMs[index - 1], timesMs[index], timeMs);
+    return interpolateLinear(speedsMps[index - 1], speedsMps[index], fraction);
+  };
   const endMs = timesMs.at(-1);
   const getMeanG = (firstMs, lastMs) => {
     const clampedLastMs = Math.min(lastMs, endMs);
