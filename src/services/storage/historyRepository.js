@@ -1,4 +1,5 @@
 import { endOfDay } from "date-fns/endOfDay";
+import { startOfDay } from "date-fns/startOfDay";
 import { isSpeedRun } from "../runs/runResults";
 import { parseRow, selectFirstRecord, selectRecords } from "./records";
 import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN, IS_FINISHED_RUN } from "./runConditions";
@@ -13,6 +14,18 @@ const buildCondition = (filters) => {
     sql: [IS_FINISHED_RUN, ...columns.map((column) => `runs.${column} = ?`)].join(" AND "),
     parameters: columns.map((column) => filters[column]),
   };
+};
+
+/** The runs of the days in one encodeDays parameter. CROSS JOIN fixes the join order. */
+const DAY_RUNS = `json_each(?) AS day CROSS JOIN runs
+  WHERE startedAt BETWEEN day.value ->> 0 AND day.value ->> 1`;
+
+/** Returns the local days of `runs` as JSON: one [first ms, last ms] pair a day. */
+const encodeDays = (runs) => {
+  const dayStartTimes = new Set(runs.map((run) => startOfDay(run.startedAt).getTime()));
+  return JSON.stringify(
+    [...dayStartTimes].map((dayStartAt) => [dayStartAt, endOfDay(dayStartAt).getTime()]),
+  );
 };
 
 /** Lists the runs older than `cursor`, a [startedAt, id], newest first, each with its vehicleName. */
@@ -40,6 +53,19 @@ export const listDayTotals = (reader, filters, dayStartTimes) => {
      GROUP BY day.key`,
     [JSON.stringify(ranges), ...condition.parameters],
   );
+};
+
+/**
+ * Returns a Map from run id to pass number: the run's 1-based position among all finished runs of
+ * its local day, whatever their driver, vehicle or mode. `runs` need an id and a startedAt.
+ */
+export const getPassNumbers = async (reader, runs) => {
+  const rows = await reader.getAll(
+    `SELECT runs.id, ROW_NUMBER() OVER (PARTITION BY day.key ORDER BY startedAt, runs.id) AS passNumber
+     FROM ${DAY_RUNS} AND ${IS_FINISHED_RUN}`,
+    [encodeDays(runs)],
+  );
+  return new Map(rows.map(({ id, passNumber }) => [id, passNumber]));
 };
 
 const listFilterRecords = (reader, table, runColumn) =>
