@@ -23,6 +23,9 @@ const simulateCarPass = (launchAt, { standMs = 0, ...options }) =>
     { launchAt, seed: Math.random(), slopePercent: options.slopePercent },
   );
 
+const simulateEventPass = (launchAt, options) =>
+  simulateCarPass(launchAt, { hasDriveBack: true, ...options });
+
 const simulateLegs = (launchAt, legs) =>
   simulateDrive([buildRestLeg(1000), ...legs, buildRestLeg(1000)], {
     launchAt,
@@ -35,6 +38,12 @@ const simulatePassAfter = (launchAt, leg) =>
 /** Each returns the car's samples, given the time at which a normal pass would launch. */
 const BEHAVIORS = {
   normal: (launchAt) => simulateCarPass(launchAt, { hasDriveBack: true }),
+  driveLoss: (launchAt) =>
+    simulateEventPass(launchAt, { driveLoss: { startMs: 560, durationMs: 330, fraction: 0.7 } }),
+  lift: (launchAt) => simulateEventPass(launchAt, { liftAtM: 27, brakeAtM: 41 }),
+  noseUp: (launchAt) =>
+    simulateEventPass(launchAt, { noseUp: { startMs: 150, durationMs: 650, peakDeg: 23 } }),
+  offLine: (launchAt) => simulateEventPass(launchAt, { driftM: 3 }),
   short: (launchAt) => simulateCarPass(launchAt, { brakeAtM: 11 }),
   turning: (launchAt) => simulateCarPass(launchAt, { topSpeedMps: 10, driftM: 70 }),
   degraded: (launchAt) =>

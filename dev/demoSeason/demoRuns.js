@@ -1,11 +1,16 @@
 import { randomInt, randomNormal } from "d3-random";
 import { RUN_MODES } from "../../src/constants/runs";
 import { analyzeRun } from "../../src/services/timing/analyzeRun";
-import { buildPassSamples, buildSpeedRunSamples } from "../../test/fixtures/samples";
+import { simulateDrive } from "../../test/fakes/raceBox/simulatedCar";
+import { buildPassLeg, buildRestLeg, buildSpeedRunSamples } from "../../test/fixtures/samples";
 
 const LAUNCH_DELAY_MS = 8000;
 const TREE_DURATION_MS = 2000;
 const PEAK_G_DEVIATION_RATIO = 0.013;
+const SLOPE_PERCENT = 0.3;
+const REST_MS = 1000;
+/** A run stores nothing later than this, and every simulated millisecond delays the season's loading. */
+const MAX_PASS_MS = 5000;
 
 /** Each fault keeps the samples for which its predicate of the time since launch holds. */
 const SAMPLE_PREDICATES = {
@@ -26,7 +31,12 @@ const buildSamples = ({ mode, fault, model, launchAt, getRandom }) => {
     return buildSpeedRunSamples({ ...options, startAt: launchAt, durationMs: 20_000 });
 
   const isKept = SAMPLE_PREDICATES[fault] ?? (() => true);
-  return buildPassSamples({ ...options, launchAt }).filter(({ tMs }) => isKept(tMs - launchAt));
+  const passLeg = buildPassLeg({ ...options, slopePercent: SLOPE_PERCENT }).slice(0, MAX_PASS_MS);
+  const samples = simulateDrive(
+    [buildRestLeg(REST_MS), passLeg, buildRestLeg(passLeg.length < MAX_PASS_MS ? REST_MS : 0)],
+    { launchAt, seed: options.seed, slopePercent: SLOPE_PERCENT },
+  );
+  return samples.filter(({ tMs }) => isKept(tMs - launchAt));
 };
 
 /** Simulates one run and times it. Returns its `fields`, which are run columns, and its `analysis`. */

@@ -71,6 +71,8 @@ export const DEMO_OPPONENTS = {
   },
 };
 
+const WHEELIE = { startMs: 150, durationMs: 650, peakDeg: 23 };
+
 const createRunStep = (driverKey, vehicleKey) => (mode, options) => ({
   driverKey,
   vehicleKey,
@@ -157,7 +159,8 @@ export const DEMO_RACE_DAYS = [
       changeSetup("arrow", { pinion: 31 }, { peakG: 1.2, topSpeedMps: 59 }),
       runArrow("speedRun", { notes: "Light tailwind. Still pulling at the end." }),
       changeSetup("nova", { weightGrams: 2140 }, { peakG: 2.6, topSpeedMps: 44 }),
-      ...repeatStep(2, runNova("testTune")),
+      runNova("testTune", { model: { driftM: 2.9 }, tags: ["crossed"] }),
+      runNova("testTune", { model: { noseUp: WHEELIE }, tags: ["wheelie"] }),
       runNova("testTune", {
         model: { driveLoss: { startMs: 500, durationMs: 350, fraction: 0.75 } },
         tags: ["spun"],
@@ -166,9 +169,11 @@ export const DEMO_RACE_DAYS = [
       runHornet("drag", { fault: "sampleGap" }),
       runNova("testTune", {
         fault: "endsShort",
+        model: { noseUp: { ...WHEELIE, peakDeg: 41 } },
         tags: ["wheelie", "lifted"],
         notes: "Wheelied and lifted.",
       }),
+      runHornet("drag", { model: { liftAtM: 27 }, tags: ["lifted"] }),
       runNova("race", { reactionMs: -38 }),
       runNova("h2h", { reactionMs: 96, opponentReactionMs: 178 }),
       changeSetup("nova", { pinion: 23 }, { peakG: 2.76, topSpeedMps: 41 }),

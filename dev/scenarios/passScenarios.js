@@ -19,6 +19,10 @@ export const PASS_SCENARIOS = {
   "Drives to the line": ({ driver }) => driver.setNextPass({ behavior: "driveToLine" }),
   "Two passes out of range": ({ driver }) =>
     driver.setNextPass({ behavior: "twoPassesOutOfRange" }),
+  "Loses drive": ({ driver }) => driver.setNextPass({ behavior: "driveLoss" }),
+  "Lifts early": ({ driver }) => driver.setNextPass({ behavior: "lift" }),
+  "Raises its nose": ({ driver }) => driver.setNextPass({ behavior: "noseUp" }),
+  "Drifts right": ({ driver }) => driver.setNextPass({ behavior: "offLine" }),
   "Ends short": ({ driver }) => driver.setNextPass({ behavior: "short" }),
   "Turns round": ({ driver }) => driver.setNextPass({ behavior: "turning" }),
   "Loses the satellites": ({ driver }) => driver.setNextPass({ behavior: "degraded" }),

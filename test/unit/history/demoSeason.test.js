@@ -28,6 +28,17 @@ test("the season has each kind of bad run", () => {
   );
 });
 
+test("the season has each kind of event on a pass with an ET", () => {
+  const events = runs.filter((run) => run.finishElapsedMs !== null).flatMap((run) => run.events);
+
+  expect(events.map((event) => event.type).sort()).toEqual([
+    "driveLoss",
+    "lift",
+    "noseUp",
+    "offLine",
+  ]);
+});
+
 test("the season has wins and losses against two opponents, and an aborted race", () => {
   const sessions = runs.map((run) => run.session).filter(Boolean);
 
