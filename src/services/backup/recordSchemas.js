@@ -201,7 +201,11 @@ export const findInconsistentRunField = (run) => {
   if (!hasExpectedSplits) return "splits";
   if ((run.status === "failed") !== (run.failureReason !== null)) return "failureReason";
   if (run.redLight !== (run.reactionMs !== null && run.reactionMs < 0)) return "redLight";
+  const hasReaction = run.reactionMs !== null && run.greenAt !== null;
+  if (hasReaction && run.reactionMs !== run.launchAt - Math.round(run.greenAt)) return "reactionMs";
 
   const sampleField = findInvalidSampleField(run.samples);
-  return sampleField && `samples.${sampleField}`;
+  if (sampleField) return `samples.${sampleField}`;
+  // Without samples, a restore could not check the result by timing it again.
+  return run.quality !== "incomplete" && run.samples.tMs.length === 0 ? "samples" : null;
 };

@@ -1,10 +1,12 @@
 import { sum } from "d3-array";
+import { reportFailure } from "../crashReports/errorReporting";
 import { deferForeignKeys } from "../storage/backupRepository";
 import { activateDriver, getActiveDriver, listAllDrivers } from "../storage/driverRepository";
 import { getRecord, updateRecord, upsertRecord } from "../storage/records";
-import { deriveResultColumns, replaceRunData } from "../storage/runRepository";
+import { saveRetimedRun } from "../storage/retimingRepository";
 import { DRIVERS, RUNS } from "../storage/tables";
 import { reconcileTracks } from "../storage/trackRepository";
+import { retimeRun } from "../timing/retimeRun";
 import { COLLECTIONS, mapCollections } from "./backupFormat";
 import { readBackup } from "./readBackup";
 import { planRestore } from "./restorePlan";
@@ -55,19 +57,35 @@ export const previewRestore = async ({ database }, file, reportProgress) => {
   };
 };
 
-const writeRun = async (transaction, run) => {
-  await upsertRecord(transaction, RUNS, { ...run, ...deriveResultColumns(run.mode, run) });
-  const samples = convertColumnsToSamples(run.samples);
-  await replaceRunData(transaction, run.id, { ...run, samples });
+/**
+ * A file's results are never trusted, whatever timing version it claims. A run that cannot be timed
+ * is kept as failed, so that it holds no best and blocks no other run.
+ */
+const retimeRestoredRun = (run, samples, crashReporter) => {
+  try {
+    return retimeRun(run, samples);
+  } catch (error) {
+    reportFailure(crashReporter, "save", error);
+    return { ...run, status: "failed", failureReason: "analysisFailed" };
+  }
 };
 
-const applyChange = async (transaction, { table, normalizeRecord }, record, change) => {
+const writeRun = (transaction, run, crashReporter) => {
+  const samples = convertColumnsToSamples(run.samples);
+  return saveRetimedRun(transaction, {
+    ...retimeRestoredRun(run, samples, crashReporter),
+    samples,
+  });
+};
+
+const applyChange = async (transaction, { collectionName, record, change, crashReporter }) => {
+  const { table, normalizeRecord } = COLLECTIONS[collectionName];
   const { isDataReplaced, fields } = change;
   if (!isDataReplaced) {
     const localRecord = await getRecord(transaction, table, fields.id);
     await upsertRecord(transaction, table, { ...localRecord, ...fields });
   } else if (table === RUNS) {
-    await writeRun(transaction, { ...record, ...fields });
+    await writeRun(transaction, { ...record, ...fields }, crashReporter);
   } else {
     await upsertRecord(transaction, table, normalizeRecord?.(record) ?? record);
   }
@@ -92,7 +110,7 @@ const ensureOneActiveDriver = async (transaction, localDriverId) => {
 };
 
 /** Merges the file of a previewRestore result in one transaction. */
-export const restoreBackup = ({ database }, { file, recordIndex }, reportProgress) =>
+export const restoreBackup = ({ database, crashReporter }, { file, recordIndex }, reportProgress) =>
   database.write(async (transaction) => {
     // A run can precede its vehicle in the file.
     await deferForeignKeys(transaction);
@@ -102,7 +120,7 @@ export const restoreBackup = ({ database }, { file, recordIndex }, reportProgres
 
     const onRecord = async ({ collectionName, record }) => {
       const change = plan[collectionName].get(record.id);
-      if (change) await applyChange(transaction, COLLECTIONS[collectionName], record, change);
+      if (change) await applyChange(transaction, { collectionName, record, change, crashReporter });
     };
     await readBackup(file, { onRecord, reportProgress });
     await reconcileTracks(transaction);

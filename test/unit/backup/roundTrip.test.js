@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
+import { systemClock } from "../../../src/adapters/systemClock";
 import { RUN_MODES } from "../../../src/constants/runs";
 import { createBackup } from "../../../src/services/backup/createBackup";
+import { retimeStoredRuns } from "../../../src/services/runs/retimingService";
 import { openDatabase } from "../../../src/services/storage/database";
 import { updateRecord } from "../../../src/services/storage/records";
 import { RUNS } from "../../../src/services/storage/tables";
@@ -76,7 +78,7 @@ test("restoring a second time changes nothing", () =>
     PROPERTY_OPTIONS,
   ));
 
-describe("the version 1 backup restores the records of the version 1 database", () => {
+describe("the version 1 backup restores the records of the re-timed version 1 database", () => {
   const text = readVersion1Fixture("backup.json").toString();
   const reorderKeys = (reorderEntries) =>
     JSON.stringify(JSON.parse(text), (_, value) =>
@@ -105,6 +107,7 @@ describe("the version 1 backup restores the records of the version 1 database", 
       clock: phone.clock,
       createId: randomUUID,
     });
+    await retimeStoredRuns({ database: version1Database, clock: systemClock });
 
     await phone.restoreContent(content);
 
