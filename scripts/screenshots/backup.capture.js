@@ -44,7 +44,7 @@ const simulateFullStorage = (page) =>
     });
   });
 
-test("restoring on a fresh install", async ({ app, capture }) => {
+test("restoring on a fresh install", async ({ app, page, capture }) => {
   await app.openTab("Driver");
   await app.pressButton("Export runs");
   await app.waitForText("No runs to export");
@@ -70,6 +70,16 @@ test("restoring on a fresh install", async ({ app, capture }) => {
   await chooseFile(app, "Choose backup file", VERSION_1_BACKUP);
   await app.waitForText("Nothing to restore");
   await capture("restore-unchanged");
+
+  await app.pressButton("Done");
+  await page.evaluate(() =>
+    globalThis.slipline.services.database.write((transaction) =>
+      transaction.run("DELETE FROM runs WHERE mode = 'race'"),
+    ),
+  );
+  await chooseFile(app, "Choose backup file", VERSION_1_BACKUP);
+  await app.waitForText("Deleted runs will return");
+  await capture("restore-returning");
 });
 
 test("backing up and exporting a season", async ({ app, page, capture }) => {

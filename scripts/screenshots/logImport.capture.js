@@ -1,6 +1,7 @@
 import { completeFirstRunPrerequisites } from "../../test/e2e/racerSteps";
 import {
   buildSessionSamples,
+  formatDragSessionCsv,
   formatRaceBoxCsv,
   LOG_START_AT,
   TIME_FORMATTERS,
@@ -95,6 +96,17 @@ test("import an incomplete or invalid file", async ({ app, page, capture }) => {
   );
   await app.waitForText("No passes in this log");
   await capture("import-no-passes");
+
+  const dragRuns = [0, 400, 0].map((skippedMs, index) => {
+    const launchAt = LOG_START_AT + index * PASS_INTERVAL_MS;
+    const brakeOptions = index === 2 ? { brakeAtM: 8 } : {};
+    return buildPassSamples({ launchAt, ...brakeOptions }).filter(
+      ({ tMs }) => tMs >= launchAt + skippedMs,
+    );
+  });
+  await chooseFile(app, "Choose another file", formatDragSessionCsv(dragRuns));
+  await app.waitForText("2 passes found");
+  await capture("import-untimed");
 
   const undatedCsv = formatRaceBoxCsv(samples, {
     formatTime: TIME_FORMATTERS.elapsed,
