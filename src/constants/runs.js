@@ -81,6 +81,7 @@ export const QUALITY_REASONS = {
   rollingStart: "The car was already rolling when it launched.",
   implausibleSpeed: "The speed jumped suddenly, from a satellite error or a crash.",
   tooFewSamples: "The logger recorded too little data.",
+  lowSampleRate: "The speed was measured under 10 times a second, too seldom to time a launch.",
   sampleGap: "The logger lost the satellites for a moment during the run.",
   poorAccuracy: "Satellite accuracy was worse than 1.5 m.",
   distanceMismatch: "Speed and position disagree about the distance by more than 10%.",

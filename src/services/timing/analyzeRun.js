@@ -68,7 +68,7 @@ export const analyzeMovement = ({
     launchAt,
     reactionMs: null,
     redLight: false,
-    ...gradeQuality({ timedSamples, intervalMs, incompleteReasons, motionReasons }),
+    ...gradeQuality({ timedSamples, intervalMs, isTimed, incompleteReasons, motionReasons }),
     sampleRateHz: convertIntervalToRateHz(intervalMs),
     splits: isTimed ? measureSplits(trace) : [],
     stats: measureStats(hasSplits ? trace : timedSamples),

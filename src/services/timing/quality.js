@@ -1,7 +1,9 @@
+import { MIN_SAMPLE_RATE_HZ } from "../../constants/preflight";
 import { MAX_HORIZONTAL_ACCURACY_M } from "../../constants/timing";
 import { computeHaversineDistanceM } from "../../utils/haversine";
 import { computeIntervalDistanceM, hasPosition } from "./distance";
 import { isMoving } from "./movements";
+import { convertIntervalToRateHz } from "./validSamples";
 
 const MAX_GAP_INTERVAL_COUNT = 2;
 /** Timestamps are whole milliseconds, so two intervals can measure slightly more than double. */
@@ -46,9 +48,17 @@ const listSignalReasons = (samples, intervalMs) => {
   ].filter(Boolean);
 };
 
-/** Returns the grade and its reasons, which are keys of QUALITY_REASONS. */
-export const gradeQuality = ({ timedSamples, intervalMs, incompleteReasons, motionReasons }) => {
+/** Returns the grade and its reasons, which are keys of QUALITY_REASONS. isTimed: it has splits. */
+export const gradeQuality = ({
+  timedSamples,
+  intervalMs,
+  isTimed,
+  incompleteReasons,
+  motionReasons,
+}) => {
   const degradedReasons = [...motionReasons, ...listSignalReasons(timedSamples, intervalMs)];
+  if (isTimed && convertIntervalToRateHz(intervalMs) < MIN_SAMPLE_RATE_HZ)
+    degradedReasons.push("lowSampleRate");
   const qualityReasons = [...incompleteReasons, ...degradedReasons];
 
   if (incompleteReasons.length > 0) return { quality: "incomplete", qualityReasons };

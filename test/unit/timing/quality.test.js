@@ -19,6 +19,7 @@ test.each([
 
 test.each([
   ["sampleGap", samples.toSpliced(80, 2)],
+  ["lowSampleRate", buildPassSamples({ intervalMs: 200 })],
   ["poorAccuracy", changeSamples(() => ({ hAccM: 1.6 }))],
   ["distanceMismatch", changeSamples(({ speedMs }) => ({ speedMs: speedMs * 1.15 }))],
 ])("%s makes a run degraded", (reason, runSamples) => {

@@ -53,8 +53,8 @@ test.each([
     runs.map(({ mode, quality, timingVersion }) => [mode, quality, timingVersion]).sort(),
   ).toEqual([
     ["drag", "incomplete", 2],
-    ["h2h", "good", 2],
-    ["race", "good", 2],
+    ["h2h", "degraded", 2],
+    ["race", "degraded", 2],
     ["speedRun", "good", 2],
   ]);
 });
