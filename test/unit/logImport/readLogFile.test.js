@@ -1,4 +1,3 @@
-import fc from "fast-check";
 import { formatSamplesCsv } from "../../../src/services/export/samplesCsv";
 import { analyzeLog } from "../../../src/services/logImport/analyzeLog";
 import { readLogFile } from "../../../src/services/logImport/readLogFile";
