@@ -64,6 +64,7 @@ const insertRun = async (transaction, { step, driver, vehicle, getRandom }) => {
     setupSnapshotId: vehicle.setup.id,
     notes: step.notes,
     tags: step.tags,
+    dialMs: step.dialMs,
     isExcluded: step.isExcluded,
     status: "processing",
   });

@@ -11,6 +11,7 @@ export const ROUTES = {
   paywall: "Paywall",
   loggerSetup: "LoggerSetup",
   calibration: "Calibration",
+  dialIn: "DialIn",
   preflight: "Preflight",
   recording: "Recording",
   headToHead: "HeadToHead",

@@ -6,6 +6,7 @@
  * @property {string} color A theme color.
  * @property {boolean} hasTree Starts from a tree, and so has a reaction.
  * @property {boolean} hasSplits Is timed to 132 ft. Without splits, a run lasts until Stop.
+ * @property {boolean} hasDial Can be run against a dial-in.
  * @property {boolean} hasOpponent Belongs to a session, which schedules its green.
  * @property {boolean} isTuning Its slip shows what the setup change gained.
  */
@@ -21,6 +22,7 @@ export const RUN_MODES = {
     hasSplits: true,
     hasOpponent: false,
     isTuning: false,
+    hasDial: false,
   },
   testTune: {
     label: "Test & Tune",
@@ -31,6 +33,7 @@ export const RUN_MODES = {
     hasSplits: true,
     hasOpponent: false,
     isTuning: true,
+    hasDial: false,
   },
   race: {
     label: "Race",
@@ -41,6 +44,7 @@ export const RUN_MODES = {
     hasSplits: true,
     hasOpponent: false,
     isTuning: false,
+    hasDial: true,
   },
   h2h: {
     label: "Head-to-Head",
@@ -51,6 +55,7 @@ export const RUN_MODES = {
     hasSplits: true,
     hasOpponent: true,
     isTuning: false,
+    hasDial: false,
   },
   speedRun: {
     label: "Speed Run",
@@ -61,6 +66,7 @@ export const RUN_MODES = {
     hasSplits: false,
     hasOpponent: false,
     isTuning: false,
+    hasDial: false,
   },
 };
 

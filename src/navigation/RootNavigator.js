@@ -8,6 +8,7 @@ import { AccountScreen } from "../screens/account/AccountScreen";
 import { SignInCodeScreen } from "../screens/account/SignInCodeScreen";
 import { BackupScreen } from "../screens/backup/BackupScreen";
 import { ExportScreen } from "../screens/backup/ExportScreen";
+import { DialInScreen } from "../screens/dialIn/DialInScreen";
 import { DriverEditorScreen } from "../screens/driver/DriverEditorScreen";
 import { DriverProfileScreen } from "../screens/driver/DriverProfileScreen";
 import { VehicleEditorScreen } from "../screens/garage/VehicleEditorScreen";
@@ -53,6 +54,7 @@ export const RootNavigator = () => {
         <Stack.Screen name={ROUTES.paywall} component={PaywallScreen} />
         <Stack.Screen name={ROUTES.loggerSetup} component={LoggerSetupScreen} />
         <Stack.Screen name={ROUTES.calibration} component={CalibrationScreen} />
+        <Stack.Screen name={ROUTES.dialIn} component={DialInScreen} />
         <Stack.Screen name={ROUTES.preflight} component={PreflightScreen} />
         <Stack.Screen
           name={ROUTES.recording}

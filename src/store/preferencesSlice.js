@@ -8,6 +8,8 @@ export const preferencesSlice = createSlice({
     isVoiceEnabled: true,
     isHapticsEnabled: true,
     treeType: "sportsman",
+    /** The dial-in of each vehicle's next Race, in ms, by vehicle id. */
+    dialsMs: {},
     /** Zero-based index of the page on which the tutorial resumes. */
     tutorialPage: 0,
     tutorialDone: false,
@@ -26,3 +28,4 @@ export const preferencesSlice = createSlice({
 export const { updatePreferences } = preferencesSlice.actions;
 
 export const selectPreferences = (state) => state.preferences;
+export const selectDialMs = (state, vehicleId) => state.preferences.dialsMs[vehicleId] ?? null;

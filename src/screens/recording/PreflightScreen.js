@@ -13,6 +13,7 @@ import { useToast } from "../../contexts/ToastContext";
 import { useRequestedEntry } from "../../hooks/useRaceEntry";
 import { useArmRun, useKeepAwake } from "../../hooks/useRecording";
 import { joinDetails } from "../../utils/formatting";
+import { DialRow } from "./DialRow";
 
 export const PreflightScreen = ({ navigation, route }) => {
   const { mode, isRepeat } = route.params.runRequest;
@@ -40,6 +41,7 @@ export const PreflightScreen = ({ navigation, route }) => {
       {/* A sheet opened now would vanish with this screen, and miss the run. */}
       <View style={[styles.content, { pointerEvents: arming.isPending ? "none" : "auto" }]}>
         {RUN_MODES[mode].hasTree && <TreeTypeRow />}
+        {RUN_MODES[mode].hasDial && vehicle && <DialRow vehicleId={vehicle.id} />}
         {vehicle && <TuneCard vehicleId={vehicle.id} />}
         <PreflightChecks />
       </View>

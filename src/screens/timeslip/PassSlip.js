@@ -10,6 +10,7 @@ import { describeFinding } from "../../services/timeslip/findings";
 import { listReferences } from "../../services/timeslip/references";
 import { formatAccelG, MISSING_VALUE } from "../../utils/formatting";
 import { DataNotice } from "./DataNotice";
+import { DialCard } from "./DialCard";
 import { FrozenLaneNotice } from "./FrozenLaneNotice";
 import { LineCard } from "./LineCard";
 import { PassChartCard } from "./PassChartCard";
@@ -52,6 +53,7 @@ export const PassSlip = ({ timeslip }) => {
         reference={reference}
         onSelectReference={setReferenceKey}
       />
+      <DialCard run={run} />
       <DataNotice run={run} />
       {finding && (
         <Notice

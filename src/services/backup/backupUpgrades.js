@@ -30,6 +30,7 @@ const UPGRADES = {
         surface: null,
         trackTemperatureC: null,
         beamElapsedMs: null,
+        dialMs: null,
       }),
     },
   },

@@ -188,6 +188,7 @@ export const RUN_SCHEMA = createRecordSchema({
   trackId: allowNull(TEXT),
   surface: allowNull(TEXT.oneOf(Object.keys(SURFACES))),
   trackTemperatureC: allowNull(QUANTITY.min(-MAX_MAGNITUDE)),
+  dialMs: allowNull(QUANTITY),
   beamElapsedMs: allowNull(QUANTITY),
   splits: yup.array(SPLIT_SCHEMA.required()).required(),
   stats: STATS_SCHEMA.required(),

@@ -40,6 +40,7 @@ export const listRunColumns = (units) => {
     createColumn("Tree", (run) => TREE_TYPES[run.treeType]?.label),
     createSecondsColumn("Reaction", (run) => run.reactionMs),
     createColumn("Red light", (run) => (run.reactionMs === null ? null : run.redLight)),
+    createSecondsColumn("Dial", (run) => run.dialMs),
     ...MARKS.flatMap(({ distanceFt }) => [
       createSecondsColumn(`${distanceFt} ft time`, (run) => findSplit(run, distanceFt)?.elapsedMs),
       createSpeedColumn(`${distanceFt} ft speed`, (run) => findSplit(run, distanceFt)?.speedKmh),

@@ -1,5 +1,6 @@
 import { RUN_MODES } from "../../constants/runs";
 import { formatSeconds } from "../../utils/formatting";
+import { listDialSentences } from "../dialIn/dialResult";
 import { listPassSentences } from "../timeslip/spokenPass";
 import { describeRunWarning } from "./runWarning";
 
@@ -71,6 +72,7 @@ export const describeRunResult = (rankedRun, units) => {
     isComplete &&
       `${units.formatSpeed(run.resultSpeedKmh)} ${SPOKEN_SPEED_UNITS[units.speedLabel]}`,
     run.reactionMs !== null && !run.redLight && `Reaction ${formatSeconds(run.reactionMs)}`,
+    ...listDialSentences(run),
     run.quality === "degraded" && "The data was degraded",
     isPersonalBest && "Personal best",
     ...listPassSentences(rankedRun, units),

@@ -1,5 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
-import { updatePreferences } from "../../store/preferencesSlice";
+import { selectDialMs, updatePreferences } from "../../store/preferencesSlice";
 import { CodedError } from "../../utils/CodedError";
 import { reportFailure } from "../crashReports/errorReporting";
 import { isLoggerSetUp } from "../logger/setupChecklist";
@@ -37,6 +37,7 @@ export const createRunPreparation = ({
         h2hSessionId,
         loggerId,
         treeType: RUN_MODES[mode].hasTree ? treeType : null,
+        dialMs: RUN_MODES[mode].hasDial ? selectDialMs(store.getState(), vehicleId) : null,
         armedAt: loggerService.liveFeed.getLoggerTime(),
       }),
     );

@@ -13,6 +13,7 @@
  * @property {number} startedAt The date that lists show and sort by.
  * @property {number | null} armedAt Logger time at which onboard recording was requested.
  * @property {string | null} treeType A key of TREE_TYPES.
+ * @property {number | null} dialMs The ET that the racer declared before a Race.
  * @property {number | null} treeStartAt Logger time at which the stage lamp last lit.
  * @property {number | null} greenAt Logger time of the green lamp.
  * @property {number | null} launchAt This and the next six fields are those of its Analysis.

@@ -98,6 +98,7 @@ export const RUNS = defineTable("runs", {
     "startedAt",
     "armedAt",
     "treeType",
+    "dialMs",
     "treeStartAt",
     "greenAt",
     "launchAt",

@@ -47,8 +47,9 @@ export const createTrackSchema = (units) => {
 
 const BEAM_TIME_MESSAGE = "Enter the ET in seconds, like 2.104.";
 
-export const BEAM_TIME_SCHEMA = yup.object({
-  beamElapsedMs: createNumberSchema(parseDurationMs, BEAM_TIME_MESSAGE)
-    .min(MIN_BEAM_TIME_MS, BEAM_TIME_MESSAGE)
-    .max(MAX_BEAM_TIME_MS, BEAM_TIME_MESSAGE),
-});
+/** An ET as a racer types it, in ms. */
+export const ELAPSED_TIME_SCHEMA = createNumberSchema(parseDurationMs, BEAM_TIME_MESSAGE)
+  .min(MIN_BEAM_TIME_MS, BEAM_TIME_MESSAGE)
+  .max(MAX_BEAM_TIME_MS, BEAM_TIME_MESSAGE);
+
+export const BEAM_TIME_SCHEMA = yup.object({ beamElapsedMs: ELAPSED_TIME_SCHEMA });

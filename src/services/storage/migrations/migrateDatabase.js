@@ -9,6 +9,7 @@ import { addRecordingBounds } from "./006-addRecordingBounds";
 import { indexCountedStarts } from "./007-indexCountedStarts";
 import { addTimingVersion } from "./008-addTimingVersion";
 import { addPassEvents } from "./009-addPassEvents";
+import { addDial } from "./010-addDial";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
@@ -24,6 +25,7 @@ const MIGRATIONS = [
   indexCountedStarts,
   addTimingVersion,
   addPassEvents,
+  addDial,
 ];
 
 /** Applies each pending migration in its own transaction. */

@@ -1,0 +1,2 @@
+export const addDial = (connection) =>
+  connection.execAsync("ALTER TABLE runs ADD COLUMN dialMs INTEGER");
