@@ -4,7 +4,9 @@ import { hasTreeRun, UNLIT_LAMPS } from "./recordingStates";
 import { computeAmberStep, getCountdownDurationMs } from "./treeSchedule";
 
 const PRE_STAGE_REST_MS = 500;
-const STAGE_REST_MS = 2000;
+/** The first staging is shorter, because preflight has just seen the car at rest. */
+const FIRST_STAGE_REST_MS = 1500;
+const RESTAGE_REST_MS = 2000;
 const MIN_RANDOM_DELAY_MS = 800;
 const RANDOM_DELAY_RANGE_MS = 800;
 /** A lost link is reported seconds late, so the countdown also requires a sample this recent. */
@@ -108,7 +110,8 @@ export const createStartingTree = ({
     const stagingRestMs = Math.min(restDurationMs, sample.tMs - stagingSince);
     const preStage = stagingRestMs >= PRE_STAGE_REST_MS;
     const isClockKnown = liveFeed.getClockSampleCount() >= MIN_CLOCK_SAMPLE_COUNT;
-    if (stagingRestMs >= (isClockKnown ? STAGE_REST_MS : MAX_CLOCK_WAIT_MS)) stageCar(sample);
+    const stageRestMs = treeStartAt === null ? FIRST_STAGE_REST_MS : RESTAGE_REST_MS;
+    if (stagingRestMs >= (isClockKnown ? stageRestMs : MAX_CLOCK_WAIT_MS)) stageCar(sample);
     else if (preStage !== getRecordingState().lamps.preStage)
       onLampsChange({ ...UNLIT_LAMPS, preStage });
   };

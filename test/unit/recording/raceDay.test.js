@@ -119,6 +119,7 @@ const isRunOfPass = (run, pass) =>
   Math.abs(run.timingStartAt - pass.launchAt) < LAUNCH_TOLERANCE_MS &&
   Math.abs(run.finishElapsedMs - pass.elapsedMs) < ET_TOLERANCE_MS;
 
+/** Resolves to the number of passes that the logger recorded. */
 const checkRaceDay = async ({ runs, rangeM, faults }) => {
   const harness = await createRecordingHarness({ raceBoxOptions: { rangeM } });
   Object.assign(harness.raceBox.faults, faults);
@@ -127,17 +128,28 @@ const checkRaceDay = async ({ runs, rangeM, faults }) => {
   for (const run of runs) passes.push(...(await driveRun(harness, run)));
 
   const timedRuns = (await harness.listRuns()).filter((run) => run.finishElapsedMs !== null);
-  for (const pass of passes.filter((candidate) => isRecorded(candidate, storedTimes)))
+  const recordedPasses = passes.filter((pass) => isRecorded(pass, storedTimes));
+  for (const pass of recordedPasses)
     expect(timedRuns.filter((run) => isRunOfPass(run, pass))).toMatchObject([{ status: "saved" }]);
   const goodRuns = timedRuns.filter((run) => run.quality === "good");
   expect(goodRuns.filter((run) => !passes.some((pass) => isRunOfPass(run, pass)))).toEqual([]);
   expect(harness.services.crashReporter.errors).toEqual([]);
+  return recordedPasses.length;
 };
 
 test("on a random race day, each recorded pass is saved once and nothing else is timed", async () => {
-  await fc.assert(fc.asyncProperty(dayArbitrary, checkRaceDay), {
-    numRuns: DAY_COUNT,
-    seed: SEED,
-    endOnFailure: true,
-  });
+  let passCount = 0;
+
+  await fc.assert(
+    fc.asyncProperty(dayArbitrary, async (day) => {
+      passCount += await checkRaceDay(day);
+    }),
+    {
+      numRuns: DAY_COUNT,
+      seed: SEED,
+      endOnFailure: true,
+    },
+  );
+
+  expect(passCount).toBeGreaterThan(DAY_COUNT);
 }, 120_000);

@@ -16,6 +16,12 @@ const describeActivity = ({ stateName, isCheckingLogger }) => {
   return { icon: "record-circle", label: "Recording", color: "red" };
 };
 
+const EntryLine = ({ text }) => (
+  <AppText variant="detail" color="secondaryText" align="right" numberOfLines={1} maxScale={1.1}>
+    {text}
+  </AppText>
+);
+
 /** Armed, Recording, Out of range and Downloading. `state` is the recording service's. */
 export const RecordingView = ({ state, onCancel }) => {
   const { driver, vehicle } = useRaceEntry(state.run);
@@ -23,16 +29,10 @@ export const RecordingView = ({ state, onCancel }) => {
     <Screen footer={<RunControls state={state} onCancel={onCancel} />}>
       <Row style={styles.header}>
         <Pill {...describeActivity(state)} />
-        <AppText
-          variant="detail"
-          color="secondaryText"
-          align="right"
-          numberOfLines={2}
-          maxScale={1.1}
-          style={styles.entry}
-        >
-          {joinDetails(RUN_MODES[state.run.mode].label, driver?.name, vehicle?.name)}
-        </AppText>
+        <View style={styles.entry}>
+          <EntryLine text={joinDetails(RUN_MODES[state.run.mode].label, driver?.name)} />
+          <EntryLine text={vehicle?.name} />
+        </View>
       </Row>
       <View style={styles.progress}>
         <RunProgress state={state} />
@@ -43,6 +43,6 @@ export const RecordingView = ({ state, onCancel }) => {
 
 const styles = StyleSheet.create({
   header: { minHeight: 44 },
-  entry: { flex: 1 },
+  entry: { flex: 1, minWidth: 0 },
   progress: { flexGrow: 1, justifyContent: "center", gap: SPACING.sm },
 });
