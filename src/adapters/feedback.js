@@ -18,6 +18,7 @@ export const feedback = {
       .then(() => Speech.speak(text, { language: "en-US", useApplicationAudioSession: false }))
       .catch(ignoreError);
   },
+  isSpeaking: () => Speech.isSpeakingAsync().catch(() => false),
   playHaptic: (type) => {
     notificationAsync(HAPTIC_TYPES[type]).catch(ignoreError);
   },

@@ -24,6 +24,9 @@ export const PASS_DISTANCE_M = 10;
 /** Samples are stored from this long before launch until this long after the finish. */
 export const STORED_MARGIN_MS = 2000;
 
+/** Two passes that start further apart than this are not from the same line. */
+export const MAX_START_OFFSET_M = 10;
+
 export const MAX_HORIZONTAL_ACCURACY_M = 1.5;
 
 /** Live samples further apart than this were interrupted by a lost link, a download or a lost fix. */

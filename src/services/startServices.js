@@ -1,6 +1,7 @@
 import { openStore } from "../store/openStore";
 import { createAccountService } from "./account/accountService";
 import { reportFailure } from "./crashReports/errorReporting";
+import { createHandsFreeService } from "./handsFree/handsFreeService";
 import { createHeadToHeadService } from "./headToHead/headToHeadService";
 import { createLoggerService } from "./logger/loggerService";
 import { createPreflightService } from "./logger/preflightService";
@@ -19,7 +20,7 @@ import { createEntitlementService } from "./subscription/entitlementService";
  * @property {object} config The app's version and the settings in app.config.js `extra`.
  * @property {{ recordFailure: Function, captureError: Function }} crashReporter
  * @property {() => string} createId Returns a UUID.
- * @property {{ speakText: Function, playHaptic: Function, keepScreenAwake: Function }} feedback
+ * @property {{ speakText: Function, isSpeaking: Function, playHaptic: Function, keepScreenAwake: Function }} feedback
  * @property {typeof fetch} fetch
  * @property {{ pickFile: Function, createOutputFile: Function, shareViewImage: Function }} files
  * @property {() => number} getRandom Uniform, from 0 to 1.
@@ -40,7 +41,7 @@ import { createEntitlementService } from "./subscription/entitlementService";
  */
 export const startServices = async (adapters) => {
   const { appLifecycle, clock, config, crashReporter, createId, fetch, getRandom } = adapters;
-  const { loggerLink, peerLink, secureStorage, subscriptionService } = adapters;
+  const { feedback, loggerLink, peerLink, secureStorage, subscriptionService } = adapters;
 
   const [store, connection] = await Promise.all([
     openStore(adapters.keyValueStorage),
@@ -87,6 +88,17 @@ export const startServices = async (adapters) => {
     clock,
     getRandom,
   });
+  const handsFreeService = createHandsFreeService({
+    recordingService,
+    loggerService,
+    loggerMemoryService,
+    preflightService,
+    entitlementService,
+    database,
+    feedback,
+    crashReporter,
+    clock,
+  });
   const headToHeadService = createHeadToHeadService({
     peerLink,
     recordingService,
@@ -120,6 +132,7 @@ export const startServices = async (adapters) => {
       preflightService,
       loggerMemoryService,
       recordingService,
+      handsFreeService,
       headToHeadService,
       accountService,
     },

@@ -9,6 +9,7 @@ export const createFakeFeedback = () => {
     speakText: (text) => {
       spokenTexts.push(text);
     },
+    isSpeaking: async () => false,
     playHaptic: (type) => {
       haptics.push(type);
     },

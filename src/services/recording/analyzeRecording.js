@@ -1,5 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
-import { MAX_LIVE_GAP_MS } from "../../constants/timing";
+import { MAX_LIVE_GAP_MS, MAX_START_OFFSET_M } from "../../constants/timing";
 import { computeHaversineDistanceM } from "../../utils/haversine";
 import { analyzeMovement, analyzeRun } from "../timing/analyzeRun";
 import { findMovements, isMoving, selectTimedMovement } from "../timing/movements";
@@ -10,7 +10,6 @@ import { splitSamples } from "./sampleParts";
 
 /** Two intervals at the lowest sample rate that preflight accepts. */
 const MAX_LAUNCH_GAP_MS = 200;
-const MAX_START_OFFSET_M = 10;
 const MAX_DIRECTION_DIFFERENCE_RADIANS = Math.PI / 4;
 
 /** A logger may store nothing during a download. No launch or distance is timed across that gap. */
