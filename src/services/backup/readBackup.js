@@ -6,6 +6,10 @@ import { MAX_TIMESTAMP_MS } from "./sampleColumns";
 
 const HEADER_KEYS = ["format", "schemaVersion", "createdAt", "recordCounts"];
 
+/** A tool that rewrote the file's times as epoch seconds would move every run to January 1970. */
+const isInEpochSeconds = (time) =>
+  time * 1000 >= Date.UTC(2020, 0) && time * 1000 < Date.UTC(2100, 0);
+
 const assertValidHeader = ({ schemaVersion, createdAt, recordCounts }) => {
   const isVersionValid = Number.isInteger(schemaVersion) && schemaVersion >= 1;
   if (isVersionValid && schemaVersion > BACKUP_SCHEMA_VERSION) {
@@ -17,7 +21,10 @@ const assertValidHeader = ({ schemaVersion, createdAt, recordCounts }) => {
 
   const validityByField = {
     schemaVersion: isVersionValid,
-    createdAt: Number.isFinite(createdAt) && Math.abs(createdAt) <= MAX_TIMESTAMP_MS,
+    createdAt:
+      Number.isFinite(createdAt) &&
+      Math.abs(createdAt) <= MAX_TIMESTAMP_MS &&
+      !isInEpochSeconds(createdAt),
     recordCounts: COLLECTION_NAMES.every((name) => Number.isInteger(recordCounts?.[name])),
   };
   const field = Object.keys(validityByField).find((key) => !validityByField[key]);

@@ -52,6 +52,7 @@ test.each([
     editBackup({ schemaVersion: undefined }),
     "Its version, date or list of contents can't be read.",
   ],
+  ["a date in epoch seconds", editBackup({ createdAt: 1_799_496_000 }), "Its version, date or"],
   [
     "an invalid sample",
     editBackup({ "runs.2.samples.speedMs.3": null }),
