@@ -71,6 +71,10 @@ export const CUSTOM_SETTING_TYPES = ["number", "text"];
 /** For each vehicle, hidden settings excluded. A restore may exceed it. */
 export const MAX_CUSTOM_SETTING_COUNT = 40;
 
+export const SETTING_LIMIT_TEXT = `A tune sheet holds up to ${MAX_CUSTOM_SETTING_COUNT} of your own settings.`;
+export const DUPLICATE_LABEL_TEXT =
+  "This vehicle already has a setting with that name. It may be hidden.";
+
 /** Returns an object that holds getValue(field) under each built-in field's key. */
 export const mapSetupFields = (getValue) =>
   Object.fromEntries(SETUP_FIELDS.map((field) => [field.key, getValue(field)]));

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createDriver } from "../../src/services/storage/driverRepository";
-import { insertGarage, insertRun } from "../fixtures/records";
+import { insertGarage, insertRun, listAllRuns } from "../fixtures/records";
 import {
   fillField,
   findLabel,
@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  renderAppReadyToRace,
   runTask,
 } from "./renderApp";
 
@@ -135,4 +136,20 @@ test("closing the tune sheet with an unsaved step asks first", async () => {
 
   expect(await findText("Your changes aren't saved yet.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Pinion: 24T")).toBeOnTheScreen();
+});
+
+test("from a slip, three taps step a setting and arm a run on the new setup", async () => {
+  const { services, garage } = await renderAppReadyToRace();
+  await runTask(() => insertRun(services.database, garage));
+  await pressButton(/Last pass/);
+
+  await pressButton("Change setup");
+  await pressButton("Increase pinion");
+  await pressButton("Save and run");
+
+  await findText("Armed — launch when ready");
+  expect(await runTask(() => listAllRuns(services.database))).toMatchObject([
+    { status: "saved", setup: { pinion: 23 } },
+    { status: "recording", setup: { pinion: 24 } },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { MAX_CUSTOM_SETTING_COUNT, SETUP_GROUPS } from "../../constants/setupFields";
+import { SETUP_GROUPS } from "../../constants/setupFields";
 import { COMMON_UNITS } from "../../constants/starterSettings";
 import {
   formatCompactValue,
@@ -6,14 +6,6 @@ import {
   isNumericField,
 } from "../../services/setups/setupValues";
 import { joinDetails } from "../../utils/formatting";
-import { describeSaveError } from "../../utils/storageErrors";
-
-export const SETTING_LIMIT_TEXT = `A tune sheet holds up to ${MAX_CUSTOM_SETTING_COUNT} of your own settings.`;
-
-export const describeSettingError = (error) =>
-  error.code === "tooManySettings"
-    ? `${SETTING_LIMIT_TEXT} Hide one first.`
-    : describeSaveError(error);
 
 export const describeUnit = ({ unit }) => COMMON_UNITS.get(unit)?.name ?? unit;
 

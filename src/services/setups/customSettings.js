@@ -1,6 +1,9 @@
 import { SETUP_FIELDS } from "../../constants/setupFields";
 import { normalizeText } from "./numberParsing";
 
+export const hasFieldWithLabel = (fields, label) =>
+  fields.some((field) => normalizeText(field.label) === normalizeText(label));
+
 /** Returns `text`, or else the first of "text (2)", "text (3)", … for which isTaken is false. */
 export const findUnusedText = (text, isTaken) => {
   let candidate = text;

@@ -1,20 +1,22 @@
 import * as yup from "yup";
-import { CUSTOM_SETTING_TYPES, SETUP_GROUPS } from "../../constants/setupFields";
+import {
+  CUSTOM_SETTING_TYPES,
+  DUPLICATE_LABEL_TEXT,
+  SETUP_GROUPS,
+} from "../../constants/setupFields";
 import { createNumberSchema, createTextSchema, NAME_SCHEMA } from "../../utils/formFields";
-import { normalizeText, parseSettingNumber } from "./numberParsing";
+import { hasFieldWithLabel } from "./customSettings";
+import { parseSettingNumber } from "./numberParsing";
 
 const MAX_UNIT_LENGTH = 8;
 const MAX_STEP = 10_000;
-
-export const hasFieldWithLabel = (fields, label) =>
-  fields.some((field) => normalizeText(field.label) === normalizeText(label));
 
 /** Returns the schema of a setting's definition, whose label must differ from those of otherFields. */
 export const createSettingSchema = (otherFields) =>
   yup.object({
     label: NAME_SCHEMA.test(
       "isUnique",
-      "This vehicle already has a setting with that name. It may be hidden.",
+      DUPLICATE_LABEL_TEXT,
       (label) => !label || !hasFieldWithLabel(otherFields, label),
     ),
     type: yup.string().oneOf(CUSTOM_SETTING_TYPES).required(),

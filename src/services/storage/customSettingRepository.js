@@ -1,6 +1,11 @@
 import { MAX_CUSTOM_SETTING_COUNT } from "../../constants/setupFields";
 import { CodedError } from "../../utils/CodedError";
-import { buildSettingId, buildSettingKey, numberRepeatedLabels } from "../setups/customSettings";
+import {
+  buildSettingId,
+  buildSettingKey,
+  hasFieldWithLabel,
+  numberRepeatedLabels,
+} from "../setups/customSettings";
 import { createRecord, getRecord, selectRecords, updateRecord } from "./records";
 import { CUSTOM_SETTINGS } from "./tables";
 
@@ -28,6 +33,11 @@ export const createCustomSettings = async (transaction, { vehicleId, definitions
   const existingCount = settings.length;
   for (const { type, label, groupKey, unit, step } of definitions) {
     assertBelowLimit(settings);
+    if (hasFieldWithLabel(settings, label))
+      throw new CodedError(
+        "duplicateSetting",
+        `vehicleId=${vehicleId} has a setting with the same label`,
+      );
     const key = buildSettingKey({ type, unit, label }, settings);
     const id = buildSettingId({ vehicleId, key });
     const fields = { id, vehicleId, key, type, label, groupKey, unit, step };

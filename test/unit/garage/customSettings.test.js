@@ -75,6 +75,10 @@ test("saving an unchanged value creates no snapshot", async () => {
   expect((await garage.setValue(launchPower, 32)).setup.id).toBe(setup.id);
 });
 
+test("a second setting with the same name is rejected", async () => {
+  await expect(garage.addSettings("Slipper")).rejects.toMatchObject({ code: "duplicateSetting" });
+});
+
 test("a 41st visible setting is rejected", async () => {
   const definitions = range(39).map((index) => ({ ...slipper, label: `Setting ${index}` }));
 

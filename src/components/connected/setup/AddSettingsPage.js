@@ -1,11 +1,13 @@
 import { useState } from "react";
+import { SETTING_LIMIT_TEXT } from "../../../constants/setupFields";
 import { listStarterSettings } from "../../../constants/starterSettings";
 import { useAppearance } from "../../../contexts/AppearanceContext";
 import { useCreateSettings } from "../../../hooks/useVehicles";
-import { hasFieldWithLabel } from "../../../services/setups/settingSchema";
+import { hasFieldWithLabel } from "../../../services/setups/customSettings";
 import { listSetupFields } from "../../../services/setups/setupValues";
 import { formatCount } from "../../../utils/formatting";
 import { toggleValue } from "../../../utils/selection";
+import { describeSaveError } from "../../../utils/storageErrors";
 import { AlertText } from "../../AlertText";
 import { AppText } from "../../AppText";
 import { Button } from "../../Button";
@@ -13,7 +15,7 @@ import { Icon } from "../../Icon";
 import { ListRow } from "../../ListRow";
 import { SheetPage } from "../../SheetModal";
 import { SheetSection } from "../../tune/SheetSection";
-import { describeDefinition, describeSettingError, SETTING_LIMIT_TEXT } from "../../tune/tuneTexts";
+import { describeDefinition } from "../../tune/tuneTexts";
 
 /** Offers the starter settings that the vehicle lacks, a new one, and those of its other vehicles. */
 export const AddSettingsPage = ({
@@ -43,7 +45,7 @@ export const AddSettingsPage = ({
   const footer = (
     <>
       {creation.isError && (
-        <AlertText align="center">{describeSettingError(creation.error)}</AlertText>
+        <AlertText align="center">{describeSaveError(creation.error)}</AlertText>
       )}
       {starters.length > 0 && (
         <Button
