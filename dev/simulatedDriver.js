@@ -4,15 +4,20 @@ import {
   buildDriveToLineLeg,
   buildRollingBurnoutLeg,
   buildRoundTripLegs,
+  reverseLeg,
 } from "../test/fixtures/driving";
 import {
   buildCreepLeg,
+  buildPassLeg,
   buildPassLegs,
   buildRestLeg,
   buildSpeedRunSamples,
 } from "../test/fixtures/samples";
 
 const LAUNCH_DELAY_MS = 2000;
+/** Within Bluetooth range, but too far from the line for hands-free to arm. */
+const PARKING_DISTANCE_M = 15;
+const PARKING_DURATION_MS = 25_000;
 
 const pickBetween = (minimum, maximum) => minimum + Math.random() * (maximum - minimum);
 
@@ -49,6 +54,19 @@ const BEHAVIORS = {
   degraded: (launchAt) =>
     BEHAVIORS.normal(launchAt).filter(({ tMs }) => tMs < launchAt + 900 || tMs > launchAt + 1150),
   stranded: (launchAt) => simulateCarPass(launchAt, { standMs: 70_000 }),
+  parksAway: (launchAt) => {
+    const passLeg = buildPassLeg();
+    const isPastParking = ({ distanceM }) => distanceM > PARKING_DISTANCE_M;
+    const driveBackLeg = reverseLeg(passLeg.filter(isPastParking));
+    const driveToLineLeg = reverseLeg(passLeg.filter((step) => !isPastParking(step)));
+    return simulateLegs(launchAt, [
+      passLeg,
+      buildRestLeg(400),
+      driveBackLeg,
+      buildRestLeg(PARKING_DURATION_MS),
+      driveToLineLeg,
+    ]);
+  },
   stationary: () => [],
   burnoutFirst: (launchAt) => simulatePassAfter(launchAt, buildRollingBurnoutLeg()),
   driveToLine: (launchAt) => simulatePassAfter(launchAt, buildDriveToLineLeg()),
@@ -63,10 +81,12 @@ const BEHAVIORS = {
 export const createSimulatedDriver = ({ car, clock }) => {
   /** { behavior } with a key of BEHAVIORS, or { logSamples }. `startStateName` launches early, in that recording state. */
   let nextPass = {};
+  let plannedLaunchAt = -Infinity;
 
   const drivePass = (mode, launchDelayMs) => {
     const { behavior = "normal", logSamples } = nextPass;
     nextPass = {};
+    plannedLaunchAt = clock.getEpochMs() + Math.round(launchDelayMs);
     if (logSamples) car.driveSamples(logSamples);
     else if (!RUN_MODES[mode].hasSplits && behavior === "normal")
       car.driveSamples(
@@ -76,12 +96,14 @@ export const createSimulatedDriver = ({ car, clock }) => {
           noiseMps: 0.04,
         }),
       );
-    else car.planSamples(BEHAVIORS[behavior](clock.getEpochMs() + Math.round(launchDelayMs)));
+    else car.planSamples(BEHAVIORS[behavior](plannedLaunchAt));
   };
 
   const followRecording = (recordingService) => {
     let drivenRunId = null;
     recordingService.subscribe(({ stateName, run, lamps }) => {
+      // A racer who cancels, or opens the tune sheet, does not launch.
+      if (stateName === "downloading" && clock.getEpochMs() < plannedLaunchAt) car.planSamples([]);
       const isDue =
         stateName === "armed" || stateName === "recording" || stateName === nextPass.startStateName;
       if (!isDue || run.id === drivenRunId) return;

@@ -27,5 +27,6 @@ export const PASS_SCENARIOS = {
   "Turns round": ({ driver }) => driver.setNextPass({ behavior: "turning" }),
   "Loses the satellites": ({ driver }) => driver.setNextPass({ behavior: "degraded" }),
   "Stranded for 70 s": ({ driver }) => driver.setNextPass({ behavior: "stranded" }),
+  "Parks 15 m from the line": ({ driver }) => driver.setNextPass({ behavior: "parksAway" }),
   "Stays on the line": ({ driver }) => driver.setNextPass({ behavior: "stationary" }),
 };

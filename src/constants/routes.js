@@ -14,6 +14,7 @@ export const ROUTES = {
   dialIn: "DialIn",
   preflight: "Preflight",
   recording: "Recording",
+  handsFree: "HandsFree",
   headToHead: "HeadToHead",
   timeslip: "Timeslip",
   compare: "Compare",

@@ -24,7 +24,7 @@ export const useAnnouncer = () => {
 
 /** Announces the recording's status and each saved run, whichever screen is open. */
 export const useRunAnnouncements = () => {
-  const { recordingService, loggerMemoryService, database } = useServices();
+  const { recordingService, handsFreeService, loggerMemoryService, database } = useServices();
   const { units } = useAppearance();
   const announce = useAnnouncer();
   const showToast = useToast();
@@ -70,7 +70,9 @@ export const useRunAnnouncements = () => {
     return recordingService.subscribe((state) => {
       const announcement = describeRecordingChange(previousState, state);
       previousState = state;
-      if (announcement) announce(announcement);
+      // A running hands-free session arms again by itself, and says what it is waiting for.
+      const isRunReplaced = state.outcome === "discarded" && handsFreeService.isInState("running");
+      if (announcement && !isRunReplaced) announce(announcement);
     });
-  }, [announce, recordingService]);
+  }, [announce, handsFreeService, recordingService]);
 };

@@ -12,6 +12,7 @@ import { DialInScreen } from "../screens/dialIn/DialInScreen";
 import { DriverEditorScreen } from "../screens/driver/DriverEditorScreen";
 import { DriverProfileScreen } from "../screens/driver/DriverProfileScreen";
 import { VehicleEditorScreen } from "../screens/garage/VehicleEditorScreen";
+import { HandsFreeScreen } from "../screens/handsFree/HandsFreeScreen";
 import { HeadToHeadScreen } from "../screens/headToHead/HeadToHeadScreen";
 import { ComparePickerScreen } from "../screens/history/ComparePickerScreen";
 import { CompareScreen } from "../screens/history/CompareScreen";
@@ -59,6 +60,11 @@ export const RootNavigator = () => {
         <Stack.Screen
           name={ROUTES.recording}
           component={RecordingScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name={ROUTES.handsFree}
+          component={HandsFreeScreen}
           options={FULL_SCREEN_OPTIONS}
         />
         <Stack.Screen

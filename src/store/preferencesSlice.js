@@ -7,6 +7,7 @@ export const preferencesSlice = createSlice({
     textScale: 1,
     isVoiceEnabled: true,
     isHapticsEnabled: true,
+    isHandsFreeEnabled: false,
     treeType: "sportsman",
     /** The dial-in of each vehicle's next Race, in ms, by vehicle id. */
     dialsMs: {},

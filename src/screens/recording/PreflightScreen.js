@@ -1,5 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import { PreflightChecks } from "../../components/connected/recording/PreflightChecks";
 import { StartControls } from "../../components/connected/recording/StartControls";
@@ -10,16 +10,22 @@ import { ROUTES } from "../../constants/routes";
 import { RUN_MODES } from "../../constants/runs";
 import { SPACING } from "../../constants/theme";
 import { useToast } from "../../contexts/ToastContext";
+import { useHandsFreeActions } from "../../hooks/useHandsFree";
+import { usePreferences } from "../../hooks/usePreferences";
 import { useRequestedEntry } from "../../hooks/useRaceEntry";
 import { useArmRun, useKeepAwake } from "../../hooks/useRecording";
 import { joinDetails } from "../../utils/formatting";
 import { DialRow } from "./DialRow";
+import { HandsFreeRow } from "./HandsFreeRow";
 
 export const PreflightScreen = ({ navigation, route }) => {
   const { mode, isRepeat } = route.params.runRequest;
   const { isLoaded, driver, vehicle } = useRequestedEntry();
   const arming = useArmRun({ driver, vehicle });
+  const { isHandsFreeEnabled } = usePreferences();
+  const { startSession } = useHandsFreeActions();
   const showToast = useToast();
+  const canRunHandsFree = RUN_MODES[mode].hasSplits;
   useKeepAwake();
 
   // Leaving now would arm a run that no screen shows.
@@ -27,9 +33,15 @@ export const PreflightScreen = ({ navigation, route }) => {
     showToast({ tone: "info", text: "One moment: the logger is starting." }),
   );
 
+  const openArmedRun = useEffectEvent(() => {
+    const isHandsFree = canRunHandsFree && isHandsFreeEnabled;
+    if (isHandsFree) startSession();
+    navigation.replace(isHandsFree ? ROUTES.handsFree : ROUTES.recording);
+  });
+
   useEffect(() => {
-    if (arming.isSuccess) navigation.replace(ROUTES.recording);
-  }, [arming.isSuccess, navigation]);
+    if (arming.isSuccess) openArmedRun();
+  }, [arming.isSuccess]);
 
   return (
     <Screen
@@ -43,6 +55,7 @@ export const PreflightScreen = ({ navigation, route }) => {
         {RUN_MODES[mode].hasTree && <TreeTypeRow />}
         {RUN_MODES[mode].hasDial && vehicle && <DialRow vehicleId={vehicle.id} />}
         {vehicle && <TuneCard vehicleId={vehicle.id} />}
+        {canRunHandsFree && <HandsFreeRow />}
         <PreflightChecks />
       </View>
     </Screen>

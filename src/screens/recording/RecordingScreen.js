@@ -1,12 +1,12 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
+import { RaceTree } from "../../components/connected/recording/RaceTree";
 import { RecordingView } from "../../components/connected/recording/RecordingView";
 import { getOutcomeToast } from "../../components/recording/outcomeToasts";
 import { isTreeVisible } from "../../components/recording/treeStatus";
 import { ROUTES } from "../../constants/routes";
 import { useToast } from "../../contexts/ToastContext";
 import { useKeepAwake, useRecordingActions, useRecordingState } from "../../hooks/useRecording";
-import { RaceTree } from "./RaceTree";
 
 export const RecordingScreen = ({ navigation }) => {
   const state = useRecordingState();

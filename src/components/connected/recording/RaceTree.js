@@ -1,6 +1,6 @@
-import { describeTreeProblem, describeTreeStatus } from "../../components/recording/treeStatus";
-import { TreeView } from "../../components/recording/TreeView";
-import { useGreenFrameConfirmation } from "../../hooks/useRecording";
+import { useGreenFrameConfirmation } from "../../../hooks/useRecording";
+import { describeTreeProblem, describeTreeStatus } from "../../recording/treeStatus";
+import { TreeView } from "../../recording/TreeView";
 
 export const RaceTree = ({ state, onCancel }) => {
   useGreenFrameConfirmation(state.lamps.green);
