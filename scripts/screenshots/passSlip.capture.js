@@ -2,6 +2,8 @@ import { completeFirstRunPrerequisites } from "../../test/e2e/racerSteps";
 import { loadDemoSeason, test } from "./captureTest";
 import { pauseWhen } from "./simulation";
 
+const waitForChart = (page) => page.getByRole("img", { name: /^Chart of G against/ }).waitFor();
+
 /** Opens the slip of the newest demo run that has an ET and an event of the type. */
 const openEventSlip = async ({ app, page }, type) => {
   const elapsedMs = await page.evaluate(async (eventType) => {
@@ -13,19 +15,23 @@ const openEventSlip = async ({ app, page }, type) => {
     );
     return row.finishElapsedMs;
   }, type);
-  await app.pressButton(new RegExp((elapsedMs / 1000).toFixed(3)));
-  await app.waitForText("Peak G");
+  await app
+    .findButton(new RegExp((elapsedMs / 1000).toFixed(3)))
+    .first()
+    .click();
+  await waitForChart(page);
 };
 
 test("each event of the demo season", async ({ app, page, capture }) => {
   await loadDemoSeason(app);
   await app.pressButton(/Last pass/);
+  await waitForChart(page);
   await capture("slip-no-event", { maxPageCount: 2 });
   await app.pressButton("Back");
   await app.openTab("History");
   for (const type of ["lift", "noseUp", "offLine", "driveLoss"]) {
     await openEventSlip({ app, page }, type);
-    await capture(`slip-${type}`, { maxPageCount: 3 });
+    await capture(`slip-${type}`, { maxPageCount: test.info().project.name === "small" ? 3 : 2 });
     if (type !== "driveLoss") await app.pressButton("Back");
   }
 

@@ -4,14 +4,12 @@ import { Pill } from "../Pill";
 import { PersonalBestPill, QualityPill } from "../QualityPill";
 import { Row } from "../Row";
 
-/** `children` follow the badges, and wrap with them. */
-export const RunBadges = ({ timeslip: { run, isPersonalBest }, children }) => (
+export const RunBadges = ({ timeslip: { run, isPersonalBest } }) => (
   <Row isSpread gap={SPACING.xs}>
     {run.redLight && <Pill icon="traffic-light" label="RED" color="red" />}
     {getDialResult(run)?.isBreakout && <Pill icon="timer-alert" label="BREAKOUT" color="red" />}
     {isPersonalBest && <PersonalBestPill />}
     {run.isExcluded && <Pill icon="minus-circle" label="Not counted" color="orange" />}
     <QualityPill run={run} />
-    {children}
   </Row>
 );

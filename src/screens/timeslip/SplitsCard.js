@@ -3,6 +3,7 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { DataTable } from "../../components/DataTable";
 import { FittedNumber } from "../../components/FittedNumber";
+import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { RunBadges } from "../../components/timeslip/RunBadges";
 import { RUN_MODES } from "../../constants/runs";
@@ -100,7 +101,10 @@ export const SplitsCard = ({ timeslip, references, reference, onSelectReference 
   const isTimed = run.finishElapsedMs !== null;
   return (
     <Card style={styles.card}>
-      <RunBadges timeslip={timeslip}>
+      <Row gap={SPACING.xs}>
+        <View style={styles.badges}>
+          <RunBadges timeslip={timeslip} />
+        </View>
         {isTimed && references.length > 1 && (
           <SegmentedControl
             label="Compare with"
@@ -109,7 +113,7 @@ export const SplitsCard = ({ timeslip, references, reference, onSelectReference 
             onChange={onSelectReference}
           />
         )}
-      </RunBadges>
+      </Row>
       {isTimed ? (
         <FittedNumber value={formatSeconds(run.finishElapsedMs)} unit="s" size={72} />
       ) : (
@@ -123,5 +127,6 @@ export const SplitsCard = ({ timeslip, references, reference, onSelectReference 
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.md },
+  badges: { flex: 1, minWidth: 0 },
   untimed: { paddingVertical: SPACING.sm },
 });

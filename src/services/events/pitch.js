@@ -13,13 +13,17 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const MIN_NOSE_UP_DEG = 12;
 /** A real gyro's bias is under 4°/s. More means that the car was still being handled. */
 const MAX_BIAS_DPS = 10;
+/** Vibration moves the integrated pitch by about 2.5° over a pass. */
+const MAX_DRIFT_DEG = 8;
 /** The rotation during a longer gap between samples is unknown. */
 const MAX_GAP_MS = 130;
 
 const readRotationDps = (sample) => ROTATION_KEYS.map((key) => sample[key] ?? 0);
 
 const hasLiveGyro = (samples) =>
-  samples.some((sample) => ROTATION_KEYS.some((key) => Number.isFinite(sample[key]) && sample[key] !== 0));
+  samples.some((sample) =>
+    ROTATION_KEYS.some((key) => Number.isFinite(sample[key]) && sample[key] !== 0),
+  );
 
 /** Rodrigues: u′ = u·cos α + (n × u)·sin α + n·(n · u)(1 − cos α), for α = |rotation| about n. */
 const rotateVector = (vector, rotationRadians) => {
@@ -45,14 +49,31 @@ const integratePitch = (samples, { axes, biasDps, originAt }) => {
   for (const [previous, sample] of pairs(samples)) {
     const intervalMs = sample.tMs - previous.tMs;
     if (intervalMs > MAX_GAP_MS) break;
-    const rotationRadians = addScaledVector(readRotationDps(previous), readRotationDps(sample), 1).map(
+    const rotationRadians = addScaledVector(
+      readRotationDps(previous),
+      readRotationDps(sample),
+      1,
+    ).map(
       (sumDps, axis) => (biasDps[axis] - sumDps / 2) * RADIANS_PER_DEGREE * (intervalMs / 1000),
     );
     vertical = rotateVector(vertical, rotationRadians);
     const sine = clampValue(computeDotProduct(vertical, axes.forward), -1, 1);
-    points.push({ elapsedMs: sample.tMs - originAt, pitchDeg: Math.asin(sine) / RADIANS_PER_DEGREE });
+    points.push({
+      elapsedMs: sample.tMs - originAt,
+      pitchDeg: Math.asin(sine) / RADIANS_PER_DEGREE,
+    });
   }
   return points;
+};
+
+/** A small pitch at the end is the gyro's drift, which grew with time: the car is on its wheels. */
+const removeDrift = (points) => {
+  const last = points.at(-1);
+  if (!(last?.elapsedMs > 0) || Math.abs(last.pitchDeg) > MAX_DRIFT_DEG) return points;
+  return points.map(({ elapsedMs, pitchDeg }) => ({
+    elapsedMs,
+    pitchDeg: pitchDeg - (last.pitchDeg * elapsedMs) / last.elapsedMs,
+  }));
 };
 
 /**
@@ -64,7 +85,7 @@ export const measurePitch = ({ samples, restSamples, axes, launchAt, originAt },
   const biasDps = measureRestVector(restSamples, launchAt, ROTATION_KEYS);
   if (biasDps === null || Math.hypot(...biasDps) > MAX_BIAS_DPS) return [];
 
-  const points = integratePitch(samples, { axes, biasDps, originAt }).filter(
+  const points = removeDrift(integratePitch(samples, { axes, biasDps, originAt })).filter(
     ({ elapsedMs }) => elapsedMs >= 0 && elapsedMs <= endMs,
   );
   // A car under drive cannot tip this far forward, so such a gyro's axes are mirrored.

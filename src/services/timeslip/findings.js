@@ -123,5 +123,15 @@ export const describeFinding = (timeslip, reference, units) => {
   if (run.finishElapsedMs === null) return null;
   if (!reference) return isCountedRun(run) ? describeBaseline(run) : null;
   const finding = describeSegmentFinding(run, reference);
-  return { ...finding, message: joinSentences(finding.message, describeSetupChanges(timeslip)) };
+  const referenceEvent = findMainEvent(reference.run);
+  return {
+    ...finding,
+    // A gain on a pass that went wrong is no progress.
+    color: referenceEvent && finding.color === "green" ? "blue" : finding.color,
+    message: joinSentences(
+      finding.message,
+      referenceEvent && `That pass: ${describeEvent(referenceEvent, units).toLowerCase()}.`,
+      describeSetupChanges(timeslip),
+    ),
+  };
 };
