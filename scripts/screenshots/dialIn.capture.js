@@ -34,7 +34,7 @@ test("a dial-in from the racer's first passes", async ({ app, capture, names, pa
   await openDialIn();
   await expect(app.findText(/’s beams, dial/)).toBeVisible();
   await capture("dial-in");
-  await app.findButton(/^Use \d/).dblclick();
+  await app.pressButton(/^Use \d/);
   await app.pressButton("Start");
   await waitForSlip();
   await capture("slip-dial", { maxPageCount: 2 });
