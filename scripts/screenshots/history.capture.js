@@ -35,16 +35,38 @@ test("History and its filters", async ({ app, capture, history, names, page }) =
   await page.mouse.move(160, 300);
   await expect(async () => {
     await page.mouse.wheel(0, 500);
-    await expect(page.getByText(/^10 passes/)).toBeVisible({ timeout: 500 });
+    await expect(page.getByText(/\b10 passes/)).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [0] });
   await capture("history-second-page", { maxPageCount: 1 });
   await history.applyFilter("All modes", "Speed Run");
   await capture("history-filtered");
-  await app.pressButton("All vehicles");
+  await app.pressButton("Vehicles");
   await capture("history-filter-sheet");
   await app.chooseOption(names.vehicleName);
   await app.waitForText("No runs match these filters");
   await capture("history-no-matches");
+});
+
+test("History of one vehicle, track and date", async ({ app, capture, history, names, page }) => {
+  await history.applyFilter("Vehicles", names.vehicleName);
+  await capture("history-vehicle", { maxPageCount: 1 });
+  await app.pressButton("Tracks");
+  await capture("history-track-sheet", { maxPageCount: 1 });
+  await page.getByRole("radio").nth(1).click();
+  await app.pressButton("Jump to a date");
+  await app.pressButton("Previous month");
+  await capture("history-calendar", { maxPageCount: 1 });
+  await page
+    .getByRole("button", { name: /day, \w+ \d+, \d{4}$/ })
+    .first()
+    .click();
+  await app.findButton(/^Clear filter: Up to/).waitFor();
+  await capture("history-jump", { maxPageCount: 1 });
+  await page
+    .getByRole("button", { name: /select the whole day$/ })
+    .first()
+    .click();
+  await capture("history-day-selected", { maxPageCount: 1 });
 });
 
 test("History when the database fails", async ({ app, capture, history, page }) => {

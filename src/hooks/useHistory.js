@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { DATABASE_QUERY_KEY, useServices } from "../contexts/ServicesContext";
-import { FIRST_PAGE_CURSOR, getHistoryPage } from "../services/history/historyQueries";
+import { getHistoryMonth, getHistoryPage } from "../services/history/historyQueries";
 import { getFilterChoices } from "../services/storage/historyRepository";
 import { useDatabaseQuery } from "./useDatabase";
 
@@ -20,7 +20,7 @@ export const useHistory = () => {
     queryKey: [DATABASE_QUERY_KEY, "history", filters],
     queryFn: ({ pageParam: cursor }) =>
       database.read((reader) => getHistoryPage(reader, { filters, cursor })),
-    initialPageParam: FIRST_PAGE_CURSOR,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
     // A reload reads every loaded page, so a hidden list waits and an unused filter drops its pages.
@@ -36,7 +36,9 @@ export const useHistory = () => {
 
   return {
     query,
-    runs: query.data?.runs ?? [],
+    isEmpty: query.isSuccess && query.data.runs.length === 0,
+    // In list order, including the runs of the last loaded day that are on a later page.
+    runIds: [...(query.data?.daysByStart.values() ?? [])].flatMap((day) => day.runIds),
     filters,
     hasFilters: Object.values(filters).some(Boolean),
     setFilters,
@@ -45,3 +47,11 @@ export const useHistory = () => {
 };
 
 export const useFilterChoices = () => useDatabaseQuery(["historyFilterChoices"], getFilterChoices);
+
+/** The calendar's month: the one that holds monthAt, or the newest with a run when that is undefined. */
+export const useHistoryMonth = (filters, monthAt) =>
+  useDatabaseQuery(
+    ["historyMonth", filters, monthAt],
+    (reader) => getHistoryMonth(reader, { filters, monthAt }),
+    { placeholderData: keepPreviousData, gcTime: 0 },
+  );

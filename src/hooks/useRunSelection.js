@@ -15,6 +15,14 @@ export const useRunSelection = () => {
     (runId) => setRunIds((currentRunIds) => toggleValue(currentRunIds ?? [], runId)),
     [],
   );
+  /** Selects all of dayRunIds, or deselects them when all are selected. */
+  const toggleDay = (dayRunIds) =>
+    setRunIds((currentRunIds) => {
+      const selectedIds = currentRunIds ?? [];
+      const otherIds = selectedIds.filter((id) => !dayRunIds.includes(id));
+      const isDaySelected = dayRunIds.every((id) => selectedIds.includes(id));
+      return isDaySelected ? otherIds : [...otherIds, ...dayRunIds];
+    });
 
   useLayoutEffect(() => {
     navigation.setOptions({ isTabBarHidden: isSelecting });
@@ -31,5 +39,5 @@ export const useRunSelection = () => {
     }, [isSelecting]),
   );
 
-  return { runIds, isSelecting, startSelection, endSelection, toggleRun };
+  return { runIds, isSelecting, startSelection, endSelection, toggleRun, toggleDay };
 };

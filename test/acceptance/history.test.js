@@ -44,7 +44,7 @@ test("a filter without matches has its own empty state, which clears it", async 
   await findText("No runs match these filters");
   await pressButton("Clear filters");
 
-  expect(await findText(/^1 pass · best 2\.15\d\ss$/)).toBeOnTheScreen();
+  expect(await findText(/ · 1 pass · best 2\.15\d\ss$/)).toBeOnTheScreen();
 });
 
 test("a long press starts a selection that can be compared without a subscription", async () => {
@@ -65,6 +65,16 @@ test("a fifth selection explains why Compare is disabled", async () => {
 
   expect(screen.getByText("Compare and Share take four runs at most.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Compare" })).toBeDisabled();
+});
+
+test("a day's header selects the whole day, and then deselects it", async () => {
+  await renderHistory(2);
+
+  await pressButton("Today: select the whole day");
+  expect(screen.getByText("2 selected")).toBeOnTheScreen();
+
+  await pressButton("Today: deselect the whole day");
+  expect(screen.getByText("0 selected")).toBeOnTheScreen();
 });
 
 test("deleting the selection asks first, then empties History", async () => {

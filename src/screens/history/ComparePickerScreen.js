@@ -7,6 +7,7 @@ import { useToast } from "../../contexts/ToastContext";
 import { useCompareRuns } from "../../hooks/useComparison";
 import { useHistory } from "../../hooks/useHistory";
 import { toggleValue } from "../../utils/selection";
+import { CalendarButton } from "./CalendarButton";
 import { HistoryFilters } from "./HistoryFilters";
 import { HistoryResults } from "./HistoryResults";
 
@@ -28,6 +29,11 @@ export const ComparePickerScreen = ({ navigation, route }) => {
     <Screen
       title="Choose runs"
       subtitle={`${runIds.length} of ${MAX_COMPARED_RUN_COUNT} selected`}
+      action={
+        !history.isEmpty && (
+          <CalendarButton filters={history.filters} onChange={history.setFilters} />
+        )
+      }
       footer={
         <Button
           label={canCompare ? `Compare ${runIds.length} runs` : "Pick two to four runs"}

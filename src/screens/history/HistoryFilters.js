@@ -5,7 +5,9 @@ import { OptionsModal } from "../../components/OptionsModal";
 import { RUN_MODES } from "../../constants/runs";
 import { SPACING } from "../../constants/theme";
 import { useFilterChoices } from "../../hooks/useHistory";
-import { formatDriverName, joinDetails } from "../../utils/formatting";
+import { useNow } from "../../hooks/useNow";
+import { formatTrackName } from "../../services/tracks/trackTexts";
+import { formatDate, formatDriverName, joinDetails } from "../../utils/formatting";
 
 const MODE_OPTIONS = Object.entries(RUN_MODES).map(([value, { label }]) => ({ value, label }));
 
@@ -15,27 +17,32 @@ const buildOption = (record, label) => ({
   description: joinDetails(record.class, record.deletedAt !== null && "Deleted"),
 });
 
-const FilterChip = ({ title, allLabel, options, isLoaded, value, onChange }) => {
+const ActiveChip = ({ label, onClear }) => (
+  <View style={styles.activeChip}>
+    <Chip isActive label={label} aria-label={`Clear filter: ${label}`} onPress={onClear} />
+  </View>
+);
+
+const FilterChip = ({
+  title,
+  allLabel,
+  chipLabel = allLabel,
+  options,
+  isLoaded,
+  value,
+  onChange,
+}) => {
   const [isChoosing, setIsChoosing] = useState(false);
 
   if (value) {
     const fallbackLabel = isLoaded ? "Deleted" : title;
     const label = options.find((option) => option.value === value)?.label ?? fallbackLabel;
-    return (
-      <View style={styles.activeChip}>
-        <Chip
-          isActive
-          label={label}
-          aria-label={`Clear filter: ${label}`}
-          onPress={() => onChange(undefined)}
-        />
-      </View>
-    );
+    return <ActiveChip label={label} onClear={() => onChange(undefined)} />;
   }
 
   return (
     <View>
-      <Chip label={allLabel} onPress={() => setIsChoosing(true)} />
+      <Chip label={chipLabel} onPress={() => setIsChoosing(true)} />
       <OptionsModal
         isVisible={isChoosing}
         title={title}
@@ -47,9 +54,10 @@ const FilterChip = ({ title, allLabel, options, isLoaded, value, onChange }) => 
   );
 };
 
-/** `filters` holds mode, driverId and vehicleId, each undefined while it is not applied. */
+/** The chips of a HistoryFilters object. */
 export const HistoryFilters = ({ filters, onChange }) => {
-  const { data: { drivers = [], vehicles = [] } = {}, isSuccess } = useFilterChoices();
+  const { data: { drivers = [], vehicles = [], tracks = [] } = {}, isSuccess } = useFilterChoices();
+  const nowMs = useNow();
 
   const bindFilter = (name) => ({
     isLoaded: isSuccess,
@@ -59,11 +67,19 @@ export const HistoryFilters = ({ filters, onChange }) => {
 
   return (
     <View>
+      {/* The key scrolls the row back to the date chip after a jump. */}
       <ScrollView
+        key={filters.untilDayAt}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
+        {filters.untilDayAt && (
+          <ActiveChip
+            label={`Up to ${formatDate(filters.untilDayAt, nowMs)}`}
+            onClear={() => onChange({ ...filters, untilDayAt: undefined })}
+          />
+        )}
         <FilterChip
           title="Mode"
           allLabel="All modes"
@@ -73,14 +89,23 @@ export const HistoryFilters = ({ filters, onChange }) => {
         <FilterChip
           title="Driver"
           allLabel="All drivers"
+          chipLabel="Drivers"
           options={drivers.map((driver) => buildOption(driver, formatDriverName(driver)))}
           {...bindFilter("driverId")}
         />
         <FilterChip
           title="Vehicle"
           allLabel="All vehicles"
+          chipLabel="Vehicles"
           options={vehicles.map((vehicle) => buildOption(vehicle, vehicle.name))}
           {...bindFilter("vehicleId")}
+        />
+        <FilterChip
+          title="Track"
+          allLabel="All tracks"
+          chipLabel="Tracks"
+          options={tracks.map((track) => ({ value: track.id, label: formatTrackName(track) }))}
+          {...bindFilter("trackId")}
         />
       </ScrollView>
     </View>

@@ -34,12 +34,13 @@ const NoMatches = ({ onClearFilters }) => (
 
 /** The list of a useHistory result, or its loading, error or empty state. Other props go to RunList. */
 export const HistoryResults = ({ history, paddingBottom, ...props }) => {
-  const { query, runs, hasFilters, setFilters, loadNextPage } = history;
+  const { query, isEmpty, filters, hasFilters, setFilters, loadNextPage } = history;
 
-  if (query.isSuccess && runs.length > 0) {
+  if (query.isSuccess && !isEmpty) {
     return (
       <RunList
         pages={query.data}
+        isVehicleShown={!filters.vehicleId}
         paddingBottom={paddingBottom}
         onEndReached={loadNextPage}
         {...props}

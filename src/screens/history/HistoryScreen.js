@@ -1,10 +1,13 @@
 import { useCallback } from "react";
 import { useFloatingBarClearance } from "../../components/FloatingBar";
+import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { ROUTES } from "../../constants/routes";
+import { SPACING } from "../../constants/theme";
 import { useHistory } from "../../hooks/useHistory";
 import { useRunSelection } from "../../hooks/useRunSelection";
+import { CalendarButton } from "./CalendarButton";
 import { HistoryFilters } from "./HistoryFilters";
 import { HistoryResults } from "./HistoryResults";
 import { SelectionBar } from "./SelectionBar";
@@ -12,7 +15,8 @@ import { SelectionHint } from "./SelectionHint";
 
 export const HistoryScreen = ({ navigation }) => {
   const history = useHistory();
-  const { runIds, isSelecting, startSelection, endSelection, toggleRun } = useRunSelection();
+  const { runIds, isSelecting, startSelection, endSelection, toggleRun, toggleDay } =
+    useRunSelection();
   const barClearance = useFloatingBarClearance();
 
   const handleOpenRun = useCallback(
@@ -21,10 +25,8 @@ export const HistoryScreen = ({ navigation }) => {
   );
 
   // In list order, and without any run that was deleted from its timeslip meanwhile.
-  const selectedRunIds =
-    runIds && history.runs.map((run) => run.id).filter((id) => runIds.includes(id));
-  const isEmpty = history.query.isSuccess && history.runs.length === 0;
-  const canFilter = !isSelecting && (!isEmpty || history.hasFilters);
+  const selectedRunIds = runIds && history.runIds.filter((id) => runIds.includes(id));
+  const canFilter = !isSelecting && (!history.isEmpty || history.hasFilters);
 
   return (
     <Screen
@@ -33,7 +35,12 @@ export const HistoryScreen = ({ navigation }) => {
         isSelecting ? (
           <TextButton label="Done" onPress={endSelection} />
         ) : (
-          !isEmpty && <TextButton label="Select" onPress={startSelection} />
+          !history.isEmpty && (
+            <Row gap={SPACING.xs}>
+              <CalendarButton filters={history.filters} onChange={history.setFilters} />
+              <TextButton label="Select" maxScale={1.4} onPress={startSelection} />
+            </Row>
+          )
         )
       }
       overlay={isSelecting && <SelectionBar runIds={selectedRunIds} onDeleted={endSelection} />}
@@ -47,6 +54,7 @@ export const HistoryScreen = ({ navigation }) => {
         paddingBottom={barClearance}
         onOpenRun={handleOpenRun}
         onToggleRun={toggleRun}
+        onToggleDay={toggleDay}
       />
     </Screen>
   );

@@ -17,7 +17,6 @@ const buildItems = ({ runs, daysByStart }) =>
       type: "run",
       key: run.id,
       run,
-      isFirst: index === 0,
       isLast: index === dayRuns.length - 1,
     })),
   ]);
@@ -28,10 +27,12 @@ const getItemType = (item) => item.type;
 /** `pages` is useHistory's data. The rows are checkboxes unless selectedRunIds is null. */
 export const RunList = ({
   pages,
+  isVehicleShown,
   selectedRunIds,
   paddingBottom,
   onOpenRun,
   onToggleRun,
+  onToggleDay,
   onEndReached,
 }) => {
   const listRef = useRef(null);
@@ -39,14 +40,14 @@ export const RunList = ({
   const items = useMemo(() => buildItems(pages), [pages]);
   useScrollToTop(listRef);
 
-  const renderItem = ({ item: { type, day, run, isFirst, isLast } }) =>
+  const renderItem = ({ item: { type, day, run, isLast } }) =>
     type === "day" ? (
-      <DayHeader day={day} nowMs={nowMs} />
+      <DayHeader day={day} nowMs={nowMs} selectedRunIds={selectedRunIds} onToggle={onToggleDay} />
     ) : (
       <RunRow
         run={run}
-        isFirst={isFirst}
         isLast={isLast}
+        isVehicleShown={isVehicleShown}
         isSelecting={selectedRunIds !== null}
         isSelected={selectedRunIds?.includes(run.id)}
         onOpen={onOpenRun}

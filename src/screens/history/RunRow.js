@@ -1,5 +1,5 @@
-import { memo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Fragment, memo } from "react";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
@@ -10,116 +10,90 @@ import { Touchable } from "../../components/Touchable";
 import { RUN_MODES } from "../../constants/runs";
 import { RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { formatShortResult } from "../../services/headToHead/raceResult";
-import {
-  formatRunResult,
-  getRunResult,
-  getRunWarning,
-  isSpeedRun,
-} from "../../services/runs/runResults";
+import { describeRunRow, formatTrapSpeed, listRunMarks } from "../../services/history/runTexts";
+import { summarizeSetupChanges } from "../../services/setups/setupValues";
 import { formatTimeOfDay, joinDetails } from "../../utils/formatting";
+import { RunFigures } from "./RunColumns";
+import { MAX_COLUMN_SCALE, MODE_TILE_GAP, MODE_TILE_SIZE, useColumnWidths } from "./runSheetLayout";
 
-const MAX_TEXT_SCALE = 1.5;
-/** In a narrower window, after dividing by the text scale, the vehicle name gets its own line. */
-const MIN_INLINE_WIDTH = 330;
+const CHECKED_TILE = { icon: "check-circle", color: "blue" };
+const UNCHECKED_TILE = { icon: "circle-outline", color: "secondaryText" };
 
-const describeMode = ({ mode, session }) =>
-  session ? formatShortResult(session) : RUN_MODES[mode].label;
-
-const formatTrapSpeed = (run, units) =>
-  !isSpeedRun(run) && run.resultSpeedKmh !== null && units.formatSpeedWithUnit(run.resultSpeedKmh);
-
-const buildAccessibleName = (run, units) =>
-  [
-    run.vehicleName,
-    describeMode(run),
-    formatTimeOfDay(run.startedAt),
-    formatRunResult(run, units),
-    formatTrapSpeed(run, units),
-    run.isPersonalBest && "Personal best",
-    run.redLight && "Red light",
-    getRunWarning(run)?.label,
-  ]
-    .filter(Boolean)
-    .join(", ");
-
-const DetailText = (props) => (
-  <AppText variant="detail" color="secondaryText" maxScale={MAX_TEXT_SCALE} {...props} />
-);
-
-const VehicleName = ({ run }) => (
-  <Row gap={SPACING.xs}>
-    <AppText variant="label" maxScale={MAX_TEXT_SCALE} numberOfLines={2} style={styles.name}>
-      {run.vehicleName}
+const RunTitle = ({ run }) => (
+  <Row gap={SPACING.xs} style={styles.fill}>
+    <AppText variant="label" maxScale={MAX_COLUMN_SCALE} numberOfLines={1} style={styles.shrink}>
+      {joinDetails(String(run.passNumber), run.driverName)}
     </AppText>
-    {run.isPersonalBest && <Icon name="trophy" color="green" size={16} />}
+    {run.isPersonalBest && <Icon name="trophy" color="green" size={15} />}
+    {run.notes ? <Icon name="note-text-outline" color="secondaryText" size={15} /> : null}
   </Row>
 );
 
-const RunTitles = ({ run, isStacked }) => (
-  <View style={styles.titles}>
-    {isStacked ? (
-      <DetailText numberOfLines={2}>{describeMode(run)}</DetailText>
-    ) : (
-      <VehicleName run={run} />
-    )}
-    <DetailText>
-      {joinDetails(!isStacked && describeMode(run), formatTimeOfDay(run.startedAt))}
-      {run.redLight && " · "}
-      {run.redLight && (
-        <DetailText weight="bold" color="red">
-          RED
-        </DetailText>
-      )}
-    </DetailText>
-  </View>
-);
-
-const RunFigures = ({ run }) => {
+/** Runs under the columns, so that several marks fit. It takes over a dropped speed column. */
+const RunDetails = ({ run, isVehicleShown }) => {
   const { units } = useAppearance();
-  const warning = getRunWarning(run);
-  const speedText = isSpeedRun(run) ? units.speedLabel : formatTrapSpeed(run, units);
+  const { speedWidth } = useColumnWidths();
   return (
-    <View style={styles.figures}>
-      <AppText
-        variant="section"
-        weight="bold"
-        color={run.isPersonalBest ? "green" : "text"}
-        maxScale={1.2}
-        isNumeric
-      >
-        {getRunResult(run, units).value}
-      </AppText>
-      <AppText variant="caption" color={warning?.color ?? "secondaryText"} maxScale={1.2} isNumeric>
-        {warning?.label ?? speedText}
-      </AppText>
-    </View>
+    <AppText variant="caption" color="secondaryText">
+      {joinDetails(
+        isVehicleShown && run.vehicleName,
+        formatTimeOfDay(run.startedAt),
+        speedWidth === null && formatTrapSpeed(run, units),
+      )}
+      {listRunMarks(run).map(({ text, color }) => (
+        <Fragment key={text}>
+          {" · "}
+          {color ? (
+            <AppText variant="caption" weight="bold" color={color}>
+              {text}
+            </AppText>
+          ) : (
+            text
+          )}
+        </Fragment>
+      ))}
+    </AppText>
   );
 };
 
-const Checkbox = ({ isChecked }) =>
-  isChecked ? (
-    <IconTile icon="check-circle" color="blue" />
-  ) : (
-    <IconTile icon="circle-outline" color="secondaryText" />
+const SetupChangeLine = ({ run, isVehicleShown }) => {
+  const summary = summarizeSetupChanges(run.setupChanges);
+  const text = isVehicleShown ? `${run.vehicleName}: ${summary}` : summary;
+  return (
+    <>
+      <Separator />
+      <Row gap={SPACING.sm} style={styles.setupChange}>
+        <Icon name="wrench" color="orange" size={15} />
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color="orange"
+          aria-label={`Changed before pass ${run.passNumber}. ${text}`}
+          style={styles.fill}
+        >
+          {text}
+        </AppText>
+      </Row>
+    </>
   );
+};
 
 /**
- * One row of a day's card. While isSelecting it is a checkbox; otherwise it opens the run, and a
- * long press selects it.
+ * One row of a day's card, above the setup changes that preceded its run. While isSelecting it is a
+ * checkbox; otherwise it opens the run, and a long press selects it.
  */
 export const RunRow = memo(function RunRow({
   run,
-  isFirst,
   isLast,
+  isVehicleShown,
   isSelecting,
   isSelected,
   onOpen,
   onToggle,
 }) {
-  const { colors, fontScale, units } = useAppearance();
-  const isStacked = useWindowDimensions().width / fontScale < MIN_INLINE_WIDTH;
-  const { icon, color } = RUN_MODES[run.mode];
+  const { colors, units } = useAppearance();
+  const checkboxTile = isSelected ? CHECKED_TILE : UNCHECKED_TILE;
+  const { icon, color } = isSelecting ? checkboxTile : RUN_MODES[run.mode];
   const longPress = Gesture.LongPress()
     .withTestId(`selectRun-${run.id}`)
     .enabled(!isSelecting)
@@ -131,33 +105,21 @@ export const RunRow = memo(function RunRow({
 
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
-      <View
-        style={[
-          styles.card,
-          isFirst && styles.cardTop,
-          isLast && styles.cardBottom,
-          { backgroundColor: colors.card },
-        ]}
-      >
-        <View style={isFirst && styles.hidden}>
-          <Separator />
-        </View>
-        <Touchable
-          aria-label={buildAccessibleName(run, units)}
-          style={styles.row}
-          {...controlProps}
-        >
-          {isStacked && <VehicleName run={run} />}
-          <Row gap={0}>
-            {isSelecting ? (
-              <Checkbox isChecked={isSelected} />
-            ) : (
-              <IconTile icon={icon} color={color} />
-            )}
-            <RunTitles run={run} isStacked={isStacked} />
-            <RunFigures run={run} />
-          </Row>
+      <View style={[styles.card, isLast && styles.cardBottom, { backgroundColor: colors.card }]}>
+        <Separator />
+        <Touchable aria-label={describeRunRow(run, units)} style={styles.row} {...controlProps}>
+          <IconTile icon={icon} color={color} size={MODE_TILE_SIZE} />
+          <View style={styles.fill}>
+            <Row gap={0}>
+              <RunTitle run={run} />
+              <RunFigures run={run} />
+            </Row>
+            <RunDetails run={run} isVehicleShown={isVehicleShown} />
+          </View>
         </Touchable>
+        {run.setupChanges.length > 0 && (
+          <SetupChangeLine run={run} isVehicleShown={isVehicleShown} />
+        )}
       </View>
     </GestureDetector>
   );
@@ -165,12 +127,13 @@ export const RunRow = memo(function RunRow({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.lg },
-  cardTop: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  cardBottom: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  // The separator keeps its height: FlashList ignores a change of 1 px and would leave a gap.
-  hidden: { opacity: 0 },
-  row: { gap: SPACING.xs, paddingVertical: 10 },
-  titles: { flex: 1, minWidth: 0, marginLeft: SPACING.md, marginRight: SPACING.sm },
-  name: { flexShrink: 1 },
-  figures: { alignItems: "flex-end" },
+  cardBottom: {
+    paddingBottom: SPACING.xs,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+  row: { flexDirection: "row", alignItems: "center", gap: MODE_TILE_GAP, paddingVertical: 9 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  setupChange: { paddingVertical: SPACING.sm },
 });

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 
 const HINTS = {
-  withinLimit: { color: "secondaryText", text: "Pick two to four runs to compare them." },
+  withinLimit: { color: "secondaryText", text: "Pick runs, or a date for its whole day." },
   overLimit: { color: "orange", text: "Compare and Share take four runs at most." },
 };
 

@@ -20,38 +20,68 @@ const buildCondition = (filters) => {
 const DAY_RUNS = `json_each(?) AS day CROSS JOIN runs
   WHERE startedAt BETWEEN day.value ->> 0 AND day.value ->> 1`;
 
-/** Returns the local days of `runs` as JSON: one [first ms, last ms] pair a day. */
-const encodeDays = (runs) => {
-  const dayStartTimes = new Set(runs.map((run) => startOfDay(run.startedAt).getTime()));
+/** Returns the local days that hold `times` as JSON: one [first ms, last ms] pair a day. */
+const encodeDays = (times) => {
+  const dayStartTimes = new Set(times.map((time) => startOfDay(time).getTime()));
   return JSON.stringify(
     [...dayStartTimes].map((dayStartAt) => [dayStartAt, endOfDay(dayStartAt).getTime()]),
   );
 };
 
-/** Lists the runs older than `cursor`, a [startedAt, id], newest first, each with its vehicleName. */
+/**
+ * Lists the runs older than `cursor`, a [startedAt, id], newest first, each with its driverName,
+ * vehicleName and sixFootElapsedMs.
+ */
 export const listRunsAfterCursor = async (reader, { filters, cursor, limit }) => {
   const condition = buildCondition(filters);
   const rows = await reader.getAll(
-    `SELECT runs.*, (SELECT name FROM vehicles WHERE id = runs.vehicleId) AS vehicleName FROM runs
-     WHERE ${condition.sql} AND (startedAt, id) < (?, ?)
+    `SELECT runs.*,
+       (SELECT name FROM drivers WHERE id = runs.driverId) AS driverName,
+       (SELECT name FROM vehicles WHERE id = runs.vehicleId) AS vehicleName,
+       (SELECT elapsedMs FROM splits WHERE runId = runs.id AND distanceFt = 6) AS sixFootElapsedMs
+     FROM runs WHERE ${condition.sql} AND (startedAt, id) < (?, ?)
      ORDER BY startedAt DESC, id DESC LIMIT ?`,
     [...condition.parameters, ...cursor, limit],
   );
   return rows.map((row) => parseRow(RUNS, row));
 };
 
-/** Totals whole local days, including their runs on other pages. CROSS JOIN fixes the join order. */
-export const listDayTotals = (reader, filters, dayStartTimes) => {
+/**
+ * Lists every matching run of the given days, newest first, as { id, dayStartAt, mode, vehicleId,
+ * trackId, countedElapsedMs, countedSpeedKmh }. The last two are null unless the run is a counted
+ * pass or a counted Speed Run.
+ */
+export const listDayRuns = (reader, filters, dayStartTimes) => {
   const condition = buildCondition(filters);
-  const ranges = dayStartTimes.map((dayStartAt) => [dayStartAt, endOfDay(dayStartAt).getTime()]);
   return reader.getAll(
-    `SELECT day.value ->> 0 AS dayStartAt, COUNT(*) AS runCount,
-       MIN(finishElapsedMs) FILTER (WHERE ${IS_COUNTED_PASS}) AS bestElapsedMs,
-       MAX(resultSpeedKmh) FILTER (WHERE ${IS_COUNTED_SPEED_RUN}) AS bestSpeedKmh
-     FROM json_each(?) AS day CROSS JOIN runs
-     WHERE startedAt BETWEEN day.value ->> 0 AND day.value ->> 1 AND ${condition.sql}
-     GROUP BY day.key`,
-    [JSON.stringify(ranges), ...condition.parameters],
+    `SELECT runs.id, day.value ->> 0 AS dayStartAt, mode, vehicleId, trackId,
+       CASE WHEN ${IS_COUNTED_PASS} THEN finishElapsedMs END AS countedElapsedMs,
+       CASE WHEN ${IS_COUNTED_SPEED_RUN} THEN resultSpeedKmh END AS countedSpeedKmh
+     FROM ${DAY_RUNS} AND ${condition.sql} ORDER BY startedAt DESC, runs.id DESC`,
+    [encodeDays(dayStartTimes), ...condition.parameters],
+  );
+};
+
+/** Returns the start time of each of `days` that has a matching run. */
+export const filterRaceDays = async (reader, filters, days) => {
+  const condition = buildCondition(filters);
+  const rows = await reader.getAll(
+    `SELECT day.value ->> 0 AS dayStartAt FROM json_each(?) AS day WHERE EXISTS (
+       SELECT 1 FROM runs
+       WHERE startedAt BETWEEN day.value ->> 0 AND day.value ->> 1 AND ${condition.sql})`,
+    [encodeDays(days), ...condition.parameters],
+  );
+  return rows.map((row) => row.dayStartAt);
+};
+
+/** Returns { firstRunAt, lastRunAt } of the matching runs; both are null without one. */
+export const getRunDateRange = (reader, filters) => {
+  const condition = buildCondition(filters);
+  const selectStart = (order) =>
+    `(SELECT startedAt FROM runs WHERE ${condition.sql} ORDER BY startedAt ${order} LIMIT 1)`;
+  return reader.getFirst(
+    `SELECT ${selectStart("ASC")} AS firstRunAt, ${selectStart("DESC")} AS lastRunAt`,
+    [...condition.parameters, ...condition.parameters],
   );
 };
 
@@ -63,7 +93,7 @@ export const getPassNumbers = async (reader, runs) => {
   const rows = await reader.getAll(
     `SELECT runs.id, ROW_NUMBER() OVER (PARTITION BY day.key ORDER BY startedAt, runs.id) AS passNumber
      FROM ${DAY_RUNS} AND ${IS_FINISHED_RUN}`,
-    [encodeDays(runs)],
+    [encodeDays(runs.map((run) => run.startedAt))],
   );
   return new Map(rows.map(({ id, passNumber }) => [id, passNumber]));
 };
