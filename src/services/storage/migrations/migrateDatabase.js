@@ -10,6 +10,7 @@ import { indexCountedStarts } from "./007-indexCountedStarts";
 import { addTimingVersion } from "./008-addTimingVersion";
 import { addPassEvents } from "./009-addPassEvents";
 import { addDial } from "./010-addDial";
+import { indexTrackFilters } from "./011-indexTrackFilters";
 
 /**
  * The function at index i upgrades an expo-sqlite connection from version i to i + 1. A released
@@ -26,6 +27,7 @@ const MIGRATIONS = [
   addTimingVersion,
   addPassEvents,
   addDial,
+  indexTrackFilters,
 ];
 
 /** Applies each pending migration in its own transaction. */
