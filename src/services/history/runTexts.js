@@ -1,6 +1,7 @@
 import { RUN_MODES } from "../../constants/runs";
 import { RUN_TAGS } from "../../constants/runTags";
 import { formatSeconds, formatTimeOfDay } from "../../utils/formatting";
+import { getDialResult } from "../dialIn/dialResult";
 import { getMainEventLabel } from "../events/eventTexts";
 import { formatShortResult } from "../headToHead/raceResult";
 import { formatRunResult, getRunWarning, isSpeedRun } from "../runs/runResults";
@@ -13,6 +14,7 @@ import { formatRunResult, getRunWarning, isSpeedRun } from "../runs/runResults";
  */
 
 const RED_LIGHT_MARK = { text: "RED", spokenText: "Red light", color: "red" };
+const BREAKOUT_MARK = { text: "BREAKOUT", spokenText: "Breakout", color: "red" };
 
 const getReactionMark = ({ redLight, reactionMs }) => {
   if (redLight) return RED_LIGHT_MARK;
@@ -32,6 +34,7 @@ export const listRunMarks = (run) => {
     warning && { text: warning.label, color: warning.color },
     run.isExcluded && { text: "Not counted" },
     getReactionMark(run),
+    getDialResult(run)?.isBreakout && BREAKOUT_MARK,
     run.session && { text: formatShortResult(run.session) },
     ...[...observations].map((text) => text && { text }),
   ].filter(Boolean);

@@ -17,6 +17,8 @@ test.each([
   ["a reaction", { reactionMs: 142 }, ["RT\u00A00.142"]],
   ["a reaction of zero", { reactionMs: 0 }, ["RT\u00A00.000"]],
   ["a red light", { reactionMs: -38, redLight: true }, ["RED"]],
+  ["a breakout", { dialMs: 2100, finishElapsedMs: 2099 }, ["BREAKOUT"]],
+  ["a pass on its dial", { dialMs: 2100, finishElapsedMs: 2100 }, []],
   ["a failed run", { status: "failed" }, ["Failed"]],
   ["degraded data", { quality: "degraded" }, ["Degraded"]],
   ["an excluded pass", { isExcluded: true, tags: ["spun"] }, ["Not counted", "Spun"]],
