@@ -52,7 +52,10 @@ test("History of one vehicle, track and date", async ({ app, capture, history, n
   await capture("history-vehicle", { maxPageCount: 1 });
   await app.pressButton("Tracks");
   await capture("history-track-sheet", { maxPageCount: 1 });
-  await page.getByRole("radio").nth(1).click();
+  await app.chooseOption("Old Airfield");
+  await app.waitForText(/^Old Airfield · /);
+  await capture("history-track", { maxPageCount: 1 });
+  await app.pressButton("Clear filter: Old Airfield");
   await app.pressButton("Jump to a date");
   await app.pressButton("Previous month");
   await capture("history-calendar", { maxPageCount: 1 });

@@ -22,9 +22,9 @@ const describeTracks = (tracks) =>
   tracks.length > 1 ? formatCount(tracks.length, "track") : tracks[0] && formatTrackName(tracks[0]);
 
 const describeBest = ({ bestElapsedMs, bestSpeedKmh }, units) => {
-  if (bestElapsedMs !== null) return `best ${formatDuration(bestElapsedMs)}`;
+  if (bestElapsedMs !== null) return `best\u00A0${formatDuration(bestElapsedMs)}`;
   if (bestSpeedKmh === null) return null;
-  return `best ${units.formatSpeedWithUnit(bestSpeedKmh)}`;
+  return `best\u00A0${units.formatSpeedWithUnit(bestSpeedKmh)}`;
 };
 
 /** Heads a DaySummary's card. With onToggle, a press calls onToggle(day.runIds). */

@@ -1,4 +1,4 @@
-import { Fragment, memo } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { AppText } from "../../components/AppText";
@@ -29,30 +29,40 @@ const RunTitle = ({ run }) => (
   </Row>
 );
 
-/** Runs under the columns, so that several marks fit. It takes over a dropped speed column. */
+const RunMark = ({ text, color }) => (
+  <>
+    {" · "}
+    {color ? (
+      <AppText variant="caption" weight="bold" color={color}>
+        {text}
+      </AppText>
+    ) : (
+      text
+    )}
+  </>
+);
+
+/** On a narrow screen, the vehicle gets a line of its own and the speed replaces it. */
 const RunDetails = ({ run, isVehicleShown }) => {
   const { units } = useAppearance();
-  const { speedWidth } = useColumnWidths();
+  const isNarrow = useColumnWidths().speedWidth === null;
+  const timeText = formatTimeOfDay(run.startedAt);
   return (
-    <AppText variant="caption" color="secondaryText">
-      {joinDetails(
-        isVehicleShown && run.vehicleName,
-        formatTimeOfDay(run.startedAt),
-        speedWidth === null && formatTrapSpeed(run, units),
+    <>
+      {isNarrow && isVehicleShown && (
+        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          {run.vehicleName}
+        </AppText>
       )}
-      {listRunMarks(run).map(({ text, color }) => (
-        <Fragment key={text}>
-          {" · "}
-          {color ? (
-            <AppText variant="caption" weight="bold" color={color}>
-              {text}
-            </AppText>
-          ) : (
-            text
-          )}
-        </Fragment>
-      ))}
-    </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {isNarrow
+          ? joinDetails(timeText, formatTrapSpeed(run, units))
+          : joinDetails(isVehicleShown && run.vehicleName, timeText)}
+        {listRunMarks(run).map(({ text, color }) => (
+          <RunMark key={text} text={text} color={color} />
+        ))}
+      </AppText>
+    </>
   );
 };
 
