@@ -76,15 +76,21 @@ const analyzeFurtherPasses = (movements, timedMovement) => {
     );
 };
 
+/** Only a movement that was recorded from rest to rest is known to be this short. */
+const isBurnout = ({ isLaunchRecorded, hasEnded, distanceM }) =>
+  isLaunchRecorded && hasEnded && distanceM < MIN_ATTEMPT_DISTANCE_M;
+
 /**
- * Times a run's downloaded recording. Returns { analysis, furtherAnalyses }: the run's Analysis, and
- * one for each other full pass down the same track. A Speed Run ends at stoppedAt.
+ * Times a run's downloaded recording. Returns { analysis, furtherAnalyses, hasAttempt }: the run's
+ * Analysis, one for each other full pass down the same track, and whether the recording holds a pass
+ * other than a burnout. A Speed Run ends at stoppedAt.
  */
 export const analyzeRecording = ({ run, samples, stoppedAt }) => {
   const timedSamples = samples.filter(({ tMs }) => tMs !== null);
   if (!RUN_MODES[run.mode].hasSplits) {
     const runSamples = timedSamples.filter(({ tMs }) => tMs <= (stoppedAt ?? Infinity));
-    return { analysis: analyzeRun({ ...run, samples: runSamples }), furtherAnalyses: [] };
+    const analysis = analyzeRun({ ...run, samples: runSamples });
+    return { analysis, furtherAnalyses: [], hasAttempt: analysis.hasPass };
   }
 
   const movements = listMovements(timedSamples);
@@ -93,8 +99,10 @@ export const analyzeRecording = ({ run, samples, stoppedAt }) => {
   );
   // Without a movement to time, any that remains is a drive back.
   const restSamples = timedSamples.filter((sample) => !isMoving(sample));
+  const analysis = analyzeRun({ ...run, samples: timedMovement?.samples ?? restSamples });
   return {
-    analysis: analyzeRun({ ...run, samples: timedMovement?.samples ?? restSamples }),
+    analysis,
+    hasAttempt: analysis.hasPass && !movements.every(isBurnout),
     furtherAnalyses: analyzeFurtherPasses(movements, timedMovement),
   };
 };

@@ -134,8 +134,8 @@ export const finalizeRun = async (
     return NOTHING_SAVED;
   }
 
-  const { analysis, furtherAnalyses } = result;
-  const isSaved = analysis.hasPass || analysis.reactionMs !== null || state === "stopRequested";
+  const { analysis, furtherAnalyses, hasAttempt } = result;
+  const isSaved = hasAttempt || analysis.reactionMs !== null || state === "stopRequested";
   if (isSaved) await saveRunAnalysis(transaction, run, analysis);
   else await deleteRuns(transaction, [runId]);
   for (const furtherAnalysis of furtherAnalyses)

@@ -1,4 +1,6 @@
+import { buildRollingBurnoutLeg } from "../../fixtures/driving";
 import { createRecordingHarness } from "../../fixtures/recordingHarness";
+import { buildRestLeg, sampleLegs } from "../../fixtures/samples";
 
 test.each([
   ["drag", "arming"],
@@ -24,6 +26,18 @@ test.each([
     expect(raceBox.memory.getRecordCount()).toBe(0);
   },
 );
+
+test("Cancel after a rolling burnout leaves no run", async () => {
+  const harness = await createRecordingHarness();
+  await harness.armRun();
+  harness.raceBox.car.driveSamples(sampleLegs([buildRestLeg(200), buildRollingBurnoutLeg()]));
+  await harness.clock.advanceTime(3000);
+
+  harness.services.recordingService.cancelRun();
+  await harness.waitForState("idle");
+
+  expect(await harness.listRuns()).toEqual([]);
+});
 
 describe("Cancel without a link or a launch", () => {
   const createCancelledHarness = async () => {
