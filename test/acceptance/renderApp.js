@@ -72,11 +72,18 @@ export const renderApp = async ({ adapters, isTutorialKeptOpen = false, ...phone
   const phone = await createTestPhone({ clock: systemClock, ...phoneOptions });
   const handleStartup = jest.fn();
 
-  render(<App adapters={phone.createAdapters(adapters)} onStartup={handleStartup} />);
+  const app = <App adapters={phone.createAdapters(adapters)} onStartup={handleStartup} />;
+  /** As Android does when it recreates the activity: the services live on. */
+  const remountApp = () => {
+    screen.unmount();
+    render(app);
+  };
+
+  render(app);
 
   const [{ services }] = await waitUntil(() => handleStartup.mock.lastCall);
   if (!isTutorialKeptOpen) await pressButton("Finish later");
-  return { ...phone, services };
+  return { ...phone, services, remountApp };
 };
 
 /** Renders the App for a subscribed racer with a driver, a vehicle and a configured logger. */
