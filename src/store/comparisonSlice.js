@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-/** runIds may name deleted runs, which listComparedRuns omits, and more runs than Compare shows. */
+/** runIds may name deleted runs, which listComparedRuns omits, and a fifth that awaits a replacement. */
 export const comparisonSlice = createSlice({
   name: "comparison",
   initialState: { runIds: [] },
@@ -9,9 +9,12 @@ export const comparisonSlice = createSlice({
     addComparedRun: (state, { payload: runId }) => ({
       runIds: [...new Set([...state.runIds, runId])],
     }),
+    removeComparedRun: (state, { payload: runId }) => ({
+      runIds: state.runIds.filter((id) => id !== runId),
+    }),
   },
 });
 
-export const { addComparedRun, setComparedRunIds } = comparisonSlice.actions;
+export const { addComparedRun, removeComparedRun, setComparedRunIds } = comparisonSlice.actions;
 
 export const selectComparedRunIds = (state) => state.comparison.runIds;

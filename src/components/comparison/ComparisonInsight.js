@@ -5,5 +5,13 @@ import { Notice } from "../Notice";
 /** Says in one sentence where the time was gained. `runs` is the same as ComparisonTable's. */
 export const ComparisonInsight = ({ runs }) => {
   const { units } = useAppearance();
-  return <Notice icon="lightbulb-on-outline" color="green" {...describeComparison(runs, units)} />;
+  const { title, message, hasCaveat } = describeComparison(runs, units);
+  return (
+    <Notice
+      icon="lightbulb-on-outline"
+      color={hasCaveat ? "orange" : "green"}
+      title={title}
+      message={message}
+    />
+  );
 };

@@ -1,29 +1,23 @@
 import { StyleSheet } from "react-native";
-import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { buildResultRows } from "../../services/comparison/comparisonRows";
-import { getRunWarning } from "../../services/runs/runResults";
-import { joinDetails } from "../../utils/formatting";
+import { describeCaveats } from "../../services/comparison/describeComparison";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { ComparisonGrid } from "./ComparisonGrid";
 
-const describeWarning = (run, runIndex) => {
-  const warning = getRunWarning(run);
-  return warning && `${COMPARISON_MARKERS[runIndex].letter}:\u00A0${warning.label.toLowerCase()}`;
-};
-
-/** The results of two to four getRunDetails results, lettered in order, with the best starred. */
-export const ComparisonTable = ({ runs }) => {
+/** The results of two to four listComparedRuns results, with the best starred, below `children`. */
+export const ComparisonTable = ({ runs, children }) => {
   const { units } = useAppearance();
-  const warnings = joinDetails(...runs.map(describeWarning));
+  const warnings = describeCaveats(runs);
   return (
     <Card style={!warnings && styles.compact}>
+      {children}
       <ComparisonGrid runs={runs} rows={buildResultRows(runs, units)} hasDates />
       {warnings ? (
         <AppText variant="detail" color="orange">
-          Treat with care. {warnings}
+          Treat with care: {warnings}.
         </AppText>
       ) : null}
     </Card>

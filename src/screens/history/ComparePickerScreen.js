@@ -3,7 +3,6 @@ import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
 import { MAX_COMPARED_RUN_COUNT, MIN_COMPARED_RUN_COUNT } from "../../constants/comparison";
 import { SPACING } from "../../constants/theme";
-import { useToast } from "../../contexts/ToastContext";
 import { useCompareRuns } from "../../hooks/useComparison";
 import { useHistory } from "../../hooks/useHistory";
 import { toggleValue } from "../../utils/selection";
@@ -11,18 +10,17 @@ import { CalendarButton } from "./CalendarButton";
 import { HistoryFilters } from "./HistoryFilters";
 import { HistoryResults } from "./HistoryResults";
 
-/** Edits the compared runs, starting from route.params.runIds. */
+/** Edits the compared runs, from route.params.runIds. A fifth opens Compare, to replace one. */
 export const ComparePickerScreen = ({ navigation, route }) => {
   const history = useHistory();
   const compareRuns = useCompareRuns();
-  const showToast = useToast();
   const [runIds, setRunIds] = useState(route.params.runIds);
   const canCompare = runIds.length >= MIN_COMPARED_RUN_COUNT;
 
   const handleToggleRun = (runId) => {
     const toggledRunIds = toggleValue(runIds, runId);
     if (toggledRunIds.length <= MAX_COMPARED_RUN_COUNT) setRunIds(toggledRunIds);
-    else showToast({ tone: "info", text: "Compare takes four runs at most. Uncheck one first." });
+    else compareRuns(toggledRunIds);
   };
 
   return (

@@ -4,7 +4,6 @@ import { ComparisonInsight } from "../../components/comparison/ComparisonInsight
 import { ComparisonTable } from "../../components/comparison/ComparisonTable";
 import { IconButton } from "../../components/IconButton";
 import { MessageState } from "../../components/MessageState";
-import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SectionHeader } from "../../components/SectionHeader";
@@ -16,6 +15,8 @@ import { formatCount, joinDetails } from "../../utils/formatting";
 import { ComparedRunList } from "./ComparedRunList";
 import { ComparisonSuggestions } from "./ComparisonSuggestions";
 import { OverlayChartCard } from "./OverlayChartCard";
+import { RunLabels } from "./RunLabels";
+import { RunReplacement } from "./RunReplacement";
 import { SegmentsCard } from "./SegmentsCard";
 import { SetupDifferencesCard } from "./SetupDifferencesCard";
 
@@ -54,32 +55,13 @@ const SingleRun = ({ runs }) => (
   </>
 );
 
-const TooManyRuns = ({ runs }) => {
-  const compareRuns = useCompareRuns();
-  const excessText = formatCount(runs.length - MAX_COMPARED_RUN_COUNT, "run");
-  return (
-    <>
-      <Notice
-        color="orange"
-        title="Compare takes four runs at most"
-        message={`Remove ${excessText} below, or start over with the one you just added.`}
-      >
-        <Button
-          label="Start over"
-          variant="secondary"
-          onPress={() => compareRuns([runs.at(-1).id])}
-        />
-      </Notice>
-      <ComparedRunList runs={runs} />
-    </>
-  );
-};
-
 const Comparison = ({ runs }) => {
   const compareRuns = useCompareRuns();
   return (
     <>
-      <ComparisonTable runs={runs} />
+      <ComparisonTable runs={runs}>
+        <RunLabels runs={runs} />
+      </ComparisonTable>
       <ComparisonInsight runs={runs} />
       <OverlayChartCard runs={runs} />
       <SegmentsCard runs={runs} />
@@ -100,7 +82,7 @@ const Comparison = ({ runs }) => {
 const renderContent = (runs) => {
   if (runs.length === 0) return <EmptyComparison />;
   if (runs.length < MIN_COMPARED_RUN_COUNT) return <SingleRun runs={runs} />;
-  if (runs.length > MAX_COMPARED_RUN_COUNT) return <TooManyRuns runs={runs} />;
+  if (runs.length > MAX_COMPARED_RUN_COUNT) return <RunReplacement runs={runs} />;
   return <Comparison runs={runs} />;
 };
 

@@ -1,68 +1,57 @@
-import { greatest, max } from "d3-array";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { ChartLegend } from "../../components/charts/ChartLegend";
 import { LineChart } from "../../components/charts/LineChart";
 import { RunMarker } from "../../components/comparison/RunMarker";
 import { Row } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
-import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { SPACING } from "../../constants/theme";
-import { FINISH_MARK } from "../../constants/timing";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { buildOverlayViews } from "../../services/comparison/overlayViews";
-import { MARK_TICKS } from "../../services/runs/chartChannels";
+import {
+  buildOverlayView,
+  getOverlayAxis,
+  listOverlayChannelKeys,
+} from "../../services/comparison/overlayViews";
 import { isSpeedRun } from "../../services/runs/runResults";
-import { MISSING_VALUE } from "../../utils/formatting";
+import { PASS_AXES } from "../../services/timeslip/passCharts";
+import { formatDuration, MISSING_VALUE } from "../../utils/formatting";
 
 const READOUT_WIDTH = 106;
 const READOUT_MAX_SCALE = 1.15;
+const CHANNEL_LABELS = { gap: "Time gap", speed: "Speed", acceleration: "G" };
+const AXIS_OPTIONS = Object.entries(PASS_AXES).map(([value, { label }]) => ({ value, label }));
 
-const getLetter = (runIndex) => COMPARISON_MARKERS[runIndex].letter;
+const summarizeView = ({ name, series, eventItems, referenceLetter, formatValue }, axis) =>
+  [
+    `Chart of ${name} against ${axis.label.toLowerCase()}.`,
+    ...series.map(
+      ({ key, summaryValue }) =>
+        `${key} ${referenceLetter ? "finishes" : "peaks"} at ${formatValue(summaryValue)}.`,
+    ),
+    ...eventItems.map(({ label }) => `${label}.`),
+  ].join(" ");
 
-/** Passes are charted in metres with the marks as ticks, and Speed Runs in the racer's own unit. */
-const getAxis = (runs, units) =>
-  runs.every(isSpeedRun)
-    ? { unitsPerM: units.convertLength(1), xUnit: units.lengthLabel }
-    : { unitsPerM: 1, xTicks: MARK_TICKS };
-
-const getInitialCursorM = (runs) => {
-  if (!runs.every(isSpeedRun)) return FINISH_MARK.distanceM / 2;
-  const points = runs.flatMap((run) => run.trace);
-  return greatest(points, (point) => point.speedMs)?.distanceM ?? 0;
+/** Without a cursor, the readout holds each series' summaryValue. */
+const describeReadout = ({ name, referenceLetter }, { axis, cursorX, units }) => {
+  const quantity = referenceLetter ? `Time behind ${referenceLetter}` : name;
+  if (cursorX === null)
+    return referenceLetter ? `${quantity} at the finish` : "Highest on the chart";
+  const formatPosition = axis === PASS_AXES.time ? formatDuration : units.formatLengthWithUnit;
+  return `${quantity} at ${formatPosition(cursorX * axis.divisor)}`;
 };
 
-const buildSeries = ({ runIndex, points }, unitsPerM) => {
-  const { letter, color, dashPattern } = COMPARISON_MARKERS[runIndex];
-  return {
-    key: letter,
-    color,
-    dashPattern,
-    points: points.map(({ x, y }) => ({ x: x * unitsPerM, y })),
-  };
-};
-
-const summarizeView = ({ key, label, lines, formatValue }) => {
-  const lineSummaries = lines.map(({ runIndex, points }) =>
-    key === "timeGap"
-      ? `${getLetter(runIndex)} finishes at ${formatValue(points.at(-1).y)}.`
-      : `${getLetter(runIndex)} peaks at ${formatValue(max(points, (point) => point.y))}.`,
-  );
-  return [`Chart of ${label} against distance.`, ...lineSummaries].join(" ");
-};
-
-const CursorReadout = ({ view, distanceM, values }) => {
-  const { fontScale, units } = useAppearance();
+const Readout = ({ view, title, values }) => {
+  const { fontScale } = useAppearance();
   const minWidth = READOUT_WIDTH * Math.min(fontScale, READOUT_MAX_SCALE);
   return (
     <>
       <AppText variant="detail" color="secondaryText" isNumeric>
-        At {units.formatLengthWithUnit(distanceM)}
-        {view.key === "timeGap" && `, time behind ${getLetter(view.referenceRunIndex)}`}
+        {title}
       </AppText>
       <Row gap={0} style={styles.readouts}>
-        {view.lines.map(({ runIndex }, index) => (
+        {view.series.map(({ runIndex }, index) => (
           <Row key={runIndex} accessible gap={SPACING.xs} style={{ minWidth }}>
             <RunMarker runIndex={runIndex} />
             <AppText
@@ -81,44 +70,63 @@ const CursorReadout = ({ view, distanceM, values }) => {
   );
 };
 
-/** Overlays the runs against distance. The cursor keeps its distance from one view to the next. */
+/** Overlays the runs and shades their events. The cursor stays put from one channel to the next. */
 export const OverlayChartCard = ({ runs }) => {
   const { units } = useAppearance();
-  const [viewKey, setViewKey] = useState("speed");
-  const [cursorDistanceM, setCursorDistanceM] = useState(() => getInitialCursorM(runs));
-  const views = useMemo(() => buildOverlayViews(runs, units), [runs, units]);
-  const view = views.find(({ key }) => key === viewKey) ?? views[0];
-  const { unitsPerM, ...axisProps } = getAxis(runs, units);
-  const series = useMemo(
-    () => view?.lines.map((line) => buildSeries(line, unitsPerM)),
-    [unitsPerM, view],
+  const [selectedChannelKey, setSelectedChannelKey] = useState(null);
+  const [axisKey, setAxisKey] = useState("time");
+  const [cursorX, setCursorX] = useState(null);
+
+  const channelKeys = useMemo(() => listOverlayChannelKeys(runs), [runs]);
+  const channelKey = channelKeys.includes(selectedChannelKey) ? selectedChannelKey : channelKeys[0];
+  const axis = useMemo(() => getOverlayAxis(runs, axisKey, units), [axisKey, runs, units]);
+  const view = useMemo(
+    () => channelKey && buildOverlayView({ runs, channelKey, axis, units }),
+    [axis, channelKey, runs, units],
   );
+
+  const handleAxisChange = (key) => {
+    setAxisKey(key);
+    setCursorX(null);
+  };
 
   if (!view) return null;
 
-  const endDistanceM = max(view.lines, (line) => line.points.at(-1).x);
-  const distanceM = Math.min(cursorDistanceM, endDistanceM);
-  const values = view.lines.map((line) => line.getValueAt(distanceM));
+  const values = view.series.map((entry) =>
+    cursorX === null ? entry.summaryValue : entry.getValueAt(cursorX),
+  );
   const isMixed = runs.some(isSpeedRun) && !runs.every(isSpeedRun);
-
   return (
     <Card>
       <SegmentedControl
         label="Chart"
-        options={views.map(({ key, label }) => ({ value: key, label }))}
-        value={view.key}
-        onChange={setViewKey}
+        options={channelKeys.map((value) => ({ value, label: CHANNEL_LABELS[value] }))}
+        value={channelKey}
+        onChange={setSelectedChannelKey}
       />
-      <CursorReadout view={view} distanceM={distanceM} values={values} />
+      <Readout
+        view={view}
+        title={describeReadout(view, { axis, cursorX, units })}
+        values={values}
+      />
       <LineChart
-        {...axisProps}
-        series={series}
-        height={200}
-        summary={summarizeView(view)}
-        cursor={{ x: distanceM * unitsPerM, values }}
-        onCursorChange={(x) => setCursorDistanceM(x / unitsPerM)}
+        series={view.series}
+        bands={view.bands}
+        xTicks={axis.listTicks(units)}
+        xUnit={axis.xUnit}
+        height={180}
+        summary={summarizeView(view, axis)}
+        cursor={cursorX === null ? null : { x: cursorX, values }}
+        onCursorChange={setCursorX}
       />
-      {isMixed && view.key !== "timeGap" && (
+      {view.eventItems.length > 0 && <ChartLegend items={view.eventItems} />}
+      <SegmentedControl
+        label="Chart axis"
+        options={AXIS_OPTIONS}
+        value={axisKey}
+        onChange={handleAxisChange}
+      />
+      {isMixed && channelKey !== "gap" && (
         <AppText variant="caption" color="secondaryText">
           A Speed Run is drawn for its first 132 ft.
         </AppText>

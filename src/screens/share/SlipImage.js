@@ -11,7 +11,7 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { formatDriverName, joinDetails } from "../../utils/formatting";
 import { FigureRow } from "./FigureRow";
 import { ShareFrame } from "./ShareFrame";
-import { buildMainFigure, listSplitFigures, listStatFigures } from "./slipFigures";
+import { buildMainFigure, listFigureRows } from "./slipFigures";
 import { SpeedChart } from "./SpeedChart";
 
 /** Always includes the year, because an image outlives its season. */
@@ -46,19 +46,16 @@ const SingleSlip = ({ timeslip }) => {
       <View style={styles.badges}>
         <RunBadges timeslip={timeslip} />
       </View>
-      <SpeedChart
-        lines={[{ trace, color }]}
-        hasTimeAxis={!hasSplits}
-        height={hasSplits ? 100 : 160}
-      />
-      {run.splits.length > 0 && <FigureRow figures={listSplitFigures(run, units)} />}
-      <FigureRow figures={listStatFigures(run, units)} />
+      <SpeedChart lines={[{ trace, color }]} hasTimeAxis={!hasSplits} height={100} />
+      {listFigureRows(timeslip, units).map((figures) => (
+        <FigureRow key={figures[0].label} figures={figures} />
+      ))}
       <SlipDate run={run} />
     </Card>
   );
 };
 
-/** Leaves out the route, the setup and the notes, which a racer may not want to publish. */
+/** Leaves out the route, the track, the setup and the notes, which a racer may not want to publish. */
 export const SlipImage = ({ timeslip }) => {
   const { run } = timeslip;
   return (

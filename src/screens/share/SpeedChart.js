@@ -5,16 +5,14 @@ import { AppText } from "../../components/AppText";
 import { buildChartGeometry } from "../../components/charts/chartGeometry";
 import { ChartPlot } from "../../components/charts/ChartPlot";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { CHART_CHANNELS, formatChannelValue, MARK_TICKS } from "../../services/runs/chartChannels";
+import { CHART_CHANNELS, formatChannelValue } from "../../services/runs/chartChannels";
+import { getAxisX, PASS_AXES } from "../../services/timeslip/passCharts";
 import { CONTENT_WIDTH } from "./ShareFrame";
-
-const TIME_AXIS = { name: "time", xUnit: "s", getX: (point) => point.elapsedMs / 1000 };
-const DISTANCE_AXIS = { name: "distance", xTicks: MARK_TICKS, getX: (point) => point.distanceM };
 
 /** A chart without a cursor, at the shared image's width. `lines` holds { trace, color, dashPattern? }. */
 export const SpeedChart = ({ lines, hasTimeAxis, height }) => {
   const { units } = useAppearance();
-  const { name, getX, ...axis } = hasTimeAxis ? TIME_AXIS : DISTANCE_AXIS;
+  const axis = hasTimeAxis ? PASS_AXES.time : PASS_AXES.distance;
   const series = lines
     .filter(({ trace }) => trace.length > 1)
     .map(({ trace, color, dashPattern }) => ({
@@ -23,7 +21,7 @@ export const SpeedChart = ({ lines, hasTimeAxis, height }) => {
       dashPattern,
       hasFill: lines.length === 1,
       points: trace.map((point) => ({
-        x: getX(point),
+        x: getAxisX(point, axis),
         y: CHART_CHANNELS.speed.getValue(point, units),
       })),
     }));
@@ -36,14 +34,20 @@ export const SpeedChart = ({ lines, hasTimeAxis, height }) => {
     <View
       accessible
       role="img"
-      aria-label={`Chart of speed against ${name}, with a peak of ${peakText}.`}
+      aria-label={`Chart of speed against ${axis.label.toLowerCase()}, with a peak of ${peakText}.`}
     >
       <AppText variant="caption" color="secondaryText">
         {units.speedLabel}
       </AppText>
       <Svg {...size}>
         <ChartPlot
-          geometry={buildChartGeometry({ ...axis, ...size, series, includesZero: true })}
+          geometry={buildChartGeometry({
+            xTicks: axis.listTicks(units),
+            xUnit: axis.xUnit,
+            ...size,
+            series,
+            includesZero: true,
+          })}
         />
       </Svg>
     </View>

@@ -1,5 +1,10 @@
 import { getMeasuredStats, isSpeedRun } from "../../services/runs/runResults";
 import { findFinishSplit } from "../../services/runs/splits";
+import {
+  formatAccelerationTime,
+  listAccelerationTimes,
+} from "../../services/speedRun/accelerationTimes";
+import { listStretchMetrics } from "../../services/speedRun/stretchMetrics";
 import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
 
 const formatOptional = (value, formatValue) =>
@@ -21,7 +26,7 @@ export const buildMainFigure = (run, units) => {
   };
 };
 
-export const listSplitFigures = ({ splits }, units) =>
+const listSplitFigures = ({ splits }, units) =>
   splits.map(({ distanceFt, elapsedMs, speedKmh }) => ({
     label: `${distanceFt} ft`,
     value: formatSeconds(elapsedMs),
@@ -29,7 +34,7 @@ export const listSplitFigures = ({ splits }, units) =>
     detail: units.formatSpeedWithUnit(speedKmh),
   }));
 
-export const listStatFigures = (run, units) => {
+const listStatFigures = (run, units) => {
   const { peakAccelG, distanceM, elevationChangeM } = getMeasuredStats(run);
   const buildLengthFigure = (label, lengthM) => ({
     label,
@@ -51,3 +56,20 @@ export const listStatFigures = (run, units) => {
     run.splits.length > 0 && { label: "GPS rate", value: String(run.sampleRateHz), unit: "Hz" },
   ].filter(Boolean);
 };
+
+const listAccelerationFigures = (trace, units) =>
+  listAccelerationTimes(trace, units)
+    .filter(({ elapsedMs }) => elapsedMs !== null)
+    .map(({ label, elapsedMs }) => ({
+      label,
+      value: formatAccelerationTime(elapsedMs),
+      unit: "s",
+    }));
+
+/** Returns the image's rows of figures. None of them holds a position or an altitude. */
+export const listFigureRows = ({ run, trace, fastestStretch }, units) =>
+  [
+    isSpeedRun(run) ? listAccelerationFigures(trace, units) : listSplitFigures(run, units),
+    listStatFigures(run, units),
+    fastestStretch ? listStretchMetrics(fastestStretch, units) : [],
+  ].filter((figures) => figures.length > 0);

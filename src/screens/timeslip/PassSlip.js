@@ -8,13 +8,13 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { getMeasuredStats } from "../../services/runs/runResults";
 import { describeFinding } from "../../services/timeslip/findings";
 import { listReferences } from "../../services/timeslip/references";
+import { buildSlopeMetric } from "../../services/timeslip/slopeMetric";
 import { formatAccelG, MISSING_VALUE } from "../../utils/formatting";
 import { DataNotice } from "./DataNotice";
 import { DialCard } from "./DialCard";
 import { FrozenLaneNotice } from "./FrozenLaneNotice";
 import { LineCard } from "./LineCard";
 import { PassChartCard } from "./PassChartCard";
-import { buildSlopeMetric } from "./slopeMetric";
 import { SplitsCard } from "./SplitsCard";
 
 const listMetrics = ({ run, noseUpDeg, slopePercent }) => {

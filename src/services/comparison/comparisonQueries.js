@@ -1,19 +1,36 @@
+import { FINISH_MARK } from "../../constants/timing";
 import { isSpeedRun } from "../runs/runResults";
 import { getPreviousGoodRun } from "../storage/historyRepository";
 import { getBestRun } from "../storage/personalBests";
-import { getRunDetails, listSamples } from "../storage/runRepository";
-import { buildComparisonTrace } from "./comparisonTraces";
+import { getRunDetails } from "../storage/runRepository";
+import { listTraceSamples } from "../storage/traceSamples";
+import { buildRunTrace, interpolatePoint } from "../timing/trace";
 
-/** Returns the details of the runs that still exist, in the order of runIds, each with a `trace`. */
+const cropAtFinish = (trace) => {
+  const finishPoint = interpolatePoint(trace, "distanceM", FINISH_MARK.distanceM);
+  if (finishPoint === null) return trace;
+  return [...trace.filter((point) => point.distanceM < FINISH_MARK.distanceM), finishPoint];
+};
+
+/** A pass without a recorded launch has no origin to align with the others, so its trace is empty. */
+const loadTrace = async (reader, run) =>
+  run.qualityReasons?.includes("launchNotRecorded")
+    ? []
+    : buildRunTrace(run.mode, await listTraceSamples(reader, run));
+
+/**
+ * Returns the details of the runs that still exist, in the order of runIds, each with a `trace`.
+ * Beside a pass, a Speed Run's trace ends at 132 ft.
+ */
 export const listComparedRuns = async (reader, runIds) => {
   const details = await Promise.all(runIds.map((runId) => getRunDetails(reader, runId)));
   const runs = details.filter(Boolean);
   const shouldEndAtFinish = !runs.every(isSpeedRun);
   return Promise.all(
-    runs.map(async (run) => ({
-      ...run,
-      trace: buildComparisonTrace(run, await listSamples(reader, run.id), { shouldEndAtFinish }),
-    })),
+    runs.map(async (run) => {
+      const trace = await loadTrace(reader, run);
+      return { ...run, trace: shouldEndAtFinish && isSpeedRun(run) ? cropAtFinish(trace) : trace };
+    }),
   );
 };
 

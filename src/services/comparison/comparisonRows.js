@@ -3,6 +3,7 @@ import { MARKS } from "../../constants/timing";
 import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
 import { getMeasuredStats, isSpeedRun } from "../runs/runResults";
 import { findFinishSplit, findSplit } from "../runs/splits";
+import { formatAccelerationTime, listAccelerationTimes } from "../speedRun/accelerationTimes";
 import { getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
 
 // A row is { label, cells: [{ text, isBest, isRedLight }] }, with one cell for each run.
@@ -38,7 +39,15 @@ const defineTimeRow = (label, getValue) => ({
   selectBest: min,
 });
 
-/** `runs` are getRunDetails results. Top speed and distance stand in for a run's missing splits. */
+const defineAccelerationRows = (runs, units) => {
+  const timesByRun = new Map(runs.map((run) => [run, listAccelerationTimes(run.trace, units)]));
+  return timesByRun.get(runs[0]).map(({ label }, index) => ({
+    ...defineTimeRow(label, (run) => timesByRun.get(run)[index].elapsedMs),
+    formatValue: formatAccelerationTime,
+  }));
+};
+
+/** `runs` are listComparedRuns results. Top speed and distance stand in for a run's missing splits. */
 export const buildResultRows = (runs, units) => {
   const defineSpeedRow = (name, getValue) => ({
     label: `${name}, ${units.speedLabel}`,
@@ -60,6 +69,7 @@ export const buildResultRows = (runs, units) => {
     ),
     defineSpeedRow("Trap", (run) => findFinishSplit(run)?.speedKmh),
     areSplitsMissing && defineSpeedRow("Top", (run) => getMeasuredStats(run).maxSpeedKmh),
+    ...(runs.every(isSpeedRun) ? defineAccelerationRows(runs, units) : []),
     {
       label: "Peak G",
       getValue: (run) => getMeasuredStats(run).peakAccelG,

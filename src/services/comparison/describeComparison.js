@@ -1,7 +1,7 @@
 import { maxIndex, sort } from "d3-array";
 import { COMPARISON_MARKERS } from "../../constants/comparison";
 import { formatDuration } from "../../utils/formatting";
-import { isSpeedRun } from "../runs/runResults";
+import { getRunWarning, isCountedRun, isSpeedRun } from "../runs/runResults";
 import { describeSegment, getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
 
 const describeGain = ({ gainMs, leadMs, letter, range }) => {
@@ -13,8 +13,7 @@ const describeGain = ({ gainMs, leadMs, letter, range }) => {
   return `${gainMs === leadMs ? "All" : gain} of its ${lead} lead over ${letter} came ${range}.`;
 };
 
-const describePasses = (passes) => {
-  const [first, second] = sort(passes, (run) => run.finishElapsedMs);
+const describePasses = ([first, second]) => {
   const leadMs = second.finishElapsedMs - first.finishElapsedMs;
   if (leadMs === 0) {
     return {
@@ -35,8 +34,7 @@ const describePasses = (passes) => {
   };
 };
 
-const describeSpeedRuns = (speedRuns, units) => {
-  const [first, second] = sort(speedRuns, (run) => -run.resultSpeedKmh);
+const describeSpeedRuns = ([first, second], units) => {
   const firstSpeed = units.formatSpeed(first.resultSpeedKmh);
   // Subtracts the displayed values, so that the sentence agrees with the table.
   const lead = Number(firstSpeed) - Number(units.formatSpeed(second.resultSpeedKmh));
@@ -53,24 +51,62 @@ const describeSpeedRuns = (speedRuns, units) => {
   };
 };
 
-/**
- * Returns { title, message }: where the quickest pass gained on the second quickest, else which
- * Speed Run was fastest, else why the runs have no times in common.
- */
-export const describeComparison = (runs, units) => {
-  const letteredRuns = runs.map((run, index) => ({
-    ...run,
-    letter: COMPARISON_MARKERS[index].letter,
-  }));
-  const passes = letteredRuns.filter(isCompletePass);
-  if (passes.length > 1) return describePasses(passes);
+const addLetters = (runs) =>
+  runs.map((run, index) => ({ ...run, letter: COMPARISON_MARKERS[index].letter }));
 
-  const speedRuns = letteredRuns.filter(isSpeedRun);
-  if (speedRuns.length > 1) return describeSpeedRuns(speedRuns, units);
+const joinCaveats = (letteredRuns) =>
+  letteredRuns
+    .filter((run) => !isCountedRun(run))
+    .map((run) => {
+      const caveats = [
+        getRunWarning(run)?.label.toLowerCase(),
+        run.isExcluded && "not\u00A0counted",
+      ];
+      return `${run.letter}\u00A0${caveats.filter(Boolean).join(" and ")}`;
+    })
+    .join(", ");
 
-  const runKind = speedRuns.length > 0 ? "A Speed Run" : "An incomplete pass";
+/** Returns "A degraded, C not counted", or "" when every run is counted. */
+export const describeCaveats = (runs) => joinCaveats(addLetters(runs));
+
+/** The caveats go in the title, because it can be read without the message. */
+const addCaveats = ({ title, message }, describedRuns) => {
+  const caveats = joinCaveats(describedRuns);
+  return { title: caveats ? `${title} (${caveats})` : title, message, hasCaveat: caveats !== "" };
+};
+
+const describeMissingResults = (runs) => {
+  if (runs.every(isSpeedRun)) {
+    return {
+      title: "No speeds to compare",
+      message: "It takes two Speed Runs with a recorded top speed.",
+    };
+  }
+  const pass = runs.find(isCompletePass);
+  const runKind = runs.some(isSpeedRun) ? "A Speed Run" : "An incomplete pass";
   return {
-    title: passes.length === 1 ? `Only ${passes[0].letter} has an ET` : "No ET to compare",
+    title: pass ? `Only ${pass.letter} has an ET` : "No ET to compare",
     message: `${runKind} has no splits, so compare these runs by speed and G.`,
   };
+};
+
+/**
+ * Returns { title, message, hasCaveat }: where the quickest pass gained on the second quickest, else
+ * which Speed Run was fastest, else why the runs have no results in common.
+ */
+export const describeComparison = (runs, units) => {
+  const letteredRuns = addLetters(runs);
+  const passes = sort(letteredRuns.filter(isCompletePass), (run) => run.finishElapsedMs).slice(
+    0,
+    2,
+  );
+  if (passes.length === 2) return addCaveats(describePasses(passes), passes);
+
+  const speedRuns = sort(
+    letteredRuns.filter((run) => isSpeedRun(run) && run.resultSpeedKmh > 0),
+    (run) => -run.resultSpeedKmh,
+  ).slice(0, 2);
+  if (speedRuns.length === 2) return addCaveats(describeSpeedRuns(speedRuns, units), speedRuns);
+
+  return { ...describeMissingResults(letteredRuns), hasCaveat: false };
 };

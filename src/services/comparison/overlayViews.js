@@ -1,68 +1,74 @@
-import { least, range } from "d3-array";
-import { FINISH_MARK } from "../../constants/timing";
-import { formatSignedSeconds } from "../../utils/formatting";
-import { CHART_CHANNELS, formatChannelValue } from "../runs/chartChannels";
-import { hasReachedFinish, interpolatePoint } from "../timing/trace";
+import { least, max } from "d3-array";
+import { COMPARISON_MARKERS } from "../../constants/comparison";
+import { describeEvent } from "../events/eventTexts";
+import { isSpeedRun } from "../runs/runResults";
+import { buildPassChart, listEventBands, PASS_AXES } from "../timeslip/passCharts";
+import { hasReachedFinish } from "../timing/trace";
 import { isCompletePass } from "./segments";
 
-/** The time gap is drawn at every foot. */
-const GAP_DISTANCES_M = range(FINISH_MARK.distanceFt + 1).map(
-  (distanceFt) => (distanceFt / FINISH_MARK.distanceFt) * FINISH_MARK.distanceM,
-);
-
-const getPointAt = (run, distanceM) => interpolatePoint(run.trace, "distanceM", distanceM);
-
-const buildChannelView = (runs, channelKey, units) => {
-  const channel = CHART_CHANNELS[channelKey];
-  const getValue = (point) => point && channel.getValue(point, units);
-  return {
-    key: channelKey,
-    label: channel.label,
-    formatValue: (value) => formatChannelValue(channel, value, units),
-    lines: runs.map((run) => ({
-      runIndex: run.runIndex,
-      points: run.trace.map((point) => ({ x: point.distanceM, y: getValue(point) })),
-      getValueAt: (distanceM) => getValue(getPointAt(run, distanceM)),
-    })),
-  };
-};
-
-/** Each value is the seconds by which a pass trails the one with the lowest ET. */
-const buildTimeGapView = (passes) => {
-  const reference = least(passes, (run) => run.finishElapsedMs);
-  return {
-    key: "timeGap",
-    label: "Time gap",
-    referenceRunIndex: reference.runIndex,
-    formatValue: (gapS) => `${formatSignedSeconds(gapS * 1000)}\u00A0s`,
-    lines: passes.map((run) => {
-      const listTimesMs = (distanceM) =>
-        [run, reference].map((pass) => getPointAt(pass, distanceM).elapsedMs);
-      const computeGapS = ([elapsedMs, referenceMs]) => (elapsedMs - referenceMs) / 1000;
-      return {
-        runIndex: run.runIndex,
-        points: GAP_DISTANCES_M.map((x) => ({ x, y: computeGapS(listTimesMs(x)) })),
-        // Rounds like the splits, so that the cursor agrees with the table at each mark.
-        getValueAt: (distanceM) => computeGapS(listTimesMs(distanceM).map(Math.round)),
-      };
-    }),
-  };
-};
-
 /**
- * Returns the chart views of runs that have a `trace`: { key, label, formatValue, lines }. A line is
- * { runIndex, points, getValueAt }, and getValueAt(distanceM) is null past the end of its run.
+ * @typedef {object} OverlayView One quantity of the compared runs, against one axis.
+ * @property {string} name
+ * @property {(value: number) => string} formatValue
+ * @property {string | null} referenceLetter The run that the time gap is measured from.
+ * @property {object[]} series LineChart series, each with its `runIndex`, getValueAt(x), which is null
+ *   past the run's end, and `summaryValue`: its gap at the finish, or else its peak.
+ * @property {object[]} bands LineChart bands of the drawn runs' events.
+ * @property {object[]} eventItems ChartLegend items that name the bands.
  */
-export const buildOverlayViews = (runs, units) => {
-  const tracedRuns = runs
-    .map((run, runIndex) => ({ ...run, runIndex }))
-    .filter((run) => run.trace.length > 1);
-  if (tracedRuns.length === 0) return [];
 
-  const passes = tracedRuns.filter((run) => isCompletePass(run) && hasReachedFinish(run.trace));
-  return [
-    buildChannelView(tracedRuns, "speed", units),
-    passes.length > 1 && buildTimeGapView(passes),
-    buildChannelView(tracedRuns, "acceleration", units),
-  ].filter(Boolean);
+const listTracedRuns = (runs) =>
+  runs.map((run, runIndex) => ({ ...run, runIndex })).filter((run) => run.trace.length > 1);
+
+const listTracedPasses = (runs) =>
+  listTracedRuns(runs).filter((run) => isCompletePass(run) && hasReachedFinish(run.trace));
+
+/** Returns the channelKeys that the runs can be charted by. The first is the one to open on. */
+export const listOverlayChannelKeys = (runs) => {
+  if (listTracedRuns(runs).length === 0) return [];
+  return [...(listTracedPasses(runs).length > 1 ? ["gap"] : []), "speed", "acceleration"];
+};
+
+/** Returns the entry of PASS_AXES. Speed Runs outrun the marks, so their x is in the racer's unit. */
+export const getOverlayAxis = (runs, axisKey, units) =>
+  axisKey === "distance" && runs.every(isSpeedRun)
+    ? {
+        ...PASS_AXES.distance,
+        divisor: 1 / units.convertLength(1),
+        xUnit: units.lengthLabel,
+        listTicks: () => undefined,
+      }
+    : PASS_AXES[axisKey];
+
+/** Returns the OverlayView of listComparedRuns results. The gap is to the pass with the lowest ET. */
+export const buildOverlayView = ({ runs, channelKey, axis, units }) => {
+  const isGap = channelKey === "gap";
+  const drawnRuns = isGap ? listTracedPasses(runs) : listTracedRuns(runs);
+  const reference = isGap ? least(drawnRuns, (run) => run.finishElapsedMs) : null;
+  const getMarker = (run) => COMPARISON_MARKERS[run.runIndex];
+  const charts = drawnRuns.map(({ trace }) =>
+    buildPassChart({ channelKey, axis, trace, referenceTrace: reference?.trace, units }),
+  );
+
+  return {
+    name: charts[0].name,
+    formatValue: charts[0].formatValue,
+    referenceLetter: reference && getMarker(reference).letter,
+    series: drawnRuns.map((run, index) => {
+      const { letter, color, dashPattern } = getMarker(run);
+      const { line } = charts[index];
+      const summaryValue = isGap ? line.points.at(-1).y : max(line.points, (point) => point.y);
+      return { ...line, key: letter, color, dashPattern, runIndex: run.runIndex, summaryValue };
+    }),
+    bands: drawnRuns.flatMap((run) =>
+      listEventBands(run.events, run.trace, axis, getMarker(run).color),
+    ),
+    eventItems: drawnRuns.flatMap((run) =>
+      run.events.map((event) => ({
+        label: `${getMarker(run).letter}: ${describeEvent(event, units)}`,
+        color: getMarker(run).color,
+        isBand: true,
+      })),
+    ),
+  };
 };

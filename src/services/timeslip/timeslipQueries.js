@@ -1,7 +1,9 @@
 import { isSpeedRun } from "../runs/runResults";
+import { measureFastestStretch } from "../speedRun/fastestStretch";
 import { getPreviousPass } from "../storage/historyRepository";
 import { getBestRun, isPersonalBest } from "../storage/personalBests";
 import { getRunDetails, listSamples } from "../storage/runRepository";
+import { listTraceSamples } from "../storage/traceSamples";
 import { buildRunTrace } from "../timing/trace";
 import { measurePass } from "./passMeasurements";
 
@@ -17,7 +19,8 @@ import { measurePass } from "./passMeasurements";
 
 /**
  * @typedef {RankedRun & { trace: object[] } & Partial<import("./passMeasurements").PassMeasurements>}
- *   Timeslip On a pass's timeslip, bestRun and lastPass have a `trace` too.
+ *   Timeslip On a pass's timeslip, bestRun and lastPass have a `trace` too. A Speed Run's has
+ *   `fastestStretch`, the result of measureFastestStretch, instead of the PassMeasurements.
  */
 
 /** Resolves to the RankedRun, which needs no samples, or to null when the run does not exist. */
@@ -45,10 +48,10 @@ export const getTimeslip = async (reader, runId) => {
   if (result === null) return null;
 
   const { run, bestRun, lastPass } = result;
-  // Timing already threw on these samples, and the slip must still open.
-  const samples = run.failureReason === "analysisFailed" ? [] : await listSamples(reader, runId);
+  const samples = await listTraceSamples(reader, run);
   const trace = buildRunTrace(run.mode, samples);
-  if (isSpeedRun(run)) return { ...result, trace };
+  if (isSpeedRun(run))
+    return { ...result, trace, fastestStretch: measureFastestStretch(trace, samples) };
   return {
     ...result,
     trace,

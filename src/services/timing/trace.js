@@ -1,4 +1,4 @@
-import { bisector } from "d3-array";
+import { bisector, greatest } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
 import { FINISH_MARK, LAUNCH_SPEED_MPS } from "../../constants/timing";
 import { computeFraction, interpolateLinear } from "../../utils/interpolation";
@@ -59,53 +59,51 @@ const createGnssOrigin = (samples, launchIndex) => {
   return interpolateBetween(...interval, "speedMs", LAUNCH_SPEED_MPS);
 };
 
-/** Continues the trace with samples[startIndex], up to the finish mark or endAt. */
-const extendTrace = (trace, { samples, startIndex, endAt }) => {
+/** Continues the trace with samples[startIndex], up to the distance endM or the time endAt. */
+const extendTrace = (trace, { samples, startIndex, endAt, endM }) => {
   for (let index = startIndex; index < samples.length && samples[index].tMs <= endAt; index += 1) {
     appendPoint(trace, createPoint(samples, index));
-    if (trace.at(-1).distanceM >= FINISH_MARK.distanceM) {
-      return [...trace.slice(0, -1), interpolatePoint(trace, "distanceM", FINISH_MARK.distanceM)];
+    if (trace.at(-1).distanceM >= endM) {
+      return [...trace.slice(0, -1), interpolatePoint(trace, "distanceM", endM)];
     }
   }
   return trace;
 };
 
-const buildFusedTrace = ({ samples, originAt }, endAt) => {
+const buildFusedTrace = ({ samples, originAt }, { endAt, endM }) => {
   const startIndex = samples.findIndex(({ tMs }) => tMs > originAt);
   const interval = [createPoint(samples, startIndex - 1), createPoint(samples, startIndex)];
   const origin = { ...interpolateBetween(...interval, "tMs", originAt), speedMs: LAUNCH_SPEED_MPS };
-  return extendTrace([origin], { samples, startIndex, endAt });
+  return extendTrace([origin], { samples, startIndex, endAt, endM });
 };
 
 /**
- * Traces a movement from where speed crosses LAUNCH_SPEED_MPS to the finish mark or its own end. This
+ * Traces a movement from where speed crosses LAUNCH_SPEED_MPS to the distance endM or its own end. This
  * is the one speed curve of a pass: its splits, peak G and charts are all read from it.
  */
-export const buildPassTrace = (samples, movement) => {
+export const buildPassTrace = (samples, movement, endM = FINISH_MARK.distanceM) => {
   const { launchIndex: startIndex, endAt, isLaunchRecorded } = movement;
-  if (!isLaunchRecorded) return extendTrace([], { samples, startIndex, endAt });
+  if (!isLaunchRecorded) return extendTrace([], { samples, startIndex, endAt, endM });
 
   const gnssOrigin = createGnssOrigin(samples, startIndex);
   const fusedLaunch = fuseLaunch(samples, movement, gnssOrigin.tMs);
   return fusedLaunch
-    ? buildFusedTrace(fusedLaunch, endAt)
-    : extendTrace([gnssOrigin], { samples, startIndex, endAt });
+    ? buildFusedTrace(fusedLaunch, { endAt, endM })
+    : extendTrace([gnssOrigin], { samples, startIndex, endAt, endM });
 };
 
-/** Traces every sample, with time and distance counted from the first. */
-export const buildLogTrace = (samples) => {
-  const trace = [];
-  samples.forEach((_, index) => appendPoint(trace, createPoint(samples, index)));
-  return trace;
-};
-
-/** Traces a run from its stored samples. The trace is empty when a drag run has no movement. */
+/**
+ * Traces a run from its stored samples: a drag run's timed movement, or the whole of a Speed Run's
+ * fastest movement. The trace is empty without a movement.
+ */
 export const buildRunTrace = (mode, storedSamples) => {
   // A re-timed run keeps samples that the current method drops.
   const samples = selectValidSamples(storedSamples);
-  if (!RUN_MODES[mode].hasSplits) return buildLogTrace(samples);
-  const movement = selectTimedMovement(findMovements(samples));
-  return movement ? buildPassTrace(samples, movement) : [];
+  const movements = findMovements(samples);
+  if (movements.length === 0) return [];
+  if (RUN_MODES[mode].hasSplits) return buildPassTrace(samples, selectTimedMovement(movements));
+  const fastestMovement = greatest(movements, ({ maxSpeedMps }) => maxSpeedMps);
+  return buildPassTrace(samples, fastestMovement, Infinity);
 };
 
 export const hasReachedFinish = (trace) =>

@@ -2,7 +2,12 @@ import {
   listComparedRuns,
   listComparisonSuggestions,
 } from "../../../src/services/comparison/comparisonQueries";
-import { buildOverlayViews } from "../../../src/services/comparison/overlayViews";
+import { buildResultRows } from "../../../src/services/comparison/comparisonRows";
+import {
+  buildOverlayView,
+  getOverlayAxis,
+  listOverlayChannelKeys,
+} from "../../../src/services/comparison/overlayViews";
 import { UNIT_SYSTEMS } from "../../../src/utils/units";
 import { insertGarage, insertRun, openTestDatabase } from "../../fixtures/records";
 import {
@@ -33,13 +38,66 @@ const loadRuns = async (...definitions) => {
   return database.read((reader) => listComparedRuns(reader, runIds));
 };
 
-const getView = (runs, key) =>
-  buildOverlayViews(runs, UNIT_SYSTEMS.metric).find((view) => view.key === key);
+const getView = (runs, channelKey, axisKey = "distance") => {
+  const units = UNIT_SYSTEMS.metric;
+  return buildOverlayView({ runs, channelKey, axis: getOverlayAxis(runs, axisKey, units), units });
+};
+
+test("two passes open on the time gap", async () => {
+  const runs = await loadRuns(definePass(), definePass());
+
+  expect(listOverlayChannelKeys(runs)).toEqual(["gap", "speed", "acceleration"]);
+});
+
+test("against time, a pass's gap ends at its ET with the difference in ET", async () => {
+  const runs = await loadRuns(definePass({ peakG: 2.4 }), definePass({ peakG: 2.6 }));
+
+  const lastPoint = getView(runs, "gap", "time").series[0].points.at(-1);
+
+  expect(lastPoint.x).toBeCloseTo(runs[0].finishElapsedMs / 1000, 3);
+  expect(lastPoint.y).toBe((runs[0].finishElapsedMs - runs[1].finishElapsedMs) / 1000);
+});
+
+test("an event is shaded and named in the color of its run", async () => {
+  const runs = await loadRuns(definePass(), definePass({ liftAtM: 27 }));
+
+  const { bands, eventItems } = getView(runs, "gap");
+
+  expect(bands).toEqual([
+    {
+      startX: expect.closeTo(27, -0.5),
+      endX: expect.closeTo(FINISH_DISTANCE_M, 1),
+      color: "orange",
+    },
+  ]);
+  expect(eventItems).toMatchObject([
+    { label: expect.stringMatching(/^B: Lifted at 2\d\sm$/), color: "orange" },
+  ]);
+});
+
+test("in metric, the distance ticks of passes are in metres", async () => {
+  const { metric } = UNIT_SYSTEMS;
+  const runs = await loadRuns(definePass(), definePass());
+
+  const ticks = getOverlayAxis(runs, "distance", metric).listTicks(metric);
+
+  expect(ticks.map(({ label }) => label)).toEqual(["10 m", "20 m", "30 m", "40 m"]);
+});
+
+test("Speed Runs are compared by the acceleration times that any of them has", async () => {
+  const runs = await loadRuns(SPEED_RUN, { mode: "speedRun", ...definePass({ topSpeedMps: 30 }) });
+
+  const row = buildResultRows(runs, UNIT_SYSTEMS.metric).find(
+    ({ label }) => label === "0–150 km/h",
+  );
+
+  expect(row.cells.map(({ text }) => text)).toEqual([expect.stringMatching(/^\d\.\d\d$/), "—"]);
+});
 
 test("the time gap at the finish is the difference in ET from the quickest pass", async () => {
   const runs = await loadRuns(definePass({ peakG: 2.4 }), definePass({ peakG: 2.6 }));
 
-  const gapsS = getView(runs, "timeGap").lines.map((line) => line.getValueAt(FINISH_DISTANCE_M));
+  const gapsS = getView(runs, "gap").series.map((line) => line.getValueAt(FINISH_DISTANCE_M));
 
   expect(gapsS).toEqual([(runs[0].finishElapsedMs - runs[1].finishElapsedMs) / 1000, 0]);
 });
@@ -47,13 +105,13 @@ test("the time gap at the finish is the difference in ET from the quickest pass"
 test("a pass that ended short has no speed at the finish", async () => {
   const runs = await loadRuns(definePass(), definePass({ brakeAtM: 8 }));
 
-  expect(getView(runs, "speed").lines[1].getValueAt(FINISH_DISTANCE_M)).toBeNull();
+  expect(getView(runs, "speed").series[1].getValueAt(FINISH_DISTANCE_M)).toBeNull();
 });
 
 test("the time gap needs two complete passes", async () => {
   const runs = await loadRuns(definePass(), definePass({ brakeAtM: 8 }), SPEED_RUN);
 
-  expect(getView(runs, "timeGap")).toBeUndefined();
+  expect(listOverlayChannelKeys(runs)).toEqual(["speed", "acceleration"]);
 });
 
 test("a run without a recorded launch is not drawn", async () => {
@@ -63,7 +121,7 @@ test("a run without a recorded launch is not drawn", async () => {
     definePass(),
   );
 
-  expect(getView(runs, "speed").lines).toMatchObject([{ runIndex: 2 }]);
+  expect(getView(runs, "speed").series).toMatchObject([{ runIndex: 2 }]);
 });
 
 test("beside a pass, a Speed Run is cut at 132 ft", async () => {
@@ -79,7 +137,7 @@ test("Speed Runs line up at their launch, however far the car was carried first"
     { mode: "speedRun", samples: sampleLegs([buildCarryLeg(), ...legs]) },
   );
 
-  const [firstKmh, secondKmh] = getView(runs, "speed").lines.map((line) => line.getValueAt(10));
+  const [firstKmh, secondKmh] = getView(runs, "speed").series.map((line) => line.getValueAt(10));
 
   expect(secondKmh).toBeCloseTo(firstKmh, 0);
 });

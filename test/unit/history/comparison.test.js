@@ -7,6 +7,9 @@ const { metric } = UNIT_SYSTEMS;
 
 const buildPass = ({ splitsMs = [400, 1400, 2100], trapKmh = 110, ...fields } = {}) => ({
   mode: "drag",
+  status: "saved",
+  quality: "good",
+  trace: [],
   reactionMs: null,
   redLight: fields.reactionMs < 0,
   finishElapsedMs: splitsMs.at(-1) ?? null,
@@ -148,6 +151,30 @@ describe("describeComparison", () => {
     expect(getDescription(buildSpeedRun(150.04), buildSpeedRun(162.36))).toBe(
       "B was fastest. It topped out at 162.4 km/h, 12.4 km/h more than A.",
     );
+  });
+
+  test("says that a described pass has degraded data", () => {
+    const degradedPass = buildPass({ splitsMs: [400, 1370, 2070], quality: "degraded" });
+
+    expect(getDescription(buildPass(), degradedPass)).toBe(
+      "B gained it mid-track (B degraded). All of its 0.030 s lead over A came between 6 and 66 ft.",
+    );
+  });
+
+  test("says that a described Speed Run is not counted", () => {
+    expect(getDescription({ ...buildSpeedRun(160), isExcluded: true }, buildSpeedRun(150))).toBe(
+      "A was fastest (A not counted). It topped out at 160.0 km/h, 10.0 km/h more than B.",
+    );
+  });
+
+  test("has no caveat for a run that it does not describe", () => {
+    const slowPass = buildPass({ splitsMs: [500, 1600, 2400], quality: "degraded" });
+
+    expect(describeComparison([buildPass(), buildPass(), slowPass], metric).hasCaveat).toBe(false);
+  });
+
+  test("claims no lead over a Speed Run without a speed", () => {
+    expect(getDescription(buildSpeedRun(150), buildSpeedRun(0))).toMatch(/^No speeds to compare/);
   });
 
   test("claims no gain over an incomplete pass", () => {
