@@ -37,8 +37,14 @@ const simulateLegs = (launchAt, legs) =>
     seed: Math.random(),
   });
 
+/** The leg is driven out and back, so that the pass starts from the line. */
 const simulatePassAfter = (launchAt, leg) =>
-  simulateLegs(launchAt, [leg, ...buildPassLegs({ restMs: 5000, hasDriveBack: true })]);
+  simulateLegs(launchAt, [
+    leg,
+    buildRestLeg(600),
+    reverseLeg(leg),
+    ...buildPassLegs({ restMs: 3000, hasDriveBack: true }),
+  ]);
 
 /** Each returns the car's samples, given the time at which a normal pass would launch. */
 const BEHAVIORS = {

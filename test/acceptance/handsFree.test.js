@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { buildPassSamples } from "../fixtures/samples";
 import { findText, pressButton, pressControl, renderAppReadyToRace, waitUntil } from "./renderApp";
 
-const ARMED_TEXT = "Armed — launch when ready";
+const ARMED_TEXT = "Armed";
 
 const startHandsFree = async () => {
   const phone = await renderAppReadyToRace();

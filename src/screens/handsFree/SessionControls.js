@@ -22,7 +22,7 @@ export const SessionControls = ({ recording, onChangeSetup }) => {
     );
   }
   return (
-    <Row>
+    <Row isSpread>
       <Button
         label="Change"
         variant="secondary"
@@ -36,5 +36,5 @@ export const SessionControls = ({ recording, onChangeSetup }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: "36%", minHeight: 60 },
+  button: { flexGrow: 1, minWidth: "47%", minHeight: 60 },
 });

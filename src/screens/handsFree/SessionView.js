@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { RunHeader } from "../../components/connected/recording/RunHeader";
 import { RunProgress } from "../../components/connected/recording/RunProgress";
-import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SPACING } from "../../constants/theme";
@@ -17,25 +16,16 @@ const HANDS_FREE_PILL = { icon: "hand-back-right-off", label: "Hands-free" };
 /** Mounts after each pass, so that the previous ET never shows while the new one loads. */
 const SessionSummary = ({ firstRun, recording }) => {
   const query = useSessionPasses(firstRun);
-  const earlierRuns = query.data?.earlierRuns ?? [];
   return (
-    <>
-      <QueryState query={query}>
-        {({ latest }) =>
-          latest ? (
-            <LatestPassCard pass={latest} />
-          ) : (
-            <Notice
-              icon="timer-outline"
-              title="No pass yet"
-              message="Each result shows here and is read aloud. Drive back to the line, and it arms again."
-            />
-          )
-        }
-      </QueryState>
-      <SessionStatusCard recording={recording} />
-      {earlierRuns.length > 0 && <EarlierPasses runs={earlierRuns} />}
-    </>
+    <QueryState query={query}>
+      {({ latest, earlierRuns }) => (
+        <>
+          {latest && <LatestPassCard pass={latest} />}
+          <SessionStatusCard recording={recording} isLarge={latest === null} />
+          {earlierRuns.length > 0 && <EarlierPasses runs={earlierRuns} />}
+        </>
+      )}
+    </QueryState>
   );
 };
 

@@ -136,8 +136,8 @@ const describeRun = (recording) => {
       icon: "flag-checkered",
       color: "green",
       fraction: 1,
-      title: "Armed — launch when ready",
-      message: "Burnouts don't count.",
+      title: "Armed",
+      message: "Launch when ready. Burnouts don't count.",
     });
   return buildSilentStatus({
     icon: "timer-sand",
