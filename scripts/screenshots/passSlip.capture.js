@@ -42,6 +42,14 @@ test("each event of the demo season", async ({ app, page, capture }) => {
   await capture("slip-gap", { maxPageCount: 1 });
   await app.chooseOption("Speed");
   await capture("slip-speed", { maxPageCount: 1 });
+
+  await app.pressButton("Back");
+  await app
+    .findButton(/Incomplete/)
+    .first()
+    .click();
+  await waitForChart(page);
+  await capture("slip-no-et", { maxPageCount: 2 });
 });
 
 test("a clean pass after a lifted one", async ({ app, page, capture, names }) => {

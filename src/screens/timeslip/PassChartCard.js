@@ -97,19 +97,23 @@ export const PassChartCard = ({ trace, events, reference }) => {
   const hasReferenceValue = values?.length > 1 && values[0] !== null && channelKey !== "gap";
   return (
     <Card style={styles.card}>
-      <Row isSpread gap={SPACING.xs}>
-        <SegmentedControl
-          label="Chart"
-          options={channelOptions}
-          value={channelKey}
-          onChange={setSelectedChannelKey}
-        />
-        <SegmentedControl
-          label="Chart axis"
-          options={AXIS_OPTIONS}
-          value={axisKey}
-          onChange={setAxisKey}
-        />
+      <Row isSpread gap={SPACING.sm}>
+        <View style={styles.control}>
+          <SegmentedControl
+            label="Chart"
+            options={channelOptions}
+            value={channelKey}
+            onChange={setSelectedChannelKey}
+          />
+        </View>
+        <View style={styles.control}>
+          <SegmentedControl
+            label="Chart axis"
+            options={AXIS_OPTIONS}
+            value={axisKey}
+            onChange={setAxisKey}
+          />
+        </View>
       </Row>
       <View style={styles.plot}>
         <DeferredContent>
@@ -139,5 +143,6 @@ export const PassChartCard = ({ trace, events, reference }) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  control: { flexGrow: 1 },
   plot: { height: CHART_HEIGHT },
 });

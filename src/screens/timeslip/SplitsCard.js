@@ -20,6 +20,8 @@ import {
   MISSING_VALUE,
 } from "../../utils/formatting";
 
+const BADGE_WIDTH = 138;
+const BADGE_MAX_SCALE = 1.3;
 const COLORS_BY_SIGN = { [-1]: "green", 0: "secondaryText", 1: "orange" };
 
 const buildDifferenceCell = (split, referenceSplit) => {
@@ -87,8 +89,10 @@ const UntimedResult = ({ run }) => {
       <FittedNumber value="No ET" size={44} color="secondaryText" />
       {maxSpeedKmh !== null && (
         <AppText variant="detail" color="secondaryText" align="center">
-          Reached {units.formatSpeedWithUnit(maxSpeedKmh)} within{" "}
-          {units.formatLengthWithUnit(distanceM)}
+          {joinDetails(
+            `Top speed ${units.formatSpeedWithUnit(maxSpeedKmh)}`,
+            `ran ${units.formatLengthWithUnit(distanceM)}`,
+          )}
         </AppText>
       )}
     </View>
@@ -97,21 +101,26 @@ const UntimedResult = ({ run }) => {
 
 /** The ET and its splits, against the selected one of `references`. */
 export const SplitsCard = ({ timeslip, references, reference, onSelectReference }) => {
+  const { fontScale } = useAppearance();
   const { run } = timeslip;
   const isTimed = run.finishElapsedMs !== null;
   return (
     <Card style={styles.card}>
-      <Row gap={SPACING.xs}>
-        <View style={styles.badges}>
+      <Row isSpread gap={SPACING.xs}>
+        <View
+          style={[styles.badges, { flexBasis: BADGE_WIDTH * Math.min(fontScale, BADGE_MAX_SCALE) }]}
+        >
           <RunBadges timeslip={timeslip} />
         </View>
         {isTimed && references.length > 1 && (
-          <SegmentedControl
-            label="Compare with"
-            options={references.map(({ key, label }) => ({ value: key, label }))}
-            value={reference.key}
-            onChange={onSelectReference}
-          />
+          <View style={styles.referenceSwitch}>
+            <SegmentedControl
+              label="Compare with"
+              options={references.map(({ key, label }) => ({ value: key, label }))}
+              value={reference.key}
+              onChange={onSelectReference}
+            />
+          </View>
         )}
       </Row>
       {isTimed ? (
@@ -127,6 +136,8 @@ export const SplitsCard = ({ timeslip, references, reference, onSelectReference 
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.md },
-  badges: { flex: 1, minWidth: 0 },
+  // The badges take the spare width, unless the switch has wrapped to a line of its own.
+  badges: { flexGrow: 100 },
+  referenceSwitch: { flexGrow: 1 },
   untimed: { paddingVertical: SPACING.sm },
 });
