@@ -8,6 +8,7 @@ test("a dial-in from the racer's first passes", async ({ app, capture, names, pa
     await app.pressButton("Back");
     await app.pressButton("Race");
     await app.pressButton(/^Dial-in, /);
+    await app.findButton("No dial").waitFor();
   };
   const waitForSlip = () => app.findButton("Run again").waitFor();
 

@@ -5,7 +5,6 @@ import {
   floorToDialStep,
   MIN_DIAL_PASS_COUNT,
 } from "../../services/dialIn/dialStatistics";
-import { formatTrackName } from "../../services/tracks/trackTexts";
 import { formatCount, formatDuration, formatSeconds } from "../../utils/formatting";
 
 const MAX_STATED_ODDS = 100;
@@ -38,7 +37,7 @@ export const describeBeamDial = (
   if (meanMs === null || dialMs === null) return null;
   const offset = `${formatSeconds(Math.abs(meanMs))} ±\u00A0${formatDuration(spreadMs)}`;
   return {
-    title: `On ${formatTrackName(track)}’s beams, dial ${formatDial(floorToDialStep(dialMs + meanMs))}`,
+    title: `On ${track.name ?? "this track"}’s beams, dial ${formatDial(floorToDialStep(dialMs + meanMs))}`,
     message: `Its clocks read ${offset} ${meanMs < 0 ? "shorter" : "longer"}, over ${passCount} track slips that you entered.`,
   };
 };
