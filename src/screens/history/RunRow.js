@@ -19,13 +19,19 @@ import { MAX_COLUMN_SCALE, MODE_TILE_GAP, MODE_TILE_SIZE, useColumnWidths } from
 const CHECKED_TILE = { icon: "check-circle", color: "blue" };
 const UNCHECKED_TILE = { icon: "circle-outline", color: "secondaryText" };
 
-const RunTitle = ({ run }) => (
+const RunIcons = ({ run }) => (
+  <>
+    {run.isPersonalBest && <Icon name="trophy" color="green" size={15} />}
+    {run.notes ? <Icon name="note-text-outline" color="secondaryText" size={15} /> : null}
+  </>
+);
+
+const RunTitle = ({ run, hasIcons }) => (
   <Row gap={SPACING.xs} style={styles.fill}>
     <AppText variant="label" maxScale={MAX_COLUMN_SCALE} numberOfLines={1} style={styles.shrink}>
       {joinDetails(String(run.passNumber), run.driverName)}
     </AppText>
-    {run.isPersonalBest && <Icon name="trophy" color="green" size={15} />}
-    {run.notes ? <Icon name="note-text-outline" color="secondaryText" size={15} /> : null}
+    {hasIcons && <RunIcons run={run} />}
   </Row>
 );
 
@@ -42,27 +48,43 @@ const RunMark = ({ text, color }) => (
   </>
 );
 
-/** On a narrow screen, the vehicle gets a line of its own and the speed replaces it. */
-const RunDetails = ({ run, isVehicleShown }) => {
+const RunDetails = ({ run, leadingText }) => (
+  <AppText variant="caption" color="secondaryText" style={styles.shrink}>
+    {leadingText}
+    {listRunMarks(run).map(({ text, color }) => (
+      <RunMark key={text} text={text} color={color} />
+    ))}
+  </AppText>
+);
+
+/** Without a speed column, the vehicle gets its own line, and the speed and icons go below it. */
+const RunSummary = ({ run, isVehicleShown }) => {
   const { units } = useAppearance();
   const isNarrow = useColumnWidths().speedWidth === null;
   const timeText = formatTimeOfDay(run.startedAt);
   return (
-    <>
+    <View style={styles.fill}>
+      <Row gap={0}>
+        <RunTitle run={run} hasIcons={!isNarrow} />
+        <RunFigures run={run} />
+      </Row>
       {isNarrow && isVehicleShown && (
         <AppText variant="caption" color="secondaryText" numberOfLines={1}>
           {run.vehicleName}
         </AppText>
       )}
-      <AppText variant="caption" color="secondaryText">
-        {isNarrow
-          ? joinDetails(timeText, formatTrapSpeed(run, units))
-          : joinDetails(isVehicleShown && run.vehicleName, timeText)}
-        {listRunMarks(run).map(({ text, color }) => (
-          <RunMark key={text} text={text} color={color} />
-        ))}
-      </AppText>
-    </>
+      {isNarrow ? (
+        <Row gap={SPACING.xs}>
+          <RunDetails run={run} leadingText={joinDetails(timeText, formatTrapSpeed(run, units))} />
+          <RunIcons run={run} />
+        </Row>
+      ) : (
+        <RunDetails
+          run={run}
+          leadingText={joinDetails(isVehicleShown && run.vehicleName, timeText)}
+        />
+      )}
+    </View>
   );
 };
 
@@ -119,13 +141,7 @@ export const RunRow = memo(function RunRow({
         <Separator />
         <Touchable aria-label={describeRunRow(run, units)} style={styles.row} {...controlProps}>
           <IconTile icon={icon} color={color} size={MODE_TILE_SIZE} />
-          <View style={styles.fill}>
-            <Row gap={0}>
-              <RunTitle run={run} />
-              <RunFigures run={run} />
-            </Row>
-            <RunDetails run={run} isVehicleShown={isVehicleShown} />
-          </View>
+          <RunSummary run={run} isVehicleShown={isVehicleShown} />
         </Touchable>
         {run.setupChanges.length > 0 && (
           <SetupChangeLine run={run} isVehicleShown={isVehicleShown} />
