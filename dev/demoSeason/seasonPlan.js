@@ -176,7 +176,7 @@ export const DEMO_RACE_DAYS = [
       runHornet("drag", { model: { liftAtM: 27 }, tags: ["lifted"] }),
       runNova("race", { reactionMs: -38, dialMs: 2200 }),
       runNova("h2h", { reactionMs: 96, opponentReactionMs: 178 }),
-      changeSetup("nova", { pinion: 23 }, { peakG: 2.76, topSpeedMps: 41 }),
+      changeSetup("nova", { pinion: 23 }, { peakG: 2.8, topSpeedMps: 41 }),
       runNova("drag"),
       runNova("race", { dialMs: 2100, notes: "Fresh prep. Dead straight." }),
     ],
