@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { loadDemoSeason, test } from "./captureTest";
+import { loadDemoSeason, scrollToRow, test } from "./captureTest";
 import { runWithBlockedDatabase } from "./simulation";
 
 const VERSION_1_BACKUP = readFileSync("test/fixtures/version1/backup.json", "utf8");
@@ -108,8 +108,11 @@ test("backing up and exporting a season", async ({ app, page, capture }) => {
 test("sharing each kind of image", async ({ app, page, capture }) => {
   const openShare = async (rowName, runCount = 1) => {
     await app.pressButton("Select");
-    for (let index = 0; index < runCount; index += 1)
-      await page.getByRole("checkbox", { name: rowName }).nth(index).click();
+    const row = page.getByRole("checkbox", { name: rowName, checked: false }).first();
+    for (let index = 0; index < runCount; index += 1) {
+      await scrollToRow(page, row);
+      await row.click();
+    }
     await app.pressButton("Share");
     await app.waitForText("Share image");
   };

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { test as appTest } from "../../test/e2e/appPage";
 
 const NAMES = { driverName: "Alex", vehicleName: "Blue Nova" };
@@ -52,6 +53,16 @@ export const test = appTest.extend({
     });
   },
 });
+
+/** Scrolls History down from its top until `row` exists: the list renders only rows near the view. */
+export const scrollToRow = async (page, row) => {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, -100_000);
+  await expect(async () => {
+    if (!(await row.isVisible())) await page.mouse.wheel(0, 400);
+    await expect(row).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+};
 
 export const loadDemoSeason = (app) =>
   app.runScenario(

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { loadDemoSeason, test as captureTest } from "./captureTest";
+import { loadDemoSeason, scrollToRow, test as captureTest } from "./captureTest";
 import { runWithBlockedDatabase } from "./simulation";
 
 const LONG_PRESS_MS = 900;
@@ -32,11 +32,7 @@ test("empty History", async ({ app, capture }) => {
 
 test("History and its filters", async ({ app, capture, history, names, page }) => {
   await capture("history");
-  await page.mouse.move(160, 300);
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(page.getByText(/\b10 passes/)).toBeVisible({ timeout: 500 });
-  }).toPass({ intervals: [0] });
+  await scrollToRow(page, page.getByText(/^Old Airfield · /));
   await capture("history-second-page", { maxPageCount: 1 });
   await history.applyFilter("All modes", "Speed Run");
   await capture("history-filtered");
@@ -57,7 +53,8 @@ test("History of one vehicle, track and date", async ({ app, capture, history, n
   await capture("history-track", { maxPageCount: 1 });
   await app.pressButton("Clear filter: Old Airfield");
   await app.pressButton("Jump to a date");
-  await app.pressButton("Previous month");
+  await app.pressButton("Previous year");
+  await expect(app.findButton("Previous month")).toBeDisabled();
   await capture("history-calendar", { maxPageCount: 1 });
   await page
     .getByRole("button", { name: /day, \w+ \d+, \d{4}$/ })

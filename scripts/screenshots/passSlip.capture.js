@@ -1,5 +1,5 @@
 import { completeFirstRunPrerequisites } from "../../test/e2e/racerSteps";
-import { loadDemoSeason, test } from "./captureTest";
+import { loadDemoSeason, scrollToRow, test } from "./captureTest";
 import { pauseWhen } from "./simulation";
 
 const waitForChart = (page) => page.getByRole("img", { name: /^Chart of G against/ }).waitFor();
@@ -15,10 +15,9 @@ const openEventSlip = async ({ app, page }, type) => {
     );
     return row.finishElapsedMs;
   }, type);
-  await app
-    .findButton(new RegExp((elapsedMs / 1000).toFixed(3)))
-    .first()
-    .click();
+  const row = app.findButton(new RegExp((elapsedMs / 1000).toFixed(3))).first();
+  await scrollToRow(page, row);
+  await row.click();
   await waitForChart(page);
 };
 
