@@ -1,6 +1,6 @@
 import { bisectRight, greatest, mean, median, pairs, sum } from "d3-array";
 import { STANDARD_GRAVITY_MPS2 } from "../../constants/timing";
-import { computeFraction, interpolateLinear } from "../../utils/interpolation";
+import { clampValue, computeFraction, interpolateLinear } from "../../utils/interpolation";
 import { computeForwardG, hasAcceleration } from "../timing/forwardAxis";
 
 /**
@@ -34,10 +34,16 @@ const convertToG = (changeMps, durationMs) =>
 
 /** meanG = (v(end) − v(start)) / (end − start) / g, over the part of the interval that has data. */
 const createDriveCurve = ({ timesMs, speedsMps, windowMs, noiseG }) => {
-  const getSpeedMps = (timeMs) => {
+  const interpolateSpeedMps = (timeMs) => {
     const index = bisectRight(timesMs, timeMs, 1, timesMs.length - 1);
     const fraction = computeFraction(timesMs[index - 1], timesMs[index], timeMs);
     return interpolateLinear(speedsMps[index - 1], speedsMps[index], fraction);
+  };
+  // The detectors slide their windows in equal steps, and so ask for each time several times.
+  const speedsByTime = new Map();
+  const getSpeedMps = (timeMs) => {
+    if (!speedsByTime.has(timeMs)) speedsByTime.set(timeMs, interpolateSpeedMps(timeMs));
+    return speedsByTime.get(timeMs);
   };
   const endMs = timesMs.at(-1);
   const getMeanG = (firstMs, lastMs) => {
@@ -49,10 +55,17 @@ const createDriveCurve = ({ timesMs, speedsMps, windowMs, noiseG }) => {
   return { getMeanG, windowMs, noiseG, endMs };
 };
 
+const computeMedianOfThree = (first, second, third) =>
+  clampValue(second, Math.min(first, third), Math.max(first, third));
+
 /** V(t) = ∫ G · g dt. The median of three readings removes a knock, and keeps a step. */
 const integrateReadings = (samples, readingsG) => {
-  const filteredG = readingsG.map((_, index) =>
-    median(readingsG.slice(Math.max(index - 1, 0), index + 2)),
+  const filteredG = readingsG.map((readingG, index) =>
+    computeMedianOfThree(
+      readingsG[index - 1] ?? readingG,
+      readingG,
+      readingsG[index + 1] ?? readingG,
+    ),
   );
   const speedsMps = [0];
   for (let index = 1; index < samples.length; index += 1) {
