@@ -17,8 +17,8 @@ const buildOption = (record, label) => ({
   description: joinDetails(record.class, record.deletedAt !== null && "Deleted"),
 });
 
-const ActiveChip = ({ label, onClear }) => (
-  <View style={styles.activeChip}>
+const ActiveChip = ({ label, style, onClear }) => (
+  <View style={style}>
     <Chip isActive label={label} aria-label={`Clear filter: ${label}`} onPress={onClear} />
   </View>
 );
@@ -37,7 +37,7 @@ const FilterChip = ({
   if (value) {
     const fallbackLabel = isLoaded ? "Deleted" : title;
     const label = options.find((option) => option.value === value)?.label ?? fallbackLabel;
-    return <ActiveChip label={label} onClear={() => onChange(undefined)} />;
+    return <ActiveChip label={label} style={styles.nameChip} onClear={() => onChange(undefined)} />;
   }
 
   return (
@@ -114,5 +114,5 @@ export const HistoryFilters = ({ filters, onChange }) => {
 
 const styles = StyleSheet.create({
   chips: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  activeChip: { maxWidth: 180 },
+  nameChip: { maxWidth: 180 },
 });
