@@ -16,7 +16,7 @@ const FIXED_WIDTH = 4 * SPACING.lg + MODE_TILE_SIZE + MODE_TILE_GAP;
  * Returns the { sixFootWidth, speedWidth, resultWidth } of the columns, in pt. A column that does
  * not fit has the width null: first the 6 ft time, then the speed.
  */
-export const computeColumnWidths = (windowWidth, fontScale) => {
+const computeColumnWidths = (windowWidth, fontScale) => {
   const scale = Math.min(fontScale, MAX_COLUMN_SCALE);
   const spareWidth = (windowWidth - FIXED_WIDTH) / scale - WIDTHS.title - WIDTHS.result;
   return {
