@@ -10,8 +10,7 @@ import { formatTrackName } from "../tracks/trackTexts";
 const hasDifference = (runs, getValue) => new Set(runs.map(getValue)).size > 1;
 
 /** Names the run's value of each setting in which another run of its vehicle differs. */
-const listSetupTexts = (run, runs) => {
-  const vehicleRuns = runs.filter(({ vehicleId }) => vehicleId === run.vehicleId);
+const listSetupTexts = (run, vehicleRuns) => {
   if (run.setup.isUnknown)
     return vehicleRuns.some(({ setup }) => !setup.isUnknown) ? ["Setup unknown"] : [];
 
@@ -29,15 +28,16 @@ const listSetupTexts = (run, runs) => {
  */
 export const listRunLabels = (runs) => {
   const hasSeveralVehicles = hasDifference(runs, (run) => run.vehicleId);
-  const hasSeveralDrivers = hasDifference(runs, (run) => run.driverId);
   const hasSeveralTracks = hasDifference(
     runs.filter((run) => run.track),
     (run) => run.track.id,
   );
   return runs.map((run) => {
+    const vehicleRuns = runs.filter(({ vehicleId }) => vehicleId === run.vehicleId);
+    const hasSeveralDrivers = hasDifference(vehicleRuns, ({ driverId }) => driverId);
     const texts = [
       hasSeveralVehicles && run.vehicle.name,
-      ...listSetupTexts(run, runs),
+      ...listSetupTexts(run, vehicleRuns),
       hasSeveralDrivers && formatDriverName(run.driver),
       hasSeveralTracks && run.track && formatTrackName(run.track),
     ].filter(Boolean);

@@ -4,7 +4,7 @@ import { listSamples } from "./runRepository";
 import { SAMPLE_FIELDS } from "./tables";
 
 /** A Speed Run can last hours, so only this long on each side of its top speed is read. */
-const TOP_SPEED_MARGIN_MS = 120_000;
+const TOP_SPEED_MARGIN_MS = 60_000;
 
 /** Searches for the stored top speed, because a re-timed run keeps the spikes that timing drops. */
 const listTopSpeedSamples = async (reader, { id, stats }) => {

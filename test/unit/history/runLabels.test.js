@@ -24,8 +24,11 @@ test("every run states its value of the setting that differs", () => {
   expect(listLabels({}, { pinion: 24 }, {})).toEqual(["Pinion 23T", "Pinion 24T", "Pinion 23T"]);
 });
 
-test("settings are compared only within a vehicle", () => {
-  expect(listLabels({}, { vehicleName: "Hornet", pinion: 30 })).toEqual(["Blue Nova", "Hornet"]);
+test("settings and drivers are compared only within a vehicle", () => {
+  expect(listLabels({}, { vehicleName: "Hornet", driverName: "Jo", pinion: 30 })).toEqual([
+    "Blue Nova",
+    "Hornet",
+  ]);
 });
 
 test("different drivers and tracks are named", () => {
