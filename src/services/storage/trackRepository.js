@@ -20,9 +20,10 @@ import { RUNS, TRACKS } from "./tables";
 /** No run of a track is assumed to start farther than this from the track's position. */
 const MAX_TRACK_EXTENT_M = 1000;
 
-/** A logger without a fix reports the position 0, 0. */
+/** A logger without a fix reports the position 0, 0, and a log can lack either coordinate. */
 const START_SAMPLE_JOIN = `JOIN samples ON runId = runs.id AND tMs = (
-  SELECT MIN(tMs) FROM samples WHERE runId = runs.id AND (lat <> 0 OR lon <> 0))`;
+  SELECT MIN(tMs) FROM samples WHERE runId = runs.id
+    AND lat IS NOT NULL AND lon IS NOT NULL AND (lat <> 0 OR lon <> 0))`;
 
 /** Lists { id, startedAt, lat, lon } of the runs that match `condition` and have a position. */
 const listRunStarts = (reader, condition, parameters) =>

@@ -6,6 +6,7 @@ import { listTracks } from "../../../src/services/storage/trackRepository";
 import { openSqlJsConnection } from "../../fakes/sqlJsConnection";
 import { createVirtualClock } from "../../fakes/virtualClock";
 import { readVersion1Fixture } from "../../fixtures/backupHarness";
+import { buildPassSamples } from "../../fixtures/samples";
 import { createTrackHarness } from "../../fixtures/trackRuns";
 
 let phone;
@@ -28,6 +29,14 @@ test.each([
 
 test("a run without a position has no track", async () => {
   const runId = await phone.insertPass({ samples: [] });
+
+  expect((await phone.loadRun(runId)).track).toBeNull();
+});
+
+test("a run with latitudes but no longitudes has no track", async () => {
+  const samples = buildPassSamples().map((sample) => ({ ...sample, lon: null }));
+
+  const runId = await phone.insertPass({ samples });
 
   expect((await phone.loadRun(runId)).track).toBeNull();
 });
@@ -59,19 +68,24 @@ test("the summary for an opponent holds no track", async () => {
   expect(summaryText).not.toMatch(/Mill Road|track|"lat"|"lon"/i);
 });
 
-test("the migration groups version 1 runs by where they started", async () => {
-  const connection = await openSqlJsConnection(readVersion1Fixture("database.sqlite"));
-  await connection.execAsync(
-    "UPDATE samples SET lat = lat + 1 WHERE runId IN (SELECT id FROM runs WHERE mode = 'speedRun')",
-  );
+describe("the migration of version 1 runs", () => {
+  const listMigratedTracks = async (sampleAssignment) => {
+    const connection = await openSqlJsConnection(readVersion1Fixture("database.sqlite"));
+    await connection.execAsync(
+      `UPDATE samples SET ${sampleAssignment} WHERE runId IN (SELECT id FROM runs WHERE mode = 'speedRun')`,
+    );
+    const clock = createVirtualClock();
+    const database = await openDatabase({ connection, clock, createId: randomUUID });
+    return database.read(listTracks);
+  };
 
-  const database = await openDatabase({
-    connection,
-    clock: createVirtualClock(),
-    createId: randomUUID,
+  test("groups them by where they started", async () => {
+    expect(await listMigratedTracks("lat = lat + 1")).toHaveLength(2);
   });
 
-  expect(await database.read(listTracks)).toHaveLength(2);
+  test("skips a run without longitudes", async () => {
+    expect(await listMigratedTracks("lon = NULL")).toHaveLength(1);
+  });
 });
 
 test("a restore groups the runs of a version 1 backup", async () => {

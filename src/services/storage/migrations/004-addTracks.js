@@ -26,7 +26,8 @@ CREATE INDEX beamPasses ON runs (trackId, startedAt) WHERE beamElapsedMs IS NOT 
 
 const RUN_STARTS_SQL = `
 SELECT runs.id AS runId, startedAt, lat, lon FROM runs JOIN samples ON runId = runs.id AND tMs = (
-  SELECT MIN(tMs) FROM samples WHERE runId = runs.id AND (lat <> 0 OR lon <> 0)
+  SELECT MIN(tMs) FROM samples WHERE runId = runs.id
+    AND lat IS NOT NULL AND lon IS NOT NULL AND (lat <> 0 OR lon <> 0)
 ) WHERE status IN ('saved', 'failed') ORDER BY startedAt, runs.id`;
 
 /** Groups the existing runs: each joins the track of an earlier start within GROUPING_RADIUS_M. */
