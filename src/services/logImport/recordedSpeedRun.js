@@ -1,5 +1,7 @@
-import { extent, max, minIndex, sum } from "d3-array";
+import { extent, greatest, max, median, minIndex, sum } from "d3-array";
 import { analyzeRun } from "../timing/analyzeRun";
+import { combineSignals, gradeQuality, measureSignal } from "../timing/quality";
+import { measureSampleIntervalMs } from "../timing/validSamples";
 import { convertSpeeds } from "./logUnits";
 
 // A long recording is analysed in parts, so that no step blocks the screen. Consecutive parts share
@@ -25,15 +27,22 @@ const combineStats = (parts, altitudesM) => {
   };
 };
 
-/** The parts in which the car ran decide the grade, and the worst of them sets it. */
-const combineGrades = (passParts) => ({
-  quality: (passParts.find(({ quality }) => quality !== "good") ?? passParts[0]).quality,
-  qualityReasons: [...new Set(passParts.flatMap((part) => part.qualityReasons))],
-});
+/** Gives the grade of one analysis of the whole, which is what a restore or a re-timing gives. */
+const combineGrades = (passParts, measurements) => {
+  const { qualityReasons } = greatest(passParts, ({ stats }) => stats.maxSpeedKmh);
+  return gradeQuality({
+    signal: combineSignals(measurements.map(({ signal }) => signal)),
+    intervalMs: median(measurements, ({ intervalMs }) => intervalMs),
+    isTimed: false,
+    incompleteReasons: qualityReasons.filter((reason) => reason === "tooFewSamples"),
+    motionReasons: qualityReasons.filter((reason) => reason === "implausibleSpeed"),
+  });
+};
 
 /** Resolves to an array with the recording's Speed Run Analysis, or an empty one without a pass. */
 export const analyzeRecordedSpeedRun = async (samples, { speedUnit, reportProgress }) => {
   const parts = [];
+  const measurements = [];
   const storedSamples = [];
   const altitudesM = [];
   let startIndex = 0;
@@ -47,6 +56,10 @@ export const analyzeRecordedSpeedRun = async (samples, { speedUnit, reportProgre
     storedSamples.push(...part.samples.filter(({ tMs }) => tMs > lastStoredAt));
     altitudesM.push(...extent(part.samples, (sample) => sample.altM));
     parts.push(part);
+    measurements.push({
+      signal: measureSignal(part.samples),
+      intervalMs: measureSampleIntervalMs(part.samples),
+    });
     startIndex = endIndex;
   }
 
@@ -55,7 +68,7 @@ export const analyzeRecordedSpeedRun = async (samples, { speedUnit, reportProgre
   return [
     {
       ...passParts[0],
-      ...combineGrades(passParts),
+      ...combineGrades(passParts, measurements),
       timingStartAt: parts[0].timingStartAt,
       stats: combineStats(parts, altitudesM),
       samples: storedSamples,

@@ -3,7 +3,7 @@ import { MARKS, TIMING_VERSION } from "../../constants/timing";
 import { KMH_PER_MPS } from "../../utils/units";
 import { detectEvents } from "../events/detectEvents";
 import { findMovements, selectTimedMovement } from "./movements";
-import { gradeQuality } from "./quality";
+import { gradeQuality, measureSignal } from "./quality";
 import { selectPassSegment, selectSpeedRunSegment } from "./segments";
 import { measureStats } from "./stats";
 import { interpolatePoint } from "./trace";
@@ -68,7 +68,13 @@ export const analyzeMovement = ({
     launchAt,
     reactionMs: null,
     redLight: false,
-    ...gradeQuality({ timedSamples, intervalMs, isTimed, incompleteReasons, motionReasons }),
+    ...gradeQuality({
+      signal: measureSignal(timedSamples),
+      intervalMs,
+      isTimed,
+      incompleteReasons,
+      motionReasons,
+    }),
     sampleRateHz: convertIntervalToRateHz(intervalMs),
     splits: isTimed ? measureSplits(trace) : [],
     stats: measureStats(hasSplits ? trace : timedSamples),

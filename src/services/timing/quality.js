@@ -1,3 +1,4 @@
+import { max, sum } from "d3-array";
 import { MIN_SAMPLE_RATE_HZ } from "../../constants/preflight";
 import { MAX_HORIZONTAL_ACCURACY_M } from "../../constants/timing";
 import { computeHaversineDistanceM } from "../../utils/haversine";
@@ -10,7 +11,8 @@ const MAX_GAP_INTERVAL_COUNT = 2;
 const TIMESTAMP_TOLERANCE_MS = 2;
 const MAX_DISTANCE_MISMATCH_RATIO = 0.1;
 
-const measureQuality = (samples) => {
+/** Returns the totals by which a signal is graded. */
+export const measureSignal = (samples) => {
   const totals = {
     maxGapMs: 0,
     accuracySumM: 0,
@@ -36,10 +38,18 @@ const measureQuality = (samples) => {
   return totals;
 };
 
+/** Returns the measureSignal result of a whole recording from those of its parts. */
+export const combineSignals = (signals) => ({
+  maxGapMs: max(signals, (signal) => signal.maxGapMs),
+  accuracySumM: sum(signals, (signal) => signal.accuracySumM),
+  accuracyCount: sum(signals, (signal) => signal.accuracyCount),
+  speedDistanceM: sum(signals, (signal) => signal.speedDistanceM),
+  positionDistanceM: sum(signals, (signal) => signal.positionDistanceM),
+});
+
 /** A log without accuracy values or positions has totals of zero, which pass their checks. */
-const listSignalReasons = (samples, intervalMs) => {
-  const { maxGapMs, accuracySumM, accuracyCount, speedDistanceM, positionDistanceM } =
-    measureQuality(samples);
+const listSignalReasons = (signal, intervalMs) => {
+  const { maxGapMs, accuracySumM, accuracyCount, speedDistanceM, positionDistanceM } = signal;
   const mismatchM = Math.abs(positionDistanceM - speedDistanceM);
   return [
     maxGapMs > MAX_GAP_INTERVAL_COUNT * intervalMs + TIMESTAMP_TOLERANCE_MS && "sampleGap",
@@ -49,14 +59,8 @@ const listSignalReasons = (samples, intervalMs) => {
 };
 
 /** Returns the grade and its reasons, which are keys of QUALITY_REASONS. isTimed: it has splits. */
-export const gradeQuality = ({
-  timedSamples,
-  intervalMs,
-  isTimed,
-  incompleteReasons,
-  motionReasons,
-}) => {
-  const degradedReasons = [...motionReasons, ...listSignalReasons(timedSamples, intervalMs)];
+export const gradeQuality = ({ signal, intervalMs, isTimed, incompleteReasons, motionReasons }) => {
+  const degradedReasons = [...motionReasons, ...listSignalReasons(signal, intervalMs)];
   if (isTimed && convertIntervalToRateHz(intervalMs) < MIN_SAMPLE_RATE_HZ)
     degradedReasons.push("lowSampleRate");
   const qualityReasons = [...incompleteReasons, ...degradedReasons];

@@ -7,7 +7,7 @@ import {
   LOG_START_AT,
   parseLogText,
 } from "../../fixtures/logFiles";
-import { buildPassSamples } from "../../fixtures/samples";
+import { buildPassLegs, buildPassSamples, buildRestLeg, sampleLegs } from "../../fixtures/samples";
 
 describe("a drag session", () => {
   const RUN_INTERVAL_MS = 300_000;
@@ -71,6 +71,16 @@ describe("a recording that is analysed in steps", () => {
       stats: { ...stats, distanceM: expect.closeTo(stats.distanceM) },
     });
     expect(analysis.samples).toHaveLength(samples.length);
+  });
+
+  test("degrades a Speed Run for a gap at rest, as one analysis of the whole would", async () => {
+    const samplesWithGap = sampleLegs([buildRestLeg(200_000), ...buildPassLegs({})]).filter(
+      ({ tMs }) => tMs < 1000 || tMs > 3000,
+    );
+
+    const [analysis] = await analyzeLog({ ...log, recordings: [samplesWithGap] }, "speedRun");
+
+    expect(analysis).toMatchObject({ quality: "degraded", qualityReasons: ["sampleGap"] });
   });
 
   test.each(["drag", "speedRun"])("reports progress between the steps of mode=%s", async (mode) => {
