@@ -43,10 +43,8 @@ function* analyzeWindow(samples, coreIndex, speedUnit) {
   const untimedRuns = [];
   const onUntimedMovement = (movement, reason) =>
     untimedRuns.push(createUntimedRun(movement, reason));
-  for (const analysis of analyzePasses(convertSpeeds(windowSamples, speedUnit), {
-    onUntimedMovement,
-  }))
-    if (isInCore(analysis)) yield analysis;
+  const analyses = analyzePasses(convertSpeeds(windowSamples, speedUnit), { onUntimedMovement });
+  for (const analysis of analyses) if (isInCore(analysis)) yield analysis;
   yield* untimedRuns.filter(isInCore);
 }
 
