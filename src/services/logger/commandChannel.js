@@ -4,7 +4,7 @@ import { createTimer } from "../../utils/timer";
 import { MESSAGE_IDS } from "./messages";
 import { encodePacket } from "./packetFraming";
 
-const RESPONSE_TIMEOUT_MS = 3000;
+export const RESPONSE_TIMEOUT_MS = 3000;
 
 /**
  * Runs one command at a time over one connection. Rejects with the codes "loggerRefused",
