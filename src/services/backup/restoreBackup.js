@@ -87,7 +87,7 @@ const applyChange = async (transaction, { collectionName, record, change, crashR
   } else if (table === RUNS) {
     await writeRun(transaction, { ...record, ...fields }, crashReporter);
   } else {
-    await upsertRecord(transaction, table, normalizeRecord?.(record) ?? record);
+    await upsertRecord(transaction, table, { ...(normalizeRecord?.(record) ?? record), ...fields });
   }
 };
 

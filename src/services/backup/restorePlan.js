@@ -3,13 +3,14 @@ import { listMergeFields } from "../storage/backupRepository";
 import { getRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 import { COLLECTIONS } from "./backupFormat";
+import { buildSessionIdOverride, mapOpponentSessionIds } from "./opponentSessions";
 import { mergeFailedAndSavedRun, mergeSamePass } from "./runMerge";
 
 /**
  * @typedef {object} Change What a restore does with one record of the backup.
  * @property {boolean} isNew Whether the phone lacks the record.
  * @property {boolean} isDataReplaced Whether the backup's record is written. If not, only `fields` are.
- * @property {object} [fields] Values that override the backup's, with the id of the phone's record.
+ * @property {object} fields Values that override the backup's, such as the id of the phone's record.
  */
 
 const INSERTION = { isNew: true, isDataReplaced: true };
@@ -35,11 +36,15 @@ const planRun = async (reader, { localEntry, entry, unsharedRunIds }) => {
   return samePass ? mergeSamePass(await getRecord(reader, RUNS, samePass.runId), entry) : INSERTION;
 };
 
+const addOverride = (change, override) =>
+  change.isDataReplaced ? { ...change, fields: { ...change.fields, ...override } } : change;
+
 /**
  * Compares validateBackup's recordIndex with the phone. Resolves to a Map for each collection, from
  * the id of each record that changes anything to its Change.
  */
 export const planRestore = async (reader, recordIndex, reportProgress) => {
+  const sessionIds = await mapOpponentSessionIds(reader, recordIndex.h2hSessions);
   const plan = {};
   for (const [name, { table }] of Object.entries(COLLECTIONS)) {
     const entries = recordIndex[name];
@@ -49,12 +54,13 @@ export const planRestore = async (reader, recordIndex, reportProgress) => {
 
     plan[name] = new Map();
     for (const entry of entries.values()) {
-      const localEntry = localEntries.get(entry.id);
+      const override = buildSessionIdOverride(entry, sessionIds);
+      const localEntry = localEntries.get(override.id ?? entry.id);
       const change =
         table === RUNS
           ? await planRun(reader, { localEntry, entry, unsharedRunIds })
           : planRecord(localEntry, entry);
-      if (change) plan[name].set(entry.id, change);
+      if (change) plan[name].set(entry.id, addOverride(change, override));
       await reportProgress();
     }
   }

@@ -1,27 +1,10 @@
-/** What a racer adds to a run after it was recorded. */
-export const ENTERED_FIELDS = [
-  "notes",
-  "tags",
-  "isExcluded",
-  "surface",
-  "trackTemperatureC",
-  "beamElapsedMs",
-];
-/** A racer can correct these too. They are never empty, and must come from one copy. */
-const ENTRY_ID_FIELDS = ["driverId", "vehicleId", "setupSnapshotId"];
+import { mergeEnteredFields } from "../runs/enteredFields";
 
-const isEmpty = (value) => value === null || value === false || value.length === 0;
+/** A racer can correct these. They are never empty, and must come from one copy. */
+const ENTRY_ID_FIELDS = ["driverId", "vehicleId", "setupSnapshotId"];
 
 const selectFields = (run, fields) =>
   Object.fromEntries(fields.map((field) => [field, run[field]]));
-
-const mergeEnteredFields = (preferredRun, otherRun) =>
-  Object.fromEntries(
-    ENTERED_FIELDS.map((field) => [
-      field,
-      isEmpty(preferredRun[field]) ? otherRun[field] : preferredRun[field],
-    ]),
-  );
 
 const createRunChange = ({ localRun, backupRun, isDataReplaced, fields }) => {
   const hasNewField = Object.entries(fields).some(

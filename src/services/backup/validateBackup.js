@@ -1,10 +1,10 @@
 import { ValidationError } from "yup";
 import { CodedError } from "../../utils/CodedError";
+import { ENTERED_FIELDS } from "../runs/enteredFields";
 import { buildPassSignature } from "../runs/samePass";
 import { buildSettingId } from "../setups/customSettings";
 import { COLLECTION_NAMES, COLLECTIONS, mapCollections } from "./backupFormat";
 import { readBackup } from "./readBackup";
-import { ENTERED_FIELDS } from "./runMerge";
 
 // A record index holds, for each collection, a Map from id to the few fields that merging and the
 // reference checks need. It stays small, because it holds no samples.
@@ -15,6 +15,7 @@ const INDEXED_FIELDS = [
   "deletedAt",
   "status",
   "importKey",
+  "isHost",
   "isUnknown",
   "customValues",
   ...ENTERED_FIELDS,

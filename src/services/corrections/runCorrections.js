@@ -1,5 +1,5 @@
 import { RUN_TAGS } from "../../constants/runTags";
-import { resolveSetupId } from "../logImport/historicalSetup";
+import { resolveSetupId } from "../setups/historicalSetup";
 import { getRecord, updateRecord } from "../storage/records";
 import { RUNS } from "../storage/tables";
 

@@ -179,12 +179,9 @@ export const createRaceSession = ({
     if (hasEnded() || timeoutKey === getTimeoutKey(state)) return;
     timeoutKey = getTimeoutKey(state);
     timer.startTimeout(() => abortSession("timeout"), TIMEOUTS_MS[timeoutKey]);
-    writeRecord(
-      (transaction) => updateSession(transaction, sessionId, { state: state.stateName }),
-      {
-        isSilent: true,
-      },
-    );
+    const saveState = (transaction) =>
+      updateSession(transaction, sessionId, { state: state.stateName });
+    writeRecord(saveState, { isSilent: true });
   };
 
   /** Checks this phone's entitlement and preflight, and rejects as recordingService.armRun does. */

@@ -1,9 +1,9 @@
 import { CodedError } from "../../utils/CodedError";
+import { resolveSetupId } from "../setups/historicalSetup";
 import { createAnalyzedRun, insertRunRecords } from "../storage/runRepository";
 import { SAMPLES } from "../storage/tables";
 import { assignRunTrack } from "../storage/trackRepository";
 import { convertResult, convertSamples } from "./conversion";
-import { resolveSetupId } from "./historicalSetup";
 import { findSavedStatus } from "./savedRuns";
 
 const SAMPLE_BATCH_SIZE = 500;

@@ -1,4 +1,4 @@
-import { buildPassSignature, listRunsWithPass } from "../runs/samePass";
+import { buildAnalysisSignature, listRunsWithPass } from "../runs/samePass";
 
 /** The launch's offset in its log, which is the same in every time format and needs no date. */
 export const buildImportKey = (analysis, originAt) =>
@@ -8,13 +8,8 @@ export const buildImportKey = (analysis, originAt) =>
  * Resolves to "saved" when a run holds the candidate's pass, to "savedInOtherMode" when a pass is
  * saved as a Speed Run or the reverse, else to null.
  */
-export const findSavedStatus = async (reader, { mode, importKey, analysis }) => {
-  const { launchAt, samples } = analysis;
-  const signature = buildPassSignature(
-    { mode, importKey, launchAt },
-    { tMs: samples.map(({ tMs }) => tMs), speedMs: samples.map(({ speedMs }) => speedMs) },
-  );
-  const runs = await listRunsWithPass(reader, signature);
+export const findSavedStatus = async (reader, candidate) => {
+  const runs = await listRunsWithPass(reader, buildAnalysisSignature(candidate));
   if (runs.length === 0) return null;
   return runs.some(({ isSameKind }) => isSameKind) ? "saved" : "savedInOtherMode";
 };

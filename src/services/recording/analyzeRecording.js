@@ -80,25 +80,29 @@ const analyzeFurtherPasses = (movements, timedMovement) => {
 const isBurnout = ({ isLaunchRecorded, hasEnded, distanceM }) =>
   isLaunchRecorded && hasEnded && distanceM < MIN_ATTEMPT_DISTANCE_M;
 
+/** Returns the samples of a downloaded recording that belong to its run. A Speed Run ends at stoppedAt. */
+export const selectRunSamples = ({ run, samples, stoppedAt }) => {
+  const endAt = RUN_MODES[run.mode].hasSplits ? Infinity : (stoppedAt ?? Infinity);
+  return samples.filter(({ tMs }) => tMs !== null && tMs <= endAt);
+};
+
 /**
- * Times a run's downloaded recording. Returns { analysis, furtherAnalyses, hasAttempt }: the run's
+ * Times the result of selectRunSamples. Returns { analysis, furtherAnalyses, hasAttempt }: the run's
  * Analysis, one for each other full pass down the same track, and whether the recording holds a pass
- * other than a burnout. A Speed Run ends at stoppedAt.
+ * other than a burnout.
  */
-export const analyzeRecording = ({ run, samples, stoppedAt }) => {
-  const timedSamples = samples.filter(({ tMs }) => tMs !== null);
+export const analyzeRecording = ({ run, samples }) => {
   if (!RUN_MODES[run.mode].hasSplits) {
-    const runSamples = timedSamples.filter(({ tMs }) => tMs <= (stoppedAt ?? Infinity));
-    const analysis = analyzeRun({ ...run, samples: runSamples });
+    const analysis = analyzeRun({ ...run, samples });
     return { analysis, furtherAnalyses: [], hasAttempt: analysis.hasPass };
   }
 
-  const movements = listMovements(timedSamples);
+  const movements = listMovements(samples);
   const timedMovement = selectTimedMovement(
     movements.filter(({ launchAt }) => launchAt >= (run.treeStartAt ?? -Infinity)),
   );
   // Without a movement to time, any that remains is a drive back.
-  const restSamples = timedSamples.filter((sample) => !isMoving(sample));
+  const restSamples = samples.filter((sample) => !isMoving(sample));
   const analysis = analyzeRun({ ...run, samples: timedMovement?.samples ?? restSamples });
   return {
     analysis,

@@ -15,7 +15,8 @@ import {
 import { RUNS } from "../storage/tables";
 import { getCurrentSetup } from "../storage/vehicleRepository";
 import { analyzeRun } from "../timing/analyzeRun";
-import { analyzeRecording } from "./analyzeRecording";
+import { analyzeRecording, selectRunSamples } from "./analyzeRecording";
+import { isPassStored, replaceImportedCopy } from "./passCopies";
 import { splitSamples } from "./sampleParts";
 
 /** Writes the run with status `recording`, before the logger is told to record. */
@@ -103,6 +104,17 @@ const saveFurtherPass = (transaction, run, analysis) => {
   );
 };
 
+/** Resolves to the number of new runs. */
+const saveFurtherPasses = async (transaction, run, analyses) => {
+  let savedCount = 0;
+  for (const analysis of analyses) {
+    if (await isPassStored(transaction, analysis)) continue;
+    await saveFurtherPass(transaction, run, analysis);
+    savedCount += 1;
+  }
+  return savedCount;
+};
+
 const NOTHING_SAVED = { isSaved: false, furtherRunCount: 0, isFailedRunRemoved: false };
 
 /**
@@ -123,26 +135,25 @@ export const finalizeRun = async (
     return NOTHING_SAVED;
   }
 
-  const recordedSamples = samples ?? [];
-  const result = tryAnalysis(
-    () => analyzeRecording({ run, samples: recordedSamples, stoppedAt }),
-    crashReporter,
-  );
+  const runSamples = selectRunSamples({ run, samples: samples ?? [], stoppedAt });
+  const result = tryAnalysis(() => analyzeRecording({ run, samples: runSamples }), crashReporter);
   if (result === null) {
-    const analysis = buildUntimedAnalysis(recordedSamples.filter((sample) => sample.hasFix));
+    const analysis = buildUntimedAnalysis(runSamples.filter((sample) => sample.hasFix));
     await saveRunAnalysis(transaction, run, analysis, "analysisFailed");
     return NOTHING_SAVED;
   }
 
   const { analysis, furtherAnalyses, hasAttempt } = result;
   const isSaved = hasAttempt || analysis.reactionMs !== null || state === "stopRequested";
-  if (isSaved) await saveRunAnalysis(transaction, run, analysis);
-  else await deleteRuns(transaction, [runId]);
-  for (const furtherAnalysis of furtherAnalyses)
-    await saveFurtherPass(transaction, run, furtherAnalysis);
+  if (isSaved) {
+    await replaceImportedCopy(transaction, run, analysis);
+    await saveRunAnalysis(transaction, run, analysis);
+  } else {
+    await deleteRuns(transaction, [runId]);
+  }
   return {
     isSaved,
-    furtherRunCount: furtherAnalyses.length,
+    furtherRunCount: await saveFurtherPasses(transaction, run, furtherAnalyses),
     isFailedRunRemoved: !isSaved && run.status === "failed",
   };
 };

@@ -47,6 +47,13 @@ export const buildPassSignature = ({ mode, importKey, launchAt }, { tMs, speedMs
   };
 };
 
+/** As buildPassSignature, for a run that is not stored yet. */
+export const buildAnalysisSignature = ({ mode, importKey, analysis: { launchAt, samples } }) =>
+  buildPassSignature(
+    { mode, importKey, launchAt },
+    { tMs: samples.map(({ tMs }) => tMs), speedMs: samples.map(({ speedMs }) => speedMs) },
+  );
+
 const isSameSpeed = (firstMps, secondMps) => Math.abs(firstMps - secondMps) <= SPEED_TOLERANCE_MPS;
 
 const hasReadingsAtOffset = (samples, { timesMs, speedsMps }, offsetMs) => {
@@ -61,13 +68,17 @@ const hasReadingsAtOffset = (samples, { timesMs, speedsMps }, offsetMs) => {
 };
 
 /** `clockOffsetMs` is the run's clock less the signature's, to within CLOCK_TOLERANCE_MS. */
-const hasReadings = async (reader, { runId, clockOffsetMs }, signature) => {
+const hasReadings = async (reader, { runId, importKey, clockOffsetMs }, signature) => {
   const { timesMs, speedsMps } = signature;
   const samples = await listSpeedsBetween(reader, {
     runId,
     startAt: timesMs[0] + clockOffsetMs - CLOCK_TOLERANCE_MS,
     endAt: timesMs.at(-1) + clockOffsetMs + CLOCK_TOLERANCE_MS,
   });
+  // Two recorded runs are both on satellite time, so only an import can be offset.
+  if (importKey === null && signature.importKey === null)
+    return hasReadingsAtOffset(samples, signature, clockOffsetMs);
+
   const otherOffsetsMs = samples
     .filter(({ speedMs }) => isSameSpeed(speedMs, speedsMps[0]))
     .map(({ tMs }) => tMs - timesMs[0]);
@@ -77,8 +88,8 @@ const hasReadings = async (reader, { runId, clockOffsetMs }, signature) => {
 };
 
 /**
- * Resolves to { runId, isSameKind } of each stored run that holds the pass, found by its time or its
- * importKey. `isSameKind` is false when one is a Speed Run and the other is timed to 132 ft.
+ * Resolves to { runId, importKey, isSameKind } of each stored run that holds the pass, found by its time
+ * or its importKey. `isSameKind` is false when one is a Speed Run and the other is timed to 132 ft.
  */
 export const listRunsWithPass = async (reader, signature) => {
   const { mode, importKey, launchAt, launchSpeedMps } = signature;
@@ -102,7 +113,7 @@ export const listRunsWithPass = async (reader, signature) => {
   for (const candidate of candidates) {
     if (!(await hasReadings(reader, candidate, signature))) continue;
     const isSameKind = RUN_MODES[candidate.mode].hasSplits === RUN_MODES[mode].hasSplits;
-    matches.push({ runId: candidate.runId, isSameKind });
+    matches.push({ runId: candidate.runId, importKey: candidate.importKey, isSameKind });
   }
   return matches;
 };

@@ -13,7 +13,7 @@ const listParameters = (table, record) =>
   );
 
 /** Returns "(?, ?, ?)" with one placeholder for each value. */
-export const buildPlaceholders = (values) => `(${values.map(() => "?").join(", ")})`;
+const buildPlaceholders = (values) => `(${values.map(() => "?").join(", ")})`;
 
 const buildInsertSql = (table, rowCount) => {
   const rows = Array(rowCount).fill(buildPlaceholders(table.columns));

@@ -1,17 +1,17 @@
 import { IS_FINISHED_RUN } from "./runConditions";
 
-/** Lists { runId, mode } of finished runs. The bounds are in logger time. */
+/** Lists { runId, mode, importKey } of finished runs. The bounds are in logger time. */
 export const listRunsLaunchedBetween = (reader, startAt, endAt) =>
   reader.getAll(
-    `SELECT id AS runId, mode FROM runs INDEXED BY runsByLaunch
+    `SELECT id AS runId, mode, importKey FROM runs INDEXED BY runsByLaunch
      WHERE launchAt BETWEEN ? AND ? AND ${IS_FINISHED_RUN}`,
     [startAt, endAt],
   );
 
-/** Lists { runId, mode, launchAt } of the runs with importKey whose launch sample has that speed. */
+/** Lists { runId, mode, importKey, launchAt } of the runs with importKey whose launch sample has that speed. */
 export const listRunsWithImportKey = (reader, { importKey, launchSpeedMps, toleranceMps }) =>
   reader.getAll(
-    `SELECT runId, mode, launchAt FROM runs INDEXED BY runsByImportKey
+    `SELECT runId, mode, importKey, launchAt FROM runs INDEXED BY runsByImportKey
      CROSS JOIN samples ON runId = id AND tMs = launchAt
      WHERE importKey = ? AND ABS(speedMs - ?) <= ?`,
     [importKey, launchSpeedMps, toleranceMps],

@@ -6,10 +6,8 @@ import { renameTrack } from "../storage/trackRepository";
 
 /** Sets the condition on the run and the day's later ones, up to the first with a value of its own. */
 const carryConditionForward = async (transaction, { run, key, value }) => {
-  for (const { id, [key]: storedValue } of [
-    run,
-    ...(await listLaterRunsAtTrack(transaction, run)),
-  ]) {
+  const runs = [run, ...(await listLaterRunsAtTrack(transaction, run))];
+  for (const { id, [key]: storedValue } of runs) {
     if (storedValue !== run[key]) return;
     await updateRecord(transaction, RUNS, id, { [key]: value });
   }

@@ -131,6 +131,15 @@ test("nesting past the limit is refused within the first chunk", async () => {
   expect(readBytes).toHaveBeenCalledTimes(1);
 });
 
+test("a record over 64 MB is refused before it is parsed", async () => {
+  const bytes = new Uint8Array(64_000_001);
+  const file = { name: "backup.json", size: 100e6, readBytes: async () => bytes };
+
+  const result = previewRestore(await createBackupHarness(), file, ignoreProgress);
+
+  await expect(result).rejects.toMatchObject({ code: "backupRecordTooLarge" });
+});
+
 test("a file over 2 GB is refused without being read", async () => {
   const file = { name: "video.mp4", size: 2_000_000_001, readBytes: jest.fn() };
 

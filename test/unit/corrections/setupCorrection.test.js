@@ -1,6 +1,6 @@
 import { correctRunEntry } from "../../../src/services/corrections/runCorrections";
 import { correctRunSetup } from "../../../src/services/corrections/setupCorrection";
-import { resolveSetupId } from "../../../src/services/logImport/historicalSetup";
+import { resolveSetupId } from "../../../src/services/setups/historicalSetup";
 import { selectRecords } from "../../../src/services/storage/records";
 import { SETUP_SNAPSHOTS } from "../../../src/services/storage/tables";
 import { createVehicle, updateVehicle } from "../../../src/services/storage/vehicleRepository";

@@ -1,7 +1,7 @@
 import { range } from "d3-array";
 import { buildTrendChart } from "../../../src/screens/garage/trendChart";
 import { listGarageVehicles } from "../../../src/services/garage/garageQueries";
-import { resolveSetupId } from "../../../src/services/logImport/historicalSetup";
+import { resolveSetupId } from "../../../src/services/setups/historicalSetup";
 import { createRecord } from "../../../src/services/storage/records";
 import { TRACKS } from "../../../src/services/storage/tables";
 import { createGarageHarness } from "../../fixtures/garageHarness";

@@ -51,6 +51,25 @@ describe("a run whose analysis throws", () => {
   });
 });
 
+test("a Speed Run whose analysis throws keeps no sample from after Stop", async () => {
+  const harness = await createRecordingHarness({ raceBoxOptions: UNLIMITED_RANGE });
+  const { raceBox, services } = harness;
+  await harness.armRun({ mode: "speedRun" });
+  raceBox.dropLink();
+  services.recordingService.stopRun();
+  analyzeRun.mockImplementationOnce(() => {
+    throw new TypeError("Injected defect");
+  });
+  raceBox.car.driveSamples(buildPassSamples());
+  await harness.dropLink(10_000);
+  await harness.waitForState("idle");
+
+  const [run] = await harness.listRuns();
+  const samples = await services.database.read((reader) => listSamples(reader, run.id));
+  expect(run.failureReason).toBe("analysisFailed");
+  expect(Math.max(...samples.map((sample) => sample.speedMs))).toBeLessThan(0.5);
+});
+
 describe("a download that is damaged on every attempt", () => {
   let harness;
   let messageIds;
