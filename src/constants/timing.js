@@ -31,3 +31,6 @@ export const MAX_HORIZONTAL_ACCURACY_M = 1.5;
 
 /** Live samples further apart than this were interrupted by a lost link, a download or a lost fix. */
 export const MAX_LIVE_GAP_MS = 1200;
+
+/** A lost link is reported seconds late, so only a live sample this recent shows what the car does now. */
+export const MAX_SAMPLE_AGE_MS = 500;

@@ -1,5 +1,6 @@
+import { RADIANS_PER_DEGREE } from "./units";
+
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /**
  * d = 2R × asin √(sin²(Δlat ÷ 2) + cos lat₁ × cos lat₂ × sin²(Δlon ÷ 2)), in metres, between two

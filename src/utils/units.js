@@ -1,6 +1,7 @@
 export const KMH_PER_MPS = 3.6;
 export const KMH_PER_MPH = 1.609344;
 export const METRES_PER_FOOT = 0.3048;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** °F = °C × 9 ÷ 5 + 32 */
 export const TEMPERATURE_SCALES = {

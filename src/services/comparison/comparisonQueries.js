@@ -1,6 +1,6 @@
 import { FINISH_MARK } from "../../constants/timing";
 import { isSpeedRun } from "../runs/runResults";
-import { getPreviousGoodRun } from "../storage/historyRepository";
+import { getPreviousCountedRun } from "../storage/historyRepository";
 import { getBestRun } from "../storage/personalBests";
 import { getRunDetails } from "../storage/runRepository";
 import { listTraceSamples } from "../storage/traceSamples";
@@ -42,7 +42,7 @@ export const listComparisonSuggestions = async (reader, run) => {
       kind: "previousBest",
       run: await getBestRun(reader, { ...run, startedBefore: run.startedAt }),
     },
-    { kind: "previousRun", run: await getPreviousGoodRun(reader, run) },
+    { kind: "previousRun", run: await getPreviousCountedRun(reader, run) },
   ].filter((suggestion) => suggestion.run !== null && suggestion.run.id !== run.id);
   const runIds = suggestions.map((suggestion) => suggestion.run.id);
   return suggestions.filter((suggestion, index) => runIds.indexOf(suggestion.run.id) === index);

@@ -1,5 +1,6 @@
 import { greatest, pairs } from "d3-array";
 import { clampValue } from "../../utils/interpolation";
+import { RADIANS_PER_DEGREE } from "../../utils/units";
 import {
   addScaledVector,
   computeCrossProduct,
@@ -9,7 +10,6 @@ import {
 import { measureRestVector } from "../timing/forwardAxis";
 
 const ROTATION_KEYS = ["rotationXDps", "rotationYDps", "rotationZDps"];
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MIN_NOSE_UP_DEG = 12;
 /** A real gyro's bias is under 4°/s. More means that the car was still being handled. */
 const MAX_BIAS_DPS = 10;

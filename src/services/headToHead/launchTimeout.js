@@ -1,9 +1,9 @@
+import { MAX_SAMPLE_AGE_MS } from "../../constants/timing";
 import { createTimer } from "../../utils/timer";
 import { isMoving } from "../timing/movements";
 
 const LAUNCH_TIMEOUT_MS = 10_000;
 const RECHECK_INTERVAL_MS = 500;
-const MAX_SAMPLE_AGE_MS = 500;
 
 /**
  * Stops a run that still awaits its launch LAUNCH_TIMEOUT_MS after green or red, so that the race gets

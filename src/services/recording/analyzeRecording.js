@@ -1,6 +1,7 @@
 import { RUN_MODES } from "../../constants/runs";
 import { MAX_LIVE_GAP_MS, MAX_START_OFFSET_M } from "../../constants/timing";
 import { computeHaversineDistanceM } from "../../utils/haversine";
+import { RADIANS_PER_DEGREE } from "../../utils/units";
 import { analyzeMovement, analyzeRun } from "../timing/analyzeRun";
 import { findMovements, isMoving, selectTimedMovement } from "../timing/movements";
 import { buildPassTrace } from "../timing/trace";
@@ -44,7 +45,7 @@ const listMovements = (recordedSamples) =>
 const measureDirectionRadians = (pass) => {
   const trace = buildPassTrace(pass.samples, pass);
   const [start, finish] = [trace[0], trace.at(-1)];
-  const longitudeScale = Math.cos((start.lat * Math.PI) / 180);
+  const longitudeScale = Math.cos(start.lat * RADIANS_PER_DEGREE);
   return Math.atan2((finish.lon - start.lon) * longitudeScale, finish.lat - start.lat);
 };
 

@@ -1,4 +1,4 @@
-import { MAX_LIVE_GAP_MS, PASS_DISTANCE_M } from "../../constants/timing";
+import { MAX_LIVE_GAP_MS, MAX_SAMPLE_AGE_MS, PASS_DISTANCE_M } from "../../constants/timing";
 import { waitForDelay } from "../../utils/async";
 import { computeHaversineDistanceM } from "../../utils/haversine";
 import { reportFailure } from "../crashReports/errorReporting";
@@ -10,7 +10,6 @@ import { selectRecordings } from "./recordingLookup";
 /** No car runs 132 ft, stops and returns within this time. */
 const MIN_ROUND_TRIP_MS = 4000;
 const MIN_REST_MS = 200;
-const MAX_SAMPLE_AGE_MS = 500;
 const REST_POLL_INTERVAL_MS = 100;
 const RETRY_INTERVAL_MS = 1000;
 const MAX_FAILURE_COUNT = 3;

@@ -29,7 +29,7 @@ export const IDLE_RECORDING_STATE = {
   /** Whether the logger's memory is being searched for a pass that the live samples missed. */
   isCheckingLogger: false,
   lamps: UNLIT_LAMPS,
-  /** Why the last tree was stopped: "backgrounded", "linkLost", "carMoved" or a caller's reason. */
+  /** Why the last tree was stopped: "backgrounded", "linkLost", "noFix", "carMoved" or a caller's reason. */
   treeStopReason: null,
   /** Monotonic time at which download retries end. */
   retryDeadlineMs: null,

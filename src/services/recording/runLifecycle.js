@@ -47,7 +47,7 @@ const isAwaitingDownload = (run) =>
 
 /** An Analysis without results, which holds every sample that the samples table accepts. */
 const buildUntimedAnalysis = (samples) => {
-  const storableSamples = samples.filter(({ tMs, speedMs }) => tMs !== null && speedMs >= 0);
+  const storableSamples = samples.filter(({ speedMs }) => speedMs >= 0);
   return {
     quality: "incomplete",
     qualityReasons: [],

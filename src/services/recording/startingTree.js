@@ -1,4 +1,5 @@
 import { RUN_MODES } from "../../constants/runs";
+import { MAX_SAMPLE_AGE_MS } from "../../constants/timing";
 import { createTimer } from "../../utils/timer";
 import { hasTreeRun, UNLIT_LAMPS } from "./recordingStates";
 import { computeAmberStep, getCountdownDurationMs } from "./treeSchedule";
@@ -9,8 +10,6 @@ const FIRST_STAGE_REST_MS = 1500;
 const RESTAGE_REST_MS = 2000;
 const MIN_RANDOM_DELAY_MS = 800;
 const RANDOM_DELAY_RANGE_MS = 800;
-/** A lost link is reported seconds late, so the countdown also requires a sample this recent. */
-const MAX_SAMPLE_AGE_MS = 500;
 
 /** Fewer live samples than this estimate the logger's clock too coarsely, so staging waits for them. */
 const MIN_CLOCK_SAMPLE_COUNT = 260;

@@ -2,7 +2,13 @@ import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { isSpeedRun } from "../runs/runResults";
 import { parseRow, selectFirstRecord, selectRecords } from "./records";
-import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN, IS_FINISHED_RUN } from "./runConditions";
+import {
+  COUNTED_ELAPSED_MS,
+  COUNTED_SPEED_KMH,
+  IS_COUNTED_PASS,
+  IS_COUNTED_SPEED_RUN,
+  IS_FINISHED_RUN,
+} from "./runConditions";
 import { DRIVERS, RUNS, VEHICLES } from "./tables";
 import { listTracks } from "./trackRepository";
 
@@ -55,8 +61,8 @@ export const listDayRuns = (reader, filters, dayStartTimes) => {
   const condition = buildCondition(filters);
   return reader.getAll(
     `SELECT runs.id, day.value ->> 0 AS dayStartAt, mode, vehicleId, trackId,
-       CASE WHEN ${IS_COUNTED_PASS} THEN finishElapsedMs END AS countedElapsedMs,
-       CASE WHEN ${IS_COUNTED_SPEED_RUN} THEN resultSpeedKmh END AS countedSpeedKmh
+       ${COUNTED_ELAPSED_MS} AS countedElapsedMs,
+       ${COUNTED_SPEED_KMH} AS countedSpeedKmh
      FROM ${DAY_RUNS} AND ${condition.sql} ORDER BY startedAt DESC, runs.id DESC`,
     [encodeDays(dayStartTimes), ...condition.parameters],
   );
@@ -125,12 +131,12 @@ export const getLastRun = (reader, vehicleId) =>
 /** Returns { passCount, meanElapsedMs } of the vehicle's runs since startAt. */
 export const getTotalsSince = (reader, { vehicleId, startAt }) =>
   reader.getFirst(
-    `SELECT COUNT(*) AS passCount, AVG(finishElapsedMs) FILTER (WHERE ${IS_COUNTED_PASS}) AS meanElapsedMs
+    `SELECT COUNT(*) AS passCount, AVG(${COUNTED_ELAPSED_MS}) AS meanElapsedMs
      FROM runs WHERE vehicleId = ? AND startedAt >= ? AND ${IS_FINISHED_RUN}`,
     [vehicleId, startAt],
   );
 
-export const getPreviousGoodRun = (reader, run) =>
+export const getPreviousCountedRun = (reader, run) =>
   selectFirstRecord(
     reader,
     RUNS,

@@ -10,3 +10,7 @@ export const IS_COUNTED_RUN = "status = 'saved' AND quality = 'good' AND isExclu
 export const IS_COUNTED_PASS = `${IS_COUNTED_RUN} AND mode <> 'speedRun'`;
 
 export const IS_COUNTED_SPEED_RUN = `${IS_COUNTED_RUN} AND mode = 'speedRun'`;
+
+/** The ET of a counted pass, and the top speed of a counted Speed Run. Each is NULL for any other run. */
+export const COUNTED_ELAPSED_MS = `IIF(${IS_COUNTED_PASS}, finishElapsedMs, NULL)`;
+export const COUNTED_SPEED_KMH = `IIF(${IS_COUNTED_SPEED_RUN}, resultSpeedKmh, NULL)`;

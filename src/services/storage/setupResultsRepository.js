@@ -1,4 +1,9 @@
-import { IS_COUNTED_PASS, IS_COUNTED_SPEED_RUN, IS_FINISHED_RUN } from "./runConditions";
+import {
+  COUNTED_ELAPSED_MS,
+  COUNTED_SPEED_KMH,
+  IS_COUNTED_PASS,
+  IS_FINISHED_RUN,
+} from "./runConditions";
 import { buildSameSetupFilter, getSetupsById } from "./setupRepository";
 
 const PASS_COLUMNS = "id, startedAt, trackId, finishElapsedMs, setupSnapshotId";
@@ -74,8 +79,8 @@ export const getBaselineSetupId = async (reader, setup) => {
  */
 
 const SETUP_RUN_COLUMNS = `runs.id, setupSnapshotId, startedAt, trackId,
-  IIF(${IS_COUNTED_PASS}, finishElapsedMs, NULL) AS finishElapsedMs,
-  IIF(${IS_COUNTED_SPEED_RUN}, resultSpeedKmh, NULL) AS maxSpeedKmh`;
+  ${COUNTED_ELAPSED_MS} AS finishElapsedMs,
+  ${COUNTED_SPEED_KMH} AS maxSpeedKmh`;
 
 /**
  * Returns up to `limit` runs on `setup` and on the snapshots with equal values. Its own runs come

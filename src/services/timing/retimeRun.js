@@ -11,22 +11,14 @@ export const retimeRun = (run, samples) => {
 
   const { mode, greenAt, treeStartAt } = run;
   const analysis = analyzeRun({ mode, samples, greenAt, treeStartAt });
-  const { timingVersion, timingStartAt, quality, qualityReasons, sampleRateHz, splits, stats } =
-    analysis;
+  const { samples: storedSamples, hasPass, ...results } = analysis;
   const { launchAt, reactionMs, redLight } = run.launchAt === null ? analysis : run;
   return {
     ...run,
     ...(run.failureReason === "analysisFailed" && { status: "saved", failureReason: null }),
+    ...results,
     launchAt,
     reactionMs,
     redLight,
-    timingVersion,
-    timingStartAt,
-    quality,
-    qualityReasons,
-    sampleRateHz,
-    splits,
-    stats,
-    events: analysis.events,
   };
 };

@@ -7,8 +7,8 @@ import { formatTemperature } from "./trackTexts";
 
 const MIN_TEMPERATURE_C = -30;
 const MAX_TEMPERATURE_C = 80;
-const MIN_BEAM_TIME_MS = 500;
-const MAX_BEAM_TIME_MS = 30_000;
+const MIN_ELAPSED_MS = 500;
+const MAX_ELAPSED_MS = 30_000;
 
 /** NFKC turns "℉" into "°F", and the ordinal sign "º" of some keyboards into "o". */
 const TEMPERATURE_PATTERN = new RegExp(`^([-−–])? ?${DECIMAL} ?(?:°|o|deg(?:rees)?)? ?([cf])?$`);
@@ -45,11 +45,11 @@ export const createTrackSchema = (units) => {
   });
 };
 
-const BEAM_TIME_MESSAGE = "Enter the ET in seconds, like 2.104.";
+const ELAPSED_TIME_MESSAGE = "Enter the ET in seconds, like 2.104.";
 
 /** An ET as a racer types it, in ms. */
-export const ELAPSED_TIME_SCHEMA = createNumberSchema(parseDurationMs, BEAM_TIME_MESSAGE)
-  .min(MIN_BEAM_TIME_MS, BEAM_TIME_MESSAGE)
-  .max(MAX_BEAM_TIME_MS, BEAM_TIME_MESSAGE);
+export const ELAPSED_TIME_SCHEMA = createNumberSchema(parseDurationMs, ELAPSED_TIME_MESSAGE)
+  .min(MIN_ELAPSED_MS, ELAPSED_TIME_MESSAGE)
+  .max(MAX_ELAPSED_MS, ELAPSED_TIME_MESSAGE);
 
 export const BEAM_TIME_SCHEMA = yup.object({ beamElapsedMs: ELAPSED_TIME_SCHEMA });
