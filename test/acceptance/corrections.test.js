@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { listDrivers } from "../../src/services/storage/driverRepository";
 import { listVehicles } from "../../src/services/storage/vehicleRepository";
 import { insertGarage, insertRun, listAllRuns } from "../fixtures/records";
@@ -62,4 +63,18 @@ test("an implausible track slip is saved only after the racer confirms it", asyn
   expect(await runTask(() => listAllRuns(database))).toMatchObject([{ beamElapsedMs: null }]);
   await pressButton("Yes, keep it");
   expect(await findLabel(/^Track slip, 3\.150/)).toBeOnTheScreen();
+});
+
+test("a questioned track slip releases its input, which selects its text for a retype", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+  await renderTimeslip();
+  await pressButton("Track slip, Add ET");
+  await fillField("ET on the track’s slip, s", "3,15");
+  dismissKeyboard.mockClear();
+
+  await pressButton("Save ET");
+
+  await findLabel("No, retype it");
+  expect(dismissKeyboard).toHaveBeenCalled();
+  expect(screen.getByDisplayValue("3,15")).toHaveProp("selectTextOnFocus", true);
 });

@@ -1,6 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { AlertText } from "../../../components/AlertText";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -37,11 +38,17 @@ export const TrackSlipModal = ({ run, offsetsQuery, onClose }) => {
   const saveBeamTime = (beamElapsedMs) =>
     update.mutate({ runId: run.id, beamElapsedMs }, { onSuccess: onClose });
 
+  // A native input selects its text only on gaining focus, so it must lose focus before a retype.
+  const questionEntry = (beamElapsedMs) => {
+    Keyboard.dismiss();
+    setQuestionedEntry({ text, beamElapsedMs });
+  };
+
   const handleSave = handleSubmit(({ beamElapsedMs }) => {
     const { offsetWithoutRun } = offsetsQuery.data;
     if (beamElapsedMs === null || isBeamTimePlausible({ ...run, beamElapsedMs }, offsetWithoutRun))
       saveBeamTime(beamElapsedMs);
-    else setQuestionedEntry({ text, beamElapsedMs });
+    else questionEntry(beamElapsedMs);
   });
 
   return (
@@ -50,7 +57,7 @@ export const TrackSlipModal = ({ run, offsetsQuery, onClose }) => {
       saveLabel={isQuestioned ? "No, retype it" : "Save ET"}
       mutation={update}
       isDirty={isDirty}
-      onSave={isQuestioned ? () => setFocus("beamElapsedMs", { shouldSelect: true }) : handleSave}
+      onSave={isQuestioned ? () => setFocus("beamElapsedMs") : handleSave}
       onClose={onClose}
     >
       <QueryState query={offsetsQuery}>
@@ -61,6 +68,7 @@ export const TrackSlipModal = ({ run, offsetsQuery, onClose }) => {
               name="beamElapsedMs"
               label="ET on the track’s slip, s"
               keyboardType="decimal-pad"
+              selectTextOnFocus
               autoFocus={run.beamElapsedMs === null}
             />
             {isQuestioned ? (
