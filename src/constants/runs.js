@@ -93,7 +93,10 @@ export const QUALITY_REASONS = {
   distanceMismatch: "Speed and position disagree about the distance by more than 10%.",
 };
 
-/** `downloadFailed` completes on the next connection to the logger; the others are final. */
+/**
+ * `downloadFailed` completes on the next connection to the logger, and `analysisFailed` is timed
+ * again at each start of the app. The others are final.
+ */
 export const FAILURE_REASONS = [
   "downloadFailed",
   "recordingMissing",

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import Papa from "papaparse";
+import { updateRecord } from "../../src/services/storage/records";
+import { RUNS } from "../../src/services/storage/tables";
 import { saveTrackDetails } from "../../src/services/tracks/trackDetails";
 import { readVersion1Fixture } from "../fixtures/backupHarness";
 import { dumpRecords, insertRacingHistory } from "../fixtures/racingHistory";
@@ -141,5 +143,22 @@ test("a Speed Run's coordinates are in its samples CSV, and its image has neithe
   expect(image.getByText("Slipline")).toBeOnTheScreen();
   expect(image.queryByText(/35\.2|97\.4|Mill Road/)).toBeNull();
   expect(image.queryByLabelText(/route/i)).toBeNull();
+  expect((await waitForSharedFile(services)).text).toContain(",35.2,-97.4,");
+});
+
+test("a run whose analysis failed still exports its samples", async () => {
+  const { services } = await renderApp();
+  await runTask(async () => {
+    const runId = await insertRun(services.database, await insertGarage(services.database));
+    await services.database.write((transaction) =>
+      updateRecord(transaction, RUNS, runId, { status: "failed", failureReason: "analysisFailed" }),
+    );
+  });
+  await openTab("History");
+  await pressButton(/^Pass 1,/);
+  await pressButton("Share");
+
+  await pressButton("Export samples");
+
   expect((await waitForSharedFile(services)).text).toContain(",35.2,-97.4,");
 });

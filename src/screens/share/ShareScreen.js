@@ -28,7 +28,7 @@ export const ShareScreen = ({ navigation, route }) => {
     );
   }
 
-  const { runs, timeslip } = query.data;
+  const { runs, timeslip, canExportSamples } = query.data;
   const image = timeslip ? <SlipImage timeslip={timeslip} /> : <ComparisonImage runs={runs} />;
   // Android rejects a second share while one is open.
   const isExporting = samplesExport.isCreating || samplesExport.isSharing;
@@ -59,7 +59,7 @@ export const ShareScreen = ({ navigation, route }) => {
       <AppText variant="detail" color="secondaryText" align="center">
         The image shows no location, setup or notes.
       </AppText>
-      {timeslip?.trace.length > 0 && (
+      {canExportSamples && (
         <Notice
           icon="file-table"
           color="green"

@@ -35,6 +35,9 @@ export const listSamples = (reader, runId) =>
     runId,
   ]);
 
+export const hasStoredSamples = async (reader, runId) =>
+  Boolean(await reader.getFirst("SELECT tMs FROM samples WHERE runId = ? LIMIT 1", [runId]));
+
 /** Returns the run with its driver, vehicle, setup, track, session, splits and stats (no samples), or null. */
 export const getRunDetails = async (reader, runId) => {
   const run = await getRecord(reader, RUNS, runId);
