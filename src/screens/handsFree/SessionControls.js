@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Row";
+import { SPACING } from "../../constants/theme";
 import { useHandsFreeActions, useHandsFreeState } from "../../hooks/useHandsFree";
 import { useRecordingActions } from "../../hooks/useRecording";
 
@@ -36,5 +37,5 @@ export const SessionControls = ({ recording, onChangeSetup }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: "47%", minHeight: 60 },
+  button: { flexGrow: 1, minWidth: "47%", minHeight: 60, paddingHorizontal: SPACING.sm },
 });

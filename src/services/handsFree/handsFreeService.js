@@ -228,6 +228,9 @@ export const createHandsFreeService = ({
     startLine.setStartPosition(null);
   };
 
+  recordingService.subscribe(({ stateName }) => {
+    if (stateName === "idle" && currentRun) updateSession();
+  });
   loggerMemoryService.onRunSaved((runId) => {
     if (!isInState("off")) handleResult(runId, { isDownloadPending: false });
   });
