@@ -10,10 +10,17 @@ export const computeCrossProduct = (first, second) => [
 ];
 
 /** Returns vector + factor · addend. */
-export const addScaledVector = (vector, addend, factor) =>
-  vector.map((value, axis) => value + factor * addend[axis]);
+export const addScaledVector = (vector, addend, factor) => [
+  vector[0] + factor * addend[0],
+  vector[1] + factor * addend[1],
+  vector[2] + factor * addend[2],
+];
 
-export const normalizeVector = (vector) => {
-  const length = Math.hypot(...vector);
-  return vector.map((value) => value / length);
-};
+export const scaleVector = (vector, factor) => [
+  factor * vector[0],
+  factor * vector[1],
+  factor * vector[2],
+];
+
+export const normalizeVector = (vector) =>
+  scaleVector(vector, 1 / Math.sqrt(computeDotProduct(vector, vector)));

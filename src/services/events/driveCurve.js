@@ -1,6 +1,7 @@
-import { bisectRight, greatest, mean, median, pairs, sum } from "d3-array";
+import { bisectRight, greatest, mean, sum } from "d3-array";
 import { STANDARD_GRAVITY_MPS2 } from "../../constants/timing";
 import { clampValue, computeFraction, interpolateLinear } from "../../utils/interpolation";
+import { computeMedian } from "../../utils/median";
 import { computeForwardG, hasAcceleration } from "../timing/forwardAxis";
 
 /**
@@ -24,10 +25,12 @@ const MAX_MISFIT_MS = 70;
 /** For white noise, the median of |x₋₁ − 2x + x₊₁| is 0.6745 · √6 standard deviations. */
 const MEDIAN_CURVATURE_RATIO = 1.652;
 
-const estimateNoise = (values) =>
-  (median(pairs(pairs(values)), ([[before, value], [, after]]) =>
-    Math.abs(before - 2 * value + after),
-  ) ?? 0) / MEDIAN_CURVATURE_RATIO;
+const estimateNoise = (values) => {
+  const curvatures = values
+    .slice(2)
+    .map((value, index) => Math.abs(values[index] - 2 * values[index + 1] + value));
+  return (computeMedian(curvatures) ?? 0) / MEDIAN_CURVATURE_RATIO;
+};
 
 const convertToG = (changeMps, durationMs) =>
   changeMps / (durationMs / 1000) / STANDARD_GRAVITY_MPS2;

@@ -5,7 +5,7 @@ import {
   addScaledVector,
   computeCrossProduct,
   computeDotProduct,
-  normalizeVector,
+  scaleVector,
 } from "../../utils/vectors";
 import { measureRestVector } from "../timing/forwardAxis";
 
@@ -18,7 +18,11 @@ const MAX_DRIFT_DEG = 8;
 /** The rotation during a longer gap between samples is unknown. */
 const MAX_GAP_MS = 130;
 
-const readRotationDps = (sample) => ROTATION_KEYS.map((key) => sample[key] ?? 0);
+const readRotationDps = ({ rotationXDps, rotationYDps, rotationZDps }) => [
+  rotationXDps ?? 0,
+  rotationYDps ?? 0,
+  rotationZDps ?? 0,
+];
 
 const hasLiveGyro = (samples) =>
   samples.some((sample) =>
@@ -27,11 +31,11 @@ const hasLiveGyro = (samples) =>
 
 /** Rodrigues: u′ = u·cos α + (n × u)·sin α + n·(n · u)(1 − cos α), for α = |rotation| about n. */
 const rotateVector = (vector, rotationRadians) => {
-  const angle = Math.hypot(...rotationRadians);
+  const angle = Math.sqrt(computeDotProduct(rotationRadians, rotationRadians));
   if (angle === 0) return vector;
-  const axis = normalizeVector(rotationRadians);
+  const axis = scaleVector(rotationRadians, 1 / angle);
   const turned = addScaledVector(
-    vector.map((value) => value * Math.cos(angle)),
+    scaleVector(vector, Math.cos(angle)),
     computeCrossProduct(axis, vector),
     Math.sin(angle),
   );
@@ -49,14 +53,12 @@ const integratePitch = (samples, { axes, biasDps, originAt }) => {
   for (const [previous, sample] of pairs(samples)) {
     const intervalMs = sample.tMs - previous.tMs;
     if (intervalMs > MAX_GAP_MS) break;
-    const rotationRadians = addScaledVector(
-      readRotationDps(previous),
-      readRotationDps(sample),
-      1,
-    ).map(
-      (sumDps, axis) => (biasDps[axis] - sumDps / 2) * RADIANS_PER_DEGREE * (intervalMs / 1000),
+    const sumDps = addScaledVector(readRotationDps(previous), readRotationDps(sample), 1);
+    const verticalRateDps = addScaledVector(biasDps, sumDps, -1 / 2);
+    vertical = rotateVector(
+      vertical,
+      scaleVector(verticalRateDps, RADIANS_PER_DEGREE * (intervalMs / 1000)),
     );
-    vertical = rotateVector(vertical, rotationRadians);
     const sine = clampValue(computeDotProduct(vertical, axes.forward), -1, 1);
     points.push({
       elapsedMs: sample.tMs - originAt,

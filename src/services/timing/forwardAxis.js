@@ -1,5 +1,6 @@
-import { median, sum } from "d3-array";
 import { interpolateLinear } from "../../utils/interpolation";
+import { computeMedian } from "../../utils/median";
+import { computeDotProduct } from "../../utils/vectors";
 
 /**
  * @typedef {object} ForwardAxis How the logger sits in the car. Vectors are [x, y, z] in its axes.
@@ -18,13 +19,19 @@ const MIN_WINDOW_SAMPLE_COUNT = 3;
 
 export const hasAcceleration = (sample) => AXIS_KEYS.some((key) => Number.isFinite(sample[key]));
 
+const readAccelerationG = ({ accelXG, accelYG, accelZG }) => [
+  accelXG ?? 0,
+  accelYG ?? 0,
+  accelZG ?? 0,
+];
+
 const measureMedianVector = (samples, launchAt, [startMs, endMs], keys) => {
   const windowSamples = samples.filter(
     (sample) =>
       sample.tMs >= launchAt + startMs && sample.tMs <= launchAt + endMs && hasAcceleration(sample),
   );
   if (windowSamples.length < MIN_WINDOW_SAMPLE_COUNT) return null;
-  return keys.map((key) => median(windowSamples, (sample) => sample[key] ?? 0));
+  return keys.map((key) => computeMedian(windowSamples.map((sample) => sample[key] ?? 0)));
 };
 
 /** Returns the median of each of a sample's `keys` just before the launch, or null without such samples. */
@@ -47,7 +54,7 @@ export const measureForwardAxis = (samples, launchAt) => {
 
 /** forwardG = (reading − zeroG) · forward */
 export const computeForwardG = (sample, { zeroG, forward }) =>
-  sum(AXIS_KEYS, (key, axis) => ((sample[key] ?? 0) - zeroG[axis]) * forward[axis]);
+  computeDotProduct(readAccelerationG(sample), forward) - computeDotProduct(zeroG, forward);
 
 /**
  * Returns the acceleration along the ground, in G. A rising nose leaks gravity into forwardG, but not
@@ -58,7 +65,9 @@ export const computeForwardG = (sample, { zeroG, forward }) =>
 export const computeGroundG = (sample, axis) => {
   const forwardG = computeForwardG(sample, axis);
   if (forwardG <= 0) return forwardG;
-  const excessG2 = sum(AXIS_KEYS, (key, index) => (sample[key] ?? 0) ** 2 - axis.zeroG[index] ** 2);
+  const readingG = readAccelerationG(sample);
+  const excessG2 =
+    computeDotProduct(readingG, readingG) - computeDotProduct(axis.zeroG, axis.zeroG);
   const magnitudeG = Math.sqrt(Math.max(excessG2, 0));
   return interpolateLinear(forwardG, magnitudeG, forwardG ** 2 / (forwardG ** 2 + 1));
 };

@@ -1,4 +1,4 @@
-import { quantileSorted } from "d3-array";
+import { computeMedian } from "../../utils/median";
 import { computeAccelerationG } from "./acceleration";
 
 /**
@@ -75,10 +75,7 @@ export const selectValidSamples = (samples) =>
 /** Returns the median interval, or null for fewer than two samples. */
 export const measureSampleIntervalMs = (samples) => {
   if (samples.length < 2) return null;
-  const intervalsMs = new Float64Array(samples.length - 1).map(
-    (_, index) => samples[index + 1].tMs - samples[index].tMs,
-  );
-  return quantileSorted(intervalsMs.sort(), 0.5);
+  return computeMedian(samples.slice(1).map((sample, index) => sample.tMs - samples[index].tMs));
 };
 
 export const convertIntervalToRateHz = (intervalMs) =>
