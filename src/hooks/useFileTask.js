@@ -1,10 +1,9 @@
 import { useEffect, useId, useRef, useState } from "react";
+import { DOUBLE_TAP_INTERVAL_MS } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
 import { waitForDelay } from "../utils/async";
 import { createProgressReporter } from "../utils/progressReporter";
 import { useGuardedMutation } from "./useGuardedMutation";
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Runs runTask({ services, input, reportProgress }) on startTask(input), with the screen awake.

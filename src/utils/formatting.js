@@ -13,6 +13,10 @@ export const formatDecimal = (value, decimalCount) => {
   return value < 0 && Number(digits) > 0 ? MINUS_SIGN + digits : digits;
 };
 
+/** Returns formatValue(value), or MISSING_VALUE for null. */
+export const formatOptional = (value, formatValue) =>
+  value === null ? MISSING_VALUE : formatValue(value);
+
 /** Formats 2104 as "2.104", -120 as "−0.120" and null as MISSING_VALUE. */
 export const formatSeconds = (durationMs) =>
   durationMs == null ? MISSING_VALUE : formatDecimal(Math.round(durationMs) / 1000, 3);
@@ -30,8 +34,14 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 
 export const formatPassCount = (count) => formatCount(count, "pass", "passes");
 
+export const formatMissingPassCount = (count) =>
+  formatCount(count, "more counted pass", "more counted passes");
+
 /** Joins the non-empty parts with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** Joins the non-empty sentences with a space. */
+export const joinSentences = (...sentences) => sentences.filter(Boolean).join(" ");
 
 export const formatDriverName = ({ name, racingNumber }) =>
   racingNumber ? `${name} #${racingNumber}` : name;

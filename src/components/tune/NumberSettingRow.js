@@ -2,7 +2,11 @@ import { useState } from "react";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { formatCompactValue, formatFieldValue } from "../../services/setups/setupValues";
+import {
+  formatCompactValue,
+  formatFieldValue,
+  UNSET_TEXT,
+} from "../../services/setups/setupValues";
 import { getSteppedText } from "../../services/setups/tuneDraft";
 import { createTint } from "../../utils/colors";
 import { AlertText } from "../AlertText";
@@ -73,7 +77,7 @@ const ValueButton = ({ field, state: { text, value, error, isChanged }, onPress 
       : { value: formatCompactValue(field, value), color: valueColor };
   return (
     <Touchable
-      aria-label={`${field.label}: ${error ? text : formatFieldValue(field, value, "not set")}`}
+      aria-label={`${field.label}: ${error ? text : formatFieldValue(field, value, UNSET_TEXT)}`}
       accessibilityHint="Opens the keyboard"
       aria-live="polite"
       style={styles.value}

@@ -5,7 +5,7 @@ import {
   floorToDialStep,
   MIN_DIAL_PASS_COUNT,
 } from "../../services/dialIn/dialStatistics";
-import { formatCount, formatDuration, formatSeconds } from "../../utils/formatting";
+import { formatDuration, formatMissingPassCount, formatSeconds } from "../../utils/formatting";
 
 const MAX_STATED_ODDS = 100;
 
@@ -21,7 +21,7 @@ const describeProbability = (probability) => {
 export const describeEvidence = (timesMs, dialMs) => {
   if (timesMs.length < MIN_DIAL_PASS_COUNT) {
     const missingCount = MIN_DIAL_PASS_COUNT - timesMs.length;
-    return `Too few passes to suggest a dial. Make ${formatCount(missingCount, "more counted pass", "more counted passes")} on this setup.`;
+    return `Too few passes to suggest a dial. Make ${formatMissingPassCount(missingCount)} on this setup.`;
   }
   const [quickestMs, slowestMs] = extent(timesMs);
   const range = `Last ${timesMs.length} counted passes: ${formatSeconds(quickestMs)} to ${formatDuration(slowestMs)}.`;

@@ -11,7 +11,13 @@ import { SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useNow } from "../../hooks/useNow";
 import { formatGearing } from "../../services/setups/setupValues";
-import { formatAge, formatSeconds, joinDetails, MISSING_VALUE } from "../../utils/formatting";
+import {
+  formatAge,
+  formatOptional,
+  formatSeconds,
+  joinDetails,
+  MISSING_VALUE,
+} from "../../utils/formatting";
 
 const listFigures = ({ bestPass, bestSpeedRun, bestTrapSpeedKmh, setup }, units) => {
   const speedKmh = bestSpeedRun?.resultSpeedKmh ?? bestTrapSpeedKmh;
@@ -19,7 +25,7 @@ const listFigures = ({ bestPass, bestSpeedRun, bestTrapSpeedKmh, setup }, units)
     { label: "Best ET, s", value: formatSeconds(bestPass?.finishElapsedMs) },
     {
       label: `${bestSpeedRun ? "Top" : "Best"} ${units.speedLabel}`,
-      value: speedKmh === null ? MISSING_VALUE : units.formatSpeed(speedKmh),
+      value: formatOptional(speedKmh, units.formatSpeed),
     },
     { label: "Gearing", value: formatGearing(setup) ?? MISSING_VALUE },
   ];

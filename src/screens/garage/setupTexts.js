@@ -2,15 +2,14 @@ import { MAX_SETUP_RUN_COUNT } from "../../services/garage/setupHistory";
 import { MIN_VERDICT_PASS_COUNT } from "../../services/garage/setupStatistics";
 import { formatFieldValue } from "../../services/setups/setupValues";
 import {
-  formatCount,
   formatDuration,
+  formatMissingPassCount,
   formatPassCount,
   formatSeconds,
   formatSignedSeconds,
   joinDetails,
+  joinSentences,
 } from "../../utils/formatting";
-
-const joinSentences = (...sentences) => sentences.filter(Boolean).join(" ");
 
 const describeConfounder = (confounder) =>
   confounder && `The ${confounder} differ, so the surface may be the cause.`;
@@ -58,7 +57,7 @@ const describeMissingPasses = ({ countedPassCount, baselinePassCount }, isCurren
     return `A verdict needs ${MIN_VERDICT_PASS_COUNT} counted passes on the setup before, which has ${baselinePassCount}.`;
   if (!isCurrent) return `A verdict needs ${MIN_VERDICT_PASS_COUNT} counted passes on this setup.`;
   const missingCount = MIN_VERDICT_PASS_COUNT - countedPassCount;
-  return `${formatCount(missingCount, "more counted pass", "more counted passes")} for a verdict.`;
+  return `${formatMissingPassCount(missingCount)} for a verdict.`;
 };
 
 const describePendingVerdict = (entry, { isCurrent, consistencyMs }) => {

@@ -13,7 +13,12 @@ import { formatDial, getDialResult } from "../../services/dialIn/dialResult";
 import { getMainEventLabel } from "../../services/events/eventTexts";
 import { getRunWarning } from "../../services/runs/runResults";
 import { findSplit } from "../../services/runs/splits";
-import { formatSeconds, formatSignedSeconds, MISSING_VALUE } from "../../utils/formatting";
+import {
+  formatOptional,
+  formatSeconds,
+  formatSignedSeconds,
+  MISSING_VALUE,
+} from "../../utils/formatting";
 
 const buildGapFigure = ({ run, isPersonalBest, bestRun }) => {
   const label = isPersonalBest ? "vs last best" : "vs best";
@@ -37,7 +42,7 @@ const listFigures = (rankedRun, units) => {
   };
   const speedFigure = {
     label: units.speedLabel,
-    value: run.resultSpeedKmh === null ? MISSING_VALUE : units.formatSpeed(run.resultSpeedKmh),
+    value: formatOptional(run.resultSpeedKmh, units.formatSpeed),
   };
   if (!RUN_MODES[run.mode].hasTree) return [launchFigure, speedFigure, buildGapFigure(rankedRun)];
 

@@ -15,13 +15,12 @@ import {
   listOverlayChannelKeys,
 } from "../../services/comparison/overlayViews";
 import { isSpeedRun } from "../../services/runs/runResults";
-import { PASS_AXES } from "../../services/timeslip/passCharts";
-import { formatDuration, MISSING_VALUE } from "../../utils/formatting";
+import { AXIS_OPTIONS, PASS_AXES } from "../../services/timeslip/passCharts";
+import { formatDuration, formatOptional } from "../../utils/formatting";
 
 const READOUT_WIDTH = 106;
 const READOUT_MAX_SCALE = 1.15;
 const CHANNEL_LABELS = { gap: "Time gap", speed: "Speed", acceleration: "G" };
-const AXIS_OPTIONS = Object.entries(PASS_AXES).map(([value, { label }]) => ({ value, label }));
 
 const summarizeView = ({ name, series, eventItems, referenceLetter, formatValue }, axis) =>
   [
@@ -61,7 +60,7 @@ const Readout = ({ view, title, values }) => {
               isNumeric
               style={styles.value}
             >
-              {values[index] === null ? MISSING_VALUE : view.formatValue(values[index])}
+              {formatOptional(values[index], view.formatValue)}
             </AppText>
           </Row>
         ))}

@@ -4,7 +4,7 @@ import { Row } from "../../components/Row";
 import { RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { getRunResult, isCountedRun, isSpeedRun } from "../../services/runs/runResults";
-import { formatSeconds, MISSING_VALUE } from "../../utils/formatting";
+import { formatOptional, formatSeconds } from "../../utils/formatting";
 import { MAX_COLUMN_SCALE, useColumnWidths } from "./runSheetLayout";
 
 /** A right-aligned figure or heading. A dropped column has the width null. */
@@ -73,9 +73,7 @@ export const RunFigures = ({ run }) => {
   return (
     <>
       <Cell width={sixFootWidth}>{formatSeconds(run.sixFootElapsedMs)}</Cell>
-      <Cell width={speedWidth}>
-        {run.resultSpeedKmh === null ? MISSING_VALUE : units.formatSpeed(run.resultSpeedKmh)}
-      </Cell>
+      <Cell width={speedWidth}>{formatOptional(run.resultSpeedKmh, units.formatSpeed)}</Cell>
       {resultCell}
     </>
   );

@@ -5,10 +5,7 @@ import {
   listAccelerationTimes,
 } from "../../services/speedRun/accelerationTimes";
 import { listStretchMetrics } from "../../services/speedRun/stretchMetrics";
-import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
-
-const formatOptional = (value, formatValue) =>
-  value === null ? MISSING_VALUE : formatValue(value);
+import { formatAccelG, formatOptional, formatSeconds } from "../../utils/formatting";
 
 /** The ET, or the maximum speed of a run without splits. */
 export const buildMainFigure = (run, units) => {

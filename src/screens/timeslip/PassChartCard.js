@@ -14,6 +14,7 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { describeEvent, listEventLabels } from "../../services/events/eventTexts";
 import { listChannelOptions } from "../../services/runs/chartChannels";
 import {
+  AXIS_OPTIONS,
   buildPassChart,
   getAxisX,
   getPointAtX,
@@ -25,7 +26,6 @@ import { formatDuration, joinDetails } from "../../utils/formatting";
 const CHART_HEIGHT = 150;
 const CHANNEL_OPTIONS = listChannelOptions(["acceleration", "speed"]);
 const GAP_OPTION = { value: "gap", label: "Gap" };
-const AXIS_OPTIONS = Object.entries(PASS_AXES).map(([value, { label }]) => ({ value, label }));
 
 const summarizeChart = ({ name, line, formatValue }, { axis, events, units }) =>
   [

@@ -9,7 +9,7 @@ import { getMeasuredStats } from "../../services/runs/runResults";
 import { describeFinding } from "../../services/timeslip/findings";
 import { listReferences } from "../../services/timeslip/references";
 import { buildSlopeMetric } from "../../services/timeslip/slopeMetric";
-import { formatAccelG, MISSING_VALUE } from "../../utils/formatting";
+import { formatAccelG, formatOptional, MISSING_VALUE } from "../../utils/formatting";
 import { DataNotice } from "./DataNotice";
 import { DialCard } from "./DialCard";
 import { FrozenLaneNotice } from "./FrozenLaneNotice";
@@ -20,7 +20,7 @@ import { SplitsCard } from "./SplitsCard";
 const listMetrics = ({ run, noseUpDeg, slopePercent }) => {
   const { peakAccelG } = getMeasuredStats(run);
   return [
-    { label: "Peak G", value: peakAccelG === null ? MISSING_VALUE : formatAccelG(peakAccelG) },
+    { label: "Peak G", value: formatOptional(peakAccelG, formatAccelG) },
     {
       label: "Nose up",
       value: noseUpDeg === null ? MISSING_VALUE : `${Math.round(noseUpDeg)}°`,

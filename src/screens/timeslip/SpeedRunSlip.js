@@ -12,7 +12,7 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import { getMeasuredStats, getRunResult } from "../../services/runs/runResults";
 import { listStretchMetrics } from "../../services/speedRun/stretchMetrics";
 import { interpolatePoint } from "../../services/timing/trace";
-import { formatAccelG, joinDetails, MISSING_VALUE } from "../../utils/formatting";
+import { formatAccelG, formatOptional, joinDetails } from "../../utils/formatting";
 import { AccelerationTimes } from "./AccelerationTimes";
 import { DataNotice } from "./DataNotice";
 import { RouteCard } from "./RouteCard";
@@ -25,7 +25,7 @@ const listMetrics = ({ peakAccelG, elevationChangeM, distanceM }, units) =>
     [`Distance, ${units.lengthLabel}`, distanceM, units.formatLength],
   ].map(([label, value, formatValue]) => ({
     label,
-    value: value === null ? MISSING_VALUE : formatValue(value),
+    value: formatOptional(value, formatValue),
   }));
 
 /** The chart and the route share one cursor, which starts at the fastest point. */

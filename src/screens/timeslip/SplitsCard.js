@@ -14,6 +14,7 @@ import { getMeasuredStats, getRunWarning } from "../../services/runs/runResults"
 import { findSplit } from "../../services/runs/splits";
 import {
   formatDuration,
+  formatOptional,
   formatSeconds,
   formatSignedSeconds,
   joinDetails,
@@ -76,7 +77,7 @@ const Reaction = ({ run: { reactionMs, redLight } }) => (
   >
     Reaction{" "}
     <AppText variant="label" weight="bold" color={redLight ? "red" : "text"} isNumeric>
-      {reactionMs === null ? MISSING_VALUE : formatDuration(reactionMs)}
+      {formatOptional(reactionMs, formatDuration)}
     </AppText>
   </AppText>
 );

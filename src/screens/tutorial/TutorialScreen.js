@@ -14,14 +14,13 @@ import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { TAB_ROLE, Touchable } from "../../components/Touchable";
 import { TUTORIAL_PAGES } from "../../components/tutorial/tutorialPages";
-import { EASE_MOTION, RADII, SPACING } from "../../constants/theme";
+import { DOUBLE_TAP_INTERVAL_MS, EASE_MOTION, RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { usePreferences } from "../../hooks/usePreferences";
 import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 
 const SWIPE_DISTANCE = 50;
 const ENTRY_OFFSET = 120;
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const PageDots = ({ pageIndex, onSelect }) => {
   const { colors } = useAppearance();

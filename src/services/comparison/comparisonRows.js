@@ -1,6 +1,6 @@
 import { max, min } from "d3-array";
 import { MARKS } from "../../constants/timing";
-import { formatAccelG, formatSeconds, MISSING_VALUE } from "../../utils/formatting";
+import { formatAccelG, formatOptional, formatSeconds } from "../../utils/formatting";
 import { getMeasuredStats, isSpeedRun } from "../runs/runResults";
 import { findFinishSplit, findSplit } from "../runs/splits";
 import { formatAccelerationTime, listAccelerationTimes } from "../speedRun/accelerationTimes";
@@ -12,7 +12,7 @@ import { getSegmentDurationMs, isCompletePass, listSegments } from "./segments";
 const buildRow = (runs, { label, getValue, formatValue, selectBest, isRedLight = () => false }) => {
   const cells = runs.map((run) => {
     const value = getValue(run) ?? null;
-    const text = value === null ? MISSING_VALUE : formatValue(value);
+    const text = formatOptional(value, formatValue);
     return { value, text, isRedLight: isRedLight(run) };
   });
   const measuredCells = cells.filter((cell) => cell.value !== null);

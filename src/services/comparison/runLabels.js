@@ -4,6 +4,7 @@ import {
   listSetupChanges,
   listSetupFields,
   summarizeSetupChanges,
+  UNSET_TEXT,
 } from "../setups/setupValues";
 import { formatTrackName } from "../tracks/trackTexts";
 
@@ -19,7 +20,7 @@ const listSetupTexts = (run, vehicleRuns) => {
     .map(({ key }) => key);
   return listSetupFields(run.setup)
     .filter(({ key }) => changedKeys.includes(key))
-    .map((field) => `${field.label} ${formatSetupValue(run.setup, field, "not set")}`);
+    .map((field) => `${field.label} ${formatSetupValue(run.setup, field, UNSET_TEXT)}`);
 };
 
 /**

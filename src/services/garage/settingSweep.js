@@ -1,4 +1,4 @@
-import { greatest, group, groups, mean, min, pairs, sort } from "d3-array";
+import { greatest, group, groups, mean, pairs, sort } from "d3-array";
 import {
   applySetupChanges,
   getSetupValue,
@@ -13,7 +13,6 @@ import { compareSetupPasses } from "./setupStatistics";
  * @property {number} value
  * @property {object[]} passes
  * @property {number} meanElapsedMs
- * @property {number} bestElapsedMs
  */
 
 /**
@@ -78,7 +77,6 @@ const buildPoint = ([value, passes]) => ({
   value,
   passes,
   meanElapsedMs: mean(passes, (pass) => pass.finishElapsedMs),
-  bestElapsedMs: min(passes, (pass) => pass.finishElapsedMs),
 });
 
 /**

@@ -18,7 +18,7 @@ const MAX_RECENT_FIELD_COUNT = 4;
  */
 
 /** `setups` is ordered newest first. */
-export const listRecentChanges = (setups) => {
+const listRecentChanges = (setups) => {
   const changesByKey = new Map();
   for (const [setup, previousSetup] of pairs(setups)) {
     for (const field of listChangedFields(previousSetup, setup)) {

@@ -3,7 +3,7 @@ import { mapSetupFields, SETUP_FIELDS, SETUP_GROUPS } from "../../constants/setu
 import { formatDecimal, MISSING_VALUE } from "../../utils/formatting";
 import { normalizeCustomValues } from "./customSettings";
 
-const UNSET_TEXT = "not set";
+export const UNSET_TEXT = "not set";
 const GROUP_KEYS = Object.keys(SETUP_GROUPS);
 const UNSPACED_UNITS = ["%", "°", "T"];
 

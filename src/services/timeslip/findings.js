@@ -1,6 +1,6 @@
 import { greatest } from "d3-array";
 import { RUN_MODES } from "../../constants/runs";
-import { formatDuration } from "../../utils/formatting";
+import { formatDuration, joinSentences } from "../../utils/formatting";
 import { describeSegment, getSegmentDurationMs, listSegments } from "../comparison/segments";
 import { describeEvent, EVENT_TYPES, findMainEvent } from "../events/eventTexts";
 import { isCountedRun } from "../runs/runResults";
@@ -21,8 +21,6 @@ import { getBestName } from "./references";
 const MIN_DIFFERENCE_MS = 10;
 
 const formatCost = (costMs) => `${(costMs / 1000).toFixed(2)}\u00A0s`;
-
-const joinSentences = (...sentences) => sentences.filter(Boolean).join(" ");
 
 const describeCost = (event, { run, bestRun, isPersonalBest }) => {
   const { costMs, lossMs, isAgainstBest } = measureEventCost(event, run, bestRun);

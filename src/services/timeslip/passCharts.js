@@ -15,6 +15,11 @@ export const PASS_AXES = {
   distance: { label: "Distance", key: "distanceM", divisor: 1, listTicks: listDistanceTicks },
 };
 
+export const AXIS_OPTIONS = Object.entries(PASS_AXES).map(([value, { label }]) => ({
+  value,
+  label,
+}));
+
 export const getAxisX = (point, { key, divisor }) => point[key] / divisor;
 
 /** Returns the trace's point at x, or null past its end. */

@@ -2,12 +2,11 @@ import { useLinking } from "../../../hooks/useLinking";
 import { useSecondsUntil } from "../../../hooks/useNow";
 import { useLiveReadings } from "../../../hooks/useRecording";
 import { DOWNLOAD_RETRY_DURATION_MS } from "../../../services/recording/runDownload";
+import { joinSentences } from "../../../utils/formatting";
 import { Button } from "../../Button";
 import { ProvisionalSplits } from "../../recording/ProvisionalSplits";
 import { RunStatus, RunStatusText } from "../../recording/RunStatus";
 import { UnlockCard } from "./UnlockCard";
-
-const joinSentences = (...sentences) => sentences.filter(Boolean).join(" ");
 
 const RetryStatus = ({ warning, isOutOfRange, retryDeadlineMs }) => {
   const secondsLeft = useSecondsUntil(retryDeadlineMs);

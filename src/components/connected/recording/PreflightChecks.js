@@ -1,6 +1,6 @@
 import { useLoggerMemory, useLoggerStatus, usePreflight } from "../../../hooks/useLogger";
 import { useScreenReaderAnnouncement } from "../../../hooks/useScreenReaderAnnouncement";
-import { MISSING_VALUE } from "../../../utils/formatting";
+import { formatOptional } from "../../../utils/formatting";
 import { AppText } from "../../AppText";
 import { Card } from "../../Card";
 import { FittedNumber } from "../../FittedNumber";
@@ -20,7 +20,7 @@ const ACTIVITY_TEXTS = {
 const CheckRow = ({ check, hasData }) => {
   const { title, requirement, hint, formatValue } = getCheckTexts(check);
   const isFailing = hasData && !check.isPassing;
-  const value = check.value === null ? MISSING_VALUE : formatValue(check.value);
+  const value = formatOptional(check.value, formatValue);
   const subtitle = isFailing ? `${requirement}. ${hint}` : requirement;
 
   let result = { word: "waiting", name: "circle-outline", color: "secondaryText" };

@@ -2,16 +2,12 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { MIN_BEAM_PASS_COUNT } from "../../../constants/tracks";
 import { formatClockOffset } from "../../../services/tracks/trackTexts";
-import { formatCount, formatPassCount } from "../../../utils/formatting";
+import { formatMissingPassCount, formatPassCount } from "../../../utils/formatting";
 
 export const ClockOffsetSummary = ({ clockOffset }) => {
   const { passCount, meanMs } = clockOffset;
   if (meanMs === null) {
-    const missingSlips = formatCount(
-      MIN_BEAM_PASS_COUNT - passCount,
-      "more counted pass",
-      "more counted passes",
-    );
+    const missingSlips = formatMissingPassCount(MIN_BEAM_PASS_COUNT - passCount);
     return (
       <AppText variant="detail" color="secondaryText">
         Add the track’s ET to{" "}

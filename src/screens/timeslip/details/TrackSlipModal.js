@@ -14,7 +14,7 @@ import { BEAM_TIME_SCHEMA } from "../../../services/tracks/trackSchemas";
 import { formatDuration, formatSeconds } from "../../../utils/formatting";
 import { ClockOffsetSummary } from "./ClockOffsetSummary";
 
-const describeDoubt = (offsetMs, { meanMs }) =>
+const describeImplausibleEntry = (offsetMs, { meanMs }) =>
   `That is ${formatDuration(Math.abs(offsetMs))} ${offsetMs < 0 ? "quicker" : "slower"} than Slipline’s ET` +
   `${meanMs === null ? "" : ", unlike this track’s other slips"}. Is it this pass, in your lane, without the reaction?`;
 
@@ -74,7 +74,7 @@ export const TrackSlipModal = ({ run, offsetsQuery, onClose }) => {
             {isQuestioned ? (
               <>
                 <AlertText color="orange">
-                  {describeDoubt(
+                  {describeImplausibleEntry(
                     questionedEntry.beamElapsedMs - run.finishElapsedMs,
                     offsetWithoutRun,
                   )}
