@@ -20,6 +20,7 @@ export const createAppPage = (page) => {
     waitForText: (text) => findText(text).waitFor(),
     openTab: (name) => page.getByRole("tab", { name }).click(),
     chooseOption: (name) => page.getByRole("radio", { name, exact: true }).click(),
+    toggleSwitch: (name) => page.getByRole("switch", { name }).first().click(),
     fillField: (name, text) => page.getByRole("textbox", { name, exact: true }).fill(text),
     /** Resolves to the path of the file that the button downloads. */
     downloadFile: async (buttonName) => {
