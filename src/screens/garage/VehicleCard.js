@@ -1,7 +1,6 @@
-import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/AppText";
+import { StyleSheet } from "react-native";
+import { CaptionedFigure } from "../../components/CaptionedFigure";
 import { Card } from "../../components/Card";
-import { FittedNumber } from "../../components/FittedNumber";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { Pill } from "../../components/Pill";
@@ -58,12 +57,7 @@ export const VehicleCard = ({ vehicle, isSelected, onPress }) => {
       <Separator />
       <Row style={styles.figures}>
         {figures.map(({ label, value }) => (
-          <View key={label} style={styles.figure}>
-            <FittedNumber value={value} size={24} minLength={5} />
-            <AppText variant="caption" color="secondaryText" align="center" maxScale={1.05}>
-              {label}
-            </AppText>
-          </View>
+          <CaptionedFigure key={label} label={label} value={value} size={24} minLength={5} />
         ))}
       </Row>
     </Card>
@@ -73,5 +67,4 @@ export const VehicleCard = ({ vehicle, isSelected, onPress }) => {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs, gap: 0 },
   figures: { alignItems: "flex-end", paddingVertical: SPACING.md },
-  figure: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/AppText";
+import { CaptionedFigure } from "../../components/CaptionedFigure";
 import { Card } from "../../components/Card";
 import { FittedNumber } from "../../components/FittedNumber";
 import { Pill } from "../../components/Pill";
@@ -80,12 +80,14 @@ export const LatestPassCard = ({ pass }) => {
       </View>
       <Row gap={SPACING.sm}>
         {listFigures(pass, units).map(({ label, value, color }) => (
-          <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-            <FittedNumber value={value} size={26} minLength={6} color={color} />
-            <AppText variant="caption" color="secondaryText" align="center" maxScale={1.1}>
-              {label}
-            </AppText>
-          </View>
+          <CaptionedFigure
+            key={label}
+            label={label}
+            value={value}
+            size={26}
+            minLength={6}
+            color={color}
+          />
         ))}
       </Row>
     </Card>
@@ -95,5 +97,4 @@ export const LatestPassCard = ({ pass }) => {
 const styles = StyleSheet.create({
   card: { gap: 0 },
   badges: { flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.xs },
-  figure: { flex: 1, minWidth: 0 },
 });

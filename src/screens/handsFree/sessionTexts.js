@@ -28,7 +28,7 @@ const buildWaitStatus = ({ title, message, ...fields }) => ({
 
 const buildSilentStatus = (fields) => buildWaitStatus({ color: "blue", speech: null, ...fields });
 
-const NOT_ARMED_YET = "Wait for Armed before you launch.";
+const DO_NOT_LAUNCH = "Don't launch yet.";
 
 const describePreflight = ({ preflight }) => {
   const check = preflight.hasData && findFailingLoggerCheck(preflight);
@@ -36,7 +36,7 @@ const describePreflight = ({ preflight }) => {
     return buildWaitStatus({
       icon: "bluetooth-connect",
       title: "Waiting for the logger",
-      message: NOT_ARMED_YET,
+      message: DO_NOT_LAUNCH,
     });
   const { status, hint } = getCheckTexts(check);
   const icon = check.id === "power" ? "battery-alert" : "satellite-variant";
@@ -65,7 +65,7 @@ const STATUS_BUILDERS = {
       icon: "timer-off-outline",
       color: "red",
       title: "That pass was not timed",
-      message: `Bring the car back. ${NOT_ARMED_YET}`,
+      message: `Bring the car back. ${DO_NOT_LAUNCH}`,
     }),
   [WAIT_REASONS.downloadFailed]: () =>
     buildWaitStatus({
@@ -111,7 +111,7 @@ const STATUS_BUILDERS = {
     }),
   [WAIT_REASONS.armingFailed]: describeArmingFailure,
   [WAIT_REASONS.result]: () =>
-    buildSilentStatus({ icon: "volume-high", title: "Reading the result", message: NOT_ARMED_YET }),
+    buildSilentStatus({ icon: "volume-high", title: "Reading the result", message: DO_NOT_LAUNCH }),
 };
 
 const describeRun = (recording) => {
