@@ -14,6 +14,7 @@ test("a season's drivers", async ({ app, page, capture }) => {
   await page.getByRole("img", { name: /reactions/ }).click();
   await capture("driver-profile-start-selected", { maxPageCount: 1 });
   await app.pressButton(/MW-888/);
+  await app.waitForText("Your pass");
   await capture("driver-last-race", { maxPageCount: 3 });
   await app.pressButton("Back");
   await app.pressButton("Edit driver");

@@ -35,7 +35,7 @@ export const describeBeamDial = (
   dialMs,
 ) => {
   if (meanMs === null || dialMs === null) return null;
-  const offset = `${formatSeconds(Math.abs(meanMs))} ±\u00A0${formatDuration(spreadMs)}`;
+  const offset = `${formatSeconds(Math.abs(meanMs))}\u00A0±\u00A0${formatDuration(spreadMs)}`;
   return {
     title: `On ${track.name ?? "this track"}’s beams, dial ${formatDial(floorToDialStep(dialMs + meanMs))}`,
     message: `Its clocks read ${offset} ${meanMs < 0 ? "shorter" : "longer"}, over ${passCount} track slips that you entered.`,
