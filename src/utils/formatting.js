@@ -43,6 +43,10 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 /** Joins the non-empty sentences with a space. */
 export const joinSentences = (...sentences) => sentences.filter(Boolean).join(" ");
 
+/** Formats ["A", "B", "C"] as "A, B and C". */
+export const formatList = (items) =>
+  [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ");
+
 export const formatDriverName = ({ name, racingNumber }) =>
   racingNumber ? `${name} #${racingNumber}` : name;
 

@@ -1,4 +1,4 @@
-import { formatDecimal, formatSeconds } from "../../src/utils/formatting";
+import { formatDecimal, formatList, formatSeconds } from "../../src/utils/formatting";
 
 test.each([
   [1.236, "1.24"],
@@ -15,4 +15,12 @@ test.each([
   [null, "—"],
 ])("formatSeconds formats %s as %s", (durationMs, expectedText) => {
   expect(formatSeconds(durationMs)).toBe(expectedText);
+});
+
+test.each([
+  [["A"], "A"],
+  [["A", "B"], "A and B"],
+  [["A", "B", "C"], "A, B and C"],
+])("the list %j reads %j", (items, expectedText) => {
+  expect(formatList(items)).toBe(expectedText);
 });

@@ -11,9 +11,10 @@ import {
   describeSetupCoverage,
   listSetupDifferences,
 } from "../../services/comparison/setupDifferences";
+import { formatList } from "../../utils/formatting";
 
 const describeValue = ({ text, runIndexes }) =>
-  `${runIndexes.map((runIndex) => COMPARISON_MARKERS[runIndex].letter).join(" and ")}: ${text}`;
+  `${formatList(runIndexes.map((runIndex) => COMPARISON_MARKERS[runIndex].letter))}: ${text}`;
 
 const DifferenceRow = ({ label, values }) => (
   <Row accessible aria-label={[label, ...values.map(describeValue)].join(". ")} isSpread>

@@ -1,5 +1,5 @@
 import { groups, range } from "d3-array";
-import { MISSING_VALUE } from "../../utils/formatting";
+import { formatList, MISSING_VALUE } from "../../utils/formatting";
 import { formatSetupValue, getSetupValue, listSetupFields } from "../setups/setupValues";
 
 /** Groups runIndexes by getKey(index), and labels each group with getText of its first index. */
@@ -59,6 +59,6 @@ export const describeSetupCoverage = (runs, runLetters) => {
   if (unknownLetters.length === 1)
     return `The setup of imported run ${unknownLetters[0]} is unknown.`;
   if (unknownLetters.length > 1)
-    return `The setups of imported runs ${unknownLetters.join(" and ")} are unknown.`;
+    return `The setups of imported runs ${formatList(unknownLetters)} are unknown.`;
   return listSetupDifferences(runs).length === 0 ? "None. Every run used the same setup." : null;
 };
