@@ -49,7 +49,7 @@ const describeSetupChanges = ({ run, lastPass }) => {
   if (lastPass === null || run.setup.isUnknown || lastPass.setup.isUnknown) return null;
   const changes = listSetupChanges(lastPass.setup, run.setup);
   if (changes.length > 0) return `Since the last pass: ${summarizeSetupChanges(changes)}.`;
-  return RUN_MODES[run.mode].isTuning ? "The setup is unchanged." : null;
+  return RUN_MODES[run.mode].isTuning ? "Same setup as the last pass." : null;
 };
 
 /** Returns the segment that did most to put the pass ahead or behind, with its lossMs. */
@@ -74,7 +74,7 @@ export const describeSegmentFinding = (run, reference) => {
       icon: "equal",
       color: "blue",
       title: `Level with ${reference.name}`,
-      message: `No part of the track differs by ${formatCost(MIN_DIFFERENCE_MS)}.`,
+      message: `Each part of the track is within ${formatCost(MIN_DIFFERENCE_MS)} of it.`,
     };
   }
 

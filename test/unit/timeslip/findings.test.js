@@ -84,6 +84,18 @@ describe("the finding", () => {
     );
   });
 
+  test("of a Test & Tune pass says which pass had the same setup", async () => {
+    await recordPass();
+    const runId = await insertRun(database, {
+      ...garage,
+      mode: "testTune",
+      samples: buildPassSamples(DRIVE_LOSS),
+      startedAt: startedAt + 60_000,
+    });
+
+    expect(await readFinding(runId)).toMatch(/Same setup as the last pass\.$/);
+  });
+
   test("without an event names the segment that lost most", async () => {
     await recordPass();
 
