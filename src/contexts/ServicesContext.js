@@ -19,6 +19,9 @@ const createQueryClient = (crashReporter) =>
     },
   });
 
+/** Unlike the filter type "inactive", this is false for the disabled query of a covered screen. */
+const isUnobserved = (query) => query.getObserversCount() === 0;
+
 export const ServicesProvider = ({ services, children }) => {
   const [queryClient] = useState(() => createQueryClient(services.crashReporter));
 
@@ -26,7 +29,7 @@ export const ServicesProvider = ({ services, children }) => {
     () =>
       services.database.onCommit(() => {
         // A screen that opens later must not start from outdated records, such as a form's defaults.
-        queryClient.removeQueries({ queryKey: [DATABASE_QUERY_KEY], type: "inactive" });
+        queryClient.removeQueries({ queryKey: [DATABASE_QUERY_KEY], predicate: isUnobserved });
         queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
       }),
     [queryClient, services],

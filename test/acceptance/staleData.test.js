@@ -11,6 +11,9 @@ import { advanceTime, openTab, pressButton, pressControl, renderApp, runTask } f
 
 const READ_DURATION_MS = 50;
 
+/** A read that never ends keeps every later query pending. */
+const blockDatabase = (database) => database.read(() => new Promise(() => {}));
+
 const QueryText = ({ name }) => {
   const { data, isPending } = useDatabaseQuery(["result"], (reader) => reader.result);
   return <Text>{`${name}: ${isPending ? "pending" : data}`}</Text>;
@@ -66,10 +69,32 @@ test("a History filter chip does not say Deleted while its choices load", async 
   await pressControl("radio", /^Alex/);
   await pressButton("Select");
   await runTask(() => database.write(() => {}));
-  // A read that never ends keeps every later query pending.
-  database.read(() => new Promise(() => {}));
+  blockDatabase(database);
 
   await pressButton("Done");
 
   expect(screen.getByLabelText("Clear filter: Driver")).toBeOnTheScreen();
+});
+
+/** Opens a slip from the tab, commits, and goes back while no query can reload. */
+const returnFromSlipAfterCommit = async (tabName, slipButtonName) => {
+  const { database } = (await renderApp()).services;
+  await runTask(async () => insertRun(database, await insertGarage(database)));
+  await openTab(tabName);
+  await pressButton(slipButtonName);
+  await runTask(() => database.write(() => {}));
+  blockDatabase(database);
+  await pressButton("Back");
+};
+
+test("History keeps its rows through a commit on a slip", async () => {
+  await returnFromSlipAfterCommit("History", /^Pass 1, /);
+
+  expect(screen.getByLabelText(/^Pass 1, /)).toBeOnTheScreen();
+});
+
+test("the Race tab keeps its last-pass card through a commit on a slip", async () => {
+  await returnFromSlipAfterCommit("Race", /Last pass/);
+
+  expect(screen.getByText(/^Last pass/)).toBeOnTheScreen();
 });
