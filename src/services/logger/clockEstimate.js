@@ -1,7 +1,7 @@
 import { min } from "d3-array";
 
-/** 15 s at 25 Hz. Counted in samples, so that the estimate outlasts a download and an erase. */
-const MAX_OFFSET_COUNT = 375;
+/** 20 s at 25 Hz. Counted in samples, so that the estimate outlasts a download and an erase. */
+const MAX_OFFSET_COUNT = 500;
 /** Two crystals drift apart by 2 to 4 ms in this time. */
 const MAX_OFFSET_AGE_MS = 90_000;
 /** An offset this far below the estimate means that the monotonic clock paused while the phone slept. */

@@ -19,7 +19,7 @@ const MIN_APPROACH_M = 2;
  * Outside a movement only this much history is kept, so the cost of a sample stays constant.
  * It caps restDurationMs, so it must exceed MAX_CLOCK_WAIT_MS in startingTree.js.
  */
-const HISTORY_MS = 9000;
+const HISTORY_MS = 12_000;
 
 /** d + v² / (2·a), in m, for a car at distance d and speed v (m/s) that brakes at a (m/s²). */
 const computeShortestDistanceM = ({ distanceM, speedMps }) =>

@@ -12,8 +12,8 @@ const MIN_RANDOM_DELAY_MS = 800;
 const RANDOM_DELAY_RANGE_MS = 800;
 
 /** Fewer live samples than this estimate the logger's clock too coarsely, so staging waits for them. */
-const MIN_CLOCK_SAMPLE_COUNT = 260;
-const MAX_CLOCK_WAIT_MS = 8000;
+const MIN_CLOCK_SAMPLE_COUNT = 350;
+const MAX_CLOCK_WAIT_MS = 11_000;
 
 const STAGED_LAMPS = { ...UNLIT_LAMPS, preStage: true, stage: true };
 

@@ -132,7 +132,7 @@ test("the car stages at the lowest sample rate that preflight accepts", async ()
   harness.raceBox.car.driveSamples(sampleLegs([buildRestLeg(20_000)], { intervalMs: 100 }));
   await harness.armRun({ mode: "race" });
 
-  await harness.clock.advanceTime(8500);
+  await harness.clock.advanceTime(11_500);
 
   expect(harness.getRecordingState().stateName).toBe("staged");
 });
