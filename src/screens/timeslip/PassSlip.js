@@ -63,19 +63,19 @@ export const PassSlip = ({ timeslip }) => {
           message={finding.message}
         />
       )}
-      {trace.length > 1 && (
-        <PassChartCard key={run.status} trace={trace} events={run.events} reference={reference} />
-      )}
-      <MetricTiles metrics={listMetrics(timeslip)} />
-      {passLine && (
-        <DeferredContent>
+      <DeferredContent>
+        {trace.length > 1 && (
+          <PassChartCard key={run.status} trace={trace} events={run.events} reference={reference} />
+        )}
+        <MetricTiles metrics={listMetrics(timeslip)} />
+        {passLine && (
           <LineCard
             passLine={passLine}
             events={run.events}
             isTimed={run.finishElapsedMs !== null}
           />
-        </DeferredContent>
-      )}
+        )}
+      </DeferredContent>
     </>
   );
 };
