@@ -7,6 +7,7 @@ import { computeForwardG, hasAcceleration } from "../timing/forwardAxis";
 /**
  * @typedef {object} DriveCurve Forward G over a pass, from its best sensor. Times are ms from the
  *   ET's origin.
+ * @property {(timeMs: number) => number} getSpeedMps
  * @property {(startMs: number, endMs: number) => number} getMeanG
  * @property {number} windowMs The shortest interval over which getMeanG shows the car, not the sensor.
  * @property {number} noiseG The standard deviation of getMeanG over windowMs.
@@ -55,7 +56,7 @@ const createDriveCurve = ({ timesMs, speedsMps, windowMs, noiseG }) => {
     const changeMps = getSpeedMps(clampedLastMs) - getSpeedMps(clampedFirstMs);
     return convertToG(changeMps, clampedLastMs - clampedFirstMs);
   };
-  return { getMeanG, windowMs, noiseG, endMs };
+  return { getSpeedMps, getMeanG, windowMs, noiseG, endMs };
 };
 
 const computeMedianOfThree = (first, second, third) =>

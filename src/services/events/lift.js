@@ -48,9 +48,7 @@ const estimateCostMs = ({ getMeanG }, trace, startMs) => {
  */
 export const findLift = (curve, trace) => {
   const endMs = trace.at(-1).elapsedMs;
-  const topSpeedMs = greatest(range(STEP_MS, endMs, STEP_MS), (timeMs) =>
-    convertToMps(curve.getMeanG(0, timeMs), timeMs),
-  );
+  const topSpeedMs = greatest(range(STEP_MS, endMs, STEP_MS), curve.getSpeedMps);
   const candidatesMs = range(...SEARCH_RANGE_MS, STEP_MS)
     .map((offsetMs) => topSpeedMs + offsetMs)
     .filter((timeMs) => timeMs > 0);

@@ -75,7 +75,10 @@ export const selectValidSamples = (samples) =>
 /** Returns the median interval, or null for fewer than two samples. */
 export const measureSampleIntervalMs = (samples) => {
   if (samples.length < 2) return null;
-  return computeMedian(samples.slice(1).map((sample, index) => sample.tMs - samples[index].tMs));
+  const intervalsMs = new Float64Array(samples.length - 1).map(
+    (_, index) => samples[index + 1].tMs - samples[index].tMs,
+  );
+  return computeMedian(intervalsMs);
 };
 
 export const convertIntervalToRateHz = (intervalMs) =>
