@@ -11,21 +11,26 @@ const CLOCK_STEP_MS = 500;
 export const createClockEstimate = (clock) => {
   /** { tMs, offsetMs }, where offsetMs is the monotonic arrival time less tMs. */
   let entries = [];
+  /** The sample that arrived with the least delay gives the closest estimate. */
+  let minOffsetMs = Infinity;
   let epochOffsetMs = null;
 
-  /** The sample that arrived with the least delay gives the closest estimate. */
-  const getOffsetMs = () => min(entries, (entry) => entry.offsetMs);
+  const removeOldestEntry = () => {
+    const { offsetMs } = entries.shift();
+    if (offsetMs === minOffsetMs) minOffsetMs = min(entries, (entry) => entry.offsetMs);
+  };
 
   const addSample = ({ tMs }) => {
     const offsetMs = clock.getMonotonicMs() - tMs;
-    if (offsetMs < getOffsetMs() - CLOCK_STEP_MS) entries = [];
+    if (offsetMs < minOffsetMs - CLOCK_STEP_MS) entries = [];
     entries.push({ tMs, offsetMs });
+    minOffsetMs = Math.min(minOffsetMs, offsetMs);
     while (entries.length > MAX_OFFSET_COUNT || Math.abs(tMs - entries[0].tMs) > MAX_OFFSET_AGE_MS)
-      entries.shift();
+      removeOldestEntry();
     epochOffsetMs = clock.getEpochMs() - tMs;
   };
 
-  const convertToLoggerTime = (monotonicMs) => Math.round(monotonicMs - getOffsetMs());
+  const convertToLoggerTime = (monotonicMs) => Math.round(monotonicMs - minOffsetMs);
 
   /** Without new samples, only the phone's wall clock shows the time that it spent asleep. */
   const getLoggerTime = () =>
