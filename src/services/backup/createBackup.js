@@ -1,5 +1,6 @@
 import { sum } from "d3-array";
 import { buildFileName, writeOutputFile } from "../export/outputFile";
+import { getStoppedAt } from "../storage/appRecordingRepository";
 import { listBackupIds } from "../storage/backupRepository";
 import { getRecord } from "../storage/records";
 import { getRunStats, listSamples, listSplits } from "../storage/runRepository";
@@ -32,6 +33,7 @@ const loadBackupRecord = async (reader, collectionName, id) => {
     getRunStats(reader, id),
     listSamples(reader, id),
   ]);
+  if (run.failureReason === "downloadFailed") run.stoppedAt = await getStoppedAt(reader, id);
   return { ...run, splits, stats, samples: convertSamplesToColumns(samples) };
 };
 

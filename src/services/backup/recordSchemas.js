@@ -169,6 +169,8 @@ export const RUN_SCHEMA = createRecordSchema({
   failureReason: allowNull(TEXT.oneOf(FAILURE_REASONS)),
   startedAt: MILLISECONDS,
   armedAt: allowNull(MILLISECONDS),
+  // Only a run that awaits its download has this field.
+  stoppedAt: MILLISECONDS.nullable().optional(),
   treeType: allowNull(TEXT.oneOf(Object.keys(TREE_TYPES))),
   treeStartAt: allowNull(MILLISECONDS),
   greenAt: allowNull(MILLISECONDS),

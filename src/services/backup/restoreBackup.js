@@ -1,5 +1,6 @@
 import { sum } from "d3-array";
 import { reportFailure } from "../crashReports/errorReporting";
+import { restoreAppRecording } from "../storage/appRecordingRepository";
 import { deferForeignKeys } from "../storage/backupRepository";
 import { activateDriver, getActiveDriver, listAllDrivers } from "../storage/driverRepository";
 import { getRecord, updateRecord, upsertRecord } from "../storage/records";
@@ -70,12 +71,13 @@ const retimeRestoredRun = (run, samples, crashReporter) => {
   }
 };
 
-const writeRun = (transaction, run, crashReporter) => {
+const writeRun = async (transaction, run, crashReporter) => {
   const samples = convertColumnsToSamples(run.samples);
-  return saveRetimedRun(transaction, {
+  await saveRetimedRun(transaction, {
     ...retimeRestoredRun(run, samples, crashReporter),
     samples,
   });
+  if (run.stoppedAt) await restoreAppRecording(transaction, run);
 };
 
 const applyChange = async (transaction, { collectionName, record, change, crashReporter }) => {

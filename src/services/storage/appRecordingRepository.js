@@ -45,6 +45,20 @@ export const updateLastSampleAt = (transaction, { loggerId, armedAt }, lastSampl
     armedAt,
   ]);
 
+/** Resolves to the stoppedAt of the run's recording, or null when it has none. */
+export const getStoppedAt = async (reader, runId) => {
+  const row = await reader.getFirst("SELECT stoppedAt FROM appRecordings WHERE runId = ?", [runId]);
+  return row?.stoppedAt ?? null;
+};
+
+/** Gives a restored run that awaits its download the end that it had on the other phone. */
+export const restoreAppRecording = (transaction, { id, loggerId, armedAt, stoppedAt }) =>
+  transaction.run(
+    `INSERT OR IGNORE INTO appRecordings (loggerId, armedAt, runId, state, stoppedAt)
+     VALUES (?, ?, ?, 'armed', ?)`,
+    [loggerId, armedAt, id, stoppedAt],
+  );
+
 /** Includes runs that await their download but have no row, as after a restore. */
 export const listAppRecordings = (reader, loggerId) =>
   reader.getAll(

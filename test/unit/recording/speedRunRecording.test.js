@@ -1,3 +1,4 @@
+import { createBackupHarness } from "../../fixtures/backupHarness";
 import { createRecordingHarness, UNLIMITED_RANGE } from "../../fixtures/recordingHarness";
 import { buildSpeedRunSamples } from "../../fixtures/samples";
 
@@ -48,6 +49,25 @@ test("Stop out of range ends the run, although the logger then moves faster", as
   await harness.waitForState("idle");
 
   const [run] = await harness.listRuns();
+  expect(run.status).toBe("saved");
+  expect(run.resultSpeedKmh).toBeLessThanOrEqual(72);
+});
+
+test("a run that is restored before its download still ends at Stop", async () => {
+  const harness = await startSpeedRun(buildSpeedRunSamples({ topSpeedMps: 20, brakeAtM: 100 }));
+  await harness.clock.advanceTime(20_000);
+  harness.services.recordingService.stopRun();
+  harness.raceBox.car.driveSamples(buildSpeedRunSamples());
+  await harness.dropLink(65_000);
+  harness.killApp();
+  const backupText = await (await createBackupHarness(harness.services)).createBackupText();
+
+  const newPhone = await createRecordingHarness({ clock: harness.clock, raceBox: harness.raceBox });
+  await (await createBackupHarness(newPhone.services)).restoreContent(backupText);
+  await newPhone.dropLink(1000);
+  await newPhone.clock.advanceTime(20_000);
+
+  const [run] = await newPhone.listRuns();
   expect(run.status).toBe("saved");
   expect(run.resultSpeedKmh).toBeLessThanOrEqual(72);
 });
