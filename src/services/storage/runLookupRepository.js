@@ -1,10 +1,11 @@
-import { IS_FINISHED_RUN } from "./runConditions";
-
-/** Lists { runId, mode, importKey } of finished runs. The bounds are in logger time. */
+/**
+ * Lists { runId, mode, importKey } of saved runs, because a failed one holds only part of its
+ * pass. The bounds are in logger time.
+ */
 export const listRunsLaunchedBetween = (reader, startAt, endAt) =>
   reader.getAll(
     `SELECT id AS runId, mode, importKey FROM runs INDEXED BY runsByLaunch
-     WHERE launchAt BETWEEN ? AND ? AND ${IS_FINISHED_RUN}`,
+     WHERE launchAt BETWEEN ? AND ? AND status = 'saved'`,
     [startAt, endAt],
   );
 
