@@ -33,12 +33,14 @@ export const readDraftField = (draft, setup, field) => {
   return { text, value, error, savedValue, isChanged: error !== null || value !== savedValue };
 };
 
-/** Returns { field, value, error } for each visible field that the draft changes. */
+/**
+ * Returns { field, value, error } for each field that the draft changes. Invalid text in a hidden
+ * field is omitted, because the racer could not correct it.
+ */
 export const listDraftChanges = (draft, setup) =>
   listSetupFields(setup)
-    .filter((field) => !field.isHidden)
     .map((field) => ({ field, ...readDraftField(draft, setup, field) }))
-    .filter(({ isChanged }) => isChanged);
+    .filter(({ field, isChanged, error }) => isChanged && !(field.isHidden && error));
 
 /**
  * Returns the text one step above (direction 1) or below (direction -1) `value`, or null when that

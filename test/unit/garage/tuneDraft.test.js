@@ -73,6 +73,18 @@ test("invalid text in an empty field is a change, so that closing the sheet asks
   ]);
 });
 
+describe("a setting that is hidden after it was edited", () => {
+  const setup = { settings: [{ ...defineField("%", 2), isHidden: true }] };
+
+  test("keeps its typed value", () => {
+    expect(listDraftChanges({ "number::test": "34" }, setup)).toMatchObject([{ value: 34 }]);
+  });
+
+  test("does not block the save with invalid text", () => {
+    expect(listDraftChanges({ "number::test": "high" }, setup)).toEqual([]);
+  });
+});
+
 describe("a setting's definition", () => {
   const validate = (values) =>
     createSettingSchema(SETUP_FIELDS).validateSync({
