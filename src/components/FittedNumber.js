@@ -2,18 +2,9 @@ import { StyleSheet, Text, View } from "react-native";
 import { FONT_FAMILIES } from "../constants/theme";
 import { useAppearance } from "../contexts/AppearanceContext";
 import { useLayoutSize } from "../hooks/useLayoutSize";
+import { estimateFigureWidthEm } from "../utils/textWidth";
 
-/** Advance widths of Inter Bold, in em, rounded up. Tabular digits make the estimate reliable. */
-const WIDE_CHARACTER_EM = 0.68;
-const NARROW_CHARACTER_EM = 0.32;
 const JUSTIFICATIONS = { left: "flex-start", center: "center", right: "flex-end" };
-
-const estimateWidthEm = (text) =>
-  [...text].reduce(
-    (widthEm, character) =>
-      widthEm + (/[.,: ]/.test(character) ? NARROW_CHARACTER_EM : WIDE_CHARACTER_EM),
-    0,
-  );
 
 /**
  * A figure on one line, at `size` times the text scale, or smaller where its container is narrow.
@@ -33,7 +24,7 @@ export const FittedNumber = ({
 
   const unitRatio = size > 40 ? 0.34 : 0.55;
   const widthEm =
-    estimateWidthEm(value.padStart(minLength, "0")) +
+    estimateFigureWidthEm(value.padStart(minLength, "0")) +
     (unit ? (unit.length * 0.75 + 0.3) * unitRatio : 0);
   const fontSize = Math.floor(Math.min(size * fontScale, width / widthEm));
   const valueStyle = {

@@ -1,5 +1,3 @@
-import { DUPLICATE_LABEL_TEXT, SETTING_LIMIT_TEXT } from "../constants/setupFields";
-
 /** SQLite's SQLITE_FULL, Android's ENOSPC and Foundation's NSFileWriteOutOfSpaceError. */
 const STORAGE_FULL_PATTERN = /disk is full|no space left|out of space|enough space/i;
 
@@ -14,11 +12,4 @@ export const describeWriteRemedy = (error) =>
     ? "Check the phone's free storage."
     : "Something went wrong in Slipline. Try again, or restart the app.";
 
-/** By the code of a write that a repository rejects. */
-const REJECTION_TEXTS = {
-  tooManySettings: `${SETTING_LIMIT_TEXT} Hide one first.`,
-  duplicateSetting: DUPLICATE_LABEL_TEXT,
-};
-
-export const describeSaveError = (error) =>
-  `Not saved. ${REJECTION_TEXTS[error.code] ?? describeWriteRemedy(error)}`;
+export const describeSaveError = (error) => `Not saved. ${describeWriteRemedy(error)}`;

@@ -1,4 +1,8 @@
-import { SETUP_GROUPS } from "../../constants/setupFields";
+import {
+  DUPLICATE_LABEL_TEXT,
+  SETTING_LIMIT_TEXT,
+  SETUP_GROUPS,
+} from "../../constants/setupFields";
 import { COMMON_UNITS } from "../../constants/starterSettings";
 import {
   formatCompactValue,
@@ -6,6 +10,16 @@ import {
   isNumericField,
 } from "../../services/setups/setupValues";
 import { joinDetails } from "../../utils/formatting";
+import { describeSaveError } from "../../utils/storageErrors";
+
+/** By the code of a write that customSettingRepository.js rejects. */
+const REJECTION_TEXTS = {
+  tooManySettings: `Not saved. ${SETTING_LIMIT_TEXT} Hide one first.`,
+  duplicateSetting: `Not saved. ${DUPLICATE_LABEL_TEXT}`,
+};
+
+export const describeSettingSaveError = (error) =>
+  REJECTION_TEXTS[error.code] ?? describeSaveError(error);
 
 export const describeUnit = ({ unit }) => COMMON_UNITS.get(unit)?.name ?? unit;
 

@@ -7,7 +7,6 @@ import { hasFieldWithLabel } from "../../../services/setups/customSettings";
 import { listSetupFields } from "../../../services/setups/setupValues";
 import { formatCount } from "../../../utils/formatting";
 import { toggleValue } from "../../../utils/selection";
-import { describeSaveError } from "../../../utils/storageErrors";
 import { AlertText } from "../../AlertText";
 import { AppText } from "../../AppText";
 import { Button } from "../../Button";
@@ -15,7 +14,7 @@ import { Icon } from "../../Icon";
 import { ListRow } from "../../ListRow";
 import { SheetPage } from "../../SheetModal";
 import { SheetSection } from "../../tune/SheetSection";
-import { describeDefinition } from "../../tune/tuneTexts";
+import { describeDefinition, describeSettingSaveError } from "../../tune/tuneTexts";
 
 /** Offers the starter settings that the vehicle lacks, a new one, and those of its other vehicles. */
 export const AddSettingsPage = ({
@@ -45,7 +44,7 @@ export const AddSettingsPage = ({
   const footer = (
     <>
       {creation.isError && (
-        <AlertText align="center">{describeSaveError(creation.error)}</AlertText>
+        <AlertText align="center">{describeSettingSaveError(creation.error)}</AlertText>
       )}
       {starters.length > 0 && (
         <Button

@@ -5,13 +5,13 @@ import { useCreateSettings, useUpdateSetting } from "../../../hooks/useVehicles"
 import { createSettingSchema } from "../../../services/setups/settingSchema";
 import { listSetupFields } from "../../../services/setups/setupValues";
 import { buildDefaultValues } from "../../../utils/formFields";
-import { describeSaveError } from "../../../utils/storageErrors";
 import { AlertText } from "../../AlertText";
 import { Button } from "../../Button";
 import { DiscardPrompt } from "../../DiscardPrompt";
 import { SheetPage } from "../../SheetModal";
 import { TextButton } from "../../TextButton";
 import { SettingFields } from "../../tune/SettingFields";
+import { describeSettingSaveError } from "../../tune/tuneTexts";
 
 const NEW_SETTING = { type: "number", groupKey: "other", step: 1 };
 
@@ -56,7 +56,7 @@ export const SettingEditorPage = ({
   const footer = (
     <>
       {mutation.isError && (
-        <AlertText align="center">{describeSaveError(mutation.error)}</AlertText>
+        <AlertText align="center">{describeSettingSaveError(mutation.error)}</AlertText>
       )}
       {isDiscardOffered && <DiscardPrompt onDiscard={onLeave} />}
       <Button
