@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { TreeTypeRow } from "../../components/connected/recording/TreeTypeRow";
+import { DiscardModal } from "../../components/DiscardModal";
 import { Notice } from "../../components/Notice";
 import { Pill } from "../../components/Pill";
 import { RecordFallbackScreen } from "../../components/RecordFallbackScreen";
@@ -13,6 +14,7 @@ import { TextButton } from "../../components/TextButton";
 import { RUN_MODES } from "../../constants/runs";
 import { MIN_TOUCH_SIZE } from "../../constants/theme";
 import { useDial, useDialAdvice } from "../../hooks/useDial";
+import { useDiscardPrompt } from "../../hooks/useDiscardPrompt";
 import { formatDial } from "../../services/dialIn/dialResult";
 import { floorToDialStep } from "../../services/dialIn/dialStatistics";
 import { ELAPSED_TIME_SCHEMA } from "../../services/tracks/trackSchemas";
@@ -50,13 +52,19 @@ const Suggestion = ({ suggestedDialMs, dialMs, onSelect }) => (
 const DialForm = ({ advice, navigation }) => {
   const { vehicle, timesMs, suggestedDialMs } = advice;
   const { dialMs: savedDialMs, setDialMs } = useDial(vehicle.id);
-  const [text, setText] = useState(() => getInitialText(savedDialMs, advice));
+  const [initialText] = useState(() => getInitialText(savedDialMs, advice));
+  const [text, setText] = useState(initialText);
+  const [isSaved, setIsSaved] = useState(false);
+  const discardPrompt = useDiscardPrompt(text !== initialText && !isSaved);
+
+  // An effect, because the discard prompt must be lifted before the screen is left.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   const handleSave = (value) => {
-    // The second tap of a double tap would also leave Preflight.
-    if (!navigation.isFocused()) return;
     setDialMs(value);
-    navigation.goBack();
+    setIsSaved(true);
   };
 
   const dialMs = parseDialMs(text);
@@ -101,6 +109,7 @@ const DialForm = ({ advice, navigation }) => {
       </Card>
       {beamDial && <Notice icon="receipt-text-outline" color="green" {...beamDial} />}
       <TreeTypeRow />
+      <DiscardModal {...discardPrompt} />
     </Screen>
   );
 };
