@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EASE_MOTION, RADII, SPACING } from "../constants/theme";
 import { useAppearance } from "../contexts/AppearanceContext";
 import { useSheetRegistration } from "../hooks/useOpenSheets";
+import { useTapGuard } from "../hooks/useTapGuard";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -18,6 +19,7 @@ export const SheetFrame = ({ onClose, children }) => {
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const handleScrimPress = useTapGuard(onClose);
 
   useSheetRegistration();
   useEffect(() => offset.set(withTiming(0, EASE_MOTION)), [offset]);
@@ -35,7 +37,7 @@ export const SheetFrame = ({ onClose, children }) => {
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={() => onClose()}
+          onPress={handleScrimPress}
         />
         <Animated.View
           onAccessibilityEscape={() => onClose()}

@@ -10,7 +10,7 @@ export const TextButton = ({
   style,
   ...props
 }) => (
-  <Touchable style={[styles.button, style]} {...props}>
+  <Touchable aria-label={label} style={[styles.button, style]} {...props}>
     <AppText
       variant={variant}
       maxScale={maxScale}

@@ -50,7 +50,8 @@ export const TINT_OPACITY = 0.12;
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 export const RADII = { card: 20, tile: 16, button: 14, chip: 12, sheet: 28, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
-export const DOUBLE_TAP_INTERVAL_MS = 500;
+/** Two taps within this time and distance, in points, are one double tap. */
+export const DOUBLE_TAP = { intervalMs: 500, radius: 32 };
 export const FLOATING_BAR = { inset: 20, height: 65, radius: 20 };
 export const FLOATING_SHADOW = "0px 4px 16px rgba(0, 0, 0, 0.18)";
 

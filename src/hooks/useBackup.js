@@ -13,10 +13,7 @@ export const useCreateBackup = () => {
   const { setPreferences } = usePreferences();
   return useSharedFileTask(
     ({ services, reportProgress }) => createBackup(services, reportProgress),
-    {
-      isButtonReplaced: true,
-      onShared: () => setPreferences({ lastBackupAt: clock.getEpochMs() }),
-    },
+    { onShared: () => setPreferences({ lastBackupAt: clock.getEpochMs() }) },
   );
 };
 
@@ -25,10 +22,8 @@ export const useRestore = () => {
   const validation = useFileTask(({ services, input: file, reportProgress }) =>
     previewRestore(services, file, reportProgress),
   );
-  const merge = useFileTask(
-    ({ services, input: preview, reportProgress }) =>
-      restoreBackup(services, preview, reportProgress),
-    { isButtonReplaced: true },
+  const merge = useFileTask(({ services, input: preview, reportProgress }) =>
+    restoreBackup(services, preview, reportProgress),
   );
 
   const picker = useFilePicker(validation.startTask);

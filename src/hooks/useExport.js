@@ -10,8 +10,7 @@ export const useExportSummary = (runIds) =>
 
 export const useExportRuns = (runIds) => {
   const { units } = useAppearance();
-  return useSharedFileTask(
-    ({ services, reportProgress }) => createRunsCsv(services, { runIds, units, reportProgress }),
-    { isButtonReplaced: true },
+  return useSharedFileTask(({ services, reportProgress }) =>
+    createRunsCsv(services, { runIds, units, reportProgress }),
   );
 };

@@ -1,31 +1,19 @@
 import { useEffect, useId, useRef, useState } from "react";
-import { DOUBLE_TAP_INTERVAL_MS } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
-import { waitForDelay } from "../utils/async";
 import { createProgressReporter } from "../utils/progressReporter";
 import { useGuardedMutation } from "./useGuardedMutation";
 
 /**
  * Runs runTask({ services, input, reportProgress }) on startTask(input), with the screen awake.
  * cancelTask and unmounting both cancel it; a cancelled task has no `error`.
- *
- * `isButtonReplaced` marks a task whose progress screen takes the place of the button that starts
- * it. That screen stays, with Cancel disabled, until the second tap of a double tap has passed.
  */
-export const useFileTask = (runTask, { isButtonReplaced = false } = {}) => {
+export const useFileTask = (runTask) => {
   const services = useServices();
   const keepAwakeTag = useId();
   const abortControllerRef = useRef(null);
   const [fraction, setFraction] = useState(0);
-  const [isCancelDisabled, setIsCancelDisabled] = useState(isButtonReplaced);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  const waitForSecondTap = async () => {
-    setIsCancelDisabled(true);
-    await waitForDelay(services.clock, DOUBLE_TAP_INTERVAL_MS);
-    setIsCancelDisabled(false);
-  };
 
   const mutation = useGuardedMutation({
     mutationFn: async (input) => {
@@ -36,11 +24,9 @@ export const useFileTask = (runTask, { isButtonReplaced = false } = {}) => {
         onProgress: setFraction,
       });
       const releaseScreen = services.feedback.keepScreenAwake(keepAwakeTag);
-      const secondTapDelay = isButtonReplaced ? waitForSecondTap() : null;
       try {
         return await runTask({ services, input, reportProgress });
       } finally {
-        await secondTapDelay;
         releaseScreen();
       }
     },
@@ -51,7 +37,6 @@ export const useFileTask = (runTask, { isButtonReplaced = false } = {}) => {
     isRunning: mutation.isPending,
     isSuccess: mutation.isSuccess,
     fraction,
-    isCancelDisabled,
     result: mutation.data,
     error: mutation.error?.code === "cancelled" ? null : mutation.error,
     startTask: mutation.mutate,
@@ -61,8 +46,8 @@ export const useFileTask = (runTask, { isButtonReplaced = false } = {}) => {
 };
 
 /** A file task whose resulting output file then opens in the share sheet. */
-export const useSharedFileTask = (createFile, { isButtonReplaced, onShared } = {}) => {
-  const creation = useFileTask(createFile, { isButtonReplaced });
+export const useSharedFileTask = (createFile, { onShared } = {}) => {
+  const creation = useFileTask(createFile);
   const sharing = useFileTask(({ input: file }) => file.share());
 
   const startTask = (input) => {
@@ -77,7 +62,6 @@ export const useSharedFileTask = (createFile, { isButtonReplaced, onShared } = {
     isSharing: sharing.isRunning,
     isSuccess: sharing.isSuccess,
     fraction: creation.fraction,
-    isCancelDisabled: creation.isCancelDisabled,
     error: creation.error ?? sharing.error,
     startTask,
     cancelTask: creation.cancelTask,

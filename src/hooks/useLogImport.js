@@ -44,7 +44,4 @@ export const useImportCandidates = ({ log, speedUnit, mode }) => {
 };
 
 export const useImportRuns = () =>
-  useFileTask(
-    ({ services, input, reportProgress }) => importRuns(services, input, reportProgress),
-    { isButtonReplaced: true },
-  );
+  useFileTask(({ services, input, reportProgress }) => importRuns(services, input, reportProgress));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { listDrivers } from "../../src/services/storage/driverRepository";
 import { listVehicles } from "../../src/services/storage/vehicleRepository";
@@ -7,6 +7,7 @@ import {
   fillField,
   findLabel,
   findText,
+  firePress,
   openTab,
   pressButton,
   renderApp,
@@ -30,8 +31,8 @@ test("a double tap on Save creates one driver", async () => {
   const saveButton = screen.getByRole("button", { name: "Save driver" });
 
   await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    firePress(saveButton);
+    firePress(saveButton);
   });
 
   await findLabel(/^Jo, active/);

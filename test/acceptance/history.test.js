@@ -1,9 +1,17 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { insertGarage, insertRun } from "../fixtures/records";
 import { buildPassSamples } from "../fixtures/samples";
-import { findText, openTab, pressButton, pressControl, renderApp, runTask } from "./renderApp";
+import {
+  findText,
+  firePress,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  runTask,
+} from "./renderApp";
 
 /** Opens History on Drag passes at 11:59, 11:58 and so on. The newest takes 2.15 s, the rest longer. */
 const renderHistory = async (runCount) => {
@@ -25,7 +33,7 @@ const renderHistory = async (runCount) => {
 
 const selectAllRuns = async () => {
   await pressButton("Select");
-  for (const row of screen.getAllByRole("checkbox")) await act(async () => fireEvent.press(row));
+  for (const row of screen.getAllByRole("checkbox")) await act(async () => firePress(row));
 };
 
 test("check 2: History on a fresh install shows the empty state", async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   buildSessionSamples,
   formatRaceBoxCsv,
@@ -10,6 +10,7 @@ import { buildPassSamples } from "../fixtures/samples";
 import {
   fillField,
   findText,
+  firePress,
   openTab,
   pressButton,
   pressControl,
@@ -76,8 +77,8 @@ test("a double tap imports once, and reports that import", async () => {
   const button = await waitUntil(() => screen.queryByRole("button", { name: "Import 2 passes" }));
 
   await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    firePress(button);
+    firePress(button);
   });
 
   expect(await findText(/passes imported/)).toHaveTextContent("2 passes imported");

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import Papa from "papaparse";
 import { updateRecord } from "../../src/services/storage/records";
 import { RUNS } from "../../src/services/storage/tables";
@@ -11,6 +11,7 @@ import {
   advanceTime,
   findLabel,
   findText,
+  firePress,
   openTab,
   pressButton,
   renderApp,
@@ -51,7 +52,7 @@ test("check 8: with an expired subscription, 10 runs export, compare and share",
   await pressButton("Back");
   await openTab("History");
   await pressButton("Select");
-  for (const index of [0, 1]) fireEvent.press(screen.getAllByRole("checkbox")[index]);
+  for (const index of [0, 1]) firePress(screen.getAllByRole("checkbox")[index]);
   await pressButton("Compare");
   expect(await findLabel(/^132 ft\. A: 2\.15\d\. B: 2\.15\d/)).toBeOnTheScreen();
 
@@ -115,10 +116,11 @@ test("the second tap of a double tap neither cancels a restore nor hides its res
   const { services } = await renderApp();
   await previewBackup(services, readVersion1Fixture("backup.json"));
 
-  await pressButton("Restore backup");
-  await advanceTime(200);
+  const position = { pageX: 195, pageY: 790 };
 
-  expect(screen.getByRole("button", { name: /^(Cancel|Finishing…)$/ })).toBeDisabled();
+  await pressButton("Restore backup", position);
+  await pressButton(/^(Cancel|Open History)$/, position);
+
   expect(await findText("Backup restored")).toBeOnTheScreen();
 });
 
@@ -134,7 +136,7 @@ test("a Speed Run's coordinates are in its samples CSV, and its image has neithe
   });
   await openTab("History");
   await pressButton("Select");
-  fireEvent.press(screen.getByRole("checkbox"));
+  firePress(screen.getByRole("checkbox"));
 
   await pressButton("Share");
   await pressButton("Export samples");

@@ -45,19 +45,23 @@ export const findText = (text) => waitUntil(() => screen.queryAllByText(text).at
 
 export const findLabel = (label) => waitUntil(() => screen.queryAllByLabelText(label).at(-1));
 
+/** `position` is { pageX, pageY }. Without it, the press is a screen reader's activation. */
+export const firePress = (control, position) =>
+  fireEvent.press(control, { nativeEvent: { ...position, timestamp: Date.now() } });
+
 /** Waits until the control is enabled, then presses it. The topmost match wins. */
-export const pressControl = async (role, name) => {
+export const pressControl = async (role, name, position) => {
   const control = await waitUntil(() =>
     screen.queryAllByRole(role, { name, disabled: false }).at(-1),
   );
   // The handler's promise is not returned, because it can depend on timers that have not advanced.
   await act(async () => {
-    fireEvent.press(control);
+    firePress(control, position);
   });
   await advanceTime(STEP_MS);
 };
 
-export const pressButton = (name) => pressControl("button", name);
+export const pressButton = (name, position) => pressControl("button", name, position);
 
 export const openTab = (name) => pressControl(TAB_ROLE, TAB_ROLE === "tab" ? name : `${name}, tab`);
 

@@ -1,4 +1,20 @@
 import { expect, test as baseTest } from "@playwright/test";
+import { DOUBLE_TAP } from "../../src/constants/theme";
+
+/**
+ * Runs in the page. Covers the position of each click for the double-tap interval, so that
+ * Playwright waits before it clicks there again. The app would ignore such a click as a second tap.
+ */
+const coverClickPositions = ({ intervalMs, radius }) =>
+  addEventListener(
+    "click",
+    ({ pageX, pageY }) => {
+      const cover = document.body.appendChild(document.createElement("div"));
+      cover.style = `position: fixed; z-index: 99999; left: ${pageX - radius}px; top: ${pageY - radius}px; padding: ${radius}px`;
+      setTimeout(() => cover.remove(), intervalMs);
+    },
+    { capture: true },
+  );
 
 /** Drives the dev entry as a racer would. Screens under the current one stay in the DOM, hidden. */
 export const createAppPage = (page) => {
@@ -13,6 +29,7 @@ export const createAppPage = (page) => {
     /** Loads the app and closes the tutorial of a first launch. */
     openApp: async () => {
       await page.goto("/");
+      await page.evaluate(coverClickPositions, DOUBLE_TAP);
       const finishLaterButton = findButton("Finish later");
       await finishLaterButton.or(findButton("Drag")).waitFor();
       if (await finishLaterButton.isVisible()) await finishLaterButton.click();

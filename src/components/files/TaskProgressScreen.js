@@ -14,7 +14,6 @@ export const TaskProgressScreen = ({ title, icon, label, task }) => {
     <Button
       label={task.fraction < 1 ? "Cancel" : "Finishing…"}
       variant="secondary"
-      isDisabled={task.isCancelDisabled}
       isBusy={task.fraction === 1}
       onPress={task.cancelTask}
     />

@@ -48,7 +48,6 @@ export const RoleView = () => {
     );
   }
 
-  // Host and Join are not in the footer, where the second tap of a double tap would cancel them.
   return (
     <LobbyScreenFrame subtitle={RUN_MODES.h2h.description}>
       <MatchupCard localRacer={buildRacer({ driver, vehicle })} />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -14,7 +14,7 @@ import { Screen } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { TAB_ROLE, Touchable } from "../../components/Touchable";
 import { TUTORIAL_PAGES } from "../../components/tutorial/tutorialPages";
-import { DOUBLE_TAP_INTERVAL_MS, EASE_MOTION, RADII, SPACING } from "../../constants/theme";
+import { EASE_MOTION, RADII, SPACING } from "../../constants/theme";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { usePreferences } from "../../hooks/usePreferences";
 import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
@@ -47,18 +47,6 @@ const PageDots = ({ pageIndex, onSelect }) => {
       ))}
     </Row>
   );
-};
-
-/** Replaces Next, and so starts disabled: the second tap of a double tap would close the tutorial. */
-const DoneButton = ({ onPress }) => {
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
-  return <Button label="Done" isDisabled={!isEnabled} onPress={onPress} />;
 };
 
 export const TutorialScreen = ({ navigation }) => {
@@ -104,7 +92,7 @@ export const TutorialScreen = ({ navigation }) => {
     <>
       <PageDots pageIndex={pageIndex} onSelect={handleSelectPage} />
       {isLastPage ? (
-        <DoneButton onPress={handleDone} />
+        <Button label="Done" onPress={handleDone} />
       ) : (
         <Row>
           <TextButton label="Skip page" style={styles.skipButton} onPress={handleNextPage} />
