@@ -24,10 +24,26 @@ const SUCRASE_PATTERN =
 const sharedOptions = {
   transform: { [SUCRASE_PATTERN]: ["@sucrase/jest-plugin", { jsxRuntime: "automatic" }] },
   // Looking these up through the sandbox's global object dominates numeric code.
-  sandboxInjectedGlobals: ["Array", "DataView", "JSON", "Math", "Number", "Object", "Uint8Array"],
+  sandboxInjectedGlobals: [
+    "Array",
+    "DataView",
+    "Error",
+    "Infinity",
+    "JSON",
+    "Map",
+    "Math",
+    "Number",
+    "Object",
+    "Reflect",
+    "Set",
+    "String",
+    "Uint8Array",
+  ],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
     "node_modules/react-native-(reanimated|worklets)/plugin/",
+    // Already plain JavaScript, and 700 KB.
+    "node_modules/react-native/Libraries/Renderer/implementations/",
   ],
 };
 
@@ -35,6 +51,14 @@ const createPlatformProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: {
+    ...sharedOptions.transform,
+    // The preset names no engine, so Babel would also compile syntax that Hermes runs as it is.
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "jest", engine: "hermes", platform } },
+    ],
+  },
   testMatch: [
     "<rootDir>/test/{acceptance,integration}/**/*.test.js",
     "<rootDir>/test/unit/adapters/*.test.js",

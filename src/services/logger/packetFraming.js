@@ -1,3 +1,5 @@
+import { concatenateBytes } from "../../utils/bytes";
+
 // A packet is B5 62, class, id, payload length (uint16), payload, two checksum bytes.
 const SYNC_BYTES = [0xb5, 0x62];
 export const RACEBOX_CLASS = 0xff;
@@ -24,13 +26,6 @@ const isHeaderAt = (bytes, index) =>
   bytes[index + 2] === RACEBOX_CLASS &&
   readUint16(bytes, index + 4) <= MAX_PAYLOAD_LENGTH;
 
-const concatenateBytes = (first, second) => {
-  const bytes = new Uint8Array(first.length + second.length);
-  bytes.set(first);
-  bytes.set(second, first.length);
-  return bytes;
-};
-
 export const encodePacket = (messageId, payload = []) => {
   const payloadEndIndex = HEADER_LENGTH + payload.length;
   const packet = new Uint8Array(payloadEndIndex + CHECKSUM_LENGTH);
@@ -50,7 +45,7 @@ export const createPacketFramer = (onPacket) => {
   let skippedByteCount = 0;
 
   const pushBytes = (notification) => {
-    const bytes = concatenateBytes(pendingBytes, notification);
+    const bytes = concatenateBytes([pendingBytes, notification]);
     let index = 0;
     while (index + HEADER_LENGTH <= bytes.length) {
       if (isHeaderAt(bytes, index)) {

@@ -1,4 +1,5 @@
 import { waitForDelay } from "../../../src/utils/async";
+import { concatenateBytes } from "../../../src/utils/bytes";
 import { CodedError } from "../../../src/utils/CodedError";
 import { createEmitter } from "../../../src/utils/emitter";
 
@@ -32,14 +33,14 @@ export const createSimulatedRadio = ({
     const deliverNotifications = (bytes) => {
       for (let index = 0; index < bytes.length && activeLink === link;) {
         const length = 1 + Math.floor(getRandom() * MAX_NOTIFICATION_LENGTH);
-        onBytes(Uint8Array.from(bytes.slice(index, index + length)));
+        onBytes(bytes.slice(index, index + length));
         index += length;
       }
     };
 
     const link = {
       sendPackets: (packets) => {
-        pendingBytes.push(packets.flatMap((packet) => [...packet]));
+        pendingBytes.push(concatenateBytes(packets));
         const latencyMs = minLatencyMs + getRandom() * (maxLatencyMs - minLatencyMs);
         link.lastDeliveryMs = Math.max(
           link.lastDeliveryMs ?? -Infinity,
