@@ -22,19 +22,28 @@ const listColumnGroups = ({ speedLabel, lengthLabel }) => [
   {
     icon: "flag-checkered",
     title: "Run",
-    subtitle: "Date, mode, driver, vehicle, data quality and notes",
+    subtitle: "Date, mode, driver, vehicle, data quality, tags and notes",
   },
   {
     icon: "timer-outline",
     title: "Splits",
-    subtitle: `Reaction, then time and ${speedLabel} at 6, 66 and 132\u00A0ft`,
+    subtitle: `Reaction and dial, then time and ${speedLabel} at 6, 66 and 132\u00A0ft`,
   },
   {
     icon: "speedometer",
     title: "Performance",
     subtitle: `Max speed, peak G, and distance and elevation in ${lengthLabel}`,
   },
-  { icon: "tune-variant", title: "Setup", subtitle: "Gearing, tires, battery, motor and weight" },
+  {
+    icon: "tune-variant",
+    title: "Setup",
+    subtitle: "Gearing, tires, battery, motor, weight and your own settings",
+  },
+  {
+    icon: "map-marker-outline",
+    title: "Track",
+    subtitle: "Name, conditions and the ET on its own slip",
+  },
 ];
 
 const ExportSummary = ({ summary: { runCount, firstStartedAt, lastStartedAt }, isSelection }) => {
