@@ -4,8 +4,8 @@ import { Pill } from "../Pill";
 import { PersonalBestPill, QualityPill } from "../QualityPill";
 import { Row } from "../Row";
 
-export const RunBadges = ({ timeslip: { run, isPersonalBest } }) => (
-  <Row isSpread gap={SPACING.xs}>
+export const RunBadges = ({ timeslip: { run, isPersonalBest }, style }) => (
+  <Row isSpread gap={SPACING.xs} style={style}>
     {run.redLight && <Pill icon="traffic-light" label="RED" color="red" />}
     {getDialResult(run)?.isBreakout && <Pill icon="timer-alert" label="BREAKOUT" color="red" />}
     {isPersonalBest && <PersonalBestPill />}

@@ -43,9 +43,7 @@ const SingleSlip = ({ timeslip }) => {
           {label}
         </AppText>
       </View>
-      <View style={styles.badges}>
-        <RunBadges timeslip={timeslip} />
-      </View>
+      <RunBadges timeslip={timeslip} style={styles.badges} />
       <SpeedChart lines={[{ trace, color }]} hasTimeAxis={!hasSplits} height={100} />
       {listFigureRows(timeslip, units).map((figures) => (
         <FigureRow key={figures[0].label} figures={figures} />
@@ -73,6 +71,6 @@ export const SlipImage = ({ timeslip }) => {
 };
 
 const styles = StyleSheet.create({
-  badges: { alignItems: "center" },
+  badges: { justifyContent: "center" },
   dualSlip: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
 });
