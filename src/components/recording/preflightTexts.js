@@ -45,7 +45,11 @@ const CHECK_TEXTS = {
     status: "Checking the sample rate",
     formatValue: (rateHz) => `${rateHz} Hz`,
   },
-  power: BATTERY_TEXTS,
+  // Until a reading arrives, the logger may be of either kind.
+  power: {
+    ...BATTERY_TEXTS,
+    requirement: `${MIN_BATTERY_PERCENT}%, or ${MIN_INPUT_VOLTS} V on a Micro`,
+  },
   zero: {
     title: "Zero set",
     requirement: `Car still for ${ZERO_DURATION_MS / 1000} seconds`,
@@ -56,5 +60,7 @@ const CHECK_TEXTS = {
   },
 };
 
-export const getCheckTexts = ({ id, value }) =>
-  value?.volts === undefined ? CHECK_TEXTS[id] : VOLTAGE_TEXTS;
+export const getCheckTexts = ({ id, value }) => {
+  if (id !== "power" || value === null) return CHECK_TEXTS[id];
+  return value.volts === undefined ? BATTERY_TEXTS : VOLTAGE_TEXTS;
+};
