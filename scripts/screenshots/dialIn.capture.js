@@ -44,6 +44,9 @@ test("a dial-in from the racer's first passes", async ({ app, capture, names, pa
   await app.pressButton(/^Your dial/);
   await app.fillField("Your dial, s", "2,6");
   await capture("dial-in-typing");
+  await app.pressButton("Back");
+  await capture("dial-in-discard", { maxPageCount: 1 });
+  await app.pressButton("Keep editing");
   await app.pressButton("Use 2.60");
   await app.pressButton("Start");
   await app.waitForText("BREAKOUT");

@@ -143,6 +143,7 @@ test("a logger that cannot be used", async ({ app, page, capture }) => {
   await app.runScenario("Locked with 123456");
   await app.setClockSpeed(SIMULATION_SPEED);
   await app.waitForText("Logger locked");
+  await app.findText(/^Run cancelled/).waitFor({ state: "hidden" });
   await capture("race-logger-locked", { maxPageCount: 1 });
 });
 
@@ -195,9 +196,10 @@ test("Test & Tune", async ({ app, capture }) => {
   await app.pressButton("Back");
   await app.pressButton("Test & Tune");
   await app.pressButton(/setup$/i);
+  await app.pressButton("Tires: Not set");
   await app.fillField("Tires", "Soft belted");
-  await app.pressButton("Save setup");
-  await app.findButton("Save setup").waitFor({ state: "detached" });
+  await app.pressButton("Save");
+  await app.findButton("Save").waitFor({ state: "detached" });
   await capture("preflight-test-tune");
   await app.pressButton("Start");
   await openSlip(app);
