@@ -3,14 +3,14 @@ import { redeemCode } from "./emailCodes.js";
 import { hashSecret, matchesHash } from "./secretHashes.js";
 import { createSession, deleteAccountSessions, saveDeletedAccountTokens } from "./sessions.js";
 
-const PASSWORD_SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
+export const PASSWORD_SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
 
 /**
  * Creates the account on first use and resolves to a token. A `password` replaces the account's
  * password and ends its other sessions.
  */
-export const signInWithCode = async (database, { email, code, password }) => {
-  const passwordHash = password ? await hashSecret(password, PASSWORD_SCRYPT_COST) : null;
+export const signInWithCode = async (database, { email, code, password }, scryptCost) => {
+  const passwordHash = password ? await hashSecret(password, scryptCost) : null;
 
   return redeemCode(database, { email, purpose: "signIn", code }, async (transaction) => {
     const { rows } = await transaction.query(
@@ -24,20 +24,21 @@ export const signInWithCode = async (database, { email, code, password }) => {
   });
 };
 
-const matchesPassword = async (password, passwordHash) => {
+const matchesPassword = async (password, passwordHash, scryptCost) => {
   if (passwordHash) return matchesHash(password, passwordHash);
   // The same work without a stored hash keeps the response time from revealing an account.
-  await hashSecret(password, PASSWORD_SCRYPT_COST);
+  await hashSecret(password, scryptCost);
   return false;
 };
 
 /** Resolves to a token. */
-export const signInWithPassword = async (database, { email, password }) => {
+export const signInWithPassword = async (database, { email, password }, scryptCost) => {
   const { rows } = await database.query("SELECT password_hash FROM accounts WHERE email = $1", [
     email,
   ]);
   const passwordHash = rows[0]?.password_hash;
-  if (!(await matchesPassword(password, passwordHash))) throw new ApiError("invalidPassword");
+  if (!(await matchesPassword(password, passwordHash, scryptCost)))
+    throw new ApiError("invalidPassword");
 
   return database.runTransaction(async (transaction) => {
     // The password may have been reset, or the account deleted, during the comparison.

@@ -1,4 +1,5 @@
 import createFastify from "fastify";
+import { PASSWORD_SCRYPT_COST } from "./accounts.js";
 import { ApiError } from "./ApiError.js";
 import { registerAuthRoutes } from "./authRoutes.js";
 import { openDatabase } from "./database.js";
@@ -39,7 +40,13 @@ const scheduleCleanup = (app, database) => {
 };
 
 /** Builds the Fastify app on a migrated database. `mailer` has sendCode({ email, purpose, code }). */
-export const buildApp = async ({ databaseUrl, mailer, trustProxy, loggerOptions }) => {
+export const buildApp = async ({
+  databaseUrl,
+  mailer,
+  trustProxy,
+  loggerOptions,
+  passwordScryptCost = PASSWORD_SCRYPT_COST,
+}) => {
   const app = createFastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -61,7 +68,7 @@ export const buildApp = async ({ databaseUrl, mailer, trustProxy, loggerOptions 
   });
 
   const rateLimits = await registerRateLimits(app);
-  app.register(registerAuthRoutes, { database, mailer, rateLimits });
+  app.register(registerAuthRoutes, { database, mailer, rateLimits, passwordScryptCost });
   app.register(registerDeletionRoutes, { database, mailer, rateLimits });
   app.get("/health", { logLevel: "warn" }, async () => {
     await database.checkConnection();

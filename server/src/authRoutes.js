@@ -10,7 +10,10 @@ const readBearerToken = (request) => {
   return match[1];
 };
 
-export const registerAuthRoutes = async (app, { database, mailer, rateLimits }) => {
+export const registerAuthRoutes = async (
+  app,
+  { database, mailer, rateLimits, passwordScryptCost },
+) => {
   app.post("/auth/request-code", { schema: { body: EMAIL_BODY } }, async (request, reply) => {
     await rateLimits.limitCodeRequest(request, () =>
       issueCode(database, mailer, {
@@ -25,8 +28,12 @@ export const registerAuthRoutes = async (app, { database, mailer, rateLimits }) 
   app.post("/auth/verify", { schema: { body: CREDENTIALS_BODY } }, async (request) => {
     const { body } = request;
     const token = await (body.code
-      ? rateLimits.limitVerification(request, () => signInWithCode(database, body))
-      : rateLimits.limitPasswordVerification(request, () => signInWithPassword(database, body)));
+      ? rateLimits.limitVerification(request, () =>
+          signInWithCode(database, body, passwordScryptCost),
+        )
+      : rateLimits.limitPasswordVerification(request, () =>
+          signInWithPassword(database, body, passwordScryptCost),
+        ));
     return { token };
   });
 

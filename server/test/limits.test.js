@@ -24,6 +24,9 @@ const INVALID_CREDENTIALS = [
   [{ password: "a".repeat(129) }, "A password has at most 128 characters."],
 ];
 
+/** For tests that only count password guesses, each of which costs 0.3 s of hashing by default. */
+const GUESSING_OPTIONS = { trustProxy: "loopback", passwordScryptCost: { N: 16, r: 1, p: 1 } };
+
 const sendConcurrently = (requestCount, sendRequest) =>
   Promise.all(Array.from({ length: requestCount }, (_, index) => sendRequest(index)));
 
@@ -113,7 +116,7 @@ for (const [name, credentials] of [
   ["passwords", { password: "wrong password" }],
 ]) {
   test(`wrong ${name} from another address do not block the owner's password`, async (context) => {
-    const server = await setUpServer(context, { trustProxy: "loopback" });
+    const server = await setUpServer(context, GUESSING_OPTIONS);
     await server.signIn({ password: PASSWORD });
     await sendConcurrently(60, () => verifyEmailFromAddress(server, "203.0.113.1", credentials));
 
@@ -122,7 +125,7 @@ for (const [name, credentials] of [
 }
 
 test("after 50 passwords from many addresses, only a code signs in", async (context) => {
-  const server = await setUpServer(context, { trustProxy: "loopback" });
+  const server = await setUpServer(context, GUESSING_OPTIONS);
 
   const responses = await sendConcurrently(51, (index) =>
     verifyEmailFromAddress(server, `203.0.113.${index}`, { password: "wrong password" }),

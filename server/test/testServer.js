@@ -52,7 +52,7 @@ export const createTestClient = (url, mailbox) => {
 };
 
 /** The real server on loopback, with its own PostgreSQL schema and SMTP server. */
-export const startTestServer = async ({ trustProxy, configureApp } = {}) => {
+export const startTestServer = async ({ trustProxy, passwordScryptCost, configureApp } = {}) => {
   const schema = await createTestSchema();
   // The migration lock covers the whole database, and test files run in parallel.
   await migrateDatabase(schema.url, { noLock: true });
@@ -64,6 +64,7 @@ export const startTestServer = async ({ trustProxy, configureApp } = {}) => {
     databaseUrl: databaseProxy.url,
     mailer: createSmtpMailer({ smtpUrl: mailbox.url, from: "Slipline <accounts@example.com>" }),
     trustProxy,
+    passwordScryptCost,
     loggerOptions: {
       base: null,
       timestamp: false,
