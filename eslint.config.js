@@ -126,7 +126,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ["test/unit/**", "test/acceptance/**", "test/integration/**"],
+    files: ["test/{acceptance,batches,integration,unit}/**"],
     languageOptions: { globals: globals.jest },
   },
 ]);

@@ -39,6 +39,7 @@ const sharedOptions = {
     "String",
     "Uint8Array",
   ],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
     "node_modules/react-native-(reanimated|worklets)/plugin/",
@@ -65,7 +66,7 @@ const createPlatformProject = (platform) => ({
   ],
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["<rootDir>/test/acceptance/setup.js"],
+  setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, "<rootDir>/test/acceptance/setup.js"],
 });
 
 module.exports = {

@@ -12,6 +12,3 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
-
-// React captures a stack for every element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10;

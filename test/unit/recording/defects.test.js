@@ -1,14 +1,14 @@
 import { MESSAGE_IDS } from "../../../src/services/logger/messages";
 import { listSamples } from "../../../src/services/storage/runRepository";
-import { analyzeRun } from "../../../src/services/timing/analyzeRun";
+import * as analyzeRunModule from "../../../src/services/timing/analyzeRun";
 import { describeSaveError } from "../../../src/utils/storageErrors";
 import { createRecordingHarness, UNLIMITED_RANGE } from "../../fixtures/recordingHarness";
 import { buildPassSamples } from "../../fixtures/samples";
 
-jest.mock("../../../src/services/timing/analyzeRun", () => {
-  const actual = jest.requireActual("../../../src/services/timing/analyzeRun");
-  return { ...actual, analyzeRun: jest.fn(actual.analyzeRun) };
-});
+const failNextAnalysis = (error) =>
+  jest.spyOn(analyzeRunModule, "analyzeRun").mockImplementationOnce(() => {
+    throw error;
+  });
 
 const recordPass = async (harness, prepareFault) => {
   await harness.armRun();
@@ -24,11 +24,7 @@ describe("a run whose analysis throws", () => {
 
   beforeEach(async () => {
     harness = await createRecordingHarness({ raceBoxOptions: UNLIMITED_RANGE });
-    await recordPass(harness, () =>
-      analyzeRun.mockImplementationOnce(() => {
-        throw defect;
-      }),
-    );
+    await recordPass(harness, () => failNextAnalysis(defect));
   });
 
   test("is reported", () => {
@@ -57,9 +53,7 @@ test("a Speed Run whose analysis throws keeps no sample from after Stop", async 
   await harness.armRun({ mode: "speedRun" });
   raceBox.dropLink();
   services.recordingService.stopRun();
-  analyzeRun.mockImplementationOnce(() => {
-    throw new TypeError("Injected defect");
-  });
+  failNextAnalysis(new TypeError("Injected defect"));
   raceBox.car.driveSamples(buildPassSamples());
   await harness.dropLink(10_000);
   await harness.waitForState("idle");

@@ -1,0 +1,3 @@
+import { describeFiles, RECORDING_PATTERN } from "./describeFiles";
+
+describeFiles((path) => RECORDING_PATTERN.test(path));
