@@ -41,7 +41,7 @@ test("the track and its slip", async ({ app, capture, slip }) => {
   await app.pressButton("Track slip, Add ET");
   await capture("track-slip");
   await app.fillField("ET on the track’s slip, s", "2,41");
-  await app.findButton("Save ET").dblclick();
+  await app.pressButton("Save ET");
   await capture("track-slip-questioned");
   await app.pressButton("Yes, keep it");
   await expect(app.findButton(/^Track slip, 2\.410/)).toBeVisible();
