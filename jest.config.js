@@ -43,7 +43,9 @@ const sharedOptions = {
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
     "node_modules/react-native-(reanimated|worklets)/plugin/",
-    // Already plain JavaScript, and 700 KB.
+    // These are already plain CommonJS.
+    "node_modules/.*/(cjs|commonjs)/.*\\.js$",
+    "node_modules/expo/virtual/streams.js",
     "node_modules/react-native/Libraries/Renderer/implementations/",
   ],
 };

@@ -15,7 +15,7 @@ const FOOTER_POSITION = { pageX: 300, pageY: 790 };
 
 describe("after a tap on the tutorial's last Next", () => {
   beforeEach(async () => {
-    await renderApp({ isTutorialKeptOpen: true });
+    await renderApp({ isFirstLaunch: true });
     await pressControl(TAB_ROLE, "Page 3 of 5");
     // A repeated tap on the same control counts.
     await pressButton("Next", FOOTER_POSITION);

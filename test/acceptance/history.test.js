@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  renderFreshInstall,
   runTask,
 } from "./renderApp";
 
@@ -37,7 +38,7 @@ const selectAllRuns = async () => {
 };
 
 test("check 2: History on a fresh install shows the empty state", async () => {
-  await renderApp();
+  await renderFreshInstall();
 
   await openTab("History");
 

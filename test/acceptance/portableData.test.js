@@ -15,6 +15,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  renderFreshInstall,
   runTask,
   waitUntil,
 } from "./renderApp";
@@ -70,7 +71,7 @@ test("check 9: a backup restores every record on a fresh install", async () => {
   const backupFile = await waitForSharedFile(oldServices);
   screen.unmount();
 
-  const { services } = await renderApp();
+  const { services } = await renderFreshInstall();
   await previewBackup(services, backupFile.text);
   await findLabel(/^Runs: 4\snew, 0\supdated, 0\sunchanged$/);
   await pressButton("Restore backup");

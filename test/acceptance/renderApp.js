@@ -70,13 +70,25 @@ export const fillField = async (label, text) => {
   await act(async () => fireEvent.changeText(field, text));
 };
 
-/** Renders the whole App on a fresh install. `adapters` replace the test phone's own. */
-export const renderApp = async ({ adapters, isTutorialKeptOpen = false, ...phoneOptions } = {}) => {
+const markTutorialSeen = (keyValueStorage) =>
+  keyValueStorage.setItem(
+    "persist:slipline",
+    JSON.stringify({ preferences: JSON.stringify({ hasSeenTutorial: true }) }),
+  );
+
+/**
+ * Renders the whole App without any records. Only a first launch opens the tutorial. `adapters`
+ * replace the test phone's own.
+ */
+export const renderApp = async ({ adapters, isFirstLaunch = false, ...phoneOptions } = {}) => {
   jest.useFakeTimers({ now: new Date("2027-01-09T18:00:00Z") });
   const phone = await createTestPhone({ clock: systemClock, ...phoneOptions });
   const handleStartup = jest.fn();
 
-  const app = <App adapters={phone.createAdapters(adapters)} onStartup={handleStartup} />;
+  const appAdapters = phone.createAdapters(adapters);
+  if (!isFirstLaunch) await markTutorialSeen(appAdapters.keyValueStorage);
+
+  const app = <App adapters={appAdapters} onStartup={handleStartup} />;
   /** As Android does when it recreates the activity: the services live on. */
   const remountApp = () => {
     screen.unmount();
@@ -86,8 +98,15 @@ export const renderApp = async ({ adapters, isTutorialKeptOpen = false, ...phone
   render(app);
 
   const [{ services }] = await waitUntil(() => handleStartup.mock.lastCall);
-  if (!isTutorialKeptOpen) await pressButton("Finish later");
+  await advanceTime(STEP_MS);
   return { ...phone, services, remountApp };
+};
+
+/** Renders the App's first launch, and closes the tutorial. */
+export const renderFreshInstall = async () => {
+  const phone = await renderApp({ isFirstLaunch: true });
+  await pressButton("Finish later");
+  return phone;
 };
 
 /** Renders the App for a subscribed racer with a driver, a vehicle and a configured logger. */

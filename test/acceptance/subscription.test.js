@@ -9,6 +9,7 @@ import {
   pressControl,
   renderApp,
   renderAppReadyToRace,
+  renderFreshInstall,
   runTask,
 } from "./renderApp";
 
@@ -32,7 +33,7 @@ const renderOfflineSubscriber = async (ageHours) => {
 
 describe("Paywall", () => {
   test("check 1: on a fresh install, tapping Drag opens the Paywall", async () => {
-    await renderApp();
+    await renderFreshInstall();
 
     await pressButton("Drag");
 

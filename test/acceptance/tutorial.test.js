@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { openTab, pressButton, renderApp } from "./renderApp";
 
 test("check 11: the tutorial closed on page 3 resumes there from Driver", async () => {
-  await renderApp({ isTutorialKeptOpen: true });
+  await renderApp({ isFirstLaunch: true });
   await pressButton("Skip page");
   await pressButton("Skip page");
   await pressButton("Finish later");
@@ -16,7 +16,7 @@ test("check 11: the tutorial closed on page 3 resumes there from Driver", async 
 });
 
 test("a swipe turns the page", async () => {
-  await renderApp({ isTutorialKeptOpen: true });
+  await renderApp({ isFirstLaunch: true });
 
   await act(async () =>
     fireGestureHandler(getByGestureTestId("tutorialSwipe"), [{ translationX: -120 }]),

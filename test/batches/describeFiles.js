@@ -18,8 +18,6 @@ export const describeFiles = (isIncluded) => {
     afterAll(() => {
       jest.useRealTimers();
       jest.restoreAllMocks();
-      // React Native's mocked components retain the arguments of every render.
-      jest.clearAllMocks();
     });
   });
 };
