@@ -125,6 +125,20 @@ test("the second tap of a double tap neither cancels a restore nor hides its res
   expect(await findText("Backup restored")).toBeOnTheScreen();
 });
 
+test("a double tap on Export CSV shares one file", async () => {
+  const { services } = await renderApp();
+  await runTask(async () => insertRun(services.database, await insertGarage(services.database)));
+  await openTab("Driver");
+  await pressButton("Export runs");
+  const position = { pageX: 195, pageY: 790 };
+
+  await pressButton("Export CSV", position);
+  await pressButton(/^(Cancel|Export CSV)$/, position);
+  await advanceTime(1000);
+
+  expect(services.files.sharedFiles).toHaveLength(1);
+});
+
 test("a Speed Run's coordinates are in its samples CSV, and its image has neither them nor its track", async () => {
   const { services } = await renderApp();
   await runTask(async () => {
