@@ -44,7 +44,13 @@ const IMPORT_ZONES = [
   {
     target: ["./src/components/!(connected)/**", "./src/components/*.js"],
     from: "./src/hooks",
-    except: ["./useLayoutSize.js", "./useOpenSheets.js", "./useScreenReaderAnnouncement.js"],
+    // These reach no service and no stored state.
+    except: [
+      "./useLayoutSize.js",
+      "./useOpenSheets.js",
+      "./useScreenReaderAnnouncement.js",
+      "./useTapGuard.js",
+    ],
     message: "Components take props.",
   },
   {
