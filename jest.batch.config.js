@@ -6,7 +6,7 @@ const UNIT_PATTERNS = ["<rootDir>/test/batches/*Units.js"];
 const PLATFORM_PATTERNS = [
   "<rootDir>/test/batches/acceptance.js",
   // These call jest.mock, which applies to a whole environment.
-  "<rootDir>/test/{integration,unit/adapters}/*.test.js",
+  "<rootDir>/test/{integration,unit/adapters}/**/*.test.js",
 ];
 
 module.exports = {
